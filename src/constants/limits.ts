@@ -1,0 +1,18 @@
+/** How many of each kind one parent holds. */
+export const MAX_COUNT = {
+  period: 20,
+  unit: 30,
+  subject: 30,
+  assessment: 50,
+  paper: 30,
+} as const;
+
+export const MAX_NAME_LENGTH = 60;
+export const MAX_DECIMALS = 6;
+export const MAX_WEIGHT = 100;
+export const MAX_SCORE = 10_000;
+export const MIN_SCALE = 1;
+export const MAX_SCALE = 1_000;
+
+/** Android writes a value over about 2 MB, and then cannot read it back. */
+export const MAX_PROFILE_BYTES = 1_500_000;

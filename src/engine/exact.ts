@@ -1,0 +1,206 @@
+/**
+ * Exact fractions. They stay in safe integers, which are fast on Hermes, and
+ * move to BigInt on overflow. Denominators are positive, and not always reduced.
+ */
+export type Exact = Small | Big;
+
+interface Small {
+  readonly big: false;
+  readonly n: number;
+  readonly d: number;
+}
+
+interface Big {
+  readonly big: true;
+  readonly n: bigint;
+  readonly d: bigint;
+}
+
+const SAFE = Number.MAX_SAFE_INTEGER;
+const MILLION = 1_000_000;
+
+// Hermes caps a BigInt at 65,536 bits, and two of these still multiply under it.
+const DENOMINATOR_CAP = 1n << 16_384n;
+const HUNDRED_DECIMALS = BigInt("1" + "0".repeat(100));
+
+export const ZERO: Exact = { big: false, n: 0, d: 1 };
+export const ONE: Exact = { big: false, n: 1, d: 1 };
+
+function gcd(a: number, b: number): number {
+  while (b !== 0) {
+    const rest = a % b;
+    a = b;
+    b = rest;
+  }
+  return a < 0 ? -a : a;
+}
+
+/** `n` and `d` are safe integers, and `d` is positive. */
+export function ratio(n: number, d: number): Exact {
+  const common = gcd(n, d);
+  return { big: false, n: n / common, d: d / common };
+}
+
+/** A typed number has at most 6 decimals, so its millionths are an integer. */
+export function toMillionths(typed: number): number {
+  return Math.round(typed * MILLION);
+}
+
+export function fromMillionths(millionths: number): number {
+  return millionths / MILLION;
+}
+
+/** The decimal that was typed: 13.2 is 132/10, not the double nearest to it. */
+export function exact(typed: number): Exact {
+  return typed % 1 === 0
+    ? { big: false, n: typed, d: 1 }
+    : ratio(toMillionths(typed), MILLION);
+}
+
+export function toBig(value: Exact): Big {
+  return value.big
+    ? value
+    : { big: true, n: BigInt(value.n), d: BigInt(value.d) };
+}
+
+/** BigInt division is slow on Hermes, so a fraction is reduced only at the cap. */
+function bigRatio(n: bigint, d: bigint): Big {
+  if (d <= DENOMINATOR_CAP) return { big: true, n, d };
+  let common = d;
+  let rest = n < 0n ? -n : n;
+  while (rest !== 0n) {
+    const next = common % rest;
+    common = rest;
+    rest = next;
+  }
+  return d / common <= DENOMINATOR_CAP
+    ? { big: true, n: n / common, d: d / common }
+    : { big: true, n: (n * HUNDRED_DECIMALS) / d, d: HUNDRED_DECIMALS };
+}
+
+function addBig(a: Exact, b: Exact): Big {
+  const x = toBig(a);
+  const y = toBig(b);
+  return bigRatio(x.n * y.d + y.n * x.d, x.d * y.d);
+}
+
+export function add(a: Exact, b: Exact): Exact {
+  if (!a.big && !b.big) {
+    const common = a.d === b.d ? a.d : gcd(a.d, b.d);
+    const first = a.n * (b.d / common);
+    const second = b.n * (a.d / common);
+    const d = a.d * (b.d / common);
+    if (d <= SAFE && Math.abs(first) + Math.abs(second) <= SAFE) {
+      return { big: false, n: first + second, d };
+    }
+  }
+  return addBig(a, b);
+}
+
+export function subtract(a: Exact, b: Exact): Exact {
+  return add(
+    a,
+    b.big ? { big: true, n: -b.n, d: b.d } : { big: false, n: 0 - b.n, d: b.d },
+  );
+}
+
+export function multiply(a: Exact, b: Exact): Exact {
+  if (!a.big && !b.big) {
+    const n = a.n * b.n;
+    const d = a.d * b.d;
+    if (d <= SAFE && n <= SAFE && n >= -SAFE) return { big: false, n, d };
+  }
+  const x = toBig(a);
+  const y = toBig(b);
+  return bigRatio(x.n * y.n, x.d * y.d);
+}
+
+/** `b` is positive: the rules divide only by weights, shares and maxima. */
+export function divide(a: Exact, b: Exact): Exact {
+  return multiply(
+    a,
+    b.big ? { big: true, n: b.d, d: b.n } : { big: false, n: b.d, d: b.n },
+  );
+}
+
+/** Negative when `a` is the lower, zero when they are equal. */
+export function compare(a: Exact, b: Exact): number {
+  if (!a.big && !b.big) {
+    const first = a.n * b.d;
+    const second = b.n * a.d;
+    // Rounding keeps order, so only two equal products past 2^53 are in doubt.
+    if (first !== second) return first < second ? -1 : 1;
+    if (first <= SAFE && first >= -SAFE) return 0;
+  }
+  const x = toBig(a);
+  const y = toBig(b);
+  const first = x.n * y.d;
+  const second = y.n * x.d;
+  return first === second ? 0 : first < second ? -1 : 1;
+}
+
+/** A running total of terms that are zero or more, which allocates nothing until it overflows. */
+export interface Sum {
+  n: number;
+  d: number;
+  spilled: Exact | null;
+}
+
+export function emptySum(): Sum {
+  return { n: 0, d: 1, spilled: null };
+}
+
+function spill(sum: Sum, value: Exact): void {
+  sum.spilled = sum.spilled === null ? value : addBig(sum.spilled, value);
+}
+
+function addSafeTerm(sum: Sum, n: number, d: number): void {
+  const growth = sum.d % d === 0 ? 1 : d / gcd(sum.d, d);
+  const nextD = sum.d * growth;
+  const nextN = sum.n * growth + n * (nextD / d);
+  if (nextD <= SAFE && nextN <= SAFE) {
+    sum.n = nextN;
+    sum.d = nextD;
+  } else {
+    spill(sum, { big: false, n: sum.n, d: sum.d });
+    sum.n = n;
+    sum.d = d;
+  }
+}
+
+/** Adds `weight × value`, for an integer weight. */
+export function addWeighted(sum: Sum, weight: number, value: Exact): void {
+  if (!value.big && weight * value.n <= SAFE) {
+    addSafeTerm(sum, weight * value.n, value.d);
+  } else {
+    spill(sum, multiply({ big: false, n: weight, d: 1 }, value));
+  }
+}
+
+/** Adds `weight × part / whole`, for an integer weight and two typed numbers. */
+export function addPart(
+  sum: Sum,
+  weight: number,
+  part: number,
+  whole: number,
+): void {
+  // Most grades are whole, half or quarter points out of a whole maximum.
+  if ((part * 4) % 1 === 0 && whole % 1 === 0) {
+    addSafeTerm(sum, weight * part * 4, whole * 4);
+  } else {
+    addWeighted(sum, weight, ratio(toMillionths(part), toMillionths(whole)));
+  }
+}
+
+/** The total, divided by a positive integer. */
+export function sumOver(sum: Sum, divisor: number): Exact {
+  const running: Exact = { big: false, n: sum.n, d: sum.d };
+  const total =
+    sum.spilled === null
+      ? running
+      : sum.n === 0
+        ? sum.spilled
+        : addBig(sum.spilled, running);
+  const mean = multiply(total, { big: false, n: 1, d: divisor });
+  return mean.big ? mean : ratio(mean.n, mean.d);
+}
