@@ -1,0 +1,1 @@
+export { PriorityRow } from "./priority-row";

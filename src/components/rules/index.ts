@@ -1,0 +1,3 @@
+export { CompensationRules } from "./compensation-rules";
+export { ExamRules } from "./exam-rules";
+export { MarkRules } from "./mark-rules";

@@ -1,0 +1,42 @@
+import { useState } from "react";
+import { Button, Dialog, Note, Section } from "@/components/ui";
+import { clearImagined, countImagined } from "@/gradebook";
+import { useEditProfile, useProfile } from "@/hooks/use-profile";
+import { useTranslator } from "@/hooks/use-translator";
+import { showNotice } from "@/stores/toast-store";
+
+export function ClearImagined() {
+  const profile = useProfile();
+  const editProfile = useEditProfile();
+  const { t } = useTranslator();
+  const [isAsking, setAsking] = useState(false);
+  const count = countImagined(profile);
+
+  async function clear(): Promise<void> {
+    if (!(await editProfile(clearImagined()))) return;
+    setAsking(false);
+    showNotice({ kind: "imaginedCleared" });
+  }
+
+  return (
+    <Section title={t("clear.heading")}>
+      {count === 0 && <Note text={t("clear.none")} />}
+      <Button
+        variant="secondary"
+        label={t("clear.button")}
+        disabled={count === 0}
+        onPress={() => setAsking(true)}
+      />
+      {isAsking && (
+        <Dialog
+          title={t("clear.title", { count })}
+          lines={[t("clear.body", { name: profile.name })]}
+          confirmLabel={t("clear.confirm")}
+          cancelLabel={t("action.cancel")}
+          onConfirm={clear}
+          onCancel={() => setAsking(false)}
+        />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,31 @@
+import { View, useWindowDimensions } from "react-native";
+import { Choice, Section } from "@/components/ui";
+import { changeSettings } from "@/gradebook";
+import { useTranslator } from "@/hooks/use-translator";
+import { LANGUAGES, LANGUAGE_PACKS } from "@/i18n";
+import { commit } from "@/stores/snapshot-store";
+
+export function LanguagePicker() {
+  const { t, language: current } = useTranslator();
+  const { fontScale } = useWindowDimensions();
+  const title = t("settings.language");
+  return (
+    <Section title={title}>
+      <View
+        role="radiogroup"
+        aria-label={title}
+        className="flex-row flex-wrap justify-between gap-y-2"
+      >
+        {LANGUAGES.map((language) => (
+          <Choice
+            key={language}
+            label={LANGUAGE_PACKS[language].ownName}
+            isChosen={language === current}
+            onPress={() => void commit(changeSettings({ language }))}
+            className={fontScale > 1.15 ? "w-full" : "w-[48.8%]"}
+          />
+        ))}
+      </View>
+    </Section>
+  );
+}

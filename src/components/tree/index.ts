@@ -1,0 +1,3 @@
+export { deletionQuestion } from "./deletion-question";
+export { EditBranchButton } from "./edit-branch-button";
+export { GroupView } from "./group-view";

@@ -1,0 +1,38 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { AppText } from "./app-text";
+import { Button } from "./button";
+import { Icon } from "./icon";
+
+interface BannerProps {
+  message: string;
+  isWarning?: boolean;
+  action?: { label: string; onPress: () => void };
+  children?: ReactNode;
+}
+
+export function Banner({
+  message,
+  isWarning = false,
+  action,
+  children,
+}: BannerProps) {
+  const colour = isWarning ? "warn" : "muted";
+  return (
+    <View
+      className={`gap-2 rounded-xl p-3 ${isWarning ? "bg-warn-tint" : "border border-line bg-surface"}`}
+    >
+      <View role={isWarning ? "alert" : undefined} className="flex-row gap-2">
+        <Icon
+          name={isWarning ? "warning-outline" : "information-circle-outline"}
+          colour={colour}
+        />
+        <AppText variant="small" colour={colour} className="flex-1">
+          {message}
+        </AppText>
+      </View>
+      {children}
+      {action && <Button variant="compact" {...action} />}
+    </View>
+  );
+}

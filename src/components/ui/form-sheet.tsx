@@ -1,0 +1,87 @@
+import { useState, type ReactNode } from "react";
+import { Keyboard } from "react-native";
+import { useTranslator } from "@/hooks/use-translator";
+import { Button } from "./button";
+import type { Question } from "./dialog";
+import { Sheet } from "./sheet";
+
+export interface Removal {
+  onRemove: () => void;
+  /** What to ask first. None where there is Undo. */
+  confirmation?: Pick<Question, "title" | "lines">;
+}
+
+interface FormSheetProps {
+  title: string;
+  form: { isDirty: boolean; submit: () => void };
+  onClose: () => void;
+  removal?: Removal;
+  children: ReactNode;
+}
+
+/** An editor: Save, Delete, and a question before anything typed or stored is lost. */
+export function FormSheet({
+  title,
+  form,
+  onClose,
+  removal,
+  children,
+}: FormSheetProps) {
+  const { t } = useTranslator();
+  const [asking, setAsking] = useState<"discard" | "remove" | null>(null);
+  const onCancel = () => setAsking(null);
+
+  function ask(about: "discard" | "remove"): void {
+    Keyboard.dismiss();
+    setAsking(about);
+  }
+
+  let question: Question | undefined;
+  if (asking === "discard") {
+    question = {
+      title: t("discard.title"),
+      lines: [t("discard.body")],
+      confirmLabel: t("action.discard"),
+      cancelLabel: t("discard.keep"),
+      onConfirm: onClose,
+      onCancel,
+    };
+  } else if (asking === "remove" && removal?.confirmation) {
+    question = {
+      ...removal.confirmation,
+      confirmLabel: t("action.delete"),
+      cancelLabel: t("action.cancel"),
+      onConfirm: removal.onRemove,
+      onCancel,
+    };
+  }
+
+  return (
+    <Sheet
+      title={title}
+      question={question}
+      onClose={form.isDirty ? () => ask("discard") : onClose}
+      footer={
+        <>
+          {removal && (
+            <Button
+              variant="danger"
+              label={t("action.delete")}
+              onPress={
+                removal.confirmation ? () => ask("remove") : removal.onRemove
+              }
+              className="grow"
+            />
+          )}
+          <Button
+            label={t("action.save")}
+            onPress={form.submit}
+            className="grow-[3]"
+          />
+        </>
+      }
+    >
+      {children}
+    </Sheet>
+  );
+}

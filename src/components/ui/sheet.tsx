@@ -1,0 +1,76 @@
+import type { ReactNode } from "react";
+import { Pressable, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useTranslator } from "@/hooks/use-translator";
+import { QuestionLayer, type Question } from "./dialog";
+import { FormScroll } from "./form-scroll";
+import { IconButton } from "./icon-button";
+import { Overlay } from "./overlay";
+import { Heading } from "./section";
+import { ToastHost } from "./toast-host";
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  /** Stays above the keyboard, under the scrolling body. */
+  footer: ReactNode;
+  question?: Question;
+  children: ReactNode;
+}
+
+export function Sheet({
+  title,
+  onClose,
+  footer,
+  question,
+  children,
+}: SheetProps) {
+  const { t } = useTranslator();
+  const insets = useSafeAreaInsets();
+  return (
+    <Overlay
+      label={title}
+      animation="slide"
+      onDismiss={question?.onCancel ?? onClose}
+    >
+      <View aria-hidden={question !== undefined} className="flex-1 bg-black/50">
+        <KeyboardAvoidingView
+          behavior="padding"
+          // The keyboard covers the home bar, so that inset is not kept above it.
+          keyboardVerticalOffset={-insets.bottom}
+          style={StyleSheet.absoluteFill}
+        >
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={onClose}
+            className="grow"
+            style={{ minHeight: insets.top + 16 }}
+          />
+          <View
+            className="w-full max-w-xl shrink self-center rounded-t-3xl border-t border-line bg-raised"
+            style={{ paddingBottom: insets.bottom }}
+          >
+            <View className="flex-row items-center justify-between gap-2 pe-2 ps-4 pt-2">
+              <Heading title={title} />
+              <IconButton
+                icon="close"
+                label={t("action.close")}
+                onPress={onClose}
+              />
+            </View>
+            <View className="shrink">
+              <FormScroll>{children}</FormScroll>
+              <ToastHost />
+            </View>
+            <View className="flex-row flex-wrap gap-2 border-t border-line px-4 py-2">
+              {footer}
+            </View>
+          </View>
+        </KeyboardAvoidingView>
+      </View>
+      {question && <QuestionLayer {...question} />}
+    </Overlay>
+  );
+}

@@ -1,0 +1,30 @@
+import { Pressable, View } from "react-native";
+import { AppText } from "./app-text";
+
+interface SwitchRowProps {
+  label: string;
+  value: boolean;
+  onChange: (value: boolean) => void;
+}
+
+/** Drawn here, since the phone's own switch mirrors only after a restart. */
+export function SwitchRow({ label, value, onChange }: SwitchRowProps) {
+  return (
+    <Pressable
+      role="switch"
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+      className="min-h-[52px] flex-row items-center gap-4 border-b border-line py-2 active:opacity-70"
+    >
+      <AppText className="flex-1">{label}</AppText>
+      <View
+        className={`h-8 w-[52px] flex-row items-center rounded-full border-2 px-0.5 ${value ? "justify-end border-accent bg-accent" : "justify-start border-outline bg-surface"}`}
+      >
+        <View
+          testID="switch-thumb"
+          className={`size-6 rounded-full ${value ? "bg-on-accent" : "bg-outline"}`}
+        />
+      </View>
+    </Pressable>
+  );
+}

@@ -1,0 +1,100 @@
+import { use, useEffect, useRef, useState, type ReactNode } from "react";
+import { TextInput, View, useWindowDimensions } from "react-native";
+import type { FieldState } from "@/hooks/use-form";
+import { usePalette } from "@/hooks/use-palette";
+import { useTranslator } from "@/hooks/use-translator";
+import { AppText } from "./app-text";
+import { RevealContext } from "./form-scroll";
+import { Note } from "./section";
+
+interface TextFieldProps extends FieldState<string> {
+  label: string;
+  hint?: string;
+  placeholder?: string;
+  isNumber?: boolean;
+  autoFocus?: boolean;
+  onSubmit?: () => void;
+}
+
+export function TextField({
+  label,
+  hint,
+  placeholder,
+  isNumber = false,
+  autoFocus = false,
+  onSubmit,
+  value,
+  onChange,
+  error,
+  focusRequest,
+}: TextFieldProps) {
+  const { isRtl } = useTranslator();
+  const palette = usePalette();
+  const reveal = use(RevealContext);
+  const box = useRef<View>(null);
+  const input = useRef<TextInput>(null);
+  const [isFocused, setFocused] = useState(false);
+
+  useEffect(() => {
+    if (focusRequest > 0) input.current?.focus();
+  }, [focusRequest]);
+
+  useEffect(() => {
+    if (!isFocused) return;
+    reveal(box.current);
+    return () => reveal(null);
+  }, [error, focusRequest, isFocused, reveal]);
+
+  const idleBorder = isFocused ? "border-ink" : "border-line";
+  return (
+    <View ref={box} collapsable={false} className="gap-1">
+      <AppText variant="label" colour="muted">
+        {label}
+      </AppText>
+      <TextInput
+        ref={input}
+        aria-label={label}
+        aria-invalid={error !== undefined}
+        value={value}
+        onChangeText={onChange}
+        onSubmitEditing={onSubmit}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
+        autoFocus={autoFocus}
+        selectTextOnFocus
+        autoComplete="off"
+        keyboardType={isNumber ? "decimal-pad" : "default"}
+        placeholder={placeholder}
+        placeholderTextColor={palette.muted}
+        className={`min-h-[52px] rounded-xl border bg-surface px-4 py-2 text-[16px] text-ink ${error ? "border-fail" : idleBorder}`}
+        // In a field, left and right are physical on every platform.
+        // eslint-disable-next-line no-restricted-syntax
+        style={{ textAlign: isRtl ? "right" : "left" }}
+      />
+      {error !== undefined && (
+        <AppText role="alert" aria-live="polite" variant="small" colour="fail">
+          {error}
+        </AppText>
+      )}
+      {hint !== undefined && <Note text={hint} />}
+    </View>
+  );
+}
+
+/** Two fields side by side, or one above the other when the phone's text is large. */
+export function FieldPair({ children }: { children: [ReactNode, ReactNode] }) {
+  const { fontScale } = useWindowDimensions();
+  if (fontScale > 1.15)
+    return (
+      <>
+        {children[0]}
+        {children[1]}
+      </>
+    );
+  return (
+    <View className="flex-row gap-2">
+      <View className="flex-1">{children[0]}</View>
+      <View className="flex-1">{children[1]}</View>
+    </View>
+  );
+}

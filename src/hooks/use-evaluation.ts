@@ -1,0 +1,25 @@
+import { evaluate, type Evaluation } from "@/engine";
+import { useSnapshotStore } from "@/stores/snapshot-store";
+import type { Profile } from "@/types/gradebook";
+import { useProfile } from "./use-profile";
+
+// All screens share the latest evaluation of each mode, so an edit is computed once.
+const latest = new Map<boolean, Evaluation>();
+
+function evaluateShared(profile: Profile, showImagined: boolean): Evaluation {
+  const evaluation = evaluate(profile, showImagined, latest.get(showImagined));
+  latest.set(showImagined, evaluation);
+  return evaluation;
+}
+
+export function useShowImagined(): boolean {
+  return useSnapshotStore(({ saved }) => saved.settings.showImagined);
+}
+
+export function useEvaluation(): Evaluation {
+  return evaluateShared(useProfile(), useShowImagined());
+}
+
+export function useRealEvaluation(): Evaluation {
+  return evaluateShared(useProfile(), false);
+}

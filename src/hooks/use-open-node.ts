@@ -1,0 +1,19 @@
+import { useNavigation } from "@react-navigation/native";
+import type { NativeStackNavigationProp } from "@react-navigation/native-stack";
+import type { Branch, NodePath } from "@/types/gradebook";
+import type { ResultsRoutes } from "@/types/navigation";
+
+const ROUTE_BY_KIND = {
+  period: "Period",
+  unit: "Unit",
+  subject: "Subject",
+} as const;
+
+export function useResultsNavigation() {
+  return useNavigation<NativeStackNavigationProp<ResultsRoutes>>();
+}
+
+export function useOpenNode(): (kind: Branch["kind"], path: NodePath) => void {
+  const navigation = useResultsNavigation();
+  return (kind, path) => navigation.navigate(ROUTE_BY_KIND[kind], { path });
+}

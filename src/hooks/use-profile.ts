@@ -1,0 +1,28 @@
+import { createContext, use, useMemo } from "react";
+import { activeProfile, inProfile, type ProfileEdit } from "@/gradebook";
+import { commit, useSnapshotStore } from "@/stores/snapshot-store";
+import { useUndoStore } from "@/stores/undo-store";
+import type { Profile } from "@/types/gradebook";
+
+export const ProfileContext = createContext<Profile | null>(null);
+
+/** The active profile as the student sees it: without the assessments that wait for Undo. */
+export function useVisibleProfile(): Profile | undefined {
+  const saved = useSnapshotStore((state) => state.saved);
+  const hidden = useUndoStore((state) => state.hidden);
+  return useMemo(
+    () => activeProfile(hidden.reduce((rest, { edit }) => edit(rest), saved)),
+    [hidden, saved],
+  );
+}
+
+export function useProfile(): Profile {
+  const profile = use(ProfileContext);
+  if (!profile) throw new Error("This screen is shown only with a profile");
+  return profile;
+}
+
+export function useEditProfile(): (edit: ProfileEdit) => Promise<boolean> {
+  const { id } = useProfile();
+  return (edit) => commit(inProfile(id, edit));
+}

@@ -1,0 +1,38 @@
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import type { ComponentType } from "react";
+import { useProfile } from "@/hooks/use-profile";
+import { DetailScreen } from "@/screens/detail-screen";
+import { ExamScreen } from "@/screens/exam-screen";
+import { PrioritiesScreen } from "@/screens/priorities-screen";
+import { YearScreen } from "@/screens/year-screen";
+import type { ResultsRoutes } from "@/types/navigation";
+import { guardScreen } from "./guard-screen";
+
+const Stack = createNativeStackNavigator<ResultsRoutes>();
+
+function ResultsStack({ start }: { start: ComponentType }) {
+  const { id } = useProfile();
+  return (
+    <Stack.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={guardScreen}
+    >
+      <Stack.Screen name="Start" component={start} />
+      {/* Switching profile closes the other profile's screens. */}
+      <Stack.Group navigationKey={id}>
+        <Stack.Screen name="Period" component={DetailScreen} />
+        <Stack.Screen name="Unit" component={DetailScreen} />
+        <Stack.Screen name="Subject" component={DetailScreen} />
+        <Stack.Screen name="Exam" component={ExamScreen} />
+      </Stack.Group>
+    </Stack.Navigator>
+  );
+}
+
+export function YearStack() {
+  return <ResultsStack start={YearScreen} />;
+}
+
+export function PrioritiesStack() {
+  return <ResultsStack start={PrioritiesScreen} />;
+}

@@ -1,0 +1,77 @@
+import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
+import { Pressable, View } from "react-native";
+import { AppText, Icon, type IconName } from "@/components/ui";
+import { useTranslator } from "@/hooks/use-translator";
+import type { TabRoutes } from "@/types/navigation";
+
+const ICONS: Record<keyof TabRoutes, IconName> = {
+  Year: "school-outline",
+  Priorities: "flag-outline",
+  Rules: "options-outline",
+  Settings: "settings-outline",
+};
+
+/** The stock bar has a fixed height, which clips Arabic and large text. This one grows. */
+export function TabBar({
+  state,
+  descriptors,
+  navigation,
+  insets,
+}: BottomTabBarProps) {
+  const { t } = useTranslator();
+  return (
+    <View
+      role="tablist"
+      className="flex-row border-t border-line bg-page"
+      style={{ paddingBottom: insets.bottom }}
+    >
+      {state.routes.map(({ key, name: route }, index) => {
+        const name = route as keyof TabRoutes;
+        const isCurrent = index === state.index;
+        const colour = isCurrent ? "ink" : "muted";
+        const badge = descriptors[key]?.options.tabBarBadge;
+        return (
+          <Pressable
+            key={key}
+            role="tab"
+            aria-selected={isCurrent}
+            aria-label={t(badge ? "tab.rulesUnsaved" : `tab.${name}`)}
+            onPress={() => {
+              // A stack hears this, and goes back to its start if its tab is the current one.
+              navigation.emit({
+                type: "tabPress",
+                target: key,
+                canPreventDefault: true,
+              });
+              if (!isCurrent) navigation.navigate(name);
+            }}
+            className="min-h-[60px] grow basis-auto items-center justify-center py-1 active:opacity-60"
+          >
+            <View
+              className={`w-14 items-center rounded-full py-1 ${isCurrent ? "bg-accent" : "bg-page"}`}
+            >
+              <Icon
+                name={ICONS[name]}
+                size={22}
+                colour={isCurrent ? "on-accent" : colour}
+              />
+              {badge !== undefined && (
+                <View className="absolute -top-1 end-0 rounded-full bg-page">
+                  <Icon name="alert-circle" size={18} colour="warn" />
+                </View>
+              )}
+            </View>
+            <AppText
+              centred
+              variant="tag"
+              colour={colour}
+              maxFontSizeMultiplier={1.3}
+            >
+              {t(`tab.${name}`)}
+            </AppText>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,38 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { enableScreens } from "react-native-screens";
+import { ProfileContext, useVisibleProfile } from "@/hooks/use-profile";
+import { RulesScreen } from "@/screens/rules-screen";
+import { SettingsScreen } from "@/screens/settings-screen";
+import type { TabRoutes } from "@/types/navigation";
+import { guardScreen } from "./guard-screen";
+import { PrioritiesStack, YearStack } from "./results-stack";
+import { TabBar } from "./tab-bar";
+
+// Already so on phones. In a browser, it takes the other tabs out of the page's layout and focus order.
+enableScreens();
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+export function Tabs() {
+  const profile = useVisibleProfile();
+  if (!profile) return null;
+  return (
+    <ProfileContext value={profile}>
+      <Tab.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={guardScreen}
+        tabBar={(props) => <TabBar {...props} />}
+      >
+        <Tab.Screen name="Year" component={YearStack} />
+        <Tab.Screen name="Priorities" component={PrioritiesStack} />
+        {/* One profile's unsaved rules must not reach another. */}
+        <Tab.Screen
+          name="Rules"
+          component={RulesScreen}
+          navigationKey={profile.id}
+        />
+        <Tab.Screen name="Settings" component={SettingsScreen} />
+      </Tab.Navigator>
+    </ProfileContext>
+  );
+}

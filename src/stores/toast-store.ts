@@ -1,0 +1,40 @@
+import { create } from "zustand";
+import { NOTICE_MS } from "@/constants/defaults";
+import type { RefusalReason } from "@/gradebook";
+
+export type Notice =
+  | { kind: "saveFailed" | "rulesSaved" | "rulesUnsaved" | "imaginedCleared" }
+  | { kind: "refused"; reason: RefusalReason };
+
+interface ToastState {
+  notice: Notice | null;
+  /** Every place that can draw a toast. The last one is on top, and draws it. */
+  hosts: string[];
+}
+
+export const useToastStore = create<ToastState>(() => ({
+  notice: null,
+  hosts: [],
+}));
+
+let timer: ReturnType<typeof setTimeout> | undefined;
+
+export function clearNotice(): void {
+  clearTimeout(timer);
+  useToastStore.setState({ notice: null });
+}
+
+export function showNotice(notice: Notice): void {
+  clearTimeout(timer);
+  timer = setTimeout(clearNotice, NOTICE_MS);
+  useToastStore.setState({ notice });
+}
+
+/** Returns the function that takes the host away again. */
+export function addToastHost(id: string): () => void {
+  useToastStore.setState(({ hosts }) => ({ hosts: [...hosts, id] }));
+  return () =>
+    useToastStore.setState(({ hosts }) => ({
+      hosts: hosts.filter((host) => host !== id),
+    }));
+}

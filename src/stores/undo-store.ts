@@ -1,0 +1,74 @@
+import { create } from "zustand";
+import { UNDO_WINDOW_MS } from "@/constants/defaults";
+import { inProfile, removeAssessment, type Edit } from "@/gradebook";
+import type { Assessment, NodePath } from "@/types/gradebook";
+import { commit } from "./snapshot-store";
+
+/** An assessment that is hidden but still in the saved snapshot, where Undo finds it in its place. */
+export interface Deletion {
+  id: string;
+  name: string;
+  edit: Edit;
+  timer: ReturnType<typeof setTimeout>;
+}
+
+interface UndoState {
+  hidden: Deletion[];
+  /** Those of `hidden` whose write has not begun, oldest first. */
+  undoable: Deletion[];
+}
+
+export const useUndoStore = create<UndoState>(() => ({
+  hidden: [],
+  undoable: [],
+}));
+
+const except = (deletions: Deletion[], gone: Deletion) =>
+  deletions.filter((deletion) => deletion !== gone);
+
+function closeWindow(deletion: Deletion): void {
+  clearTimeout(deletion.timer);
+  useUndoStore.setState(({ undoable }) => ({
+    undoable: except(undoable, deletion),
+  }));
+}
+
+function stopHiding(deletion: Deletion): void {
+  useUndoStore.setState(({ hidden }) => ({ hidden: except(hidden, deletion) }));
+}
+
+async function writeDeletion(deletion: Deletion): Promise<void> {
+  closeWindow(deletion);
+  await commit(deletion.edit);
+  // If the write failed, this is what brings the row back.
+  stopHiding(deletion);
+}
+
+export function deleteWithUndo(
+  profileId: string,
+  subject: NodePath,
+  { id, name }: Pick<Assessment, "id" | "name">,
+): void {
+  const { hidden, undoable } = useUndoStore.getState();
+  if (hidden.some((deletion) => deletion.id === id)) return;
+  const deletion: Deletion = {
+    id,
+    name,
+    edit: inProfile(profileId, removeAssessment(subject, id)),
+    timer: setTimeout(() => void writeDeletion(deletion), UNDO_WINDOW_MS),
+  };
+  useUndoStore.setState({
+    hidden: [...hidden, deletion],
+    undoable: [...undoable, deletion],
+  });
+}
+
+export function undoDeletion(deletion: Deletion): void {
+  if (!useUndoStore.getState().undoable.includes(deletion)) return;
+  closeWindow(deletion);
+  stopHiding(deletion);
+}
+
+export async function writePendingDeletions(): Promise<void> {
+  await Promise.all(useUndoStore.getState().undoable.map(writeDeletion));
+}
