@@ -39,7 +39,7 @@ export interface ExamResult {
   reason: StatusReason;
   provisional: boolean;
   /** What the bands' needed marks are to be scored on. */
-  left: "nothing" | "papers" | "papersIfHeld" | "continuous" | "both";
+  scoredOn: "nothing" | "papers" | "papersIfHeld" | "continuous" | "both";
   honours: BandResult | null;
   bands: BandResult[];
 }
@@ -87,7 +87,7 @@ function whatIsLeft(
   rules: RuleSet,
   year: Tally,
   papers: Tally,
-): ExamResult["left"] {
+): ExamResult["scoredOn"] {
   const papersLeft = rules.finalWeightPct > 0 && papers.leftCount > 0;
   if (rules.ccWeightPct === 0) return papersLeft ? "papers" : "nothing";
   if (year.average === null) return papersLeft ? "both" : "continuous";
@@ -143,7 +143,7 @@ export function evaluateExam({
     status: STATUS_BY_RULE[reason.rule],
     reason,
     provisional: sides.some(({ provisional }) => provisional),
-    left: whatIsLeft(rules, year.tally, papers),
+    scoredOn: whatIsLeft(rules, year.tally, papers),
     honours: bands.filter(({ reached }) => reached).pop() ?? null,
     bands,
   };

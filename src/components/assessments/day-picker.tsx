@@ -9,7 +9,7 @@ import { useTranslator } from "@/hooks/use-translator";
 import { calendarWords, spellDay, spellMonth, today } from "@/i18n";
 
 const THEME = { calendarBackground: "transparent", weekVerticalMargin: 0 };
-const EDGE_TO_EDGE = { paddingLeft: 0, paddingRight: 0 };
+const EDGE_TO_EDGE = { paddingStart: 0, paddingEnd: 0 };
 
 interface MonthHeaderProps {
   month: XDate;

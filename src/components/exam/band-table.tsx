@@ -52,7 +52,7 @@ export function BandTable({ exam }: { exam: ExamResult }) {
   const { t } = useTranslator();
   return (
     <Section title={t("exam.bands")}>
-      <Note text={t(`exam.left.${exam.left}`)} />
+      <Note text={t(`exam.left.${exam.scoredOn}`)} />
       <View role="list">
         {exam.bands.map((band) => (
           <BandRow key={band.band} exam={exam} band={band} />

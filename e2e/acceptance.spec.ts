@@ -1,0 +1,167 @@
+import { expect, test } from "./support/test";
+
+async function enterUnitExample(student) {
+  await student.start("university");
+  await student.enterUnit();
+  await student.addGradedSubject("Maths", "2", "7");
+  await student.addGradedSubject("Physics", "3", "15");
+}
+
+async function enterHalfGradedSubject(student, grade) {
+  await student.start("university");
+  await student.enterSubject();
+  await student.choose("Percentages");
+  await student.add("assessment", {
+    "field.realGrade": grade,
+    "field.weight.percent": "50",
+  });
+  await student.press("add.assessment");
+  await expect(student.field("field.weight.percent")).toHaveValue("50");
+  await student.saveSheet({ "field.name": "Final" });
+}
+
+async function openExamRules(student) {
+  await student.tab("Rules");
+  await student.flip("exam.title");
+}
+
+test.beforeEach(({ student }) => student.launch());
+
+test("1. first launch", async ({ student }) => {
+  await expect(student.text(student.t("disclaimer"))).toBeVisible();
+  await student.choose("English");
+  await student.start("university");
+  await expect(student.text("Add your first semester")).toBeVisible();
+  await student.expectCard("—", "Incomplete");
+});
+
+test("2. unit pass example", async ({ student }) => {
+  await enterUnitExample(student);
+  await student.expectCard(
+    "11.80",
+    "Passed by compensation",
+    "on the grades entered",
+    "Maths (7.00) is offset by the unit's average.",
+  );
+});
+
+test("3. compensation off", async ({ student }) => {
+  await enterUnitExample(student);
+  await student.tab("Rules");
+  await student.flip("rules.withinUnit");
+  await student.saveRules();
+  await student.tab("Year");
+  await student.expectCard(
+    "11.80",
+    "Failed",
+    "Compensation is off and Maths is under 10.",
+  );
+});
+
+test("4. floor grade", async ({ student }) => {
+  await enterUnitExample(student);
+  await student.tab("Rules");
+  await student.fill({ "rules.floor": "8" });
+  await student.saveRules();
+  await student.tab("Year");
+  await student.expectCard(
+    "Blocked by floor",
+    "Maths (7.00) is under the floor of 8.",
+  );
+});
+
+test("5. imagined grade", async ({ student }) => {
+  await enterHalfGradedSubject(student, "8");
+  await student.open("Final");
+  await student.saveSheet({ "field.imaginedGrade": "12" });
+  await student.expectCard("10.00", "Simulated", "8.00", "+2.00 imagined");
+  await student.choose("Real only");
+  await expect(student.card).not.toContainText("Simulated");
+  await student.expectCard("8.00", "Failed", "so far");
+});
+
+test("6. percent validation", async ({ student, page }) => {
+  await student.start("university");
+  await student.enterSubject();
+  await student.choose("Percentages");
+  await student.add("assessment", { "field.weight.percent": "40" });
+  await student.add("assessment", { "field.weight.percent": "40" });
+  await expect(page.getByRole("alert")).toContainText("The weights total 80%");
+});
+
+test("7. needed average", async ({ student }) => {
+  await enterHalfGradedSubject(student, "6");
+  await student.tab("Priorities");
+  await expect(student.row("Maths")).toContainText("You need 14.00");
+  await expect(student.row("Maths")).toContainText("Focus");
+});
+
+test("8. exam mode", async ({ student }) => {
+  await student.start("secondary");
+  await student.add("term");
+  await student.open("Term 1");
+  await student.add("subject");
+  await student.open("Subject 1");
+  await student.add("assessment", { "field.realGrade": "12" });
+  await openExamRules(student);
+  await student.fill({ "rules.ccWeight": "40", "rules.finalWeight": "60" });
+  await student.saveRules();
+  await student.tab("Year");
+  await student.press("action.back");
+  await student.press("action.back");
+  await student.press("exam.title");
+  await student.add("paper", { "field.imaginedGrade": "14" });
+  await student.expectCard("13.20", "Honours band 12: Fairly good");
+});
+
+test("9. exam weight sum", async ({ student, page }) => {
+  await student.start("secondary");
+  await openExamRules(student);
+  await expect(student.button("Save")).toBeEnabled();
+  await student.fill({ "rules.ccWeight": "50", "rules.finalWeight": "60" });
+  await expect(student.button("Save")).toBeDisabled();
+  await expect(page.getByRole("alert")).toHaveText(
+    "The two percentages must total 100. They total 110%.",
+  );
+});
+
+test("10. Arabic layout", async ({ student, page }) => {
+  await enterUnitExample(student);
+  await student.tab("Settings");
+  await student.choose("العربية");
+  student.language = "ar";
+  await Promise.all([page.waitForEvent("load"), student.press("restart.now")]);
+
+  await student.open("S1", "Sciences");
+  await student.expectCard("11.80", student.t("status.unit.passedByCompensation"));
+  await expect(page.locator("html")).toHaveAttribute("dir", "rtl");
+  const back = await student.button(student.t("action.back")).boundingBox();
+  expect(back.x).toBeGreaterThan(300);
+});
+
+test("11. offline persistence", async ({ student, page, context }) => {
+  await expect(student.button("Start")).toBeVisible();
+  await context.setOffline(true);
+  await enterUnitExample(student);
+  await student.expectCard("11.80");
+
+  // A phone has the app installed. A browser has to load the page again.
+  await context.setOffline(false);
+  await page.reload();
+  await student.open("S1", "Sciences");
+  await student.expectCard("11.80");
+  await expect(student.row("Maths")).toContainText("7.00");
+  await expect(student.row("Physics")).toContainText("15.00");
+});
+
+test("12. undo delete", async ({ student }) => {
+  await student.start("university");
+  await student.enterSubject();
+  await student.add("assessment", { "field.realGrade": "13" });
+  await student.swipe(student.row("Assessment 1"), "left");
+  await expect(student.row("Assessment 1")).toBeHidden();
+  await student.expectCard("—");
+  await student.press("action.undo");
+  await expect(student.row("Assessment 1")).toBeVisible();
+  await student.expectCard("13.00");
+});

@@ -1,0 +1,149 @@
+import { expect, type Locator, type Page } from "@playwright/test";
+import { translatorFor } from "@/i18n";
+import { seed } from "../../scripts/browser/built-app";
+
+/** Uses the app as a student would: by what its controls are, and what they are called. */
+export class Student {
+  language = "en";
+
+  constructor(
+    readonly page: Page,
+    readonly url: string,
+  ) {}
+
+  t = (key, params?) => translatorFor(this.language).t(key, params);
+
+  async launch(profiles?, language = "en") {
+    this.language = language;
+    if (profiles) await seed(this.page, profiles, language);
+    await this.page.goto(this.url);
+  }
+
+  button(name: string) {
+    return this.page.getByRole("button", { name, exact: true });
+  }
+
+  field(key: string) {
+    return this.page.getByRole("textbox", { name: this.t(key), exact: true });
+  }
+
+  text(text: string | RegExp) {
+    return this.page.getByText(text, { exact: true }).filter({ visible: true });
+  }
+
+  /** A row's name starts with the item's own. */
+  row(name: string) {
+    const escaped = name.replace(/[.*+?^${}()|[\]\\]/g, "\\$&");
+    return this.page.getByRole("button", {
+      name: new RegExp(`^\u2068?${escaped}\u2069? `),
+    });
+  }
+
+  get card() {
+    return this.page.getByRole("region");
+  }
+
+  get sheet() {
+    return this.page.getByRole("dialog");
+  }
+
+  async expectCard(...texts: string[]) {
+    for (const text of texts) {
+      await expect(this.card.getByText(text, { exact: true })).toBeVisible();
+    }
+  }
+
+  press(key: string, params?) {
+    return this.button(this.t(key, params)).click();
+  }
+
+  choose(name: string) {
+    return this.page.getByRole("radio", { name }).click();
+  }
+
+  flip(key: string) {
+    return this.page.getByRole("switch", { name: this.t(key) }).click();
+  }
+
+  tab(name: string) {
+    return this.page.getByRole("tab", { name: this.t(`tab.${name}`) }).click();
+  }
+
+  async open(...names: string[]) {
+    for (const name of names) await this.row(name).click();
+  }
+
+  async fill(values: Record<string, string>) {
+    for (const [key, value] of Object.entries(values)) {
+      await this.field(key).fill(value);
+    }
+  }
+
+  async saveSheet(values: Record<string, string> = {}) {
+    await expect(this.sheet).toBeVisible();
+    await this.fill(values);
+    await this.press("action.save");
+    await expect(this.sheet).toBeHidden();
+  }
+
+  async add(noun: string, values: Record<string, string> = {}) {
+    await this.press(`add.${noun}`);
+    await this.saveSheet(values);
+  }
+
+  async saveRules() {
+    await this.press("action.save");
+    await expect(this.text(this.t("toast.rulesSaved"))).toBeVisible();
+  }
+
+  async start(type: "university" | "secondary") {
+    await this.choose(this.t(`profile.${type}`));
+    await this.press("welcome.start");
+  }
+
+  /** From an empty university year to its first unit. */
+  async enterUnit() {
+    await this.add("semester", { "field.name": "S1" });
+    await this.open("S1");
+    await this.add("unit", { "field.name": "Sciences" });
+    await this.open("Sciences");
+  }
+
+  /** From an empty university year to a subject with no assessment. */
+  async enterSubject() {
+    await this.enterUnit();
+    await this.add("course", { "field.name": "Maths" });
+    await this.open("Maths");
+  }
+
+  async addGradedSubject(name: string, coefficient: string, grade: string) {
+    await this.add("course", {
+      "field.name": name,
+      "field.weight.subject": coefficient,
+    });
+    await this.open(name);
+    await this.add("assessment", { "field.realGrade": grade });
+    await this.press("action.back");
+  }
+
+  /** A finger's swipe, sent as touch events. */
+  async swipe(target: Locator, towards: "left" | "right") {
+    await target.scrollIntoViewIfNeeded();
+    const box = (await target.boundingBox())!;
+    const y = box.y + box.height / 2;
+    const sign = towards === "left" ? -1 : 1;
+    const from = box.x + box.width / 2 - sign * 90;
+    const session = await this.page.context().newCDPSession(this.page);
+    const touch = (type, touchPoints) =>
+      session.send("Input.dispatchTouchEvent", { type, touchPoints });
+    await touch("touchStart", [{ x: from, y }]);
+    for (let step = 1; step <= 10; step++) {
+      await touch("touchMove", [{ x: from + sign * step * 18, y }]);
+    }
+    await touch("touchEnd", []);
+  }
+
+  stored() {
+    return this.page.evaluate(() => JSON.stringify({ ...localStorage }));
+  }
+}

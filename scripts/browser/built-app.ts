@@ -1,0 +1,57 @@
+import { chromium, type Browser, type Page } from "@playwright/test";
+import { createServer } from "node:http";
+import type { AddressInfo } from "node:net";
+import sirv from "sirv";
+import { defaultSettings } from "@/gradebook";
+import { createStorage } from "@/services/storage";
+import type { Profile } from "@/types/gradebook";
+import type { Language } from "@/types/snapshot";
+import { launchOptions } from "./chromium";
+
+export const PHONE = {
+  viewport: { width: 390, height: 844 },
+  hasTouch: true,
+  isMobile: true,
+};
+
+/** Serves `dist/` on a free port of this machine. */
+export async function serveBuild() {
+  const server = createServer(sirv("dist"));
+  await new Promise<void>((resolve) => server.listen(0, "127.0.0.1", resolve));
+  const { port } = server.address() as AddressInfo;
+  return { url: `http://127.0.0.1:${port}/`, close: () => server.close() };
+}
+
+export async function withBuiltApp<Result>(
+  use: (browser: Browser, url: string) => Promise<Result>,
+): Promise<Result> {
+  const server = await serveBuild();
+  const browser = await chromium.launch(launchOptions());
+  try {
+    return await use(browser, server.url);
+  } finally {
+    await browser.close();
+    server.close();
+  }
+}
+
+/** Makes the page's first launch find these profiles, written by the app's own storage code. */
+export async function seed(
+  page: Page,
+  profiles: Profile[],
+  language: Language,
+): Promise<void> {
+  const entries: [string, string][] = [];
+  const settings = defaultSettings(language);
+  const recorder = {
+    getAllKeys: async () => [],
+    getItem: async () => null,
+    setItem: async (key: string, value: string) => void entries.push([key, value]),
+    multiRemove: async () => undefined,
+  };
+  await createStorage(recorder, () => settings).save({ settings, profiles });
+  await page.addInitScript((pairs) => {
+    if (localStorage.length > 0) return;
+    for (const [key, value] of pairs) localStorage.setItem(key, value);
+  }, entries);
+}

@@ -1,0 +1,63 @@
+// Small builders for years that are written out by hand: in tests and in the screenshots.
+import { DEFAULT_RULES } from "@/constants/defaults";
+import type {
+  Assessment,
+  Branch,
+  Period,
+  Profile,
+  RuleSet,
+  Subject,
+  Unit,
+} from "@/types/gradebook";
+
+let lastId = 0;
+const named = (name: string) => ({ id: `id${++lastId}`, name });
+
+export function assessment(
+  name: string,
+  realGrade: number | null,
+  fields: Partial<Assessment> = {},
+): Assessment {
+  const defaults = { weight: 1, maxScore: 20, imaginedGrade: null, date: null };
+  return { ...named(name), realGrade, ...defaults, ...fields };
+}
+
+export function subject(
+  name: string,
+  assessments: Assessment[],
+  fields: Partial<Subject> = {},
+): Subject {
+  const defaults = { weight: 1, weightMode: "coef" } as const;
+  return { kind: "subject", ...named(name), assessments, ...defaults, ...fields };
+}
+
+export function unit(
+  name: string,
+  children: Subject[],
+  fields: Partial<Unit> = {},
+): Unit {
+  const defaults = { weight: 6, passThreshold: null };
+  return { kind: "unit", ...named(name), children, ...defaults, ...fields };
+}
+
+export function period(name: string, children: Branch[]): Period {
+  return { kind: "period", ...named(name), weight: 1, children };
+}
+
+export function year(
+  name: string,
+  children: Period[],
+  { rules, ...fields }: Partial<Omit<Profile, "rules">> & { rules?: Partial<RuleSet> } = {},
+): Profile {
+  return {
+    kind: "year",
+    ...named(name),
+    type: "university",
+    scale: 20,
+    createdAt: new Date(Date.UTC(2026, 8, 1, 0, 0, lastId)).toISOString(),
+    rules: { ...DEFAULT_RULES, ...rules },
+    children,
+    papers: [],
+    ...fields,
+  };
+}
