@@ -66,7 +66,12 @@ const INTERFACE_RULES = [
 ];
 
 const noReact = {
-  patterns: [{ regex: "^(react|expo|@react|@expo|zustand)", message: "This folder is pure." }],
+  patterns: [
+    {
+      regex: "^(react|expo|@react|@expo|zustand)",
+      message: "This folder is pure.",
+    },
+  ],
 };
 
 module.exports = defineConfig([
@@ -76,7 +81,10 @@ module.exports = defineConfig([
     files: ["**/*.{ts,tsx}"],
     rules: {
       "@typescript-eslint/no-explicit-any": "error",
-      "@typescript-eslint/no-unused-vars": ["error", { ignoreRestSiblings: true }],
+      "@typescript-eslint/no-unused-vars": [
+        "error",
+        { ignoreRestSiblings: true },
+      ],
     },
   },
   {

@@ -133,7 +133,10 @@ test("10. Arabic layout", async ({ student, page }) => {
   await Promise.all([page.waitForEvent("load"), student.press("restart.now")]);
 
   await student.open("S1", "Sciences");
-  await student.expectCard("11.80", student.t("status.unit.passedByCompensation"));
+  await student.expectCard(
+    "11.80",
+    student.t("status.unit.passedByCompensation"),
+  );
   await expect(page.locator("html")).toHaveAttribute("dir", "rtl");
   const back = await student.button(student.t("action.back")).boundingBox();
   expect(back.x).toBeGreaterThan(300);

@@ -5,24 +5,27 @@ import { SafeAreaProvider } from "react-native-safe-area-context";
 import { CrashGuard, RestartPrompt } from "@/components/feedback";
 import { Directed } from "@/components/ui";
 import { useLaunch } from "@/hooks/use-launch";
-import { useTranslator } from "@/hooks/use-translator";
+import { TranslatorContext } from "@/hooks/use-translator";
+import { translatorFor } from "@/i18n";
 import { RootNavigator } from "@/navigation/root-navigator";
 
 export function App() {
-  const isReady = useLaunch();
-  const { isRtl } = useTranslator();
-  if (!isReady) return null;
+  const language = useLaunch();
+  if (!language) return null;
+  const translator = translatorFor(language);
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <KeyboardProvider>
-          <Directed isRtl={isRtl} className="flex-1 bg-page">
-            <StatusBar style="auto" />
-            <CrashGuard>
-              <RootNavigator />
-            </CrashGuard>
-            <RestartPrompt />
-          </Directed>
+          <TranslatorContext value={translator}>
+            <Directed isRtl={translator.isRtl} className="flex-1 bg-page">
+              <StatusBar style="auto" />
+              <CrashGuard>
+                <RootNavigator />
+              </CrashGuard>
+              <RestartPrompt />
+            </Directed>
+          </TranslatorContext>
         </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

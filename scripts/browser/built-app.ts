@@ -46,7 +46,8 @@ export async function seed(
   const recorder = {
     getAllKeys: async () => [],
     getItem: async () => null,
-    setItem: async (key: string, value: string) => void entries.push([key, value]),
+    setItem: async (key: string, value: string) =>
+      void entries.push([key, value]),
     multiRemove: async () => undefined,
   };
   await createStorage(recorder, () => settings).save({ settings, profiles });

@@ -28,7 +28,13 @@ export function subject(
   fields: Partial<Subject> = {},
 ): Subject {
   const defaults = { weight: 1, weightMode: "coef" } as const;
-  return { kind: "subject", ...named(name), assessments, ...defaults, ...fields };
+  return {
+    kind: "subject",
+    ...named(name),
+    assessments,
+    ...defaults,
+    ...fields,
+  };
 }
 
 export function unit(
@@ -47,7 +53,10 @@ export function period(name: string, children: Branch[]): Period {
 export function year(
   name: string,
   children: Period[],
-  { rules, ...fields }: Partial<Omit<Profile, "rules">> & { rules?: Partial<RuleSet> } = {},
+  {
+    rules,
+    ...fields
+  }: Partial<Omit<Profile, "rules">> & { rules?: Partial<RuleSet> } = {},
 ): Profile {
   return {
     kind: "year",

@@ -22,4 +22,5 @@ export const DEFAULT_WEIGHT = {
 } as const;
 
 export const UNDO_WINDOW_MS = 5_000;
-export const NOTICE_MS = 6_000;
+export const CONFIRMATION_MS = 2_500;
+export const WARNING_MS = 7_000;

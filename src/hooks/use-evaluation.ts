@@ -1,5 +1,6 @@
+import { createContext, use } from "react";
 import { evaluate, type Evaluation } from "@/engine";
-import { useSnapshotStore } from "@/stores/snapshot-store";
+
 import type { Profile } from "@/types/gradebook";
 import { useProfile } from "./use-profile";
 
@@ -12,8 +13,10 @@ function evaluateShared(profile: Profile, showImagined: boolean): Evaluation {
   return evaluation;
 }
 
+export const ShowImaginedContext = createContext(true);
+
 export function useShowImagined(): boolean {
-  return useSnapshotStore(({ saved }) => saved.settings.showImagined);
+  return use(ShowImaginedContext);
 }
 
 export function useEvaluation(): Evaluation {

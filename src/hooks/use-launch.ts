@@ -6,15 +6,15 @@ import { AppState } from "react-native";
 import { applyLayoutDirection } from "@/services/layout-direction";
 import { loadSnapshot, useSnapshotStore } from "@/stores/snapshot-store";
 import { writePendingDeletions } from "@/stores/undo-store";
-import { useTranslator } from "./use-translator";
+import type { Language } from "@/types/snapshot";
 
 void SplashScreen.preventAutoHideAsync();
 
-/** Loads the data behind the splash screen. True once the first frame can be the right one. */
-export function useLaunch(): boolean {
+/** Loads the data behind the splash screen. Gives the language once the first frame can be the right one. */
+export function useLaunch(): Language | null {
   const [hasIcons, iconError] = useFonts(Ionicons.font);
   const isLoaded = useSnapshotStore((state) => state.isLoaded);
-  const { language } = useTranslator();
+  const language = useSnapshotStore(({ saved }) => saved.settings.language);
   const isReady = isLoaded && (hasIcons || iconError !== null);
 
   useEffect(() => {
@@ -34,5 +34,5 @@ export function useLaunch(): boolean {
     if (isReady) SplashScreen.hide();
   }, [isReady]);
 
-  return isReady;
+  return isReady ? language : null;
 }

@@ -1,8 +1,8 @@
+import { createContext, use } from "react";
 import { translatorFor, type Translator } from "@/i18n";
-import { useSnapshotStore } from "@/stores/snapshot-store";
+
+export const TranslatorContext = createContext(translatorFor("en"));
 
 export function useTranslator(): Translator {
-  return translatorFor(
-    useSnapshotStore(({ saved }) => saved.settings.language),
-  );
+  return use(TranslatorContext);
 }

@@ -6,7 +6,7 @@ import { ExamScreen } from "@/screens/exam-screen";
 import { PrioritiesScreen } from "@/screens/priorities-screen";
 import { YearScreen } from "@/screens/year-screen";
 import type { ResultsRoutes } from "@/types/navigation";
-import { guardScreen } from "./guard-screen";
+import { frameScreen } from "./screen-frame";
 
 const Stack = createNativeStackNavigator<ResultsRoutes>();
 
@@ -15,7 +15,7 @@ function ResultsStack({ start }: { start: ComponentType }) {
   return (
     <Stack.Navigator
       screenOptions={{ headerShown: false }}
-      screenLayout={guardScreen}
+      screenLayout={frameScreen}
     >
       <Stack.Screen name="Start" component={start} />
       {/* Switching profile closes the other profile's screens. */}

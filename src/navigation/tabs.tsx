@@ -1,10 +1,12 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { enableScreens } from "react-native-screens";
+import { ShowImaginedContext } from "@/hooks/use-evaluation";
 import { ProfileContext, useVisibleProfile } from "@/hooks/use-profile";
 import { RulesScreen } from "@/screens/rules-screen";
 import { SettingsScreen } from "@/screens/settings-screen";
+import { useSnapshotStore } from "@/stores/snapshot-store";
 import type { TabRoutes } from "@/types/navigation";
-import { guardScreen } from "./guard-screen";
+import { frameScreen } from "./screen-frame";
 import { PrioritiesStack, YearStack } from "./results-stack";
 import { TabBar } from "./tab-bar";
 
@@ -15,24 +17,29 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 
 export function Tabs() {
   const profile = useVisibleProfile();
+  const showImagined = useSnapshotStore(
+    ({ saved }) => saved.settings.showImagined,
+  );
   if (!profile) return null;
   return (
     <ProfileContext value={profile}>
-      <Tab.Navigator
-        screenOptions={{ headerShown: false }}
-        screenLayout={guardScreen}
-        tabBar={(props) => <TabBar {...props} />}
-      >
-        <Tab.Screen name="Year" component={YearStack} />
-        <Tab.Screen name="Priorities" component={PrioritiesStack} />
-        {/* One profile's unsaved rules must not reach another. */}
-        <Tab.Screen
-          name="Rules"
-          component={RulesScreen}
-          navigationKey={profile.id}
-        />
-        <Tab.Screen name="Settings" component={SettingsScreen} />
-      </Tab.Navigator>
+      <ShowImaginedContext value={showImagined}>
+        <Tab.Navigator
+          screenOptions={{ headerShown: false }}
+          screenLayout={frameScreen}
+          tabBar={(props) => <TabBar {...props} />}
+        >
+          <Tab.Screen name="Year" component={YearStack} />
+          <Tab.Screen name="Priorities" component={PrioritiesStack} />
+          {/* One profile's unsaved rules must not reach another. */}
+          <Tab.Screen
+            name="Rules"
+            component={RulesScreen}
+            navigationKey={profile.id}
+          />
+          <Tab.Screen name="Settings" component={SettingsScreen} />
+        </Tab.Navigator>
+      </ShowImaginedContext>
     </ProfileContext>
   );
 }

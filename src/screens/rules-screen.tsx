@@ -6,7 +6,7 @@ import { AppText, Button, FormScroll, Note, Screen } from "@/components/ui";
 import { useProfile } from "@/hooks/use-profile";
 import { useRulesForm } from "@/hooks/use-rules-form";
 import { useTranslator } from "@/hooks/use-translator";
-import { showNotice } from "@/stores/toast-store";
+import { clearNotice, showNotice } from "@/stores/toast-store";
 import type { TabRoutes } from "@/types/navigation";
 
 export function RulesScreen({
@@ -21,6 +21,8 @@ export function RulesScreen({
   useEffect(() => {
     navigation.setOptions({ tabBarBadge: isDirty ? "!" : undefined });
     if (!isDirty) return;
+    // "Rules saved" must not stay up over a new change.
+    clearNotice();
     return navigation.addListener("blur", () =>
       showNotice({ kind: "rulesUnsaved" }),
     );

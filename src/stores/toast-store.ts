@@ -1,5 +1,5 @@
 import { create } from "zustand";
-import { NOTICE_MS } from "@/constants/defaults";
+import { CONFIRMATION_MS, WARNING_MS } from "@/constants/defaults";
 import type { RefusalReason } from "@/gradebook";
 
 export type Notice =
@@ -26,7 +26,9 @@ export function clearNotice(): void {
 
 export function showNotice(notice: Notice): void {
   clearTimeout(timer);
-  timer = setTimeout(clearNotice, NOTICE_MS);
+  const isDone =
+    notice.kind === "rulesSaved" || notice.kind === "imaginedCleared";
+  timer = setTimeout(clearNotice, isDone ? CONFIRMATION_MS : WARNING_MS);
   useToastStore.setState({ notice });
 }
 

@@ -1,4 +1,4 @@
-import { View, useWindowDimensions } from "react-native";
+import { View } from "react-native";
 import { Choice, Section } from "@/components/ui";
 import { changeSettings } from "@/gradebook";
 import { useTranslator } from "@/hooks/use-translator";
@@ -7,14 +7,14 @@ import { commit } from "@/stores/snapshot-store";
 
 export function LanguagePicker() {
   const { t, language: current } = useTranslator();
-  const { fontScale } = useWindowDimensions();
+
   const title = t("settings.language");
   return (
     <Section title={title}>
       <View
         role="radiogroup"
         aria-label={title}
-        className="flex-row flex-wrap justify-between gap-y-2"
+        className="flex-row flex-wrap gap-2"
       >
         {LANGUAGES.map((language) => (
           <Choice
@@ -22,7 +22,7 @@ export function LanguagePicker() {
             label={LANGUAGE_PACKS[language].ownName}
             isChosen={language === current}
             onPress={() => void commit(changeSettings({ language }))}
-            className={fontScale > 1.15 ? "w-full" : "w-[48.8%]"}
+            className="grow"
           />
         ))}
       </View>

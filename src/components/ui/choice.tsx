@@ -5,6 +5,7 @@ import { Note } from "./section";
 
 interface ChoiceProps {
   label: string;
+  /** With a hint it is a full row, and without one a chip. */
   hint?: string;
   isChosen: boolean;
   onPress: () => void;
@@ -24,16 +25,22 @@ export function Choice({
       role="radio"
       aria-checked={isChosen}
       onPress={onPress}
-      className={`min-h-[52px] flex-row items-center gap-2 rounded-xl border px-3 py-2 active:opacity-70 ${isChosen ? "border-accent bg-warn-tint" : "border-line bg-surface"} ${className}`}
+      className={`min-h-11 flex-row items-center justify-center gap-2 rounded-xl border px-3 py-2 active:opacity-70 ${isChosen ? "border-accent bg-warn-tint" : "border-line bg-surface"} ${className}`}
     >
-      <Icon
-        name={isChosen ? "checkmark-circle" : "ellipse-outline"}
-        colour={isChosen ? "ink" : "muted"}
-      />
-      <View className="flex-1">
-        <AppText variant="strong">{label}</AppText>
-        {hint !== undefined && <Note text={hint} />}
-      </View>
+      {isChosen && <Icon name="checkmark-circle" />}
+      {!isChosen && hint !== undefined && (
+        <Icon name="ellipse-outline" colour="muted" />
+      )}
+      {hint === undefined ? (
+        <AppText centred variant="label">
+          {label}
+        </AppText>
+      ) : (
+        <View className="flex-1">
+          <AppText variant="strong">{label}</AppText>
+          <Note text={hint} />
+        </View>
+      )}
     </Pressable>
   );
 }

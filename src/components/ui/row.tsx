@@ -47,7 +47,7 @@ export function Row({
         </View>
         {children}
       </Pressable>
-      {actions && <View className="pe-1">{actions}</View>}
+      {actions && <View className="self-start pe-1 pt-3.5">{actions}</View>}
     </View>
   );
 }

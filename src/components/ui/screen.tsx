@@ -8,8 +8,8 @@ import { AppText } from "./app-text";
 import { IconButton } from "./icon-button";
 import { ToastHost } from "./toast-host";
 
-// A longer title would break in mid-word between two buttons on a small phone.
-const LONGEST_LARGE_TITLE = 14;
+// Longer titles are set smaller, or they would break in mid-word on a small phone.
+const LONGEST_LARGE_TITLE = { betweenButtons: 12, otherwise: 16 };
 
 interface ScreenProps {
   title: string;
@@ -33,6 +33,8 @@ export function Screen({
 }: ScreenProps) {
   const { t, name } = useTranslator();
   const insets = useSafeAreaInsets();
+  const longest =
+    LONGEST_LARGE_TITLE[onBack && action ? "betweenButtons" : "otherwise"];
   return (
     <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
       <View
@@ -50,7 +52,7 @@ export function Screen({
           )}
           <AppText
             role="heading"
-            variant={title.length > LONGEST_LARGE_TITLE ? "heading" : "title"}
+            variant={title.length > longest ? "heading" : "title"}
             maxFontSizeMultiplier={1.3}
             className="flex-1"
           >
