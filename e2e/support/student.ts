@@ -31,11 +31,11 @@ export class Student {
     return this.page.getByText(text, { exact: true }).filter({ visible: true });
   }
 
-  /** A row's name starts with the item's own. */
+  /** The button that shows this name. */
   row(name: string) {
     const escaped = name.replace(/[.*+?^${}()|[\]\\]/g, "\\$&");
-    return this.page.getByRole("button", {
-      name: new RegExp(`^\u2068?${escaped}\u2069? `),
+    return this.page.getByRole("button").filter({
+      has: this.page.getByText(new RegExp(`^\u2068?${escaped}\u2069?$`)),
     });
   }
 
@@ -141,6 +141,24 @@ export class Student {
       await touch("touchMove", [{ x: from + sign * step * 18, y }]);
     }
     await touch("touchEnd", []);
+  }
+
+  /** Makes the browser's storage refuse writes, under the app's own storage code. */
+  failWrites(shouldFail: boolean) {
+    return this.page.evaluate((fail) => {
+      const { prototype } = Storage;
+      window.working ??= {
+        setItem: prototype.setItem,
+        removeItem: prototype.removeItem,
+      };
+      const refuse = () => {
+        throw new Error("The disk is full");
+      };
+      Object.assign(
+        prototype,
+        fail ? { setItem: refuse, removeItem: refuse } : window.working,
+      );
+    }, shouldFail);
   }
 
   stored() {

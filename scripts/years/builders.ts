@@ -3,6 +3,7 @@ import { DEFAULT_RULES } from "@/constants/defaults";
 import type {
   Assessment,
   Branch,
+  Mark,
   Period,
   Profile,
   RuleSet,
@@ -20,6 +21,15 @@ export function assessment(
 ): Assessment {
   const defaults = { weight: 1, maxScore: 20, imaginedGrade: null, date: null };
   return { ...named(name), realGrade, ...defaults, ...fields };
+}
+
+export function paper(
+  name: string,
+  realGrade: number | null,
+  fields: Partial<Mark> = {},
+): Mark {
+  const { date: _none, ...mark } = assessment(name, realGrade, fields);
+  return mark;
 }
 
 export function subject(

@@ -1,6 +1,6 @@
 // A believable January for the screenshots and for the walk through every screen.
 import type { Profile } from "@/types/gradebook";
-import { assessment, period, subject, unit, year } from "./builders";
+import { assessment, paper, period, subject, unit, year } from "./builders";
 
 export const ENGLISH_NAMES = {
   year: "Biology, year 2",
@@ -62,9 +62,9 @@ export function schoolYear(names: Names): Profile {
     type: "secondary",
     rules: { examModeEnabled: true },
     papers: [
-      assessment(names.maths, null, { weight: 16, imaginedGrade: 15 }),
-      assessment(names.physics, 13, { weight: 10 }),
-      assessment(names.spanish, null, { weight: 8, maxScore: 50 }),
+      paper(names.maths, null, { weight: 16, imaginedGrade: 15 }),
+      paper(names.physics, 13, { weight: 10 }),
+      paper(names.spanish, null, { weight: 8, maxScore: 50 }),
     ],
   });
 }

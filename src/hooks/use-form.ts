@@ -1,7 +1,7 @@
 import { useRef, useState } from "react";
 import type { Form } from "@/gradebook";
 import { describeProblem } from "@/i18n";
-import { clearNotice } from "@/stores/toast-store";
+
 import { useTranslator } from "./use-translator";
 
 interface FormOptions<Draft, Value> {
@@ -62,7 +62,6 @@ export function useForm<Draft extends object, Value>({
     }
     if (isSaving.current) return;
     isSaving.current = true;
-    clearNotice();
     const isSaved = await save(form.value);
     isSaving.current = false;
     if (!isSaved) return;

@@ -2,7 +2,12 @@ import { create } from "zustand";
 import { Refusal, defaultSettings, type Edit } from "@/gradebook";
 import { deviceStorage } from "@/services/device-storage";
 import type { LoadProblem, Snapshot } from "@/types/snapshot";
-import { showNotice } from "./toast-store";
+import {
+  clearNotice,
+  showNotice,
+  useToastStore,
+  type Notice,
+} from "./toast-store";
 
 interface SnapshotState {
   isLoaded: boolean;
@@ -30,13 +35,17 @@ export function dismissLoadProblem(dismissed: LoadProblem): void {
   }));
 }
 
-async function saveEdit(edit: Edit): Promise<boolean> {
+async function saveEdit(
+  edit: Edit,
+  staleNotice: Notice | null,
+): Promise<boolean> {
   const { saved } = useSnapshotStore.getState();
   try {
     const next = edit(saved);
     if (next !== saved) {
       await deviceStorage.save(next);
       useSnapshotStore.setState({ saved: next });
+      if (useToastStore.getState().notice === staleNotice) clearNotice();
     }
     return true;
   } catch (error) {
@@ -51,7 +60,9 @@ async function saveEdit(edit: Edit): Promise<boolean> {
 
 /** Saves an edit on top of all earlier ones. False, with a toast, if it was not saved. */
 export function commit(edit: Edit): Promise<boolean> {
-  const outcome = queue.then(() => saveEdit(edit));
+  // A toast that the student has seen goes with their next success. One raised meanwhile stays.
+  const { notice } = useToastStore.getState();
+  const outcome = queue.then(() => saveEdit(edit, notice));
   queue = outcome;
   return outcome;
 }

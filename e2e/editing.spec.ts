@@ -1,0 +1,259 @@
+import {
+  assessment,
+  period,
+  subject,
+  unit,
+  year,
+} from "../scripts/years/builders";
+import { makeYear } from "../scripts/years/generated";
+import {
+  ENGLISH_NAMES as names,
+  schoolYear,
+  universityYear,
+} from "../scripts/years/showcase";
+import { expect, test } from "./support/test";
+
+const confirm = (page, name) =>
+  page
+    .getByRole("alertdialog")
+    .getByRole("button", { name, exact: true })
+    .click();
+
+async function openMaths(student) {
+  await student.launch([universityYear(names)]);
+  await student.open(names.first, names.sciences, names.maths);
+}
+
+test("a grade takes three steps: add, type, save", async ({
+  student,
+  page,
+}) => {
+  await student.launch([universityYear(names)]);
+  await student.open(names.first, names.languages, names.spanish);
+  await student.press("add.assessment");
+  await page.keyboard.type("15,5");
+  await student.press("action.save");
+  await student.expectCard("15.00");
+});
+
+test("a unit is edited, reordered, and deleted after a question with its counts", async ({
+  student,
+  page,
+}) => {
+  await student.launch([universityYear(names)]);
+  await student.open(names.first);
+  await student.press("action.edit", { name: names.languages });
+  await student.saveSheet({
+    "field.name": "Tongues",
+    "field.weight.unit": "4,5",
+    "field.ownThreshold": "15",
+  });
+  await expect(student.row("Tongues")).toContainText(/4.5 ECTS.*Failed/);
+
+  await student.press("action.reorder");
+  await student.press("action.moveUp", { name: "Tongues" });
+  await expect(page.getByRole("button", { name: /ECTS/ })).toHaveText([
+    /^Tongues/,
+    /^Sciences/,
+  ]);
+
+  await student.open(names.sciences);
+  await student.press("action.edit", { name: names.sciences });
+  await student.press("action.delete");
+  await expect(page.getByRole("alertdialog")).toContainText(
+    /3 subjects.*7 assessments/,
+  );
+  await confirm(page, "Delete");
+  await student.expectCard("Semester average", "14.50");
+});
+
+test("bad input gets its message, keeps every value, and is not thrown away unasked", async ({
+  student,
+  page,
+}) => {
+  await openMaths(student);
+  await student.open(names.test);
+  await student.fill({ "field.name": "Resit", "field.maxScore": "5" });
+  await student.press("action.save");
+  await expect(page.getByRole("alert")).toHaveText(
+    "It cannot be above the max score of 5.",
+  );
+  await expect(student.field("field.realGrade")).toBeFocused();
+
+  await student.press("action.close");
+  await confirm(page, "Keep editing");
+  await expect(student.field("field.name")).toHaveValue("Resit");
+  await student.saveSheet({ "field.maxScore": "10" });
+  await student.expectCard("13.00");
+});
+
+test("when a keyboard takes half the screen, the focused field and Save stay in view", async ({
+  student,
+  page,
+}) => {
+  await openMaths(student);
+  await student.open(names.test);
+  await student.field("field.maxScore").click();
+  await page.setViewportSize({ width: 390, height: 330 });
+  await expect(student.field("field.maxScore")).toBeInViewport({ ratio: 1 });
+  await expect(student.button("Save")).toBeInViewport({ ratio: 1 });
+});
+
+for (const timezoneId of ["Pacific/Kiritimati", "Pacific/Pago_Pago"]) {
+  test.describe(timezoneId, () => {
+    test.use({ timezoneId });
+
+    test("a date is picked, stored as a day, and cleared", async ({
+      student,
+    }) => {
+      await openMaths(student);
+      await student.open(names.test);
+      await student.button("Change the date, 12 November 2026").click();
+      await student.press("date.nextMonth");
+      await expect(student.text("December 2026")).toBeVisible();
+      await student.sheet
+        .getByRole("button", { name: /^(Today, )?1 December 2026$/ })
+        .click();
+      await student.saveSheet();
+      await expect(student.row(names.test)).toContainText("· 1 December 2026");
+      expect(await student.stored()).toContain("2026-12-01");
+
+      await student.open(names.test);
+      await student.press("date.clear");
+      await student.saveSheet();
+      await expect(student.row(names.test)).not.toContainText("2026");
+    });
+  });
+}
+
+test("a swipe with a mouse deletes without opening the editor", async ({
+  student,
+  page,
+}) => {
+  await openMaths(student);
+  const { y } = await student.row(names.test).boundingBox();
+  await page.mouse.move(300, y + 20);
+  await page.mouse.down();
+  await page.mouse.move(100, y + 20, { steps: 10 });
+  await page.mouse.up();
+  await expect(student.button("Undo")).toBeVisible();
+  await expect(student.sheet).toBeHidden();
+});
+
+test("past a limit, Add is refused at once, and a long list is virtualised", async ({
+  student,
+  page,
+}) => {
+  await student.launch([makeYear([1, 1, 1, 50], 1)]);
+  await student.open("Semester 1", "Unit 1", "Subject 1");
+  await student.press("add.assessment");
+  await expect(page.getByRole("status")).toContainText(
+    "at most 50 assessments",
+  );
+  await expect(student.sheet).toBeHidden();
+  await expect(student.row("Assessment 1")).toBeVisible();
+  await expect(student.row("Assessment 50")).toHaveCount(0);
+});
+
+test("unsaved rules never pass for saved", async ({ student, page }) => {
+  await student.launch([universityYear(names)]);
+  await student.tab("Rules");
+  await student.fill({ "rules.threshold": "13" });
+  await expect(student.text("Unsaved changes")).toBeVisible();
+  await student.tab("Year");
+  await expect(page.getByRole("status")).toHaveText(
+    student.t("toast.rulesUnsaved"),
+  );
+  await student.expectCard("Passed");
+
+  await page.getByRole("tab", { name: "Rules, with unsaved changes" }).click();
+  await student.saveRules();
+  await expect(student.button("Save")).toBeDisabled();
+  await student.tab("Year");
+  await student.expectCard("Failed");
+});
+
+test("a new scale shows its thresholds before the save, and no pass turns into a fail", async ({
+  student,
+}) => {
+  const lab = unit("Lab", [subject("Maths", [assessment("Quiz", 12.33)])], {
+    passThreshold: 12.33,
+  });
+  await student.launch([
+    year("L2", [period("S1", [lab])], { rules: { floorGrade: 7.77 } }),
+  ]);
+  await student.tab("Rules");
+  await student.field("rules.scale").clear();
+  await student.field("rules.scale").pressSequentially("100");
+  await expect(student.field("rules.threshold")).toHaveValue("50");
+  await expect(student.field("rules.floor")).toHaveValue("38.85");
+  await expect(
+    student.text("The pass mark of Lab goes from 12.33 to 61.65."),
+  ).toBeVisible();
+  await student.saveRules();
+  await student.tab("Year");
+  await student.open("S1", "Lab");
+  await student.expectCard("61.65", "Passed");
+});
+
+test("profiles are created, renamed, switched and deleted, and Welcome returns", async ({
+  student,
+  page,
+}) => {
+  await openMaths(student);
+  await student.tab("Rules");
+  await student.fill({ "rules.threshold": "13" });
+  await student.tab("Settings");
+  await student.press("add.profile");
+  await student.choose("Secondary school");
+  await student.saveSheet({ "field.yearName": "Bac" });
+  await student.press("action.edit", { name: "Bac" });
+  await student.saveSheet({ "field.yearName": "Terminale" });
+  await student.tab("Rules");
+  await expect(student.field("rules.threshold")).toHaveValue("10");
+  await student.tab("Year");
+  await expect(student.text("Add your first term")).toBeVisible();
+
+  await student.press("profile.switch");
+  await student.choose(names.year);
+  await student.expectCard("11.95");
+
+  await student.tab("Settings");
+  for (const name of [names.year, "Terminale"]) {
+    await student.press("action.edit", { name });
+    await student.press("action.delete");
+    await confirm(page, "Delete");
+  }
+  await expect(student.button("Start")).toBeVisible();
+});
+
+test("imagined grades are cleared for the active profile only, exam papers included", async ({
+  student,
+  page,
+}) => {
+  await student.launch([schoolYear(names), universityYear(names)]);
+  await student.tab("Settings");
+  await student.press("clear.button");
+  await expect(page.getByRole("alertdialog")).toContainText(
+    "Clear 1 imagined grade?",
+  );
+  await confirm(page, "Clear");
+  await expect(student.button("Clear all imagined grades")).toBeDisabled();
+  await student.choose(names.year);
+  await expect(student.button("Clear all imagined grades")).toBeEnabled();
+});
+
+test("odd names show as typed, inside sentences too", async ({
+  student,
+  page,
+}) => {
+  const name = "{count} $& <b> __proto__ 🎓";
+  await student.launch([universityYear(names)]);
+  await student.open(names.first, names.sciences);
+  await student.press("action.edit", { name: names.maths });
+  await student.saveSheet({ "field.name": name });
+  await page.reload();
+  await student.open(names.first, names.sciences);
+  await student.expectCard(`${name} (6.50) is offset by the unit's average.`);
+  await expect(student.row(name)).toBeVisible();
+});

@@ -1,0 +1,150 @@
+import glyphs from "@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json";
+import { ENGLISH_NAMES, universityYear } from "../scripts/years/showcase";
+import { expect, test } from "./support/test";
+
+const glyph = (icon) => String.fromCodePoint(glyphs[icon]);
+const names = { ...ENGLISH_NAMES, maths: "Maths 2 (TD)", test: "استجواب 1" };
+
+/** Where each piece of an element's text is drawn, from the left. */
+function positionsOf(locator, pieces) {
+  return locator.evaluate((element, wanted) => {
+    const node = element.firstChild;
+    return wanted.map((piece) => {
+      const range = document.createRange();
+      range.setStart(node, node.data.indexOf(piece));
+      range.setEnd(node, node.data.indexOf(piece) + piece.length);
+      return range.getBoundingClientRect().x;
+    });
+  }, pieces);
+}
+
+async function expectLeftToRight(locator, ...pieces) {
+  const positions = await positionsOf(locator, pieces);
+  expect(positions).toEqual([...positions].sort((a, b) => a - b));
+}
+
+for (const language of ["ar", "fr"]) {
+  const isRtl = language === "ar";
+
+  /** Each one is drawn after the one before it, in reading order. */
+  async function expectReadingOrder(...locators) {
+    const centres = [];
+    for (const locator of locators) {
+      const { x, width } = await locator.boundingBox();
+      centres.push((isRtl ? -1 : 1) * (x + width / 2));
+    }
+    expect(centres).toEqual([...new Set(centres)].sort((a, b) => a - b));
+  }
+
+  test.describe(language, () => {
+    test.beforeEach(({ student }) =>
+      student.launch([universityYear(names)], language),
+    );
+
+    test("headers, tabs, rows and switches follow the reading order", async ({
+      student,
+      page,
+    }) => {
+      const { t } = student;
+      await student.open(names.first);
+      await expectReadingOrder(...(await page.getByRole("tab").all()));
+      await expectReadingOrder(
+        student.button(t("action.back")),
+        page.getByRole("heading", { level: 1 }),
+        student.button(t("action.edit", { name: names.first })),
+      );
+      const row = student.row(names.languages);
+      const chevron = row.locator("[aria-hidden]");
+      await expectReadingOrder(
+        row.getByText(names.languages),
+        row.getByText(/14.50/),
+        chevron,
+      );
+      await expect(chevron).toHaveText(
+        glyph(isRtl ? "chevron-back" : "chevron-forward"),
+      );
+      await expect(student.button(t("action.back"))).toHaveText(
+        glyph(isRtl ? "arrow-forward" : "arrow-back"),
+      );
+
+      await student.tab("Rules");
+      const toggle = page.getByRole("switch").first();
+      const thumb = toggle.getByTestId("switch-thumb");
+      await expectReadingOrder(
+        toggle.getByText(t("rules.withinUnit")),
+        thumb.locator(".."),
+        thumb,
+      );
+    });
+
+    test("sheets, fields, the calendar and dialogs follow it", async ({
+      student,
+      page,
+    }) => {
+      const { t } = student;
+      await student.open(names.first, names.sciences, names.maths, names.test);
+      await expectReadingOrder(
+        student.sheet.getByRole("heading"),
+        student.button(t("action.close")),
+      );
+      await expectReadingOrder(
+        student.field("field.realGrade"),
+        student.field("field.imaginedGrade"),
+      );
+      await expectReadingOrder(
+        student.button(t("action.delete")),
+        student.button(t("action.save")),
+      );
+      await expect(student.field("field.realGrade")).toHaveCSS(
+        "text-align",
+        isRtl ? "right" : "left",
+      );
+
+      await page.getByRole("button", { expanded: false }).click();
+      const day = (number) =>
+        student.sheet.getByRole("button", { name: new RegExp(`^${number} `) });
+      await expectReadingOrder(
+        student.button(t("date.previousMonth")),
+        student.button(t("date.nextMonth")),
+      );
+      await expectReadingOrder(day(10), day(11), day(12));
+
+      await day(10).click();
+      await student.press("action.close");
+      const body = student.text(t("discard.body"));
+      const [firstLetter] = await positionsOf(body, [t("discard.body")[0]]);
+      expect(firstLetter > 330).toBe(isRtl);
+    });
+
+    test("a swipe deletes in one direction only, and its toast follows the order", async ({
+      student,
+      page,
+    }) => {
+      await student.open(names.first, names.sciences, names.maths);
+      await student.swipe(student.row(names.test), isRtl ? "left" : "right");
+      await student.swipe(student.row(names.exam), isRtl ? "right" : "left");
+      await expect(student.row(names.exam)).toBeHidden();
+      await expect(student.row(names.test)).toBeVisible();
+      await expectReadingOrder(
+        page.getByRole("status").getByText(names.exam),
+        student.button(student.t("action.undo")),
+      );
+    });
+
+    test("mixed text stays in order", async ({ student }) => {
+      await student.open(names.first, names.sciences);
+      await expectLeftToRight(
+        student.card.getByText(/Maths/),
+        "Maths",
+        "2",
+        "TD",
+      );
+      await expectLeftToRight(student.card.getByText(/\+/), "+", "18");
+      await student.open(names.maths);
+      const row = student.row(names.test);
+      await expectLeftToRight(row.getByText(/\//), "6", "/", "20");
+      await expectLeftToRight(row.getByText(/%/), "40", "%");
+      await expectLeftToRight(row.getByText(names.test), "1", "استجواب");
+    });
+  });
+}

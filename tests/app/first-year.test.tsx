@@ -1,0 +1,49 @@
+import { screen } from "@testing-library/react-native";
+import { ENGLISH_NAMES, schoolYear } from "../../scripts/years/showcase";
+import { launch, openRow, tap, type } from "../support/phone-app";
+
+async function addSubject(name, coefficient, grade) {
+  await tap("Add subject");
+  type("Name", name);
+  type("Coefficient", coefficient);
+  await tap("Save");
+  await openRow(name);
+  await tap("Add assessment");
+  type("Real grade", grade);
+  await tap("Save");
+  await tap("Back");
+}
+
+test("a student goes from Welcome to a unit at 11.80, and finds it after a restart", async () => {
+  await launch();
+  await tap("Start");
+  await tap("Add semester");
+  await tap("Save");
+  await openRow("Semester 1");
+  await tap("Add unit");
+  await tap("Save");
+  await openRow("Unit 1");
+  await addSubject("Maths", "2", "7");
+  await addSubject("Physics", "3", "15");
+  expect(screen.getByText("11.80")).toBeOnTheScreen();
+  expect(screen.getByText("Passed by compensation")).toBeOnTheScreen();
+
+  await launch();
+  await openRow("Semester 1", "Unit 1");
+  expect(screen.getByText("11.80")).toBeOnTheScreen();
+});
+
+test("the calendar, Priorities, Rules and Exam Mode open", async () => {
+  await launch([schoolYear(ENGLISH_NAMES)]);
+  await tap("Exam mode");
+  expect(screen.getByText("13.64")).toBeOnTheScreen();
+  await tap("Rules", "tab");
+  expect(screen.getByDisplayValue("40")).toBeOnTheScreen();
+  await tap("Priorities", "tab");
+  await openRow("Maths", "Midterm");
+  await tap("Pick a date");
+  await tap(/^Today, /);
+  expect(
+    screen.getByRole("button", { name: "Clear the date" }),
+  ).toBeOnTheScreen();
+});

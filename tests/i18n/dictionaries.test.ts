@@ -1,0 +1,96 @@
+import * as categories from "make-plural/pluralCategories";
+import ts from "typescript";
+import { LANGUAGES, LANGUAGE_PACKS } from "@/i18n";
+
+const english = LANGUAGE_PACKS.en.messages;
+const formsOf = (message) =>
+  typeof message === "string" ? { other: message } : message;
+const paramsIn = (text) =>
+  [
+    ...new Set([...text.matchAll(/\{(\w+)\}/g)].map((match) => match[1])),
+  ].sort();
+const paramsOf = (key) => paramsIn(formsOf(english[key]).other);
+
+describe.each(LANGUAGES)("%s", (language) => {
+  const { messages } = LANGUAGE_PACKS[language];
+  const entries = Object.entries(messages);
+
+  test("has English's keys", () => {
+    expect(Object.keys(messages)).toEqual(Object.keys(english));
+  });
+
+  test("has English's parameters in every form", () => {
+    for (const [key, message] of entries) {
+      for (const [form, text] of Object.entries(formsOf(message))) {
+        // "One subject" and "two subjects" can be said without the figure.
+        const spoken = ["zero", "one", "two"].includes(form) ? "{count}" : "";
+        expect([key, form, paramsIn(text + spoken)]).toEqual([
+          key,
+          form,
+          paramsOf(key),
+        ]);
+      }
+    }
+  });
+
+  test("has its own plural forms, wherever English has plurals", () => {
+    const forms = [...{ ...categories }[language].cardinal].sort();
+    for (const [key, message] of entries) {
+      expect([key, typeof message]).toEqual([key, typeof english[key]]);
+      if (typeof message === "string") continue;
+      expect([key, Object.keys(message).sort()]).toEqual([key, forms]);
+    }
+  });
+});
+
+test("Arabic has Western digits, and starts in Arabic, since Android aligns by the first letter", () => {
+  const texts = Object.values(LANGUAGE_PACKS.ar.messages).flatMap((message) =>
+    Object.values(formsOf(message)),
+  );
+  const faulty = texts.filter(
+    (text) =>
+      /[٠-٩]/.test(text) ||
+      /^\P{L}*[A-Za-z]/u.test(text.replace(/\{\w+\}/g, "")),
+  );
+  expect(faulty).toEqual([]);
+});
+
+/** Each key that a call of `t` or `plain` can take, going by its type, and the parameters passed. */
+function callsInSource() {
+  const config = ts.getParsedCommandLineOfConfigFile(
+    "tsconfig.json",
+    {},
+    ts.sys,
+  );
+  const files = config.fileNames.filter((file) => /(^|\/)src\//.test(file));
+  const program = ts.createProgram(files, config.options);
+  const checker = program.getTypeChecker();
+  const calls = [];
+  function visit(node) {
+    if (
+      ts.isCallExpression(node) &&
+      /(^|\.)(t|plain)$/.test(node.expression.getText())
+    ) {
+      const [key, params] = node.arguments.map((argument) =>
+        checker.getTypeAtLocation(argument),
+      );
+      const passed = params?.getProperties().map(({ name }) => name) ?? [];
+      for (const { value } of key.isUnion() ? key.types : [key])
+        calls.push({ key: value, passed });
+    }
+    ts.forEachChild(node, visit);
+  }
+  files.forEach((file) => visit(program.getSourceFile(file)));
+  return calls;
+}
+
+test("the source uses every key, and passes each one its parameters", () => {
+  const calls = callsInSource();
+  expect([...new Set(calls.map(({ key }) => key))].sort()).toEqual(
+    Object.keys(english).sort(),
+  );
+  const lacking = calls.filter(({ key, passed }) =>
+    paramsOf(key).some((name) => !passed.includes(name)),
+  );
+  expect(lacking).toEqual([]);
+});

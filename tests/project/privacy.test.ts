@@ -1,0 +1,86 @@
+import { execSync } from "node:child_process";
+import { readFileSync, readdirSync } from "node:fs";
+import path from "node:path";
+
+function run(command, variant = "") {
+  const env = {
+    ...process.env,
+    APP_VARIANT: variant,
+    EXPO_OFFLINE: "1",
+    EXPO_NO_TELEMETRY: "1",
+  };
+  return JSON.parse(
+    execSync(command, { env, encoding: "utf8", maxBuffer: Infinity }),
+  );
+}
+
+function nativeConfig(variant?) {
+  const { android, ios } = run(
+    "npx expo config --type introspect --json",
+    variant,
+  )._internal.modResults;
+  const { manifest } = android.manifest;
+  const permissions = (isRemoved) =>
+    manifest["uses-permission"]
+      .filter(({ $ }) => ($["tools:node"] === "remove") === isRemoved)
+      .map(({ $ }) => $["android:name"]);
+  return {
+    asked: permissions(false),
+    removed: permissions(true),
+    application: manifest.application[0].$,
+    infoPlist: ios.infoPlist,
+  };
+}
+
+const release = nativeConfig();
+
+test("a release asks for no permission, and is not backed up", () => {
+  expect(release.asked).toEqual([]);
+  expect(release.application["android:allowBackup"]).toBe("false");
+  expect(
+    Object.keys(release.infoPlist).filter((key) =>
+      key.endsWith("UsageDescription"),
+    ),
+  ).toEqual([]);
+});
+
+test("a release may be laid out from right to left", () => {
+  expect(release.application["android:supportsRtl"]).toBe("true");
+});
+
+test("a development build adds INTERNET, and only that", () => {
+  expect(nativeConfig("development").asked).toEqual([
+    "android.permission.INTERNET",
+  ]);
+});
+
+test("a release removes every permission that a native dependency declares", () => {
+  const autolinking = (command) =>
+    run(`npx expo-modules-autolinking ${command} --platform android --json`);
+  const folders = [
+    "node_modules/react-native/ReactAndroid",
+    ...autolinking("resolve").modules.flatMap(({ projects }) =>
+      projects.map(({ sourceDir }) => sourceDir),
+    ),
+    ...Object.values(autolinking("react-native-config").dependencies).map(
+      ({ platforms }) => platforms.android.sourceDir,
+    ),
+  ];
+  const declared = folders.flatMap((folder) =>
+    readdirSync(folder, { recursive: true })
+      .filter((file) =>
+        /^src[\\/](main|release)[\\/]AndroidManifest\w*\.xml$/.test(file),
+      )
+      .flatMap((file) => [
+        ...readFileSync(path.join(folder, file), "utf8").matchAll(
+          /<uses-permission[^>]*android:name="([^"]+)"/g,
+        ),
+      ])
+      .map((match) => match[1]),
+  );
+  // expo-file-system, which comes with Expo, declares this one: the search does find things.
+  expect(declared).toContain("android.permission.INTERNET");
+  expect(declared.filter((name) => !release.removed.includes(name))).toEqual(
+    [],
+  );
+});

@@ -1,0 +1,282 @@
+import {
+  activeProfile,
+  changeSettings,
+  clearImagined,
+  createProfile,
+  inProfile,
+  putAssessment,
+  removeAssessment,
+  removeProfile,
+  rename,
+  switchProfile,
+} from "@/gradebook";
+import { assessment } from "../../scripts/years/builders";
+import { makeYear } from "../../scripts/years/generated";
+import {
+  ENGLISH_NAMES,
+  schoolYear,
+  universityYear,
+} from "../../scripts/years/showcase";
+import { mapAssessments, nodesOf } from "../support/arbitrary-years";
+import {
+  createDisk,
+  memoryStorage,
+  storedEntries,
+} from "../support/memory-storage";
+
+const [university, school] = [
+  universityYear(ENGLISH_NAMES),
+  schoolYear(ENGLISH_NAMES),
+];
+const SETTINGS = "grade-simulation/settings";
+const keyOf = ({ id }) => `grade-simulation/profile/${id}`;
+const create = createProfile({
+  id: "new",
+  name: "New",
+  type: "secondary",
+  createdAt: "2027",
+});
+
+async function open(disk) {
+  const storage = memoryStorage(disk);
+  let { problems, ...snapshot } = await storage.load();
+  return {
+    ...snapshot,
+    problems,
+    async apply(edit) {
+      const next = edit(snapshot);
+      await storage.save(next);
+      return (snapshot = next);
+    },
+  };
+}
+
+const diskWith = async (profiles = [university, school]) =>
+  createDisk(
+    await storedEntries(profiles, { activeProfileId: profiles.at(-1).id }),
+  );
+
+/** What the student sees of a snapshot. */
+const seen = (snapshot) => ({
+  profiles: snapshot.profiles,
+  active: activeProfile(snapshot)?.id,
+  language: snapshot.settings.language,
+});
+
+test("a save writes only the keys that changed", async () => {
+  const disk = await diskWith();
+  const app = await open(disk);
+  await app.apply(inProfile(school.id, rename("Renamed")));
+  await app.apply(changeSettings({ showImagined: false }));
+  await app.apply(removeProfile(university.id));
+  expect(disk.written).toEqual([keyOf(school), SETTINGS, keyOf(university)]);
+});
+
+describe.each([
+  ["creating a profile", create, 2],
+  ["editing a profile", inProfile(school.id, rename("Renamed")), 1],
+  ["switching profile", switchProfile(university.id), 1],
+  ["deleting the active profile", removeProfile(school.id), 1],
+  ["deleting another profile", removeProfile(university.id), 1],
+])("killed while %s", (_, edit, writes) => {
+  test.each([0, 1, 2])(
+    "after %d writes, it reopens on the old state or the new",
+    async (survived) => {
+      const disk = await diskWith();
+      const before = await open(disk);
+      Object.assign(disk, { writesBeforeFailure: survived, staysBroken: true });
+      await before.apply(edit).catch(() => undefined);
+      const after = await open(disk);
+      expect(seen(after)).toEqual(
+        seen(survived >= writes ? edit(before) : before),
+      );
+      expect(after.problems).toEqual([]);
+    },
+  );
+});
+
+test("a failed write that lands all the same is put right by the next save", async () => {
+  const disk = await diskWith();
+  const app = await open(disk);
+  Object.assign(disk, { writesBeforeFailure: 1, failedWritesLand: true });
+  await expect(app.apply(create)).rejects.toThrow("The write failed");
+  const saved = await app.apply(inProfile(school.id, rename("Renamed")));
+  expect(seen(await open(disk))).toEqual(seen(saved));
+});
+
+describe("a profile that cannot be read", () => {
+  const text = JSON.stringify({ version: 1, data: university });
+
+  test.each([
+    ["cut-off JSON", text.slice(0, 200), "profileUnreadable"],
+    ["an empty value", "", "profileUnreadable"],
+    ["null", "null", "profileUnreadable"],
+    ["another shape", '{"version":1,"data":[]}', "profileUnreadable"],
+    [
+      "a maximum of 0",
+      text.replace('"maxScore":40', '"maxScore":0'),
+      "profileUnreadable",
+    ],
+    [
+      "a grade over its maximum",
+      text.replace('"realGrade":6.5', '"realGrade":21'),
+      "profileUnreadable",
+    ],
+    [
+      "a grade as text",
+      text.replace('"realGrade":6.5', '"realGrade":"6"'),
+      "profileUnreadable",
+    ],
+    [
+      "a day that does not exist",
+      text.replace("2026-11-12", "2026-02-31"),
+      "profileUnreadable",
+    ],
+    [
+      "units in a school year",
+      text.replace('"university"', '"secondary"'),
+      "profileUnreadable",
+    ],
+    [
+      "another profile's id",
+      JSON.stringify({ version: 1, data: school }),
+      "profileUnreadable",
+    ],
+    ["a newer format", '{"version":2,"years":[]}', "profileNewer"],
+  ])(
+    "with %s is reported, and outlives every save",
+    async (_, value, problem) => {
+      const disk = await diskWith();
+      disk.values.set(keyOf(university), value);
+      const app = await open(disk);
+      expect(app).toMatchObject({ profiles: [school], problems: [problem] });
+      await app.apply(create);
+      await app.apply(removeProfile(school.id));
+      await app.apply(removeProfile("new"));
+      expect(disk.values.get(keyOf(university))).toBe(value);
+    },
+  );
+
+  test("is back, and active, at the next launch if its read failed once", async () => {
+    const disk = await diskWith();
+    disk.unreadable.add(keyOf(school));
+    const app = await open(disk);
+    expect(app).toMatchObject({
+      profiles: [university],
+      problems: ["profileUnreadable"],
+    });
+    await app.apply(changeSettings({ language: "de" }));
+    disk.unreadable.clear();
+    expect(seen(await open(disk))).toEqual({
+      profiles: [university, school],
+      active: school.id,
+      language: "de",
+    });
+  });
+
+  test("is safe when the keys cannot even be listed", async () => {
+    const disk = await diskWith();
+    const app = await open({
+      ...disk,
+      getAllKeys: () => Promise.reject(new Error("No")),
+    });
+    expect(app).toMatchObject({
+      profiles: [],
+      problems: ["profileUnreadable"],
+    });
+    await app.apply(create);
+    expect((await open(disk)).profiles).toHaveLength(3);
+  });
+});
+
+describe("settings", () => {
+  test.each([
+    ["missing", (disk) => disk.values.delete(SETTINGS), []],
+    [
+      "cut off",
+      (disk) => disk.values.set(SETTINGS, '{"vers'),
+      ["settingsUnreadable"],
+    ],
+    [
+      "of another shape",
+      (disk) =>
+        disk.values.set(SETTINGS, '{"version":1,"data":{"language":"xx"}}'),
+      ["settingsUnreadable"],
+    ],
+    [
+      "unreadable",
+      (disk) => disk.unreadable.add(SETTINGS),
+      ["settingsUnreadable"],
+    ],
+  ])(
+    "that are %s go back to their defaults, and lose no profile",
+    async (_, spoil, problems) => {
+      const disk = await diskWith();
+      spoil(disk);
+      const app = await open(disk);
+      expect(seen(app)).toEqual({
+        profiles: [university, school],
+        active: university.id,
+        language: "en",
+      });
+      expect(app.problems).toEqual(problems);
+
+      await app.apply(inProfile(school.id, rename("Renamed")));
+      disk.unreadable.clear();
+      expect((await open(disk)).problems).toEqual([]);
+    },
+  );
+
+  test("in a newer format are left alone", async () => {
+    const disk = await diskWith();
+    disk.values.set(SETTINGS, '{"version":2}');
+    const app = await open(disk);
+    expect(app.problems).toEqual(["settingsNewer"]);
+    await app.apply(create);
+    expect(disk.values.get(SETTINGS)).toBe('{"version":2}');
+  });
+});
+
+describe("size", () => {
+  const named = (shape, name, fields = {}) =>
+    mapAssessments(makeYear(shape, 1), (mark) => ({
+      ...mark,
+      name,
+      ...fields,
+    }));
+  const firstSubject = (profile) =>
+    nodesOf(profile).find(({ node }) => node.kind === "subject");
+
+  test("5,000 assessments with ordinary names fit", async () => {
+    const profile = named([4, 10, 5, 25], "امتحان الأعمال الموجهة رقم 12");
+    expect((await open(await diskWith([profile]))).profiles).toEqual([profile]);
+  });
+
+  test("a save past 1.5 MB of UTF-8 is refused, though it has fewer characters than that", async () => {
+    const profile = named([4, 10, 5, 25], "考".repeat(60));
+    expect(JSON.stringify(profile).length).toBeLessThan(1_000_000);
+    await expect(storedEntries([profile])).rejects.toMatchObject({
+      reason: "size",
+    });
+  });
+
+  test("at the limit, adding is refused and every removal works", async () => {
+    const profile = named([4, 10, 5, 25], "考".repeat(60), {
+      imaginedGrade: 8,
+    });
+    const disk = createDisk([
+      [keyOf(profile), JSON.stringify({ version: 1, data: profile })],
+    ]);
+    const app = await open(disk);
+    const { node, path } = firstSubject(profile);
+    const apply = (edit) => app.apply(inProfile(profile.id, edit));
+
+    await expect(
+      apply(putAssessment(path, assessment("More", 1))),
+    ).rejects.toMatchObject({ reason: "size" });
+    expect(disk.written).toEqual([]);
+    await apply(removeAssessment(path, node.assessments[0].id));
+    const saved = await apply(clearImagined());
+    expect((await open(disk)).profiles).toEqual(saved.profiles);
+  });
+});

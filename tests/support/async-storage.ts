@@ -1,0 +1,3 @@
+import { createDisk } from "./memory-storage";
+
+export default createDisk();

@@ -1,0 +1,5 @@
+export const phoneLanguages = { tags: ["en-GB"] };
+
+export function getLocales() {
+  return phoneLanguages.tags.map((languageTag) => ({ languageTag }));
+}

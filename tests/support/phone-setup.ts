@@ -1,0 +1,13 @@
+import "./phone-intl";
+
+jest.mock("react-native-keyboard-controller", () =>
+  jest.requireActual("react-native-keyboard-controller/jest"),
+);
+jest.mock(
+  "react-native-safe-area-context",
+  () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
+);
+jest.mock("expo", () => ({
+  ...jest.requireActual("expo"),
+  reloadAppAsync: jest.fn(),
+}));
