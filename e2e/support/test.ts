@@ -5,6 +5,7 @@ import { Student } from "./student";
 /** Any page error, console error or outside request fails the test. */
 export const test = base.extend<{ student: Student }, { appUrl: string }>({
   appUrl: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads what a fixture needs from this pattern
     async ({}, provide) => {
       const server = await serveBuild();
       await provide(server.url);

@@ -23,12 +23,12 @@ export async function serveBuild() {
 }
 
 export async function withBuiltApp<Result>(
-  use: (browser: Browser, url: string) => Promise<Result>,
+  task: (browser: Browser, url: string) => Promise<Result>,
 ): Promise<Result> {
   const server = await serveBuild();
   const browser = await chromium.launch(launchOptions());
   try {
-    return await use(browser, server.url);
+    return await task(browser, server.url);
   } finally {
     await browser.close();
     server.close();

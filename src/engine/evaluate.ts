@@ -109,7 +109,8 @@ function evaluateGroup(
   let underFloor: Shortfall[] = NONE;
   let floorBound: Bound | null = null;
   let childBound: Bound | null = null;
-  for (const child of children) {
+  for (let index = 0; index < children.length; index++) {
+    const child = children[index]!;
     provisional ||= child.provisional;
     if (child.underFloor.length > 0) {
       underFloor = underFloor.concat(child.underFloor);

@@ -84,24 +84,22 @@ function addBig(a: Exact, b: Exact): Big {
   return bigRatio(x.n * y.d + y.n * x.d, x.d * y.d);
 }
 
-export function add(a: Exact, b: Exact): Exact {
+export function subtract(a: Exact, b: Exact): Exact {
   if (!a.big && !b.big) {
-    const common = a.d === b.d ? a.d : gcd(a.d, b.d);
-    const first = a.n * (b.d / common);
-    const second = b.n * (a.d / common);
-    const d = a.d * (b.d / common);
+    const first = a.n * b.d;
+    const second = b.n * a.d;
+    const d = a.d * b.d;
     if (d <= SAFE && Math.abs(first) + Math.abs(second) <= SAFE) {
-      return { big: false, n: first + second, d };
+      return { big: false, n: first - second, d };
     }
   }
-  return addBig(a, b);
+  const x = toBig(a);
+  const y = toBig(b);
+  return bigRatio(x.n * y.d - y.n * x.d, x.d * y.d);
 }
 
-export function subtract(a: Exact, b: Exact): Exact {
-  return add(
-    a,
-    b.big ? { big: true, n: -b.n, d: b.d } : { big: false, n: 0 - b.n, d: b.d },
-  );
+export function add(a: Exact, b: Exact): Exact {
+  return subtract(a, subtract(ZERO, b));
 }
 
 export function multiply(a: Exact, b: Exact): Exact {
@@ -192,15 +190,25 @@ export function addPart(
   }
 }
 
-/** The total, divided by a positive integer. */
-export function sumOver(sum: Sum, divisor: number): Exact {
-  const running: Exact = { big: false, n: sum.n, d: sum.d };
-  const total =
-    sum.spilled === null
-      ? running
-      : sum.n === 0
-        ? sum.spilled
-        : addBig(sum.spilled, running);
-  const mean = multiply(total, { big: false, n: 1, d: divisor });
-  return mean.big ? mean : ratio(mean.n, mean.d);
+export function totalOf({ n, d, spilled }: Sum): Exact {
+  if (spilled === null) return { big: false, n, d };
+  return n === 0 ? spilled : addBig(spilled, { big: false, n, d });
+}
+
+/** Divides by a positive integer. */
+export function over(value: Exact, divisor: number): Exact {
+  if (!value.big && value.d * divisor <= SAFE) {
+    return { big: false, n: value.n, d: value.d * divisor };
+  }
+  const { n, d } = toBig(value);
+  return bigRatio(n, d * BigInt(divisor));
+}
+
+/** In lowest terms, where that is cheap. It keeps the sums above it out of BigInt. */
+export function reduced(value: Exact): Exact {
+  return value.big ? value : ratio(value.n, value.d);
+}
+
+export function isPositive(value: Exact): boolean {
+  return value.big ? value.n > 0n : value.n > 0;
 }

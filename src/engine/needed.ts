@@ -1,5 +1,12 @@
 import type { GradeNode } from "@/types/gradebook";
-import { ZERO, compare, divide, exact, subtract, type Exact } from "./exact";
+import {
+  compare,
+  divide,
+  exact,
+  isPositive,
+  subtract,
+  type Exact,
+} from "./exact";
 import type { Bound, Line, Outlook, Tally } from "./result";
 
 /** The mark at which a line that can still move reaches `target`. */
@@ -37,5 +44,5 @@ export function higherBound(a: Bound | null, b: Bound | null): Bound | null {
 /** The outlook of something that has grades still to come. */
 export function outlookOf(mark: Exact | null, scale: Exact): Outlook {
   if (mark === null || compare(mark, scale) > 0) return "unreachable";
-  return compare(mark, ZERO) <= 0 ? "secured" : "open";
+  return isPositive(mark) ? "open" : "secured";
 }

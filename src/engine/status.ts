@@ -39,7 +39,8 @@ export function judgeGroup(
   if (own !== REACHED) return own;
 
   const causes: Shortfall[] = [];
-  for (const { status, node, tally, threshold: limit } of children) {
+  for (let index = 0; index < children.length; index++) {
+    const { status, node, tally, threshold: limit } = children[index]!;
     if (status === "failed" && tally.average !== null) {
       causes.push({ node, average: tally.average, limit });
     }

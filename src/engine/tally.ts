@@ -6,8 +6,10 @@ import {
   addWeighted,
   emptySum,
   multiply,
+  over,
   ratio,
-  sumOver,
+  reduced,
+  totalOf,
   toMillionths,
   type Exact,
 } from "./exact";
@@ -74,11 +76,11 @@ export function tallyMarks(
   const onlyLeft = leftCount === 1 ? lastLeft : null;
   if (gradedWeight === 0) return { ...ALL_AHEAD, leftCount, onlyLeft };
   const totalWeight = gradedWeight + leftWeight;
-  const average = multiply(sumOver(points, gradedWeight), scale);
+  const total = reduced(multiply(totalOf(points), scale));
+  const average = over(total, gradedWeight);
   return {
     average,
-    earned:
-      leftCount === 0 ? average : multiply(sumOver(points, totalWeight), scale),
+    earned: leftCount === 0 ? average : over(total, totalWeight),
     share: leftCount === 0 ? ZERO : ratio(leftWeight, totalWeight),
     simulated,
     leftCount,
@@ -120,9 +122,9 @@ export function tallyChildren(
   }
 
   return {
-    average: gradedWeight === 0 ? null : sumOver(averages, gradedWeight),
-    earned: sumOver(earned, totalWeight),
-    share: sumOver(shares, totalWeight),
+    average: gradedWeight === 0 ? null : over(totalOf(averages), gradedWeight),
+    earned: over(totalOf(earned), totalWeight),
+    share: over(totalOf(shares), totalWeight),
     simulated,
     leftCount,
     onlyLeft: leftCount === 1 ? lastLeft : null,

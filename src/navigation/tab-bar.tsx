@@ -45,7 +45,7 @@ export function TabBar({
               });
               if (!isCurrent) navigation.navigate(name);
             }}
-            className="min-h-[60px] grow basis-auto items-center justify-center py-1 active:opacity-60"
+            className="min-h-[60px] grow items-center justify-center py-1 active:opacity-60"
           >
             <View
               className={`w-14 items-center rounded-full py-1 ${isCurrent ? "bg-accent" : "bg-page"}`}

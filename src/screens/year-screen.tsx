@@ -11,6 +11,7 @@ export function YearScreen() {
   const { profile, year } = useEvaluation();
   return (
     <GroupView
+      key={profile.id}
       group={profile}
       result={year}
       path={YEAR_PATH}

@@ -1,5 +1,5 @@
-import fc from "fast-check";
-import Fraction from "fraction.js";
+import * as fc from "fast-check";
+import { Fraction } from "fraction.js";
 import {
   evaluate,
   nearMiss,
@@ -83,7 +83,10 @@ describe("agreement with fraction.js", () => {
             (all, [weight, value]) => all.add(reference(value).mul(weight)),
             new Fraction(0),
           );
-          expectSame(x.sumOver(sum, divisor), total.div(BigInt(divisor)));
+          expectSame(
+            x.reduced(x.over(x.totalOf(sum), divisor)),
+            total.div(BigInt(divisor)),
+          );
         },
       ),
     );

@@ -27,14 +27,16 @@ export function ResultCard({
   const label = t(`average.${standing.level}`);
   return (
     <Card label={label}>
-      <View className="flex-row flex-wrap justify-between gap-x-4">
-        <View className="max-w-full">
+      <View className="flex-row gap-2">
+        <View className="flex-1">
           <AppText variant="caption" colour="muted">
             {label}
           </AppText>
           <View className="flex-row flex-wrap items-baseline gap-x-2">
             <AppText
               variant="figure"
+              numberOfLines={1}
+              adjustsFontSizeToFit
               colour={standing.simulated ? "imagined" : "ink"}
             >
               {spell(average)}
@@ -43,7 +45,7 @@ export function ResultCard({
           </View>
         </View>
         {standing.simulated && (
-          <View className="max-w-full">
+          <View className="max-w-[40%]">
             <AppText variant="caption" colour="muted">
               {t("result.realOnly")}
             </AppText>

@@ -13,6 +13,8 @@ interface ResultListProps<Item> {
   keyOf: (item: Item) => string;
   renderItem: ListRenderItem<Item>;
   empty: ReactElement;
+  /** What stands between the rows and the footnote. */
+  closing?: ReactNode;
 }
 
 /** The body of every result screen: the card, the toggle, a virtualised list and the footnote. */
@@ -23,6 +25,7 @@ export function ResultList<Item>({
   keyOf,
   renderItem,
   empty,
+  closing,
 }: ResultListProps<Item>) {
   const { t } = useTranslator();
   return (
@@ -42,9 +45,12 @@ export function ResultList<Item>({
       }
       ListEmptyComponent={empty}
       ListFooterComponent={
-        <AppText centred variant="caption" colour="muted" className="p-4">
-          {t("result.footnote")}
-        </AppText>
+        <View className="gap-4 p-4">
+          {closing}
+          <AppText centred variant="caption" colour="muted">
+            {t("result.footnote")}
+          </AppText>
+        </View>
       }
     />
   );

@@ -78,6 +78,15 @@ export function GroupView({
             />
           )
         }
+        closing={
+          (level === "semester" || level === "term") &&
+          count === 1 && (
+            <Banner
+              message={t(`onlyOne.${level}`)}
+              action={{ label: t(`addNext.${level}`), onPress: editor.add }}
+            />
+          )
+        }
         empty={
           <EmptyState
             title={t(`empty.${level}`)}
@@ -86,12 +95,6 @@ export function GroupView({
         }
       >
         {children}
-        {(level === "semester" || level === "term") && count === 1 && (
-          <Banner
-            message={t(`onlyOne.${level}`)}
-            action={{ label: t(`addNext.${level}`), onPress: editor.add }}
-          />
-        )}
         {count > 0 && (
           <View className="flex-row flex-wrap items-center justify-between gap-2">
             <Heading title={t(`list.${level}`)} />

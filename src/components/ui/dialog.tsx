@@ -32,7 +32,7 @@ export function QuestionLayer({
         aria-modal
         className="w-full max-w-md shrink gap-2 self-center rounded-2xl border border-line bg-raised p-4"
       >
-        <ScrollView contentContainerClassName="gap-1 pb-2">
+        <ScrollView className="grow-0" contentContainerClassName="gap-1 pb-2">
           <Heading title={title} />
           {lines.map((line) => (
             <Note key={line} text={line} />

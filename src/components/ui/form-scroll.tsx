@@ -31,6 +31,8 @@ export function FormScroll({ children }: { children: ReactNode }) {
   return (
     <ScrollView
       ref={scroll}
+      // On phones a ScrollView would stretch its sheet to the full height.
+      className="grow-0"
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={16}
       onScroll={({ nativeEvent }) => {

@@ -1,0 +1,111 @@
+// Writes the README's picture from the web build in dist/.
+import type { Browser } from "@playwright/test";
+import sharp from "sharp";
+import { translatorFor } from "@/i18n";
+import type { Profile } from "@/types/gradebook";
+import type { Language } from "@/types/snapshot";
+import { PHONE, seed, withBuiltApp } from "./browser/built-app";
+import {
+  ENGLISH_NAMES,
+  schoolYear,
+  universityYear,
+  type Names,
+} from "./years/showcase";
+
+const FRENCH_NAMES: Names = {
+  ...ENGLISH_NAMES,
+  first: "Semestre 1",
+  physics: "Physique",
+  chemistry: "Chimie",
+};
+
+const ARABIC_NAMES: Names = {
+  ...ENGLISH_NAMES,
+  first: "السداسي 1",
+  sciences: "العلوم",
+  maths: "الرياضيات",
+  physics: "الفيزياء",
+  chemistry: "الكيمياء",
+};
+
+interface Shot {
+  language: Language;
+  colorScheme: "light" | "dark";
+  profile: Profile;
+  /** The texts to tap, in order. */
+  taps: string[];
+}
+
+function unitShot(language: Language, names: Names): Shot {
+  const taps = [names.first, names.sciences];
+  return {
+    language,
+    colorScheme: "light",
+    profile: universityYear(names),
+    taps,
+  };
+}
+
+const { t } = translatorFor("en");
+const SHOTS: Shot[] = [
+  unitShot("fr", FRENCH_NAMES),
+  unitShot("ar", ARABIC_NAMES),
+  {
+    language: "en",
+    colorScheme: "dark",
+    profile: universityYear(ENGLISH_NAMES),
+    taps: [t("tab.Priorities")],
+  },
+  {
+    language: "en",
+    colorScheme: "dark",
+    profile: schoolYear(ENGLISH_NAMES),
+    taps: [t("exam.title")],
+  },
+];
+
+const DENSITY = 1.5;
+const BORDER = 12;
+
+async function take(
+  browser: Browser,
+  url: string,
+  shot: Shot,
+): Promise<Buffer> {
+  const { colorScheme, language, profile, taps } = shot;
+  const page = await browser.newPage({
+    ...PHONE,
+    colorScheme,
+    deviceScaleFactor: DENSITY,
+  });
+  await seed(page, [profile], language);
+  await page.goto(url);
+  for (const text of taps) {
+    await page.getByText(text).filter({ visible: true }).last().tap();
+  }
+  // Lists fill in over a few frames.
+  await page.waitForTimeout(500);
+  return page.screenshot();
+}
+
+void withBuiltApp(async (browser, url) => {
+  const pictures = await Promise.all(
+    SHOTS.map((shot) => take(browser, url, shot)),
+  );
+  const background = "#A3A3A3";
+  const strip = await sharp(pictures, {
+    join: { across: SHOTS.length, shim: BORDER, background },
+  })
+    .png()
+    .toBuffer();
+  await sharp(strip)
+    .extend({
+      top: BORDER,
+      bottom: BORDER,
+      left: BORDER,
+      right: BORDER,
+      background,
+    })
+    .png({ palette: true })
+    .toFile("docs/screenshots.png");
+});
