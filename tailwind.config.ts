@@ -8,6 +8,8 @@ const variables = (palette: Palette) =>
   );
 
 export default {
+  // The theme follows the media query below. With "media" here, NativeWind throws in the dev server's page.
+  darkMode: "class",
   content: ["./src/**/*.{ts,tsx}"],
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- the preset ships no types
   presets: [require("nativewind/preset")],

@@ -106,9 +106,6 @@ test("8. exam mode", async ({ student }) => {
   await openExamRules(student);
   await student.fill({ "rules.ccWeight": "40", "rules.finalWeight": "60" });
   await student.saveRules();
-  await student.tab("Year");
-  await student.press("action.back");
-  await student.press("action.back");
   await student.press("exam.title");
   await student.add("paper", { "field.imaginedGrade": "14" });
   await student.expectCard("13.20", "Honours band 12: Fairly good");

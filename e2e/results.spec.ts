@@ -182,3 +182,22 @@ test("Priorities ranks what is left, then what is finished, and opens each", asy
   await student.press("action.back");
   await expect(student.text("Where to work first")).toBeVisible();
 });
+
+test("a year with one semester offers the next, and then says what it needs", async ({
+  student,
+}) => {
+  await student.launch(withSubjects(subject("Maths", [assessment("Exam", 9)])));
+  await student.expectCard("Failed", "on the grades entered");
+  await student.press("addNext.semester");
+  await student.saveSheet();
+  await student.expectCard(
+    "Failed",
+    "so far",
+    "You need 11.00 on what is left.",
+  );
+  await student.tab("Priorities");
+  await student.expectCard(
+    "To pass the year",
+    "You need 11.00 on what is left.",
+  );
+});

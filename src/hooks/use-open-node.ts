@@ -9,11 +9,7 @@ const ROUTE_BY_KIND = {
   subject: "Subject",
 } as const;
 
-export function useResultsNavigation() {
-  return useNavigation<NativeStackNavigationProp<ResultsRoutes>>();
-}
-
 export function useOpenNode(): (kind: Branch["kind"], path: NodePath) => void {
-  const navigation = useResultsNavigation();
+  const navigation = useNavigation<NativeStackNavigationProp<ResultsRoutes>>();
   return (kind, path) => navigation.navigate(ROUTE_BY_KIND[kind], { path });
 }

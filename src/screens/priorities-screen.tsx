@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import { PriorityRow } from "@/components/priorities";
+import { PriorityRow, YearOutlook } from "@/components/priorities";
 import { ResultList } from "@/components/results";
 import { EmptyState, Heading, Screen } from "@/components/ui";
 import { rankPriorities } from "@/engine";
@@ -18,6 +18,7 @@ export function PrioritiesScreen() {
   return (
     <Screen title={t("tab.Priorities")}>
       <ResultList
+        card={<YearOutlook />}
         items={items}
         keyOf={(item) =>
           typeof item === "string" ? item : item.result.node.id

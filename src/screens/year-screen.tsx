@@ -2,7 +2,7 @@ import { ExamLink } from "@/components/exam";
 import { LoadProblems } from "@/components/feedback";
 import { ProfileSwitcher } from "@/components/settings";
 import { GroupView } from "@/components/tree";
-import { hasExam } from "@/engine";
+
 import { useEvaluation } from "@/hooks/use-evaluation";
 
 const YEAR_PATH: string[] = [];
@@ -18,7 +18,7 @@ export function YearScreen() {
       action={<ProfileSwitcher />}
       notice={<LoadProblems />}
     >
-      {hasExam(profile) && <ExamLink />}
+      <ExamLink />
     </GroupView>
   );
 }

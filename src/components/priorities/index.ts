@@ -1,1 +1,2 @@
 export { PriorityRow } from "./priority-row";
+export { YearOutlook } from "./year-outlook";

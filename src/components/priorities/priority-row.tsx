@@ -1,5 +1,10 @@
 import { View } from "react-native";
-import { BadgeLine, StatusLine, standingOf } from "@/components/results";
+import {
+  BadgeLine,
+  SimulatedBadge,
+  StatusLine,
+  standingOf,
+} from "@/components/results";
 import { AppText, Badge, Note, Row, type Tone } from "@/components/ui";
 import { tagOf, type Priority, type Tag } from "@/engine";
 import { useOpenNode } from "@/hooks/use-open-node";
@@ -60,9 +65,7 @@ export function PriorityRow({
               {needed.headline}
             </AppText>
           )}
-          {tally.simulated && (
-            <Badge label={t("result.simulated")} tone="imagined" />
-          )}
+          {tally.simulated && <SimulatedBadge />}
         </BadgeLine>
       ) : (
         <View className="flex-row items-center gap-2">

@@ -1,4 +1,9 @@
 export { NodeCard } from "./node-card";
 export { ResultCard } from "./result-card";
 export { ResultList } from "./result-list";
-export { BadgeLine, StatusLine, standingOf } from "./status-line";
+export {
+  BadgeLine,
+  SimulatedBadge,
+  StatusLine,
+  standingOf,
+} from "./status-line";

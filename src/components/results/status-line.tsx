@@ -29,6 +29,11 @@ export function BadgeLine({ children }: { children: ReactNode }) {
   );
 }
 
+export function SimulatedBadge() {
+  const { t } = useTranslator();
+  return <Badge label={t("result.simulated")} tone="imagined" />;
+}
+
 /** A status agrees with its noun, so each level has its own words. */
 export function StatusLine({
   level,
@@ -53,7 +58,7 @@ export function StatusLine({
           {t(provisional ? "result.soFar" : "result.onGradesEntered")}
         </AppText>
       )}
-      {simulated && <Badge label={t("result.simulated")} tone="imagined" />}
+      {simulated && <SimulatedBadge />}
     </BadgeLine>
   );
 }

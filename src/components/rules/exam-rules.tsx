@@ -1,3 +1,4 @@
+import { ExamLink } from "@/components/exam";
 import { Note, Section, SwitchRow, TextField } from "@/components/ui";
 import type { RulesForm } from "@/hooks/use-rules-form";
 import { useTranslator } from "@/hooks/use-translator";
@@ -22,6 +23,7 @@ export function ExamRules({ form }: { form: RulesForm }) {
           />
         </>
       )}
+      {!form.isDirty && <ExamLink />}
     </Section>
   );
 }
