@@ -12,43 +12,13 @@ import {
   type NodeResult,
   type Outlook,
 } from "@/engine";
+import type { Period, Profile, Subject, Unit } from "@/types/gradebook";
 import type {
-  Mark,
-  Period,
-  Profile,
-  Subject,
-  Unit,
-  WeightMode,
-} from "@/types/gradebook";
-
-type Grades = Pick<Mark, "maxScore" | "realGrade" | "imaginedGrade">;
-
-interface CaseSubject {
-  id: string;
-  coefficient: number;
-  weightMode: WeightMode;
-  assessments: (Grades & { weight: number })[];
-}
-
-interface CaseUnit {
-  id: string;
-  ects: number;
-  passThreshold: number | null;
-  subjects: CaseSubject[];
-}
-
-interface CasePeriod {
-  id: string;
-  weight: number;
-  units?: CaseUnit[];
-  subjects?: CaseSubject[];
-}
-
-export interface YearCase extends Pick<Profile, "type" | "scale" | "rules"> {
-  showImagined: boolean;
-  periods: CasePeriod[];
-  finalExam: (Grades & { coefficient: number })[];
-}
+  CasePeriod,
+  CaseSubject,
+  CaseUnit,
+  YearCase,
+} from "./case-schema";
 
 const named = (id: string) => ({ id, name: id });
 

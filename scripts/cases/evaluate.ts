@@ -1,6 +1,8 @@
 // Reads one year a line on standard input, and prints one line of results for each.
 import { createInterface } from "node:readline";
-import { answerCase, type YearCase } from "./case-form";
+import { safeParse, summarize } from "valibot";
+import { answerCase } from "./case-form";
+import { yearCase } from "./case-schema";
 
 let lineNumber = 0;
 
@@ -11,7 +13,9 @@ createInterface({ input: process.stdin, crlfDelay: Infinity }).on(
     const text = line.trim();
     if (text === "") return;
     try {
-      console.log(JSON.stringify(answerCase(JSON.parse(text) as YearCase)));
+      const year = safeParse(yearCase, JSON.parse(text));
+      if (!year.success) throw new Error(summarize(year.issues));
+      console.log(JSON.stringify(answerCase(year.output)));
     } catch (error) {
       console.error(`Line ${lineNumber} is not a year: ${String(error)}`);
       console.log("null");
