@@ -257,3 +257,16 @@ test("odd names show as typed, inside sentences too", async ({
   await student.expectCard(`${name} (6.50) is offset by the unit's average.`);
   await expect(student.row(name)).toBeVisible();
 });
+
+test("typing replaces a pre-filled value, and loses no key", async ({
+  student,
+  page,
+}) => {
+  await student.launch([universityYear(names)]);
+  await student.press("add.semester");
+  await page.keyboard.type("Summer");
+  await student.field("field.weight.period").tap();
+  await page.keyboard.type("2,5");
+  await student.saveSheet();
+  await expect(student.row("Summer")).toContainText("Weight 2.5");
+});

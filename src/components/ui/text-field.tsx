@@ -1,10 +1,19 @@
-import { use, useEffect, useRef, useState, type ReactNode } from "react";
+import {
+  use,
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactNode,
+} from "react";
 import { TextInput, View, useWindowDimensions } from "react-native";
 import type { FieldState } from "@/hooks/use-form";
 import { usePalette } from "@/hooks/use-palette";
 import { useTranslator } from "@/hooks/use-translator";
 import { AppText } from "./app-text";
 import { RevealContext } from "./form-scroll";
+import { selectAll } from "./select-all";
 import { Note } from "./section";
 
 interface TextFieldProps extends FieldState<string> {
@@ -35,6 +44,14 @@ export function TextField({
   const input = useRef<TextInput>(null);
   const [isFocused, setFocused] = useState(false);
 
+  // What is typed then replaces a pre-filled value.
+  const selectValue = useEffectEvent(() => {
+    if (input.current && value !== "") selectAll(input.current, value.length);
+  });
+  useLayoutEffect(() => {
+    if (isFocused) selectValue();
+  }, [isFocused]);
+
   useEffect(() => {
     if (focusRequest > 0) input.current?.focus();
   }, [focusRequest]);
@@ -61,7 +78,7 @@ export function TextField({
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
         autoFocus={autoFocus}
-        selectTextOnFocus
+
         autoComplete="off"
         keyboardType={isNumber ? "decimal-pad" : "default"}
         placeholder={placeholder}

@@ -1,0 +1,3 @@
+export function selectAll(input: HTMLInputElement, length: number): void {
+  input.setSelectionRange(0, length);
+}
