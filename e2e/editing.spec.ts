@@ -270,3 +270,23 @@ test("typing replaces a pre-filled value, and loses no key", async ({
   await student.saveSheet();
   await expect(student.row("Summer")).toContainText("Weight 2.5");
 });
+
+test("a pass mark typed before its scale is saved as typed", async ({
+  student,
+}) => {
+  await student.launch([universityYear(names)]);
+  await student.tab("Rules");
+  await student.fill({ "rules.threshold": "18", "rules.scale": "30" });
+  await student.saveRules();
+  await expect(student.field("rules.threshold")).toHaveValue("18");
+});
+
+test("a double tap on the editor's Delete can still be undone", async ({
+  student,
+}) => {
+  await openMaths(student);
+  await student.open(names.test);
+  await student.button("Delete").dblclick({ delay: 50 });
+  await student.press("action.undo");
+  await expect(student.row(names.test)).toBeVisible();
+});

@@ -173,7 +173,7 @@ test("Priorities ranks what is left, then what is finished, and opens each", asy
   ).toHaveText([
     "Where to work first",
     /^Sciences.*Focus.*You need 16.00/,
-    /^Maths.*Relax.*Simulated.*Secured on its own; its unit still needs 16.00/,
+    /^Maths.*Relax.*Secured on its own; its unit still needs 16.00.*Simulated/,
     "Nothing left to grade",
     /^Art.*Focus.*total 1%, not 100%.*still to come/,
   ]);
@@ -200,4 +200,26 @@ test("a year with one semester offers the next, and then says what it needs", as
     "To pass the year",
     "You need 11.00 on what is left.",
   );
+});
+
+test("a row at 10.00 that fails says by how little", async ({ student }) => {
+  await student.launch(
+    withSubjects(subject("Maths", [assessment("Exam", 9.996)])),
+  );
+  await expect(student.row("S1")).toContainText(
+    /10.00.*Failed.*Just under 10 \(9.996\)/,
+  );
+  await student.tab("Priorities");
+  await expect(student.row("Maths")).toContainText("Just under 10 (9.996)");
+});
+
+test("a band under the pass mark says why it is not earned", async ({
+  student,
+}) => {
+  const rules = { examModeEnabled: true, passThreshold: 12 };
+  await student.launch([year("Bac", [], { type: "secondary", rules })]);
+  await student.press("exam.title");
+  await expect(
+    student.text("No band is earned under the pass mark of 12."),
+  ).toBeVisible();
 });

@@ -47,7 +47,7 @@ async function tourSubject(student, names, look) {
 async function tourRules(student, look) {
   await student.tab("Rules");
   await look("rules");
-  await student.fill({ "rules.floor": "7", "rules.scale": "100" });
+  await student.fill({ "rules.scale": "100", "rules.floor": "35" });
   await look("rules-unsaved");
   await student.saveRules();
   await student.tab("Priorities");

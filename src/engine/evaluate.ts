@@ -58,6 +58,7 @@ function evaluateSubject(
     outlook: outlookFor(tally, need, scale),
     need,
     percentTotal: total === 100 ? null : total,
+    partial: total < 100 ? { node, total } : null,
     underFloor:
       floor !== null && average !== null && compare(average, exact(floor)) < 0
         ? [{ node, average, limit: floor }]
@@ -105,13 +106,13 @@ function evaluateGroup(
   );
   const tally = tallyChildren(node.children, children);
 
-  let provisional = tally.leftCount > 0;
+  let partial: NodeResult["partial"] = null;
   let underFloor: Shortfall[] = NONE;
   let floorBound: Bound | null = null;
   let childBound: Bound | null = null;
   for (let index = 0; index < children.length; index++) {
     const child = children[index]!;
-    provisional ||= child.provisional;
+    partial ??= child.partial;
     if (child.underFloor.length > 0) {
       underFloor = underFloor.concat(child.underFloor);
     }
@@ -135,10 +136,11 @@ function evaluateGroup(
     tally,
     status: STATUS_BY_RULE[reason.rule],
     reason,
-    provisional,
+    provisional: tally.leftCount > 0 || partial !== null,
     outlook: outlookFor(tally, need, context.scale),
     need,
     percentTotal: null,
+    partial,
     underFloor,
     floorBound:
       floor !== null && children.length === 0
@@ -175,5 +177,15 @@ export function resultAt(
   return path.reduce<NodeResult | undefined>(
     (result, id) => result?.children.find((child) => child.node.id === id),
     year,
+  );
+}
+
+/** The results above a node, from the year down to its parent. */
+export function ancestorsOf(
+  evaluation: Evaluation,
+  path: NodePath,
+): NodeResult[] {
+  return path.flatMap(
+    (_, depth) => resultAt(evaluation, path.slice(0, depth)) ?? [],
   );
 }

@@ -1,4 +1,4 @@
-export { evaluate, resultAt, type Evaluation } from "./evaluate";
+export { ancestorsOf, evaluate, resultAt, type Evaluation } from "./evaluate";
 export {
   compare,
   exact,
@@ -15,7 +15,7 @@ export {
 } from "./exam";
 export { missingPercent, totalWeight } from "./percent";
 export {
-  parentNeedsMore,
+  demandingAncestor,
   rankPriorities,
   tagOf,
   type Priority,

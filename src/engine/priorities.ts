@@ -10,7 +10,8 @@ export type Tag = "focus" | "watch" | "relax";
 
 export interface Priority {
   result: NodeResult;
-  parent: NodeResult;
+  /** From the year down to its parent. */
+  ancestors: NodeResult[];
   path: NodePath;
 }
 
@@ -40,20 +41,32 @@ export function tagOf(result: NodeResult, scale: number): Tag {
     : "watch";
 }
 
-/** Whether a subject's own figure would mislead, because its unit or term asks for more. */
-export function parentNeedsMore({
-  result,
-  parent,
-}: Pick<Priority, "result" | "parent">): boolean {
-  if (result.node.kind !== "subject" || result.outlook === "final")
-    return false;
+function needsMore(parent: NodeResult, result: NodeResult): boolean {
   if (parent.outlook === "secured") return false;
   const own = neededOf(result);
   const parents = neededOf(parent);
-  if (own === null || parents === null || result.outlook === "secured") {
+  if (own === null || parents === null || result.outlook === "secured")
     return true;
-  }
   return Number(roundNeeded(parents)) > Number(roundNeeded(own));
+}
+
+/**
+ * The level above that makes a node's own figure misleading: a subject's unit or
+ * term if it needs more, or for anything secured, whichever still needs the most.
+ */
+export function demandingAncestor(
+  result: NodeResult,
+  ancestors: NodeResult[],
+): NodeResult | undefined {
+  const parent = ancestors[ancestors.length - 1];
+  if (!parent || result.outlook === "final") return undefined;
+  if (result.node.kind === "subject" && needsMore(parent, result))
+    return parent;
+  if (result.outlook !== "secured") return undefined;
+  return ancestors
+    .filter(({ outlook }) => outlook === "open")
+    .sort((a, b) => compareMarks(neededOf(a), neededOf(b)))
+    .pop();
 }
 
 export function rankPriorities({ year }: Evaluation): Priorities {
@@ -61,18 +74,23 @@ export function rankPriorities({ year }: Evaluation): Priorities {
   const missed: Priority[] = [];
   const passed: Priority[] = [];
 
-  function collect(parent: NodeResult, parentPath: NodePath): void {
+  function collect(
+    parent: NodeResult,
+    parentPath: NodePath,
+    above: NodeResult[],
+  ): void {
+    const ancestors = [...above, parent];
     for (const result of parent.children) {
       const path = [...parentPath, result.node.id];
       if (result.node.kind !== "period") {
         const finished = isPass(result.status) ? passed : missed;
         const list = result.outlook === "final" ? finished : ahead;
-        list.push({ result, parent, path });
+        list.push({ result, ancestors, path });
       }
-      collect(result, path);
+      collect(result, path, ancestors);
     }
   }
-  collect(year, []);
+  collect(year, [], []);
 
   ahead.sort((a, b) => compareMarks(neededOf(b.result), neededOf(a.result)));
   return { ahead, finished: missed.concat(passed) };

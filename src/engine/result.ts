@@ -60,6 +60,8 @@ export interface NodeResult {
   need: Bound | null;
   /** The total of a % subject's weights, when it is not 100. */
   percentTotal: number | null;
+  /** The first % subject, here or below, that totals under 100: more of it is to come. */
+  partial: { node: GradeNode; total: number } | null;
   /** What the floor passes up to every level above: the subjects under it, and its highest bound. */
   underFloor: Shortfall[];
   floorBound: Bound | null;

@@ -2,7 +2,6 @@ import { useState } from "react";
 import { Keyboard } from "react-native";
 import { rescale } from "@/engine";
 import {
-  readNumber,
   readRulesDraft,
   readScale,
   setRules,
@@ -16,9 +15,6 @@ import { useTranslator } from "./use-translator";
 
 type ScaledKey = "passThreshold" | "floorGrade";
 
-/** A threshold as it was typed, and the scale that it was typed on. */
-type Typed = Partial<Record<ScaledKey, { text: string; scale: number | null }>>;
-
 function scaleIn(text: string): number | null {
   const scale = readScale(text);
   return scale.ok ? scale.value : null;
@@ -28,7 +24,7 @@ export function useRulesForm() {
   const profile = useProfile();
   const editProfile = useEditProfile();
   const { number } = useTranslator();
-  const [typed, setTyped] = useState<Typed>({});
+  const [typed, setTyped] = useState<Partial<Record<ScaledKey, boolean>>>({});
   const { rules } = profile;
   const initial: RulesDraft = {
     ...rules,
@@ -51,17 +47,11 @@ export function useRulesForm() {
   });
   const draftScale = scaleIn(form.draft.scale);
 
-  // Always from the typed value: going through "1" and "10" to "100" must not round twice.
-  function onScale(key: ScaledKey, to: number | null): string {
-    const { text, scale } = typed[key] ?? {
-      text: initial[key],
-      scale: profile.scale,
-    };
-    const read = readNumber(text);
-    if (to === null || scale === null || !read.ok) return text;
-    return read.value === null || read.value > scale
-      ? text
-      : number(rescale(read.value, scale, to));
+  // From the saved value, so that typing "1", "10", "100" rounds once. What was typed stays.
+  function onScale(key: ScaledKey, scale: number | null): string {
+    const saved = rules[key];
+    if (typed[key] || saved === null) return form.draft[key];
+    return number(rescale(saved, profile.scale, scale ?? profile.scale));
   }
 
   return {
@@ -82,7 +72,7 @@ export function useRulesForm() {
       onChange: (text: string) => {
         setTyped((earlier) => ({
           ...earlier,
-          [key]: { text, scale: draftScale },
+          [key]: true,
         }));
         form.change({ [key]: text });
       },

@@ -2,6 +2,7 @@ import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import { Pressable, View } from "react-native";
 import { AppText, Icon, type IconName } from "@/components/ui";
 import { useTranslator } from "@/hooks/use-translator";
+import { useSheetStore } from "@/stores/sheet-store";
 import type { TabRoutes } from "@/types/navigation";
 
 const ICONS: Record<keyof TabRoutes, IconName> = {
@@ -19,9 +20,12 @@ export function TabBar({
   insets,
 }: BottomTabBarProps) {
   const { t } = useTranslator();
+  // A sheet's buttons lie over the tabs. A double tap on Delete must not navigate, which would end Undo.
+  const isDeaf = useSheetStore((sheet) => sheet.hasJustClosed);
   return (
     <View
       role="tablist"
+      pointerEvents={isDeaf ? "none" : "auto"}
       className="flex-row border-t border-line bg-page"
       style={{ paddingBottom: insets.bottom }}
     >

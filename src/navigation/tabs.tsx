@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { Platform } from "react-native";
 import { enableScreens } from "react-native-screens";
 import { ShowImaginedContext } from "@/hooks/use-evaluation";
 import { ProfileContext, useVisibleProfile } from "@/hooks/use-profile";
@@ -11,7 +12,7 @@ import { PrioritiesStack, YearStack } from "./results-stack";
 import { TabBar } from "./tab-bar";
 
 // Already so on phones. In a browser, it takes the other tabs out of the page's layout and focus order.
-enableScreens();
+if (Platform.OS === "web") enableScreens();
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 

@@ -1,6 +1,7 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
+import { Modal, TextInput } from "react-native";
 import { ENGLISH_NAMES, schoolYear } from "../../scripts/years/showcase";
-import { launch, openRow, tap, type } from "../support/phone-app";
+import { launch, openRow, pass, tap, type } from "../support/phone-app";
 
 async function addSubject(name, coefficient, grade) {
   await tap("Add subject");
@@ -46,4 +47,17 @@ test("the calendar, Priorities, Rules and Exam Mode open", async () => {
   expect(
     screen.getByRole("button", { name: "Clear the date" }),
   ).toBeOnTheScreen();
+});
+
+test("a new assessment's grade takes the focus once its sheet is up", async () => {
+  await launch([schoolYear(ENGLISH_NAMES)]);
+  await openRow("Term 1", "Maths");
+  const focus = jest.spyOn(TextInput.prototype, "focus").mockClear();
+  await tap("Add assessment");
+  expect(focus).not.toHaveBeenCalled();
+  fireEvent(screen.UNSAFE_getByType(Modal), "show");
+  await pass(100);
+  expect(focus.mock.contexts.map(({ props }) => props["aria-label"])).toEqual([
+    "Real grade",
+  ]);
 });

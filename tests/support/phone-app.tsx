@@ -7,6 +7,7 @@ import {
 } from "@testing-library/react-native";
 import { App } from "@/app";
 import { translatorFor } from "@/i18n";
+import { useSheetStore } from "@/stores/sheet-store";
 import { useSnapshotStore } from "@/stores/snapshot-store";
 import { clearNotice } from "@/stores/toast-store";
 import { useUndoStore } from "@/stores/undo-store";
@@ -41,12 +42,15 @@ export async function launch(profiles?, settings?) {
   jest.clearAllTimers();
   clearNotice();
   useSnapshotStore.setState(useSnapshotStore.getInitialState());
+  useSheetStore.setState(useSheetStore.getInitialState());
   useUndoStore.setState(useUndoStore.getInitialState());
   render(<App />);
   await pass(50);
 }
 
 export async function tap(name, role = "button") {
+  // The tabs ignore a tap that comes straight after a sheet has closed.
+  if (role === "tab") await pass(400);
   await user.press(screen.getByRole(role, { name }));
   await pass(0);
 }

@@ -50,9 +50,13 @@ function BandRow({ exam, band }: { exam: ExamResult; band: BandResult }) {
 /** What each honours band needs on the papers that are left. */
 export function BandTable({ exam }: { exam: ExamResult }) {
   const { t } = useTranslator();
+  const { passThreshold } = useProfile().rules;
   return (
     <Section title={t("exam.bands")}>
       <Note text={t(`exam.left.${exam.scoredOn}`)} />
+      {exam.bands.some((band) => bandStart(band) < passThreshold) && (
+        <Note text={t("exam.needsPass", { limit: passThreshold })} />
+      )}
       <View role="list">
         {exam.bands.map((band) => (
           <BandRow key={band.band} exam={exam} band={band} />

@@ -1,15 +1,10 @@
 import { View } from "react-native";
-import {
-  BadgeLine,
-  SimulatedBadge,
-  StatusLine,
-  standingOf,
-} from "@/components/results";
+import { NeededLines, StatusLine, standingOf } from "@/components/results";
 import { AppText, Badge, Note, Row, type Tone } from "@/components/ui";
 import { tagOf, type Priority, type Tag } from "@/engine";
 import { useOpenNode } from "@/hooks/use-open-node";
 import { useTranslator } from "@/hooks/use-translator";
-import { parentNote, whatIsNeeded } from "@/i18n";
+import { nearMissNote, whatIsNeeded } from "@/i18n";
 import type { ProfileType } from "@/types/gradebook";
 
 const TONE_BY_TAG: Record<Tag, Tone> = {
@@ -25,7 +20,7 @@ interface PriorityRowProps extends Priority {
 
 export function PriorityRow({
   result,
-  parent,
+  ancestors,
   path,
   type,
   scale,
@@ -33,41 +28,31 @@ export function PriorityRow({
   const translator = useTranslator();
   const { t, average, percent } = translator;
   const openNode = useOpenNode();
-  const { node, tally, percentTotal } = result;
+  const { node, tally, outlook, percentTotal } = result;
   const kind = node.kind === "unit" ? "unit" : "subject";
   const noun = kind === "subject" && type === "university" ? "course" : kind;
   const tag = tagOf(result, scale);
-  const needed = whatIsNeeded(translator, result, scale);
-  const family = parentNote(translator, { result, parent });
-  // "Secured on its own; its unit still needs…" says it all.
-  const isHeadlineSaid = result.outlook === "secured" && family.length > 0;
+  const isFinal = outlook === "final";
 
-  const notes = [...(needed?.details ?? []), ...family];
+  const notes = isFinal ? nearMissNote(translator, result) : [];
   if (percentTotal !== null) {
     notes.push(
       t("note.percent", { total: percent(percentTotal), full: percent(100) }),
     );
   }
-  if (!needed && kind === "subject") notes.push(t("note.addToCome"));
+  if (isFinal && kind === "subject") notes.push(t("note.addToCome"));
 
   return (
     <Row
       hasChevron
       name={node.name}
-      detail={t(`priorities.in.${noun}`, { parent: parent.node.name })}
+      detail={t(`priorities.in.${noun}`, {
+        parent: ancestors.at(-1)?.node.name ?? "",
+      })}
       onPress={() => openNode(kind, path)}
       figure={<Badge label={t(`tag.${tag}`)} tone={TONE_BY_TAG[tag]} />}
     >
-      {needed ? (
-        <BadgeLine>
-          {!isHeadlineSaid && (
-            <AppText variant="label" className="shrink">
-              {needed.headline}
-            </AppText>
-          )}
-          {tally.simulated && <SimulatedBadge />}
-        </BadgeLine>
-      ) : (
+      {isFinal && (
         <View className="flex-row items-center gap-2">
           <AppText variant="label">{average(tally.average)}</AppText>
           <View className="flex-1">
@@ -75,6 +60,10 @@ export function PriorityRow({
           </View>
         </View>
       )}
+      <NeededLines
+        variant="label"
+        {...whatIsNeeded(translator, result, ancestors, scale)}
+      />
       {notes.map((text) => (
         <Note key={text} text={text} />
       ))}

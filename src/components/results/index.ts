@@ -1,9 +1,5 @@
+export { NeededLines } from "./needed-lines";
 export { NodeCard } from "./node-card";
 export { ResultCard } from "./result-card";
 export { ResultList } from "./result-list";
-export {
-  BadgeLine,
-  SimulatedBadge,
-  StatusLine,
-  standingOf,
-} from "./status-line";
+export { BadgeLine, StatusLine, standingOf } from "./status-line";

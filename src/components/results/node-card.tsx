@@ -1,11 +1,12 @@
 import { View } from "react-native";
-import { AppText, Note } from "@/components/ui";
-import { resultAt, type NodeResult } from "@/engine";
+
+import { ancestorsOf, resultAt, type NodeResult } from "@/engine";
 import { useEvaluation, useRealEvaluation } from "@/hooks/use-evaluation";
 import { useProfile } from "@/hooks/use-profile";
 import { useTranslator } from "@/hooks/use-translator";
-import { parentNote, whatIsNeeded, whyStatus } from "@/i18n";
+import { whatIsNeeded, whyStatus } from "@/i18n";
 import type { NodePath } from "@/types/gradebook";
+import { NeededLines } from "./needed-lines";
 import { ResultCard } from "./result-card";
 import { standingOf } from "./status-line";
 
@@ -20,9 +21,8 @@ export function NodeCard({
   const profile = useProfile();
   const translator = useTranslator();
   const real = resultAt(useRealEvaluation(), path);
-  const parent = resultAt(useEvaluation(), path.slice(0, -1));
-  const needed = whatIsNeeded(translator, result, profile.scale);
-  const notes = parent ? parentNote(translator, { result, parent }) : [];
+  const ancestors = ancestorsOf(useEvaluation(), path);
+  const needed = whatIsNeeded(translator, result, ancestors, profile.scale);
   return (
     <ResultCard
       standing={standingOf(result, profile.type)}
@@ -30,12 +30,12 @@ export function NodeCard({
       realAverage={real?.tally.average ?? null}
       why={whyStatus(translator, result, profile)}
     >
-      {needed && (
+      {(needed.headline !== undefined || needed.details.length > 0) && (
         <View className="border-t border-line pt-2">
-          <AppText variant="strong">{needed.headline}</AppText>
-          {[...needed.details, ...notes].map((text) => (
-            <Note key={text} text={text} />
-          ))}
+          <NeededLines
+            {...needed}
+            simulated={needed.simulated && !result.tally.simulated}
+          />
         </View>
       )}
     </ResultCard>

@@ -8,18 +8,6 @@ export function MarkRules({ form }: { form: RulesForm }) {
     <Section title={t("rules.marks")}>
       <TextField
         isNumber
-        label={t("rules.threshold")}
-        {...form.scaledField("passThreshold")}
-      />
-      <TextField
-        isNumber
-        label={t("rules.floor")}
-        placeholder={t("rules.noFloor")}
-        hint={t("rules.floorHint")}
-        {...form.scaledField("floorGrade")}
-      />
-      <TextField
-        isNumber
         label={t("rules.scale")}
         hint={t("rules.scaleHint")}
         {...form.scaleField}
@@ -34,6 +22,18 @@ export function MarkRules({ form }: { form: RulesForm }) {
           ))}
         </Banner>
       )}
+      <TextField
+        isNumber
+        label={t("rules.threshold")}
+        {...form.scaledField("passThreshold")}
+      />
+      <TextField
+        isNumber
+        label={t("rules.floor")}
+        placeholder={t("rules.noFloor")}
+        hint={t("rules.floorHint")}
+        {...form.scaledField("floorGrade")}
+      />
     </Section>
   );
 }

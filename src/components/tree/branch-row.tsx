@@ -1,8 +1,9 @@
 import { StatusLine, standingOf } from "@/components/results";
-import { AppText, IconButton, Row } from "@/components/ui";
+import { AppText, IconButton, Note, Row } from "@/components/ui";
 import type { NodeResult } from "@/engine";
 import { useOpenNode } from "@/hooks/use-open-node";
 import { useTranslator } from "@/hooks/use-translator";
+import { nearMissNote } from "@/i18n";
 import type { Branch, NodePath, ProfileType } from "@/types/gradebook";
 
 interface BranchRowProps {
@@ -28,7 +29,8 @@ export function BranchRow({
   onEdit,
   onMove,
 }: BranchRowProps) {
-  const { t, average } = useTranslator();
+  const translator = useTranslator();
+  const { t, average } = translator;
   const openNode = useOpenNode();
   const { id, kind, name, weight } = branch;
   return (
@@ -71,6 +73,9 @@ export function BranchRow({
       }
     >
       <StatusLine {...standingOf(result, type)} />
+      {nearMissNote(translator, result).map((text) => (
+        <Note key={text} text={text} />
+      ))}
     </Row>
   );
 }

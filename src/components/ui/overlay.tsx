@@ -1,7 +1,13 @@
-import type { ReactNode } from "react";
-import { Modal } from "react-native";
+import { createContext, useEffect, useState, type ReactNode } from "react";
+import { Modal, Platform } from "react-native";
 import { useTranslator } from "@/hooks/use-translator";
 import { Directed } from "./directed";
+
+// Android opens no keyboard for a window that has no focus yet, and gives it that just after `onShow`.
+const WINDOW_FOCUS_MS = 100;
+
+/** Whether a field in this modal can take the focus. In a browser it can at once. */
+export const CanFocusContext = createContext(true);
 
 interface OverlayProps {
   label: string;
@@ -18,6 +24,15 @@ export function Overlay({
   children,
 }: OverlayProps) {
   const { isRtl } = useTranslator();
+  const [isShown, setShown] = useState(false);
+  const [canFocus, setCanFocus] = useState(Platform.OS === "web");
+
+  useEffect(() => {
+    if (!isShown) return;
+    const timer = setTimeout(() => setCanFocus(true), WINDOW_FOCUS_MS);
+    return () => clearTimeout(timer);
+  }, [isShown]);
+
   return (
     <Modal
       transparent
@@ -25,10 +40,11 @@ export function Overlay({
       navigationBarTranslucent
       aria-label={label}
       animationType={animation}
+      onShow={() => setShown(true)}
       onRequestClose={onDismiss}
     >
       <Directed isRtl={isRtl} className="flex-1">
-        {children}
+        <CanFocusContext value={canFocus}>{children}</CanFocusContext>
       </Directed>
     </Modal>
   );

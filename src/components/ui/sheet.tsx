@@ -1,8 +1,9 @@
-import type { ReactNode } from "react";
+import { useEffect, type ReactNode } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useTranslator } from "@/hooks/use-translator";
+import { noteSheetClosed } from "@/stores/sheet-store";
 import { QuestionLayer, type Question } from "./dialog";
 import { FormScroll } from "./form-scroll";
 import { IconButton } from "./icon-button";
@@ -28,6 +29,7 @@ export function Sheet({
 }: SheetProps) {
   const { t } = useTranslator();
   const insets = useSafeAreaInsets();
+  useEffect(() => noteSheetClosed, []);
   return (
     <Overlay
       label={title}

@@ -14,6 +14,7 @@ import { useTranslator } from "@/hooks/use-translator";
 import { AppText } from "./app-text";
 import { RevealContext } from "./form-scroll";
 import { selectAll } from "./select-all";
+import { CanFocusContext } from "./overlay";
 import { Note } from "./section";
 
 interface TextFieldProps extends FieldState<string> {
@@ -40,6 +41,7 @@ export function TextField({
   const { isRtl } = useTranslator();
   const palette = usePalette();
   const reveal = use(RevealContext);
+  const canFocus = use(CanFocusContext);
   const box = useRef<View>(null);
   const input = useRef<TextInput>(null);
   const [isFocused, setFocused] = useState(false);
@@ -51,6 +53,10 @@ export function TextField({
   useLayoutEffect(() => {
     if (isFocused) selectValue();
   }, [isFocused]);
+
+  useLayoutEffect(() => {
+    if (autoFocus && canFocus) input.current?.focus();
+  }, [autoFocus, canFocus]);
 
   useEffect(() => {
     if (focusRequest > 0) input.current?.focus();
@@ -77,7 +83,6 @@ export function TextField({
         onSubmitEditing={onSubmit}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
-        autoFocus={autoFocus}
 
         autoComplete="off"
         keyboardType={isNumber ? "decimal-pad" : "default"}

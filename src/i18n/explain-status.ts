@@ -1,21 +1,15 @@
-// Puts the engine's reasons into words.
+// Puts the reason for a status into words.
 import {
   bandStart,
   compare,
   exact,
   nearMiss,
-  neededMark,
-  parentNeedsMore,
-  roundNeeded,
   roundUnder,
-  type Bound,
   type ExamResult,
   type Exact,
   type NodeResult,
-  type Priority,
   type Shortfall,
   type StatusReason,
-  type Tally,
 } from "@/engine";
 import type { Profile } from "@/types/gradebook";
 import type { Translator } from "./translator";
@@ -76,6 +70,8 @@ export function whyStatus(
     if (!alone) return t("why.notOffsetSeveral", params);
     return t(isUnder ? "why.notOffset" : "why.notOffsetFailed", params);
   }
+  if (!isUnder)
+    return t("why.offsetFailed", { name: params.name, limit: threshold });
   const period = type === "university" ? "semester" : "term";
   const level =
     node.kind === "year" || node.kind === "unit" ? node.kind : period;
@@ -108,73 +104,13 @@ export function whyExam(
   );
 }
 
-/** The needed average as a mark on the one thing left, if there is only one. */
-export function markOnLast(
-  { t, figure, outOf }: Translator,
-  needed: Exact,
-  { onlyLeft }: Tally,
-  scale: number,
-): string[] {
-  if (!onlyLeft) return [];
-  const { name, maxScore } = onlyLeft;
-  const mark = outOf(figure(neededMark(needed, scale, maxScore)), maxScore);
-  return [t("need.lastMark", { mark, name })];
-}
-
-function needReason(
-  { t }: Translator,
-  { rule, node, limit, mark }: Bound,
-  result: NodeResult,
-): string[] {
-  if (node === result.node) return [];
-  const params = { name: node.name, limit };
-  if (rule === "floor") {
-    return [t(mark ? "need.floor" : "need.floorMissed", params)];
-  }
-  return [t(mark ? "need.child" : "need.childMissed", params)];
-}
-
-/** What is still needed: a headline, and the sentences under it. Null when nothing is left. */
-export function whatIsNeeded(
-  translator: Translator,
-  result: NodeResult,
-  scale: number,
-): { headline: string; details: string[] } | null {
-  const { t, figure } = translator;
-  const { outlook, need, tally } = result;
-  if (outlook === "final" || need === null) return null;
-  if (outlook === "secured")
-    return { headline: t("need.secured"), details: [] };
-  const details = needReason(translator, need, result);
-  if (need.mark === null) return { headline: t("need.impossible"), details };
-  const needed = figure(roundNeeded(need.mark));
-  return outlook === "unreachable"
-    ? { headline: t("need.unreachable", { needed }), details }
-    : {
-        headline: t("need.open", { needed }),
-        details: [
-          ...markOnLast(translator, need.mark, tally, scale),
-          ...details,
-        ],
-      };
-}
-
-/** What a subject's unit or term needs, where that is more than the subject's own figure. */
-export function parentNote(
+/** For a row whose figure would seem to contradict its status: "Just under 10 (9.996)". */
+export function nearMissNote(
   { t, figure }: Translator,
-  family: Pick<Priority, "result" | "parent">,
+  { tally, threshold }: NodeResult,
 ): string[] {
-  if (!parentNeedsMore(family)) return [];
-  const { result, parent } = family;
-  const level = parent.node.kind === "unit" ? "unit" : "term";
-  if (!parent.need?.mark) return [t(`note.parentOutOfReach.${level}`)];
-  const needed = figure(roundNeeded(parent.need.mark));
-  if (parent.outlook === "unreachable") {
-    return [t(`note.parentWouldNeed.${level}`, { needed })];
-  }
-  return [
-    result.outlook === "secured"
-      ? t(`note.securedButParent.${level}`, { needed })
-      : t(`note.parentNeeds.${level}`, { needed }),
-  ];
+  const near = tally.average && nearMiss(tally.average, exact(threshold));
+  return near
+    ? [t("why.justUnder", { limit: threshold, average: figure(near) })]
+    : [];
 }
