@@ -283,10 +283,15 @@ test("a pass mark typed before its scale is saved as typed", async ({
 
 test("a double tap on the editor's Delete can still be undone", async ({
   student,
+  page,
 }) => {
   await openMaths(student);
   await student.open(names.test);
-  await student.button("Delete").dblclick({ delay: 50 });
+  await student.button("Delete").click({ trial: true });
+  const { x, y } = await student.button("Delete").boundingBox();
+  await page.touchscreen.tap(x + 20, y + 30);
+  await page.waitForTimeout(100);
+  await page.touchscreen.tap(x + 20, y + 30);
   await student.press("action.undo");
   await expect(student.row(names.test)).toBeVisible();
 });

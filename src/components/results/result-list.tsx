@@ -33,7 +33,7 @@ export function ResultList<Item>({
       data={items}
       keyExtractor={keyOf}
       renderItem={renderItem}
-      initialNumToRender={6}
+      initialNumToRender={5}
       maxToRenderPerBatch={4}
       windowSize={3}
       ListHeaderComponent={
