@@ -15,13 +15,17 @@ export function childKind(group: Group, type: ProfileType): Branch["kind"] {
   return group.kind === "period" && type === "university" ? "unit" : "subject";
 }
 
-export function branchLevel(
-  kind: Branch["kind"],
-  type: ProfileType,
-): BranchLevel {
-  if (kind === "unit") return "unit";
-  if (kind === "period") return type === "university" ? "semester" : "term";
-  return type === "university" ? "course" : "subject";
+const BRANCH_LEVELS = {
+  period: { university: "semester", secondary: "term" },
+  unit: { university: "unit", secondary: "unit" },
+  subject: { university: "course", secondary: "subject" },
+} as const satisfies Record<Branch["kind"], Record<ProfileType, BranchLevel>>;
+
+export function branchLevel<
+  Kind extends Branch["kind"],
+  Type extends ProfileType,
+>(kind: Kind, type: Type): (typeof BRANCH_LEVELS)[Kind][Type] {
+  return BRANCH_LEVELS[kind][type];
 }
 
 export function levelOf(kind: GradeNode["kind"], type: ProfileType): Level {

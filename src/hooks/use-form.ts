@@ -6,6 +6,8 @@ import { useTranslator } from "./use-translator";
 
 interface FormOptions<Draft, Value> {
   initial: Draft;
+  /** Values that follow what was typed elsewhere, until they are typed themselves. */
+  follow?: (typed: Partial<Draft>) => Partial<Draft>;
   read: (draft: Draft) => Form<Value>;
   /** Resolves to false if nothing was saved, and the draft then stays. */
   save: (value: Value) => Promise<boolean>;
@@ -25,6 +27,7 @@ export interface FieldState<Value> {
 /** Holds what is typed, untouched, and derives every message from it. */
 export function useForm<Draft extends object, Value>({
   initial,
+  follow,
   read,
   save,
   onSaved,
@@ -35,13 +38,9 @@ export function useForm<Draft extends object, Value>({
   const [refusal, setRefusal] = useState({ count: 0, field: "" });
   const isSaving = useRef(false);
 
-  const draft: Draft = { ...initial, ...changes };
+  const draft: Draft = { ...initial, ...follow?.(changes), ...changes };
   const form = read(draft);
   const shown = !form.ok && (eager || refusal.count > 0) ? form.problems : [];
-
-  function change(fields: Partial<Draft>): void {
-    setChanges((earlier) => ({ ...earlier, ...fields }));
-  }
 
   function field<Key extends keyof Draft>(key: Key): FieldState<Draft[Key]> {
     const problem = shown.find(([name]) => name === key)?.[1];
@@ -77,7 +76,6 @@ export function useForm<Draft extends object, Value>({
       (key) => draft[key] !== initial[key],
     ),
     field,
-    change,
     submit,
     discard: () => setChanges({}),
   };

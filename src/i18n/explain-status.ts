@@ -11,6 +11,7 @@ import {
   type Shortfall,
   type StatusReason,
 } from "@/engine";
+import { branchLevel } from "@/gradebook";
 import type { Profile } from "@/types/gradebook";
 import type { Translator } from "./translator";
 
@@ -20,18 +21,28 @@ function lowest(causes: Shortfall[]): Shortfall {
   );
 }
 
-function whyAverage(
+function justUnder(
   { t, figure }: Translator,
+  average: Exact,
+  limit: number,
+  mark = exact(limit),
+): string | null {
+  const near = nearMiss(average, mark);
+  return near && t("why.justUnder", { limit, average: figure(near) });
+}
+
+function whyAverage(
+  translator: Translator,
   rule: StatusReason["rule"],
   average: Exact | null,
   limit: number,
 ): string {
+  const { t } = translator;
   if (average === null) return t("why.noGrades");
   if (rule === "reached") return t("why.reached", { limit });
-  const near = nearMiss(average, exact(limit));
-  return near
-    ? t("why.justUnder", { limit, average: figure(near) })
-    : t("why.underThreshold", { limit });
+  return (
+    justUnder(translator, average, limit) ?? t("why.underThreshold", { limit })
+  );
 }
 
 export function whyStatus(
@@ -72,9 +83,11 @@ export function whyStatus(
   }
   if (!isUnder)
     return t("why.offsetFailed", { name: params.name, limit: threshold });
-  const period = type === "university" ? "semester" : "term";
+
   const level =
-    node.kind === "year" || node.kind === "unit" ? node.kind : period;
+    node.kind === "year" || node.kind === "unit"
+      ? node.kind
+      : branchLevel("period", type);
   return t(
     alone ? `why.offset.${level}` : `why.offsetSeveral.${level}`,
     params,
@@ -86,16 +99,11 @@ export function whyExam(
   { reason, overall, bands }: ExamResult,
   { rules }: Profile,
 ): string {
-  const { t, figure } = translator;
-  if (overall.average === null) return t("exam.incomplete");
+  if (overall.average === null) return translator.t("exam.incomplete");
   const next = bands.find(({ reached }) => !reached);
-  const near = next && nearMiss(overall.average, next.from);
-  if (reason.rule === "reached" && near) {
-    return t("why.justUnder", {
-      limit: bandStart(next),
-      average: figure(near),
-    });
-  }
+  const near =
+    next && justUnder(translator, overall.average, bandStart(next), next.from);
+  if (reason.rule === "reached" && near) return near;
   return whyAverage(
     translator,
     reason.rule,
@@ -106,11 +114,9 @@ export function whyExam(
 
 /** For a row whose figure would seem to contradict its status: "Just under 10 (9.996)". */
 export function nearMissNote(
-  { t, figure }: Translator,
+  translator: Translator,
   { tally, threshold }: NodeResult,
 ): string[] {
-  const near = tally.average && nearMiss(tally.average, exact(threshold));
-  return near
-    ? [t("why.justUnder", { limit: threshold, average: figure(near) })]
-    : [];
+  const near = tally.average && justUnder(translator, tally.average, threshold);
+  return near ? [near] : [];
 }

@@ -21,7 +21,7 @@ export interface KeyValueStore {
 export interface SnapshotStorage {
   /** Never rejects: what cannot be read is left out, and named in `problems`. */
   load: () => Promise<LoadedSnapshot>;
-  /** One at a time. After a rejection, a launch finds the last snapshot that was saved. */
+  /** One at a time. After a rejection, the last snapshot that was saved still stands. */
   save: (snapshot: Snapshot) => Promise<void>;
 }
 

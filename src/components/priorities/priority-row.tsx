@@ -2,6 +2,7 @@ import { View } from "react-native";
 import { NeededLines, StatusLine, standingOf } from "@/components/results";
 import { AppText, Badge, Note, Row, type Tone } from "@/components/ui";
 import { tagOf, type Priority, type Tag } from "@/engine";
+import { branchLevel } from "@/gradebook";
 import { useOpenNode } from "@/hooks/use-open-node";
 import { useTranslator } from "@/hooks/use-translator";
 import { nearMissNote, whatIsNeeded } from "@/i18n";
@@ -30,7 +31,7 @@ export function PriorityRow({
   const openNode = useOpenNode();
   const { node, tally, outlook, percentTotal } = result;
   const kind = node.kind === "unit" ? "unit" : "subject";
-  const noun = kind === "subject" && type === "university" ? "course" : kind;
+  const noun = branchLevel(kind, type);
   const tag = tagOf(result, scale);
   const isFinal = outlook === "final";
 

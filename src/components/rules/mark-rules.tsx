@@ -10,7 +10,7 @@ export function MarkRules({ form }: { form: RulesForm }) {
         isNumber
         label={t("rules.scale")}
         hint={t("rules.scaleHint")}
-        {...form.scaleField}
+        {...form.field("scale")}
       />
       {form.isRescaled && (
         <Banner message={t("rules.rescaled")}>
@@ -25,14 +25,14 @@ export function MarkRules({ form }: { form: RulesForm }) {
       <TextField
         isNumber
         label={t("rules.threshold")}
-        {...form.scaledField("passThreshold")}
+        {...form.field("passThreshold")}
       />
       <TextField
         isNumber
         label={t("rules.floor")}
         placeholder={t("rules.noFloor")}
         hint={t("rules.floorHint")}
-        {...form.scaledField("floorGrade")}
+        {...form.field("floorGrade")}
       />
     </Section>
   );

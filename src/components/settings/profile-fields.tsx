@@ -25,7 +25,7 @@ export function ProfileFields({ form, isNew }: ProfileFieldsProps) {
                 label={t(`profile.${type}`)}
                 hint={t(`profile.${type}Hint`)}
                 isChosen={form.draft.type === type}
-                onPress={() => form.change({ type })}
+                onPress={() => form.field("type").onChange(type)}
               />
             ))}
           </View>

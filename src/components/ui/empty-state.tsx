@@ -1,17 +1,16 @@
 import { View } from "react-native";
 import { AppText } from "./app-text";
 
-export function EmptyState({ title, hint }: { title: string; hint?: string }) {
+export function EmptyState({ title, hint }: { title: string; hint: string }) {
   return (
     <View className="mx-4 mt-2 gap-1 rounded-2xl border border-dashed border-outline p-4">
       <AppText centred variant="strong">
         {title}
       </AppText>
-      {hint !== undefined && (
-        <AppText centred variant="small" colour="muted">
-          {hint}
-        </AppText>
-      )}
+
+      <AppText centred variant="small" colour="muted">
+        {hint}
+      </AppText>
     </View>
   );
 }
