@@ -74,6 +74,24 @@ const noReact = {
   ],
 };
 
+const bareControls = {
+  paths: ["react-native", "react-native-gesture-handler"].map((name) => ({
+    name,
+    importNames: [
+      "Pressable",
+      "Button",
+      "Switch",
+      "TextInput",
+      "TouchableHighlight",
+      "TouchableNativeFeedback",
+      "TouchableOpacity",
+      "TouchableWithoutFeedback",
+    ],
+    allowTypeImports: true,
+    message: "Use Tappable or TextField, which keep the double-tap rule.",
+  })),
+};
+
 module.exports = defineConfig([
   { ignores: ["dist", ".expo", "android", "ios", "test-results"] },
   expo,
@@ -96,6 +114,7 @@ module.exports = defineConfig([
     settings: { "import/resolver": { typescript: true } },
     rules: {
       "no-restricted-syntax": ["error", ...INTERFACE_RULES],
+      "no-restricted-imports": ["error", bareControls],
       "import/no-restricted-paths": [
         "error",
         {

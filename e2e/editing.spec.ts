@@ -1,3 +1,4 @@
+import { tap } from "../scripts/browser/tap";
 import {
   assessment,
   period,
@@ -14,10 +15,7 @@ import {
 import { expect, test } from "./support/test";
 
 const confirm = (page, name) =>
-  page
-    .getByRole("alertdialog")
-    .getByRole("button", { name, exact: true })
-    .click();
+  tap(page.getByRole("alertdialog").getByRole("button", { name, exact: true }));
 
 async function openMaths(student) {
   await student.launch([universityYear(names)]);

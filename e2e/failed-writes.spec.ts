@@ -7,7 +7,9 @@ import { expect, test } from "./support/test";
 
 const save = (student) => student.press("action.save");
 const confirm = (student) =>
-  student.page.getByRole("alertdialog").getByRole("button").first().click();
+  student.tap(
+    student.page.getByRole("alertdialog").getByRole("button").first(),
+  );
 
 async function edit(student, name, values?) {
   await student.press("action.edit", { name });

@@ -5,6 +5,7 @@ import { translatorFor } from "@/i18n";
 import type { Profile } from "@/types/gradebook";
 import type { Language } from "@/types/snapshot";
 import { PHONE, seed, withBuiltApp } from "./browser/built-app";
+import { tap } from "./browser/tap";
 import {
   ENGLISH_NAMES,
   schoolYear,
@@ -81,7 +82,7 @@ async function take(
   await seed(page, [profile], language);
   await page.goto(url);
   for (const text of taps) {
-    await page.getByText(text).filter({ visible: true }).last().tap();
+    await tap(page.getByText(text).filter({ visible: true }).last());
   }
   // Lists fill in over a few frames.
   await page.waitForTimeout(500);

@@ -1,6 +1,7 @@
 import { expect, type Locator, type Page } from "@playwright/test";
 import { translatorFor } from "@/i18n";
 import { seed } from "../../scripts/browser/built-app";
+import { tap } from "../../scripts/browser/tap";
 
 /** Uses the app as a student would: by what its controls are, and what they are called. */
 export class Student {
@@ -12,6 +13,9 @@ export class Student {
   ) {}
 
   t = (key, params?) => translatorFor(this.language).t(key, params);
+
+  /** In place of `click`, which is quick enough to pass for a double tap. */
+  tap = tap;
 
   async launch(profiles?, language = "en") {
     this.language = language;
@@ -54,23 +58,23 @@ export class Student {
   }
 
   press(key: string, params?) {
-    return this.button(this.t(key, params)).click();
+    return tap(this.button(this.t(key, params)));
   }
 
   choose(name: string) {
-    return this.page.getByRole("radio", { name }).click();
+    return tap(this.page.getByRole("radio", { name }));
   }
 
   flip(key: string) {
-    return this.page.getByRole("switch", { name: this.t(key) }).click();
+    return tap(this.page.getByRole("switch", { name: this.t(key) }));
   }
 
   tab(name: string) {
-    return this.page.getByRole("tab", { name: this.t(`tab.${name}`) }).click();
+    return tap(this.page.getByRole("tab", { name: this.t(`tab.${name}`) }));
   }
 
   async open(...names: string[]) {
-    for (const name of names) await this.row(name).click();
+    for (const name of names) await tap(this.row(name));
   }
 
   async fill(values: Record<string, string>) {
@@ -126,13 +130,18 @@ export class Student {
     await this.press("action.back");
   }
 
-  /** A finger's swipe, sent as touch events. */
-  async swipe(target: Locator, towards: "left" | "right") {
+  /** A finger's swipe, sent as touch events. It starts mid-row, unless given a distance from the edge. */
+  async swipe(
+    target: Locator,
+    towards: "left" | "right",
+    { fromEdge = 0, end = "touchEnd" } = {},
+  ) {
     await target.scrollIntoViewIfNeeded();
     const box = (await target.boundingBox())!;
     const y = box.y + box.height / 2;
     const sign = towards === "left" ? -1 : 1;
-    const from = box.x + box.width / 2 - sign * 90;
+    const from =
+      box.x + box.width / 2 - sign * (fromEdge ? box.width / 2 - fromEdge : 90);
     const session = await this.page.context().newCDPSession(this.page);
     const touch = (type, touchPoints) =>
       session.send("Input.dispatchTouchEvent", { type, touchPoints });
@@ -140,7 +149,7 @@ export class Student {
     for (let step = 1; step <= 10; step++) {
       await touch("touchMove", [{ x: from + sign * step * 18, y }]);
     }
-    await touch("touchEnd", []);
+    await touch(end, []);
   }
 
   /** Makes the browser's storage refuse writes, under the app's own storage code. */

@@ -8,7 +8,7 @@ async function tourSubject(student, names, look) {
   await look("subject");
   await student.open(names.test);
   await look("editor");
-  await page.getByRole("button", { expanded: false }).click();
+  await student.tap(page.getByRole("button", { expanded: false }));
   await look("calendar");
   await student.press("date.clear");
   await student.fill({
@@ -66,11 +66,9 @@ async function tourSettings(student, names, look) {
   await student.press("action.edit", { name: names.year });
   await student.press("action.delete");
   await look("delete");
-  await student.page
-    .getByRole("alertdialog")
-    .getByRole("button")
-    .first()
-    .click();
+  await student.tap(
+    student.page.getByRole("alertdialog").getByRole("button").first(),
+  );
   await expect(student.sheet).toBeHidden();
 }
 
@@ -116,7 +114,7 @@ export async function tour(student, language, names, look) {
   await student.tab("Settings");
   await student.press("action.edit", { name: names.schoolYear });
   await student.press("action.delete");
-  await page.getByRole("alertdialog").getByRole("button").first().click();
+  await student.tap(page.getByRole("alertdialog").getByRole("button").first());
   await expect(student.button(student.t("welcome.start"))).toBeVisible();
   await page.evaluate(() =>
     localStorage.setItem("grade-simulation/profile/bad", "{"),

@@ -1,8 +1,7 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
-import { Pressable, View } from "react-native";
-import { AppText, Icon, type IconName } from "@/components/ui";
+import { View } from "react-native";
+import { AppText, Icon, Tappable, type IconName } from "@/components/ui";
 import { useTranslator } from "@/hooks/use-translator";
-import { useSheetStore } from "@/stores/sheet-store";
 import type { TabRoutes } from "@/types/navigation";
 
 const ICONS: Record<keyof TabRoutes, IconName> = {
@@ -20,12 +19,9 @@ export function TabBar({
   insets,
 }: BottomTabBarProps) {
   const { t } = useTranslator();
-  // A sheet's buttons lie over the tabs. A double tap on Delete must not navigate, which would end Undo.
-  const isDeaf = useSheetStore((sheet) => sheet.hasJustClosed);
   return (
     <View
       role="tablist"
-      pointerEvents={isDeaf ? "none" : "auto"}
       className="flex-row border-t border-line bg-page"
       style={{ paddingBottom: insets.bottom }}
     >
@@ -35,7 +31,7 @@ export function TabBar({
         const colour = isCurrent ? "ink" : "muted";
         const badge = descriptors[key]?.options.tabBarBadge;
         return (
-          <Pressable
+          <Tappable
             key={key}
             role="tab"
             aria-selected={isCurrent}
@@ -73,7 +69,7 @@ export function TabBar({
             >
               {t(`tab.${name}`)}
             </AppText>
-          </Pressable>
+          </Tappable>
         );
       })}
     </View>

@@ -8,6 +8,8 @@ import { commit } from "./snapshot-store";
 export interface Deletion {
   id: string;
   name: string;
+  /** Its toast's place, counted from the foot of the screen. It never changes. */
+  slot: number;
   edit: Edit;
   timer: ReturnType<typeof setTimeout>;
 }
@@ -25,6 +27,13 @@ export const useUndoStore = create<UndoState>(() => ({
 
 const except = (deletions: Deletion[], gone: Deletion) =>
   deletions.filter((deletion) => deletion !== gone);
+
+function lowestFreeSlot(deletions: Deletion[]): number {
+  const taken = new Set(deletions.map(({ slot }) => slot));
+  let slot = 0;
+  while (taken.has(slot)) slot++;
+  return slot;
+}
 
 function closeWindow(deletion: Deletion): void {
   clearTimeout(deletion.timer);
@@ -54,6 +63,7 @@ export function deleteWithUndo(
   const deletion: Deletion = {
     id,
     name,
+    slot: lowestFreeSlot(undoable),
     edit: inProfile(profileId, removeAssessment(subject, id)),
     timer: setTimeout(() => void writeDeletion(deletion), UNDO_WINDOW_MS),
   };

@@ -53,3 +53,15 @@ test("imports point down the layers, never up", () => {
     rejected("src/gradebook/sample.ts", "import/no-restricted-paths", lines),
   ).toEqual([up]);
 });
+
+test("a control that would escape the double-tap rule is rejected", () => {
+  const bad = [
+    'import { Pressable } from "react-native";',
+    'import { TextInput } from "react-native";',
+    'import { TouchableOpacity } from "react-native-gesture-handler";',
+  ];
+  const lines = [...bad, 'import { View } from "react-native";'];
+  expect(
+    rejected("src/components/ui/sample.tsx", "no-restricted-imports", lines),
+  ).toEqual(bad);
+});

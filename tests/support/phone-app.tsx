@@ -7,8 +7,8 @@ import {
 } from "@testing-library/react-native";
 import { App } from "@/app";
 import { translatorFor } from "@/i18n";
-import { useSheetStore } from "@/stores/sheet-store";
 import { useSnapshotStore } from "@/stores/snapshot-store";
+import { DOUBLE_TAP_MS, forgetTap, useTapStore } from "@/stores/tap-store";
 import { clearNotice } from "@/stores/toast-store";
 import { useUndoStore } from "@/stores/undo-store";
 import disk from "./async-storage";
@@ -41,19 +41,22 @@ export async function launch(profiles?, settings?) {
     screen.unmount();
   jest.clearAllTimers();
   clearNotice();
+  forgetTap();
   useSnapshotStore.setState(useSnapshotStore.getInitialState());
-  useSheetStore.setState(useSheetStore.getInitialState());
   useUndoStore.setState(useUndoStore.getInitialState());
   render(<App />);
   await pass(50);
 }
 
-export async function tap(name, role = "button") {
-  // The tabs ignore a tap that comes straight after a sheet has closed.
-  if (role === "tab") await pass(400);
-  await user.press(screen.getByRole(role, { name }));
+/** Jest has no layout, so all presses fall on one spot. Two in a row must not be a double tap. */
+export async function press(element) {
+  if (useTapStore.getState().justTapped) await pass(DOUBLE_TAP_MS);
+  await user.press(element);
   await pass(0);
 }
+
+export const tap = (name, role = "button") =>
+  press(screen.getByRole(role, { name }));
 
 export function type(label, text) {
   const isField = (element) => element.type === "TextInput";
@@ -61,8 +64,5 @@ export function type(label, text) {
 }
 
 export async function openRow(...names) {
-  for (const name of names) {
-    await user.press(screen.getByText(name));
-    await pass(0);
-  }
+  for (const name of names) await press(screen.getByText(name));
 }

@@ -1,6 +1,12 @@
 import { use, useRef, useState } from "react";
-import { Keyboard, Pressable, View } from "react-native";
-import { AppText, Icon, IconButton, RevealContext } from "@/components/ui";
+import { Keyboard, View } from "react-native";
+import {
+  AppText,
+  Icon,
+  IconButton,
+  RevealContext,
+  Tappable,
+} from "@/components/ui";
 import type { FieldState } from "@/hooks/use-form";
 import { useTranslator } from "@/hooks/use-translator";
 import { spellDay } from "@/i18n";
@@ -24,7 +30,7 @@ export function DateField({ value, onChange }: FieldState<string | null>) {
         {t("field.date")}
       </AppText>
       <View className="flex-row items-center rounded-xl border border-line bg-surface">
-        <Pressable
+        <Tappable
           role="button"
           aria-label={day ? t("date.change", { day }) : t("date.pick")}
           aria-expanded={isPicking}
@@ -38,7 +44,7 @@ export function DateField({ value, onChange }: FieldState<string | null>) {
           <AppText colour={day ? "ink" : "muted"} className="flex-1">
             {day ?? t("date.pick")}
           </AppText>
-        </Pressable>
+        </Tappable>
         {day && (
           <IconButton
             icon="close"

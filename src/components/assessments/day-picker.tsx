@@ -1,14 +1,20 @@
 import { useEffect } from "react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 // The package's index would bring its agenda and timeline along.
 import Calendar from "react-native-calendars/src/calendar";
 import type { DateData } from "react-native-calendars/src/types";
 import XDate from "xdate";
-import { AppText, IconButton } from "@/components/ui";
+import { AppText, IconButton, Tappable } from "@/components/ui";
 import { useTranslator } from "@/hooks/use-translator";
 import { calendarWords, spellDay, spellMonth, today } from "@/i18n";
 
-const THEME = { calendarBackground: "transparent", weekVerticalMargin: 0 };
+const WEEK_HEIGHT = 44;
+const THEME = {
+  calendarBackground: "transparent",
+  weekVerticalMargin: 0,
+  // Room for the longest month: a sheet grows upwards, and would move the arrows.
+  "stylesheet.calendar.main": { monthView: { height: 6 * WEEK_HEIGHT } },
+};
 const EDGE_TO_EDGE = { paddingStart: 0, paddingEnd: 0 };
 
 interface MonthHeaderProps {
@@ -26,7 +32,13 @@ function MonthHeader({ month, addMonth }: MonthHeaderProps) {
           label={t("date.previousMonth")}
           onPress={() => addMonth(-1)}
         />
-        <AppText centred variant="strong" className="flex-1">
+        <AppText
+          centred
+          variant="strong"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
+          className="flex-1"
+        >
           {spellMonth(month.toString("yyyy-MM-dd"), language)}
         </AppText>
         <IconButton
@@ -65,7 +77,7 @@ function DayCell({ date, marking, onPress }: DayCellProps) {
   const isToday = date.dateString === today();
   const isChosen = marking?.selected === true;
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={isToday ? t("date.today", { day }) : day}
       aria-selected={isChosen}
@@ -80,7 +92,7 @@ function DayCell({ date, marking, onPress }: DayCellProps) {
       >
         {number(date.day)}
       </AppText>
-    </Pressable>
+    </Tappable>
   );
 }
 

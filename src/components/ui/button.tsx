@@ -1,6 +1,6 @@
-import { Pressable } from "react-native";
 import { AppText } from "./app-text";
 import { Icon, type IconName } from "./icon";
+import { Tappable } from "./tappable";
 
 const LARGE = "min-h-[52px] px-4 py-2";
 
@@ -33,7 +33,7 @@ export function Button({
 }: ButtonProps) {
   const { box, colour } = VARIANTS[variant];
   return (
-    <Pressable
+    <Tappable
       role="button"
       disabled={disabled}
       onPress={onPress}
@@ -48,6 +48,6 @@ export function Button({
       >
         {label}
       </AppText>
-    </Pressable>
+    </Tappable>
   );
 }

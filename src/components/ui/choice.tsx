@@ -1,7 +1,8 @@
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { AppText } from "./app-text";
 import { Icon } from "./icon";
 import { Note } from "./section";
+import { Tappable } from "./tappable";
 
 interface ChoiceProps {
   label: string;
@@ -21,7 +22,7 @@ export function Choice({
   className = "",
 }: ChoiceProps) {
   return (
-    <Pressable
+    <Tappable
       role="radio"
       aria-checked={isChosen}
       onPress={onPress}
@@ -41,6 +42,6 @@ export function Choice({
           <Note text={hint} />
         </View>
       )}
-    </Pressable>
+    </Tappable>
   );
 }

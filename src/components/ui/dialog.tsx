@@ -47,7 +47,7 @@ export function QuestionLayer({
       </View>
       <View
         pointerEvents="box-none"
-        className="absolute bottom-12 end-0 start-0 top-0"
+        className="absolute bottom-12 end-0 start-0"
       >
         <ToastHost />
       </View>

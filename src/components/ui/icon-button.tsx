@@ -1,5 +1,5 @@
-import { Pressable } from "react-native";
 import { Icon, type IconName } from "./icon";
+import { Tappable } from "./tappable";
 import type { TextColour } from "./tone";
 
 interface IconButtonProps {
@@ -20,7 +20,7 @@ export function IconButton({
   disabled = false,
 }: IconButtonProps) {
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={label}
       disabled={disabled}
@@ -28,6 +28,6 @@ export function IconButton({
       className={`size-11 items-center justify-center rounded-full active:opacity-60 ${filled ? "border border-line bg-surface" : ""} ${disabled ? "opacity-30" : ""}`}
     >
       <Icon name={icon} colour={colour} />
-    </Pressable>
+    </Tappable>
   );
 }

@@ -17,5 +17,6 @@ export { Heading, Note, Section } from "./section";
 export { Segmented } from "./segmented";
 export { Sheet } from "./sheet";
 export { SwitchRow } from "./switch-row";
+export { TapGuard, Tappable } from "./tappable";
 export { FieldPair, TextField } from "./text-field";
 export type { Tone } from "./tone";

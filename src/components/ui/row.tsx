@@ -1,9 +1,10 @@
 import type { ReactNode } from "react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { useTranslator } from "@/hooks/use-translator";
 import { AppText } from "./app-text";
 import { Icon } from "./icon";
 import { Note } from "./section";
+import { Tappable } from "./tappable";
 
 interface RowProps {
   name: string;
@@ -30,7 +31,7 @@ export function Row({
   const translator = useTranslator();
   return (
     <View className="flex-row items-center border-b border-line bg-page">
-      <Pressable
+      <Tappable
         role="button"
         onPress={onPress}
         className={`flex-1 gap-1 py-3 ps-4 active:opacity-60 ${actions ? "" : "pe-4"}`}
@@ -46,7 +47,7 @@ export function Row({
           )}
         </View>
         {children}
-      </Pressable>
+      </Tappable>
       {actions && <View className="self-start pe-1 pt-3.5">{actions}</View>}
     </View>
   );

@@ -54,16 +54,14 @@ export function Screen({
             role="heading"
             variant={title.length > longest ? "heading" : "title"}
             maxFontSizeMultiplier={1.3}
-            className="flex-1"
+            className="min-w-0 flex-1"
           >
             {name(title)}
           </AppText>
           {action}
         </View>
-        <View className="flex-1">
-          {children}
-          <FocusedToasts />
-        </View>
+        <View className="flex-1">{children}</View>
+        <FocusedToasts />
         {footer && <View className="gap-2 px-4 py-2">{footer}</View>}
       </View>
     </KeyboardAvoidingView>

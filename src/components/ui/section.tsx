@@ -4,7 +4,12 @@ import { AppText } from "./app-text";
 
 export function Heading({ title }: { title: string }) {
   return (
-    <AppText role="heading" aria-level={2} variant="heading" className="shrink">
+    <AppText
+      role="heading"
+      aria-level={2}
+      variant="heading"
+      className="min-w-0 shrink"
+    >
       {title}
     </AppText>
   );

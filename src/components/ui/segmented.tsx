@@ -1,5 +1,6 @@
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { AppText } from "./app-text";
+import { Tappable } from "./tappable";
 
 interface SegmentedProps<Value> {
   label: string;
@@ -23,7 +24,7 @@ export function Segmented<Value>({
       {options.map((option) => {
         const isChosen = option.value === value;
         return (
-          <Pressable
+          <Tappable
             key={String(option.value)}
             role="radio"
             aria-checked={isChosen}
@@ -37,7 +38,7 @@ export function Segmented<Value>({
             >
               {option.label}
             </AppText>
-          </Pressable>
+          </Tappable>
         );
       })}
     </View>

@@ -1,14 +1,14 @@
-import { useEffect, type ReactNode } from "react";
-import { Pressable, StyleSheet, View } from "react-native";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useTranslator } from "@/hooks/use-translator";
-import { noteSheetClosed } from "@/stores/sheet-store";
 import { QuestionLayer, type Question } from "./dialog";
 import { FormScroll } from "./form-scroll";
 import { IconButton } from "./icon-button";
 import { Overlay } from "./overlay";
 import { Heading } from "./section";
+import { Tappable } from "./tappable";
 import { ToastHost } from "./toast-host";
 
 interface SheetProps {
@@ -29,7 +29,6 @@ export function Sheet({
 }: SheetProps) {
   const { t } = useTranslator();
   const insets = useSafeAreaInsets();
-  useEffect(() => noteSheetClosed, []);
   return (
     <Overlay
       label={title}
@@ -43,13 +42,15 @@ export function Sheet({
           keyboardVerticalOffset={-insets.bottom}
           style={StyleSheet.absoluteFill}
         >
-          <Pressable
+          <Tappable
             aria-hidden
             tabIndex={-1}
             onPress={onClose}
             className="grow"
             style={{ minHeight: insets.top + 16 }}
           />
+          {/* Above the sheet, where it moves no field while there is room. */}
+          <ToastHost />
           <View
             className="w-full max-w-xl shrink self-center rounded-t-3xl border-t border-line bg-raised"
             style={{ paddingBottom: insets.bottom }}
@@ -62,10 +63,7 @@ export function Sheet({
                 onPress={onClose}
               />
             </View>
-            <View className="shrink">
-              <FormScroll>{children}</FormScroll>
-              <ToastHost />
-            </View>
+            <FormScroll>{children}</FormScroll>
             <View className="flex-row flex-wrap gap-2 border-t border-line px-4 py-2">
               {footer}
             </View>

@@ -1,5 +1,6 @@
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { AppText } from "./app-text";
+import { Tappable } from "./tappable";
 
 interface SwitchRowProps {
   label: string;
@@ -10,7 +11,7 @@ interface SwitchRowProps {
 /** Drawn here, since the phone's own switch mirrors only after a restart. */
 export function SwitchRow({ label, value, onChange }: SwitchRowProps) {
   return (
-    <Pressable
+    <Tappable
       role="switch"
       aria-checked={value}
       onPress={() => onChange(!value)}
@@ -25,6 +26,6 @@ export function SwitchRow({ label, value, onChange }: SwitchRowProps) {
           className={`size-6 rounded-full ${value ? "bg-on-accent" : "bg-outline"}`}
         />
       </View>
-    </Pressable>
+    </Tappable>
   );
 }

@@ -7,15 +7,23 @@ import {
   useState,
   type ReactNode,
 } from "react";
-import { TextInput, View, useWindowDimensions } from "react-native";
+import {
+  Platform,
+  // eslint-disable-next-line no-restricted-imports -- The one field, inside its TapGuard.
+  TextInput,
+  View,
+  useWindowDimensions,
+} from "react-native";
 import type { FieldState } from "@/hooks/use-form";
 import { usePalette } from "@/hooks/use-palette";
 import { useTranslator } from "@/hooks/use-translator";
+import { forgetTap } from "@/stores/tap-store";
 import { AppText } from "./app-text";
 import { RevealContext } from "./form-scroll";
 import { selectAll } from "./select-all";
 import { CanFocusContext } from "./overlay";
 import { Note } from "./section";
+import { TapGuard } from "./tappable";
 
 interface TextFieldProps extends FieldState<string> {
   label: string;
@@ -74,25 +82,32 @@ export function TextField({
       <AppText variant="label" colour="muted">
         {label}
       </AppText>
-      <TextInput
-        ref={input}
-        aria-label={label}
-        aria-invalid={error !== undefined}
-        value={value}
-        onChangeText={onChange}
-        onSubmitEditing={onSubmit}
-        onFocus={() => setFocused(true)}
-        onBlur={() => setFocused(false)}
-
-        autoComplete="off"
-        keyboardType={isNumber ? "decimal-pad" : "default"}
-        placeholder={placeholder}
-        placeholderTextColor={palette.muted}
-        className={`min-h-[52px] rounded-xl border bg-surface px-4 py-2 text-[16px] text-ink ${error ? "border-fail" : idleBorder}`}
-        // In a field, left and right are physical on every platform.
-        // eslint-disable-next-line no-restricted-syntax
-        style={{ textAlign: isRtl ? "right" : "left" }}
-      />
+      <TapGuard onTap={() => input.current?.focus()}>
+        <TextInput
+          ref={input}
+          aria-label={label}
+          aria-invalid={error !== undefined}
+          value={value}
+          onChangeText={(text) => {
+            forgetTap();
+            onChange(text);
+          }}
+          onSubmitEditing={onSubmit}
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
+          // On Android a single line aligned right keeps any drag, so its form would not scroll.
+          multiline={isRtl && Platform.OS === "android"}
+          submitBehavior="blurAndSubmit"
+          autoComplete="off"
+          keyboardType={isNumber ? "decimal-pad" : "default"}
+          placeholder={placeholder}
+          placeholderTextColor={palette.muted}
+          className={`min-h-[52px] rounded-xl border bg-surface px-4 py-2 text-[16px] text-ink ${error ? "border-fail" : idleBorder}`}
+          // In a field, left and right are physical on every platform.
+          // eslint-disable-next-line no-restricted-syntax
+          style={{ textAlign: isRtl ? "right" : "left" }}
+        />
+      </TapGuard>
       {error !== undefined && (
         <AppText role="alert" aria-live="polite" variant="small" colour="fail">
           {error}

@@ -1,11 +1,15 @@
 import { useEffect, useId, type ReactNode } from "react";
-import { AccessibilityInfo, Pressable, View } from "react-native";
+import { AccessibilityInfo, View, useWindowDimensions } from "react-native";
 import { MAX_COUNT, MAX_PROFILE_BYTES } from "@/constants/limits";
 import { useTranslator } from "@/hooks/use-translator";
 import type { Translator } from "@/i18n";
 import { addToastHost, useToastStore, type Notice } from "@/stores/toast-store";
-import { undoDeletion, useUndoStore } from "@/stores/undo-store";
+import { undoDeletion, useUndoStore, type Deletion } from "@/stores/undo-store";
 import { AppText } from "./app-text";
+import { Tappable } from "./tappable";
+
+// Two lines of a toast's text, and its padding.
+const SLOT_HEIGHT = 52;
 
 function describeNotice({ t }: Translator, notice: Notice): string {
   if (notice.kind !== "refused") return t(`toast.${notice.kind}`);
@@ -16,9 +20,11 @@ function describeNotice({ t }: Translator, notice: Notice): string {
 
 function Toast({
   message,
+  lines,
   children,
 }: {
   message: string;
+  lines?: number;
   children?: ReactNode;
 }) {
   useEffect(() => {
@@ -27,9 +33,14 @@ function Toast({
   return (
     <View
       role="status"
-      className={`min-h-[52px] flex-row items-center gap-2 rounded-xl bg-ink px-4 py-1 ${children ? "" : "pointer-events-none"}`}
+      className="min-h-[52px] grow flex-row items-center gap-2 rounded-xl bg-ink px-4 py-1"
     >
-      <AppText variant="small" colour="page" className="flex-1">
+      <AppText
+        variant="small"
+        colour="page"
+        numberOfLines={lines}
+        className="min-w-0 flex-1"
+      >
         {message}
       </AppText>
       {children}
@@ -37,41 +48,53 @@ function Toast({
   );
 }
 
-/** Draws toasts at the foot of its parent. A native modal covers the screen, so each has its own. */
+function UndoToast({ deletion }: { deletion: Deletion }) {
+  const { t } = useTranslator();
+  return (
+    <Toast message={t("toast.deleted", { name: deletion.name })} lines={2}>
+      <Tappable
+        role="button"
+        onPress={() => undoDeletion(deletion)}
+        className="min-h-11 min-w-11 justify-center px-2 active:opacity-60"
+      >
+        <AppText centred variant="label" colour="page" className="underline">
+          {t("action.undo")}
+        </AppText>
+      </Tappable>
+    </Toast>
+  );
+}
+
+/** Slots of one height, from the foot up. One that empties stays as a gap, so that no Undo moves. */
+function UndoToasts({ deletions }: { deletions: Deletion[] }) {
+  const { fontScale } = useWindowDimensions();
+  const height = SLOT_HEIGHT * Math.max(1, fontScale);
+  const top = Math.max(...deletions.map(({ slot }) => slot));
+  return Array.from({ length: top + 1 }, (_, row) => {
+    const slot = top - row;
+    const deletion = deletions.find((waiting) => waiting.slot === slot);
+    return (
+      <View key={slot} style={{ height }}>
+        {deletion && <UndoToast key={deletion.id} deletion={deletion} />}
+      </View>
+    );
+  });
+}
+
+/** Toasts take room of their own, and cover nothing. A native modal hides the screen, so each has a host. */
 export function ToastHost() {
   const id = useId();
   const translator = useTranslator();
   const isOnTop = useToastStore(({ hosts }) => hosts.at(-1) === id);
   const notice = useToastStore((state) => state.notice);
-  const deletion = useUndoStore(({ undoable }) => undoable.at(-1));
+  const deletions = useUndoStore((state) => state.undoable);
   useEffect(() => addToastHost(id), [id]);
 
-  if (!isOnTop || (!notice && !deletion)) return null;
-  const { t } = translator;
+  if (!isOnTop || (!notice && deletions.length === 0)) return null;
   return (
-    <View
-      pointerEvents="box-none"
-      className="absolute bottom-2 end-4 start-4 gap-2"
-    >
+    <View className="w-full max-w-xl gap-2 self-center px-4 py-2">
       {notice && <Toast message={describeNotice(translator, notice)} />}
-      {deletion && (
-        <Toast message={t("toast.deleted", { name: deletion.name })}>
-          <Pressable
-            role="button"
-            onPress={() => undoDeletion(deletion)}
-            className="min-h-11 min-w-11 justify-center px-2 active:opacity-60"
-          >
-            <AppText
-              centred
-              variant="label"
-              colour="page"
-              className="underline"
-            >
-              {t("action.undo")}
-            </AppText>
-          </Pressable>
-        </Toast>
-      )}
+      {deletions.length > 0 && <UndoToasts deletions={deletions} />}
     </View>
   );
 }

@@ -1,0 +1,104 @@
+import { useId, useRef, type ReactNode } from "react";
+import {
+  // eslint-disable-next-line no-restricted-imports -- Every other file presses through this one.
+  Pressable,
+  View,
+  type GestureResponderEvent,
+  type PressableProps,
+} from "react-native";
+import {
+  forgetTap,
+  isStray,
+  noteTap,
+  useTapStore,
+  type Tap,
+} from "@/stores/tap-store";
+
+/** What a phone's touch and a browser's click carry. A key or a screen reader has no place, or no clicks. */
+interface Activation {
+  pageX?: number;
+  pageY?: number;
+  detail?: number;
+  timestamp?: number;
+}
+
+const timeOf = ({ nativeEvent, timeStamp }: GestureResponderEvent): number =>
+  (nativeEvent as Activation).timestamp ?? timeStamp;
+
+function readTap(control: string, event: GestureResponderEvent): Tap | null {
+  const { pageX: x, pageY: y, detail }: Activation = event.nativeEvent;
+  if (x === undefined || y === undefined || detail === 0) return null;
+  const time = timeOf(event);
+  return { control, x, y, startedAt: time, endedAt: time };
+}
+
+function useTapRule(control: string, action?: () => void) {
+  const pressedAt = useRef<number | null>(null);
+  return {
+    onPressIn(event: GestureResponderEvent): void {
+      pressedAt.current = timeOf(event);
+    },
+    onPress(event?: GestureResponderEvent): void {
+      const tap = event && readTap(control, event);
+      const startedAt = pressedAt.current;
+      pressedAt.current = null;
+      if (!tap) forgetTap();
+      else if (isStray({ ...tap, startedAt: startedAt ?? tap.endedAt })) return;
+      else noteTap(tap);
+      action?.();
+    },
+  };
+}
+
+interface TappableProps extends Omit<PressableProps, "onPress" | "onPressIn"> {
+  onPress: () => void;
+}
+
+/** A Pressable that ignores the second half of a double tap whose first half was on another control. */
+export function Tappable({ onPress, ...props }: TappableProps) {
+  const rule = useTapRule(useId(), onPress);
+  return (
+    <Pressable
+      {...props}
+      {...rule}
+      // Without this, VoiceOver activates a control by sending it a touch.
+      onAccessibilityTap={props.disabled ? undefined : () => rule.onPress()}
+    />
+  );
+}
+
+interface TapGuardProps {
+  /** Stands in for a deliberate tap that the cover kept from the control. */
+  onTap?: () => void;
+  children: ReactNode;
+}
+
+/**
+ * The same rule for a control that takes its touches itself, such as a text field.
+ * Those cannot be refused afterwards, so it is covered just after a tap on another control.
+ */
+export function TapGuard({ onTap, children }: TapGuardProps) {
+  const control = useId();
+  const rule = useTapRule(control, onTap);
+  const isCovered = useTapStore(
+    ({ justTapped }) => justTapped !== null && justTapped !== control,
+  );
+
+  // On a phone the control keeps its press. In a browser its click reaches the Pressable.
+  function noteOwnTouch(event: GestureResponderEvent): void {
+    const tap = readTap(control, event);
+    if (tap) noteTap(tap);
+  }
+
+  return (
+    <Pressable accessible={false} tabIndex={-1} {...rule}>
+      <View onTouchEnd={noteOwnTouch}>{children}</View>
+      <View
+        testID="tap-cover"
+        collapsable={false}
+        pointerEvents={isCovered ? "auto" : "none"}
+        className="absolute inset-0"
+      />
+    </Pressable>
+  );
+}
