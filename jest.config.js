@@ -42,8 +42,8 @@ function phone(platform) {
     moduleNameMapper: {
       ...shared.moduleNameMapper,
       "^react-native-gesture-handler$": "react-native-gesture-handler/src",
-      "^react-native-gesture-handler/ReanimatedSwipeable$":
-        "react-native-gesture-handler/src/components/ReanimatedSwipeable",
+      "^react-native-gesture-handler/jest-utils$":
+        "react-native-gesture-handler/src/jestUtils",
     },
     setupFiles: ["react-native-gesture-handler/jestSetup"],
     setupFilesAfterEnv: ["<rootDir>/tests/support/phone-setup.ts"],

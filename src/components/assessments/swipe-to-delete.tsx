@@ -1,13 +1,20 @@
 import type { ReactNode } from "react";
-import { I18nManager, View } from "react-native";
-import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
-import { AppText, Directed, Icon } from "@/components/ui";
+import { StyleSheet, View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from "react-native-reanimated";
+import { scheduleOnRN } from "react-native-worklets";
+import { AppText, Icon } from "@/components/ui";
 import { useTranslator } from "@/hooks/use-translator";
 
 const DELETE_DISTANCE = 80;
 const START_DISTANCE = 10;
-// A drag the other way is left to the system's "back" gesture.
-const NEVER = 10_000;
+// The system's Back gesture starts at either edge.
+const EDGE = 40;
+const RETURN = { duration: 150 };
 
 interface SwipeToDeleteProps {
   onDelete: () => void;
@@ -15,39 +22,61 @@ interface SwipeToDeleteProps {
   children: ReactNode;
 }
 
-/** Deletes on a swipe from the end of the line towards its start, and only that way. */
+/** Deletes when the row is dragged towards the start of the line and let go. Speed counts for nothing. */
 export function SwipeToDelete({
   onDelete,
   onDragChange,
   children,
 }: SwipeToDeleteProps) {
   const { t, isRtl } = useTranslator();
-  const renderAction = () => (
-    <Directed isRtl={isRtl} aria-hidden className="flex-1">
-      <View className="flex-1 flex-row items-center justify-end gap-2 bg-fail-tint px-4">
-        <Icon name="trash-outline" colour="fail" />
-        <AppText variant="label" colour="fail">
-          {t("action.delete")}
-        </AppText>
-      </View>
-    </Directed>
-  );
-  // Swipeable's sides are physical only in the direction that the flags had at launch.
+  const towardsStart = isRtl ? 1 : -1;
+  const distance = useSharedValue(0);
+
+  const pan = Gesture.Pan()
+    .withTestId("swipe-to-delete")
+    .hitSlop({ horizontal: -EDGE })
+    .activeOffsetX(towardsStart * START_DISTANCE)
+    .onStart(() => {
+      scheduleOnRN(onDragChange, true);
+    })
+    .onUpdate(({ translationX }) => {
+      distance.set(Math.max(0, towardsStart * translationX));
+    })
+    // This is also called when the system takes the touch away.
+    .onEnd(({ translationX }, isReleased) => {
+      if (isReleased && towardsStart * translationX >= DELETE_DISTANCE) {
+        scheduleOnRN(onDelete);
+      }
+      distance.set(
+        withTiming(0, RETURN, () => {
+          scheduleOnRN(onDragChange, false);
+        }),
+      );
+    });
+
+  const rowStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: towardsStart * distance.get() }],
+  }));
+  const actionStyle = useAnimatedStyle(() => ({
+    opacity: distance.get() > 0 ? 1 : 0,
+  }));
+
   return (
-    <Directed isRtl={I18nManager.isRTL}>
-      <Swipeable
-        renderLeftActions={isRtl ? renderAction : undefined}
-        renderRightActions={isRtl ? undefined : renderAction}
-        dragOffsetFromLeftEdge={isRtl ? START_DISTANCE : NEVER}
-        dragOffsetFromRightEdge={isRtl ? NEVER : START_DISTANCE}
-        leftThreshold={DELETE_DISTANCE}
-        rightThreshold={DELETE_DISTANCE}
-        onSwipeableOpenStartDrag={() => onDragChange(true)}
-        onSwipeableClose={() => onDragChange(false)}
-        onSwipeableWillOpen={onDelete}
-      >
-        <Directed isRtl={isRtl}>{children}</Directed>
-      </Swipeable>
-    </Directed>
+    <GestureDetector gesture={pan} touchAction="pan-y">
+      <View collapsable={false} className="overflow-hidden">
+        <Animated.View
+          aria-hidden
+          style={[StyleSheet.absoluteFill, actionStyle]}
+        >
+          <View className="flex-1 flex-row items-center justify-end gap-2 bg-fail-tint px-4">
+            <Icon name="trash-outline" colour="fail" />
+            <AppText variant="label" colour="fail">
+              {t("action.delete")}
+            </AppText>
+          </View>
+        </Animated.View>
+        <Animated.View style={rowStyle}>{children}</Animated.View>
+      </View>
+    </GestureDetector>
   );
 }
