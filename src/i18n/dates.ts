@@ -14,6 +14,8 @@ interface DateStyle {
   locale: Locale;
   day: string;
   month: string;
+  /** From Sunday, where date-fns's are not those of a printed calendar. */
+  weekdays?: string[];
 }
 
 const DAY_FIRST = { day: "d MMMM y", month: "LLLL y" };
@@ -21,7 +23,12 @@ const DAY_FIRST = { day: "d MMMM y", month: "LLLL y" };
 const DATE_STYLES: Record<Language, DateStyle> = {
   fr: { locale: fr, ...DAY_FIRST },
   en: { locale: enGB, ...DAY_FIRST },
-  es: { locale: es, day: "PPP", month: "LLLL 'de' y" },
+  es: {
+    locale: es,
+    day: "PPP",
+    month: "LLLL 'de' y",
+    weekdays: ["D", "L", "M", "X", "J", "V", "S"],
+  },
   it: { locale: it, ...DAY_FIRST },
   de: { locale: de, day: "PPP", month: "LLLL y" },
   zh: { locale: zhCN, day: "PPP", month: "y年M月" },
@@ -44,18 +51,21 @@ export function today(): string {
 }
 
 export function calendarWords(language: Language) {
-  const { locale } = DATE_STYLES[language];
+  const { locale, weekdays } = DATE_STYLES[language];
   const firstDay = locale.options?.weekStartsOn ?? 1;
   const SUNDAY_IN_JANUARY_2023 = 1;
   return {
     firstDay,
     /** Narrow names, in the order of the grid's columns. */
-    weekdays: Array.from({ length: 7 }, (_, column) =>
-      format(
-        new Date(2023, 0, SUNDAY_IN_JANUARY_2023 + firstDay + column),
-        "EEEEE",
-        { locale },
-      ),
+    weekdays: Array.from(
+      { length: 7 },
+      (_, column) =>
+        weekdays?.[(firstDay + column) % 7] ??
+        format(
+          new Date(2023, 0, SUNDAY_IN_JANUARY_2023 + firstDay + column),
+          "EEEEE",
+          { locale },
+        ),
     ),
     months: Array.from({ length: 12 }, (_, month) =>
       format(new Date(2023, month), "LLLL", { locale }),
