@@ -21,7 +21,15 @@ const config: ExpoConfig = {
   orientation: "portrait",
   userInterfaceStyle: "automatic",
   icon: "./src/assets/icon.png",
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    // Without these, the App Store lists English only and the system's menus stay English.
+    infoPlist: {
+      CFBundleLocalizations: ["fr", "en", "es", "it", "de", "zh-Hans", "ar"],
+    },
+  },
   android: {
     package: APP_ID,
     allowBackup: false,
@@ -37,6 +45,8 @@ const config: ExpoConfig = {
   web: { output: "single", favicon: "./src/assets/favicon.png" },
   // expo-localization's plugin stays out: its options reset the right-to-left flags at each launch.
   plugins: [
+    // Built with Xcode 27, an app without the scene life cycle dies at launch.
+    ["expo-build-properties", { ios: { enableSceneSupport: true } }],
     [
       "expo-splash-screen",
       {

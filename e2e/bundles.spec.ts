@@ -1,15 +1,49 @@
 import { expect, test } from "@playwright/test";
-import { readFileSync } from "node:fs";
+import { spawnSync } from "node:child_process";
+import { readFileSync, statSync } from "node:fs";
+import path from "node:path";
+
+const COMPILERS = {
+  "linux x64": "linux64-bin/hermesc",
+  "darwin x64": "osx-bin/hermesc",
+  "darwin arm64": "osx-bin/hermesc",
+  "win32 x64": "win64-bin/hermesc.exe",
+};
+
+const machine = `${process.platform} ${process.arch}`;
+const compiler = COMPILERS[machine];
+
+const exported = (platform) =>
+  JSON.parse(readFileSync("dist/metadata.json", "utf8")).fileMetadata[platform];
 
 for (const platform of ["android", "ios"]) {
   test(`the ${platform} bundle has its styles in both themes, and one font`, () => {
-    const { fileMetadata } = JSON.parse(
-      readFileSync("dist/metadata.json", "utf8"),
-    );
-    const { bundle, assets } = fileMetadata[platform];
+    const { bundle, assets } = exported(platform);
     // NativeWind compiles a phone's styles apart from the web's, and says nothing if they are empty.
     const code = readFileSync(`dist/${bundle}`, "utf8");
     expect(/"--page":\{light:"#ffffff",dark:"#000000"\}/.test(code)).toBe(true);
     expect(assets.filter(({ ext }) => ext === "ttf")).toHaveLength(1);
+  });
+
+  test(`the ${platform} bundle compiles to Hermes bytecode`, () => {
+    const reason = `hermes-compiler has no binary for ${machine}`;
+    if (!compiler) console.warn(`Skipped: ${reason}.`);
+    test.skip(!compiler, reason);
+
+    const bytecode = test.info().outputPath("bundle.hbc");
+    const { status, stderr } = spawnSync(
+      path.resolve("node_modules/hermes-compiler/hermesc", compiler),
+      [
+        "-O",
+        "-w",
+        "-emit-binary",
+        "-out",
+        bytecode,
+        `dist/${exported(platform).bundle}`,
+      ],
+      { encoding: "utf8", maxBuffer: Infinity },
+    );
+    expect(status, stderr).toBe(0);
+    expect(statSync(bytecode).size).toBeGreaterThan(0);
   });
 }
