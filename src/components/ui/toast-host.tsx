@@ -1,5 +1,5 @@
-import { useEffect, useId, type ReactNode } from "react";
-import { AccessibilityInfo, View, useWindowDimensions } from "react-native";
+import { useEffect, useId, useState, type ReactNode } from "react";
+import { AccessibilityInfo, View } from "react-native";
 import { MAX_COUNT, MAX_PROFILE_BYTES } from "@/constants/limits";
 import { useTranslator } from "@/hooks/use-translator";
 import type { Translator } from "@/i18n";
@@ -7,9 +7,6 @@ import { addToastHost, useToastStore, type Notice } from "@/stores/toast-store";
 import { undoDeletion, useUndoStore, type Deletion } from "@/stores/undo-store";
 import { AppText } from "./app-text";
 import { Tappable } from "./tappable";
-
-// Two lines of a toast's text, and its padding.
-const SLOT_HEIGHT = 52;
 
 function describeNotice({ t }: Translator, notice: Notice): string {
   if (notice.kind !== "refused") return t(`toast.${notice.kind}`);
@@ -20,11 +17,9 @@ function describeNotice({ t }: Translator, notice: Notice): string {
 
 function Toast({
   message,
-  lines,
   children,
 }: {
   message: string;
-  lines?: number;
   children?: ReactNode;
 }) {
   useEffect(() => {
@@ -33,14 +28,9 @@ function Toast({
   return (
     <View
       role="status"
-      className="min-h-[52px] grow flex-row items-center gap-2 rounded-xl bg-ink px-4 py-1"
+      className="min-h-[52px] flex-row items-center gap-2 rounded-xl bg-ink px-4 py-1"
     >
-      <AppText
-        variant="small"
-        colour="page"
-        numberOfLines={lines}
-        className="min-w-0 flex-1"
-      >
+      <AppText variant="small" colour="page" className="min-w-0 flex-1">
         {message}
       </AppText>
       {children}
@@ -51,7 +41,7 @@ function Toast({
 function UndoToast({ deletion }: { deletion: Deletion }) {
   const { t } = useTranslator();
   return (
-    <Toast message={t("toast.deleted", { name: deletion.name })} lines={2}>
+    <Toast message={t("toast.deleted", { name: deletion.name })}>
       <Tappable
         role="button"
         onPress={() => undoDeletion(deletion)}
@@ -65,20 +55,27 @@ function UndoToast({ deletion }: { deletion: Deletion }) {
   );
 }
 
-/** Slots of one height, from the foot up. One that empties stays as a gap, so that no Undo moves. */
+/** When its toast goes, it stays as a gap of the same height, so that no Undo above it moves. */
+function UndoSlot({ deletion }: { deletion?: Deletion }) {
+  const [height, setHeight] = useState(0);
+  return (
+    <View
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      style={deletion ? undefined : { height }}
+    >
+      {deletion && <UndoToast key={deletion.id} deletion={deletion} />}
+    </View>
+  );
+}
+
 function UndoToasts({ deletions }: { deletions: Deletion[] }) {
-  const { fontScale } = useWindowDimensions();
-  const height = SLOT_HEIGHT * Math.max(1, fontScale);
   const top = Math.max(...deletions.map(({ slot }) => slot));
-  return Array.from({ length: top + 1 }, (_, row) => {
-    const slot = top - row;
-    const deletion = deletions.find((waiting) => waiting.slot === slot);
-    return (
-      <View key={slot} style={{ height }}>
-        {deletion && <UndoToast key={deletion.id} deletion={deletion} />}
-      </View>
-    );
-  });
+  return Array.from({ length: top + 1 }, (_, row) => top - row).map((slot) => (
+    <UndoSlot
+      key={slot}
+      deletion={deletions.find((waiting) => waiting.slot === slot)}
+    />
+  ));
 }
 
 /** Toasts take room of their own, and cover nothing. A native modal hides the screen, so each has a host. */
