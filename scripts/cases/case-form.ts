@@ -1,125 +1,134 @@
-// Converts between the one-year-a-line form of the case files and the app's engine.
+// Puts the engine's results in the form of a case's `expect`.
+import { parse } from "valibot";
 import {
+  averageFigure,
+  creditsOf,
   evaluate,
   evaluateExam,
+  exact,
+  forecastOf,
   hasExam,
+  leastGrades,
+  neededFigure,
   rankPriorities,
-  roundAverage,
-  roundNeeded,
-  tagOf,
+  routeTo,
+  targetForecast,
   type Evaluation,
-  type Exact,
+  type Forecast,
   type NodeResult,
-  type Outlook,
+  type Scale,
+  type Tally,
 } from "@/engine";
-import type { Period, Profile, Subject, Unit } from "@/types/gradebook";
-import type {
-  CasePeriod,
-  CaseSubject,
-  CaseUnit,
-  YearCase,
-} from "./case-schema";
+import { round } from "@/engine/rounding";
+import { assessmentId, toProfile } from "./case-profile";
+import { yearCase, type YearCase } from "./case-schema";
 
-const named = (id: string) => ({ id, name: id });
+const shown = ({ average }: Tally, scale: Scale) =>
+  average && averageFigure(average, scale);
 
-function toSubject(subject: CaseSubject): Subject {
-  return {
-    kind: "subject",
-    ...named(subject.id),
-    weight: subject.coefficient,
-    weightMode: subject.weightMode,
-    assessments: subject.assessments.map((assessment, index) => ({
-      ...named(`${subject.id}a${index + 1}`),
-      ...assessment,
-      date: null,
-    })),
-  };
-}
-
-function toUnit({ id, ects, passThreshold, subjects }: CaseUnit): Unit {
-  const children = subjects.map(toSubject);
-  return { kind: "unit", ...named(id), weight: ects, passThreshold, children };
-}
-
-function toPeriod({
-  id,
-  weight,
-  units = [],
-  subjects = [],
-}: CasePeriod): Period {
-  const children = [...units.map(toUnit), ...subjects.map(toSubject)];
-  return { kind: "period", ...named(id), weight, children };
-}
-
-function toProfile(year: YearCase): Profile {
-  return {
-    kind: "year",
-    ...named("year"),
-    type: year.type,
-    scale: year.scale,
-    createdAt: "",
-    rules: year.rules,
-    children: year.periods.map(toPeriod),
-    papers: year.finalExam.map(({ coefficient, ...grades }, index) => ({
-      ...named(`paper${index + 1}`),
-      ...grades,
-      weight: coefficient,
-    })),
-  };
-}
-
-const shown = (average: Exact | null) => average && roundAverage(average);
-
-function forecast(outlook: Outlook, mark: Exact | null) {
-  const hasFigure = mark !== null && outlook !== "secured";
-  return { outlook, needed: hasFigure ? roundNeeded(mark) : null };
-}
+const described = ({ outlook, needed }: Forecast, scale: Scale) => ({
+  outlook,
+  needed: neededFigure(needed, scale),
+});
 
 function flatten(result: NodeResult): NodeResult[] {
   return [result, ...result.children.flatMap(flatten)];
 }
 
+function describeResult(result: NodeResult, evaluation: Evaluation) {
+  const { scale } = evaluation;
+  const target = targetForecast(result, evaluation);
+  return {
+    average: shown(result.tally, scale),
+    status: result.status,
+    simulated: result.tally.simulated,
+    ...described(forecastOf(result, scale), scale),
+    ...(target && { target: described(target, scale) }),
+  };
+}
+
+function describeCredits(evaluation: Evaluation) {
+  const { year } = evaluation;
+  const figures = (semesters: readonly NodeResult[]) => {
+    const { earned, entered } = creditsOf(semesters, evaluation);
+    return [earned, entered].map((credits) => round(exact(credits), "halfUp"));
+  };
+  return Object.fromEntries([
+    [year.node.id, figures(year.children)],
+    ...year.children.map((period) => [period.node.id, figures([period])]),
+  ]) as Record<string, string[]>;
+}
+
 function describeExam(evaluation: Evaluation) {
+  const { scale } = evaluation;
   const exam = evaluateExam(evaluation);
   return {
-    continuous: shown(exam.continuous),
-    final: shown(exam.final),
-    overall: shown(exam.overall.average),
+    continuous: shown(exam.continuous.tally, scale),
+    final: shown(exam.final.tally, scale),
+    overall: shown(exam.overall, scale),
     status: exam.status,
-    band: exam.honours?.band ?? null,
+    band: exam.honours?.place ?? null,
     simulated: exam.overall.simulated,
     bands: Object.fromEntries(
-      exam.bands.map(({ band, outlook, needed }) => [
-        band,
-        forecast(outlook, needed),
-      ]),
+      exam.bands.map((band) => [band.place, described(band, scale)]),
     ),
   };
+}
+
+function describeLeast(
+  evaluation: Evaluation,
+  { subject, index }: NonNullable<YearCase["tryOut"]>,
+) {
+  const { year, scale } = evaluation;
+  const route = routeTo(year, ({ node }) => node.id === subject);
+  const node = route[route.length - 1]?.node;
+  const tried = node?.kind === "subject" ? node.assessments[index] : undefined;
+  if (!tried) throw new Error("tryOut names no assessment");
+  const path = route.map((result) => result.node.id);
+  const ids = [year.node.id, ...path].reverse();
+  return Object.fromEntries(
+    leastGrades(evaluation, path, assessmentId(subject, index)).map(
+      ({ outlook, needed }, level) => [
+        ids[level],
+        outlook === "unreachable"
+          ? "none"
+          : (neededFigure(needed, scale, tried.maxScore) ?? "any"),
+      ],
+    ),
+  ) as Record<string, string>;
 }
 
 export function describeEvaluation(evaluation: Evaluation) {
-  const { scale } = evaluation.profile;
+  const { profile, scale, year, yearly } = evaluation;
   const { ahead, finished } = rankPriorities(evaluation);
   return {
     results: Object.fromEntries(
-      flatten(evaluation.year).map(({ node, tally, status, outlook, need }) => [
-        node.id,
-        {
-          average: shown(tally.average),
-          status,
-          simulated: tally.simulated,
-          ...forecast(outlook, need?.mark ?? null),
-        },
+      flatten(year).map((result) => [
+        result.node.id,
+        describeResult(result, evaluation),
       ]),
     ),
-    priorities: [...ahead, ...finished].map(({ result }) => [
+    priorities: [...ahead, ...finished].map(({ result, tag }) => [
       result.node.id,
-      tagOf(result, scale),
+      tag,
     ]),
-    ...(hasExam(evaluation.profile) && { exam: describeExam(evaluation) }),
+    ...(profile.type === "university"
+      ? { credits: describeCredits(evaluation) }
+      : {
+          yearly: Object.fromEntries(
+            yearly.map(({ key, tally }) => [key, shown(tally, scale)]),
+          ),
+        }),
+    ...(hasExam(profile) && { exam: describeExam(evaluation) }),
   };
 }
 
-export function answerCase(year: YearCase) {
-  return describeEvaluation(evaluate(toProfile(year), year.showImagined));
+/** Throws if the line is not a year. */
+export function answerCase(line: unknown) {
+  const year = parse(yearCase, line);
+  const evaluation = evaluate(toProfile(year), year.showImagined);
+  return {
+    ...describeEvaluation(evaluation),
+    ...(year.tryOut && { least: describeLeast(evaluation, year.tryOut) }),
+  };
 }

@@ -1,9 +1,11 @@
 // The form of one line of a case file.
 import * as v from "valibot";
+import { BAND_SETS } from "@/engine";
 
 const amount = v.pipe(v.number(), v.minValue(0));
 const positive = v.pipe(v.number(), v.minValue(0.000001));
 const optionalAmount = v.nullish(amount, null);
+const flag = v.nullish(v.boolean(), false);
 
 const grades = {
   maxScore: positive,
@@ -13,14 +15,18 @@ const grades = {
 
 const subject = v.object({
   id: v.string(),
+  name: v.nullish(v.string()),
   coefficient: positive,
   weightMode: v.picklist(["percent", "coef"]),
-  assessments: v.array(v.object({ ...grades, weight: positive })),
+  assessments: v.array(
+    v.object({ ...grades, weight: positive, minimum: optionalAmount }),
+  ),
 });
 
 const unit = v.object({
   id: v.string(),
   ects: positive,
+  coefficient: v.nullish(positive, null),
   passThreshold: optionalAmount,
   subjects: v.array(subject),
 });
@@ -32,13 +38,24 @@ const period = v.object({
   subjects: v.optional(v.array(subject)),
 });
 
+const examItems = v.nullish(
+  v.array(v.object({ ...grades, coefficient: positive })),
+  [],
+);
+
 export const yearCase = v.object({
   type: v.picklist(["university", "secondary"]),
   scale: positive,
+  lowerIsBetter: flag,
+  bands: v.nullish(v.picklist(BAND_SETS)),
   showImagined: v.boolean(),
   rules: v.object({
     passThreshold: amount,
     floorGrade: optionalAmount,
+    target: optionalAmount,
+    finalFloor: optionalAmount,
+    weighByUnits: flag,
+    sharesByCoefficient: flag,
     compensateInUnit: v.boolean(),
     compensateUnits: v.boolean(),
     compensatePeriods: v.boolean(),
@@ -47,13 +64,13 @@ export const yearCase = v.object({
     finalWeightPct: amount,
   }),
   periods: v.array(period),
-  finalExam: v.optional(
-    v.array(v.object({ ...grades, coefficient: positive })),
-    [],
-  ),
+  finalExam: examItems,
+  continuous: examItems,
+  tryOut: v.nullish(v.object({ subject: v.string(), index: amount }), null),
 });
 
 export type CaseSubject = v.InferOutput<typeof subject>;
 export type CaseUnit = v.InferOutput<typeof unit>;
 export type CasePeriod = v.InferOutput<typeof period>;
+export type CaseExamItem = v.InferOutput<typeof examItems>[number];
 export type YearCase = v.InferOutput<typeof yearCase>;

@@ -1,8 +1,7 @@
 // Reads one year a line on standard input, and prints one line of results for each.
 import { createInterface } from "node:readline";
-import { safeParse, summarize } from "valibot";
+import { isValiError, summarize } from "valibot";
 import { answerCase } from "./case-form";
-import { yearCase } from "./case-schema";
 
 let lineNumber = 0;
 
@@ -13,11 +12,12 @@ createInterface({ input: process.stdin, crlfDelay: Infinity }).on(
     const text = line.trim();
     if (text === "") return;
     try {
-      const year = safeParse(yearCase, JSON.parse(text));
-      if (!year.success) throw new Error(summarize(year.issues));
-      console.log(JSON.stringify(answerCase(year.output)));
+      console.log(JSON.stringify(answerCase(JSON.parse(text))));
     } catch (error) {
-      console.error(`Line ${lineNumber} is not a year: ${String(error)}`);
+      const cause = isValiError(error)
+        ? summarize(error.issues)
+        : String(error);
+      console.error(`Line ${lineNumber} is not a year: ${cause}`);
       console.log("null");
       process.exitCode = 1;
     }

@@ -2,8 +2,7 @@
 import { DEFAULT_RULES } from "@/constants/defaults";
 import type {
   Assessment,
-  Branch,
-  Mark,
+  GradedItem,
   Period,
   Profile,
   RuleSet,
@@ -19,17 +18,27 @@ export function assessment(
   realGrade: number | null,
   fields: Partial<Assessment> = {},
 ): Assessment {
-  const defaults = { weight: 1, maxScore: 20, imaginedGrade: null, date: null };
+  const defaults = {
+    weight: 1,
+    maxScore: 20,
+    imaginedGrade: null,
+    date: null,
+    minimum: null,
+  };
   return { ...named(name), realGrade, ...defaults, ...fields };
 }
 
 export function paper(
   name: string,
   realGrade: number | null,
-  fields: Partial<Mark> = {},
-): Mark {
-  const { date: _none, ...mark } = assessment(name, realGrade, fields);
-  return mark;
+  fields: Partial<GradedItem> = {},
+): GradedItem {
+  const {
+    date: _date,
+    minimum: _minimum,
+    ...item
+  } = assessment(name, realGrade, fields);
+  return item;
 }
 
 export function subject(
@@ -52,11 +61,14 @@ export function unit(
   children: Subject[],
   fields: Partial<Unit> = {},
 ): Unit {
-  const defaults = { weight: 6, passThreshold: null };
+  const defaults = { weight: 6, coefficient: null, passThreshold: null };
   return { kind: "unit", ...named(name), children, ...defaults, ...fields };
 }
 
-export function period(name: string, children: Branch[]): Period {
+export function period<Child extends Unit | Subject>(
+  name: string,
+  children: Child[],
+): Period<Child> {
   return { kind: "period", ...named(name), weight: 1, children };
 }
 
@@ -68,15 +80,17 @@ export function year(
     ...fields
   }: Partial<Omit<Profile, "rules">> & { rules?: Partial<RuleSet> } = {},
 ): Profile {
+  const usualPeriods = fields.type === "secondary" ? 3 : 2;
   return {
     kind: "year",
     ...named(name),
     type: "university",
     scale: 20,
     createdAt: new Date(Date.UTC(2026, 8, 1, 0, 0, lastId)).toISOString(),
-    rules: { ...DEFAULT_RULES, ...rules },
+    rules: { ...DEFAULT_RULES, usualPeriods, ...rules },
     children,
     papers: [],
+    continuous: [],
     ...fields,
-  };
+  } as Profile;
 }

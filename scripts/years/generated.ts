@@ -1,6 +1,12 @@
 // Seeded years for the benchmarks and the tests.
 import { DEFAULT_RULES } from "@/constants/defaults";
-import type { Assessment, Branch, Profile } from "@/types/gradebook";
+import type {
+  Assessment,
+  Period,
+  Profile,
+  Subject,
+  Unit,
+} from "@/types/gradebook";
 
 /** How many of each a parent holds. */
 export type Shape = [
@@ -26,14 +32,17 @@ const STEPS_A_POINT = [1, 2, 4, 10];
 
 /**
  * A university year with a floor, where one assessment in five is ungraded and
- * one in ten has an imagined grade. `awkward` gives every maximum and weight 6 decimals.
+ * one in ten has an imagined grade. With `decimals`, every maximum and weight is
+ * random, with that many.
  */
-export function makeYear(shape: Shape, seed: number, awkward = false): Profile {
+export function makeYear(shape: Shape, seed: number, decimals = 0): Profile {
   const random = seededRandom(seed);
   const pick = (values: number[]) =>
     values[Math.floor(random() * values.length)]!;
   const number = (values: number[], limit: number) =>
-    awkward ? Math.ceil(random() * limit * 1e6) / 1e6 : pick(values);
+    decimals > 0
+      ? Math.ceil(random() * limit * 10 ** decimals) / 10 ** decimals
+      : pick(values);
   let lastId = 0;
 
   function several<Item>(
@@ -61,21 +70,23 @@ export function makeYear(shape: Shape, seed: number, awkward = false): Profile {
       realGrade: random() < 0.2 ? null : grade(),
       imaginedGrade: random() < 0.1 ? grade() : null,
       date: "2027-01-06",
+      minimum: null,
     };
   }
 
   const [periods, units, subjects, assessments] = shape;
-  const subject = (named: { id: string; name: string }): Branch => ({
+  const subject = (named: { id: string; name: string }): Subject => ({
     kind: "subject",
     ...named,
     weight: number(COEFFICIENTS, 100),
     weightMode: "coef",
     assessments: several(assessments, "Assessment", assessment),
   });
-  const unit = (named: { id: string; name: string }): Branch => ({
+  const unit = (named: { id: string; name: string }): Unit => ({
     kind: "unit",
     ...named,
     weight: number(CREDITS, 100),
+    coefficient: null,
     passThreshold: null,
     children: several(subjects, "Subject", subject),
   });
@@ -87,12 +98,13 @@ export function makeYear(shape: Shape, seed: number, awkward = false): Profile {
     scale: 20,
     createdAt: "2027-01-06T00:00:00.000Z",
     rules: { ...DEFAULT_RULES, floorGrade: 6 },
-    children: several<Branch>(periods, "Semester", (named) => ({
+    children: several<Period<Unit>>(periods, "Semester", (named) => ({
       kind: "period",
       ...named,
       weight: 1,
       children: several(units, "Unit", unit),
     })),
     papers: [],
+    continuous: [],
   };
 }

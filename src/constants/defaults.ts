@@ -1,16 +1,15 @@
 import type { RuleSet } from "@/types/gradebook";
+import { SYSTEMS } from "./systems";
 
-export const DEFAULT_SCALE = 20;
-
+/** Those of a university year out of 20. */
 export const DEFAULT_RULES: RuleSet = {
-  passThreshold: 10,
-  floorGrade: null,
-  compensateInUnit: true,
-  compensateUnits: true,
-  compensatePeriods: true,
+  ...SYSTEMS.university[0].rules,
+  target: null,
+  finalFloor: null,
   examModeEnabled: false,
   ccWeightPct: 40,
   finalWeightPct: 60,
+  sharesByCoefficient: false,
 };
 
 export const DEFAULT_WEIGHT = {
@@ -19,6 +18,7 @@ export const DEFAULT_WEIGHT = {
   subject: 1,
   assessment: 1,
   paper: 1,
+  continuous: 1,
 } as const;
 
 export const UNDO_WINDOW_MS = 5_000;

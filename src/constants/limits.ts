@@ -5,6 +5,7 @@ export const MAX_COUNT = {
   subject: 30,
   assessment: 50,
   paper: 30,
+  continuous: 30,
 } as const;
 
 export const MAX_NAME_LENGTH = 60;
@@ -12,7 +13,11 @@ export const MAX_DECIMALS = 6;
 export const MAX_WEIGHT = 100;
 export const MAX_SCORE = 10_000;
 export const MIN_SCALE = 1;
+export const MIN_SCALE_LOWER_IS_BETTER = 2;
 export const MAX_SCALE = 1_000;
 
 /** Android writes a value over about 2 MB, and then cannot read it back. */
 export const MAX_PROFILE_BYTES = 1_500_000;
+
+/** More than any phone's storage holds, even when the file has been indented. */
+export const MAX_BACKUP_BYTES = 25_000_000;

@@ -1,79 +1,36 @@
-import type { Group, NodePath, Profile, Subject } from "@/types/gradebook";
-import { compare, exact, type Exact } from "./exact";
-import { boundFor, higherBound, outlookOf } from "./needed";
-import { totalWeight } from "./percent";
-import type { Bound, NodeResult, Outlook, Shortfall, Tally } from "./result";
-import { STATUS_BY_RULE, judgeAverage, judgeGroup } from "./status";
-import { tallyChildren, tallyMarks } from "./tally";
+import type { Branch, Group, Profile } from "@/types/gradebook";
+import { boundFor, higherNeed, outlookOf } from "./needed";
+import type {
+  Bound,
+  Evaluation,
+  Minimum,
+  NodeResult,
+  Shortfall,
+  StatusReason,
+  YearlySubject,
+} from "./result";
+import { scaleOf } from "./scale";
+import { STATUS_BY_RULE, judgeAverage, judgeChildren } from "./status";
+import { NONE, evaluateSubject, type Context } from "./subject";
+import { tallyParts } from "./tally";
+import { tallyByUnits } from "./units";
+import { yearlySubjects } from "./yearly";
 
-export interface Evaluation {
-  profile: Profile;
-  showImagined: boolean;
-  year: NodeResult;
-}
+type Children = readonly NodeResult<Branch>[];
 
-interface Context {
-  profile: Profile;
-  showImagined: boolean;
-  scale: Exact;
-}
-
-const NONE: never[] = [];
-
-function childrenOffset(group: Group, { type, rules }: Profile): boolean {
-  if (group.kind === "year") return rules.compensatePeriods;
-  return group.kind === "period" && type === "university"
-    ? rules.compensateUnits
-    : rules.compensateInUnit;
-}
-
-function outlookFor(tally: Tally, need: Bound | null, scale: Exact): Outlook {
-  return need === null || tally.leftCount === 0
-    ? "final"
-    : outlookOf(need.mark, scale);
-}
-
-function evaluateSubject(
-  node: Subject,
-  threshold: number,
-  { profile, scale, showImagined }: Context,
-): NodeResult {
-  const floor = profile.rules.floorGrade;
-  const tally = tallyMarks(node.assessments, scale, showImagined);
-  const { average } = tally;
-  const reason = judgeAverage(average, threshold);
-  const need = boundFor("threshold", node, tally, threshold);
-  const total =
-    node.weightMode === "percent" && node.assessments.length > 0
-      ? totalWeight(node.assessments)
-      : 100;
-  return {
-    node,
-    children: NONE,
-    threshold,
-    tally,
-    status: STATUS_BY_RULE[reason.rule],
-    reason,
-    provisional: tally.leftCount > 0 || total < 100,
-    outlook: outlookFor(tally, need, scale),
-    need,
-    percentTotal: total === 100 ? null : total,
-    partial: total < 100 ? { node, total } : null,
-    underFloor:
-      floor !== null && average !== null && compare(average, exact(floor)) < 0
-        ? [{ node, average, limit: floor }]
-        : NONE,
-    floorBound: floor === null ? null : boundFor("floor", node, tally, floor),
-  };
+/** Whether siblings of this kind offset each other. */
+export function offsets(kind: Branch["kind"], { rules }: Profile): boolean {
+  if (kind === "subject") return rules.compensateInUnit;
+  return kind === "unit" ? rules.compensateUnits : rules.compensatePeriods;
 }
 
 function evaluateChildren(
-  group: Group,
+  nodes: readonly Branch[],
   inherited: number,
   context: Context,
-  previous: readonly NodeResult[],
-): NodeResult[] {
-  return group.children.map((node, index) => {
+  previous: Children = NONE,
+): Children {
+  return nodes.map((node, index) => {
     const threshold =
       node.kind === "unit" ? (node.passThreshold ?? inherited) : inherited;
     const inPlace = previous[index];
@@ -84,67 +41,95 @@ function evaluateChildren(
     if (earlier?.node === node && earlier.threshold === threshold) {
       return earlier;
     }
-    return node.kind === "subject"
-      ? evaluateSubject(node, threshold, context)
-      : evaluateGroup(node, threshold, context, earlier);
+    if (node.kind === "subject") {
+      return evaluateSubject(node, threshold, context);
+    }
+    const children = evaluateChildren(
+      node.children,
+      threshold,
+      context,
+      earlier?.children,
+    );
+    return evaluateGroup(node, threshold, context, children, NONE);
   });
 }
 
-function evaluateGroup(
-  node: Group,
-  threshold: number,
-  context: Context,
-  previous: NodeResult | undefined,
-): NodeResult {
-  const floor = context.profile.rules.floorGrade;
-  const offset = childrenOffset(node, context.profile);
-  const children = evaluateChildren(
-    node,
-    threshold,
-    context,
-    previous?.children ?? NONE,
-  );
-  const tally = tallyChildren(node.children, children);
+function weightOf(node: Group): number {
+  if (node.kind === "year") return 1;
+  return node.kind === "unit" ? (node.coefficient ?? node.weight) : node.weight;
+}
 
-  let partial: NodeResult["partial"] = null;
+/** `mustPass` are the yearly subjects that have to pass on their own. */
+function evaluateGroup<Node extends Group>(
+  node: Node,
+  threshold: number,
+  { profile, scale }: Context,
+  children: Children,
+  mustPass: YearlySubject[],
+): NodeResult<Node> {
+  const floor = profile.rules.floorGrade;
+  const offset = !children[0] || offsets(children[0].node.kind, profile);
+  const tally =
+    node.kind === "year" &&
+    profile.type === "university" &&
+    profile.rules.weighByUnits
+      ? tallyByUnits(children)
+      : tallyParts(children);
+
   let underFloor: Shortfall[] = NONE;
+  let underMinimum: Minimum | null = null;
   let floorBound: Bound | null = null;
   let childBound: Bound | null = null;
   for (let index = 0; index < children.length; index++) {
     const child = children[index]!;
-    partial ??= child.partial;
     if (child.underFloor.length > 0) {
       underFloor = underFloor.concat(child.underFloor);
     }
-    if (floor !== null) floorBound = higherBound(floorBound, child.floorBound);
-    if (!offset) childBound = higherBound(childBound, child.need);
+    underMinimum ??= child.underMinimum;
+    if (child.floorBound) floorBound = higherNeed(floorBound, child.floorBound);
+    if (!offset) childBound = higherNeed(childBound, child.need);
   }
 
-  const ownBound = boundFor("threshold", node, tally, threshold);
-  const need = higherBound(higherBound(ownBound, floorBound), childBound);
-  const reason = judgeGroup(
-    tally.average,
-    threshold,
-    children,
-    underFloor,
-    offset,
-  );
+  let underYearly: Shortfall[] = NONE;
+  for (let index = 0; index < mustPass.length; index++) {
+    const subject = mustPass[index]!;
+    const { average } = subject.tally;
+    childBound = higherNeed(childBound, subject.need);
+    if (average !== null && subject.status === "failed") {
+      const shortfall = { node: subject.node, average, limit: threshold };
+      underYearly = [...underYearly, shortfall];
+    }
+  }
+
+  let reason: StatusReason = judgeAverage(tally.average, threshold, scale);
+  if (underFloor.length > 0) {
+    reason = { rule: "underFloor", causes: underFloor };
+  } else if (underMinimum) {
+    reason = { rule: "underMinimum", cause: underMinimum };
+  } else if (reason.rule === "reached") {
+    reason =
+      underYearly.length > 0
+        ? { rule: "underYearly", causes: underYearly }
+        : judgeChildren(children, offset);
+  }
+
+  const own = boundFor("threshold", node, tally, threshold, scale);
+  const need = higherNeed(higherNeed(own, floorBound), childBound);
   return {
     node,
+    weight: weightOf(node),
     children,
     threshold,
     tally,
     status: STATUS_BY_RULE[reason.rule],
     reason,
-    provisional: tally.leftCount > 0 || partial !== null,
-    outlook: outlookFor(tally, need, context.scale),
+    outlook: outlookOf(tally, need, scale),
     need,
-    percentTotal: null,
-    partial,
     underFloor,
+    underMinimum,
     floorBound:
       floor !== null && children.length === 0
-        ? boundFor("floor", node, tally, floor)
+        ? boundFor("floor", node, tally, floor, scale)
         : floorBound,
   };
 }
@@ -161,31 +146,25 @@ export function evaluate(
     previous.profile.scale === profile.scale &&
     previous.profile.type === profile.type;
   if (reusable && previous.profile === profile) return previous;
+
+  const scale = scaleOf(profile);
+  const context = { profile, showImagined, scale };
+  const { passThreshold, compensateInUnit } = profile.rules;
+  const periods = evaluateChildren(
+    profile.children,
+    passThreshold,
+    context,
+    reusable ? previous.year.children : NONE,
+  );
+  const yearly =
+    profile.type === "secondary" ? yearlySubjects(periods, context) : NONE;
+  const mustPass = compensateInUnit ? NONE : yearly;
   const year = evaluateGroup(
     profile,
-    profile.rules.passThreshold,
-    { profile, showImagined, scale: exact(profile.scale) },
-    reusable ? previous.year : undefined,
+    passThreshold,
+    context,
+    periods,
+    mustPass,
   );
-  return { profile, showImagined, year };
-}
-
-export function resultAt(
-  { year }: Evaluation,
-  path: NodePath,
-): NodeResult | undefined {
-  return path.reduce<NodeResult | undefined>(
-    (result, id) => result?.children.find((child) => child.node.id === id),
-    year,
-  );
-}
-
-/** The results above a node, from the year down to its parent. */
-export function ancestorsOf(
-  evaluation: Evaluation,
-  path: NodePath,
-): NodeResult[] {
-  return path.flatMap(
-    (_, depth) => resultAt(evaluation, path.slice(0, depth)) ?? [],
-  );
+  return { profile, showImagined, scale, year, yearly };
 }

@@ -1,6 +1,7 @@
 /**
  * Exact fractions. They stay in safe integers, which are fast on Hermes, and
  * move to BigInt on overflow. Denominators are positive, and not always reduced.
+ * fraction.js does every step in BigInt and reduces it: some 20 times slower there.
  */
 export type Exact = Small | Big;
 
@@ -14,6 +15,8 @@ interface Big {
   readonly big: true;
   readonly n: bigint;
   readonly d: bigint;
+  /** It comes of a fraction that was rounded at the cap, so no reducing can shorten it. */
+  readonly isRounded?: boolean;
 }
 
 const SAFE = Number.MAX_SAFE_INTEGER;
@@ -21,12 +24,14 @@ const MILLION = 1_000_000;
 
 // Hermes caps a BigInt at 65,536 bits, and two of these still multiply under it.
 const DENOMINATOR_CAP = 1n << 16_384n;
+// Enough for Euclid to find lowest terms of 700 bits, which whole maxima and weights stay under.
+const EUCLID_STEPS = 400;
 const HUNDRED_DECIMALS = BigInt("1" + "0".repeat(100));
 
 export const ZERO: Exact = { big: false, n: 0, d: 1 };
 export const ONE: Exact = { big: false, n: 1, d: 1 };
 
-function gcd(a: number, b: number): number {
+export function gcd(a: number, b: number): number {
   while (b !== 0) {
     const rest = a % b;
     a = b;
@@ -63,25 +68,38 @@ export function toBig(value: Exact): Big {
     : { big: true, n: BigInt(value.n), d: BigInt(value.d) };
 }
 
-/** BigInt division is slow on Hermes, so a fraction is reduced only at the cap. */
-function bigRatio(n: bigint, d: bigint): Big {
-  if (d <= DENOMINATOR_CAP) return { big: true, n, d };
+/** Null if the lowest terms are too long to be found quickly. */
+function shortLowestTerms(n: bigint, d: bigint): Big | null {
   let common = d;
   let rest = n < 0n ? -n : n;
-  while (rest !== 0n) {
+  for (let step = 0; rest !== 0n; step++) {
+    if (step === EUCLID_STEPS) return null;
     const next = common % rest;
     common = rest;
     rest = next;
   }
-  return d / common <= DENOMINATOR_CAP
-    ? { big: true, n: n / common, d: d / common }
-    : { big: true, n: (n * HUNDRED_DECIMALS) / d, d: HUNDRED_DECIMALS };
+  const lowest: Big = { big: true, n: n / common, d: d / common };
+  return lowest.d <= DENOMINATOR_CAP ? lowest : null;
+}
+
+/** The result of `x` and `y`. BigInt division is slow on Hermes, so it is reduced only at the cap. */
+function bigRatio(n: bigint, d: bigint, x: Big, y: Big): Big {
+  const isRounded = x.isRounded === true || y.isRounded === true;
+  if (d <= DENOMINATOR_CAP) return { big: true, n, d, isRounded };
+  return (
+    (isRounded ? null : shortLowestTerms(n, d)) ?? {
+      big: true,
+      n: (n * HUNDRED_DECIMALS) / d,
+      d: HUNDRED_DECIMALS,
+      isRounded: true,
+    }
+  );
 }
 
 function addBig(a: Exact, b: Exact): Big {
   const x = toBig(a);
   const y = toBig(b);
-  return bigRatio(x.n * y.d + y.n * x.d, x.d * y.d);
+  return bigRatio(x.n * y.d + y.n * x.d, x.d * y.d, x, y);
 }
 
 export function subtract(a: Exact, b: Exact): Exact {
@@ -95,7 +113,7 @@ export function subtract(a: Exact, b: Exact): Exact {
   }
   const x = toBig(a);
   const y = toBig(b);
-  return bigRatio(x.n * y.d - y.n * x.d, x.d * y.d);
+  return bigRatio(x.n * y.d - y.n * x.d, x.d * y.d, x, y);
 }
 
 export function add(a: Exact, b: Exact): Exact {
@@ -110,14 +128,14 @@ export function multiply(a: Exact, b: Exact): Exact {
   }
   const x = toBig(a);
   const y = toBig(b);
-  return bigRatio(x.n * y.n, x.d * y.d);
+  return bigRatio(x.n * y.n, x.d * y.d, x, y);
 }
 
 /** `b` is positive: the rules divide only by weights, shares and maxima. */
 export function divide(a: Exact, b: Exact): Exact {
   return multiply(
     a,
-    b.big ? { big: true, n: b.d, d: b.n } : { big: false, n: b.d, d: b.n },
+    b.big ? { ...b, n: b.d, d: b.n } : { big: false, n: b.d, d: b.n },
   );
 }
 
@@ -200,8 +218,8 @@ export function over(value: Exact, divisor: number): Exact {
   if (!value.big && value.d * divisor <= SAFE) {
     return { big: false, n: value.n, d: value.d * divisor };
   }
-  const { n, d } = toBig(value);
-  return bigRatio(n, d * BigInt(divisor));
+  const x = toBig(value);
+  return bigRatio(x.n, x.d * BigInt(divisor), x, x);
 }
 
 /** In lowest terms, where that is cheap. It keeps the sums above it out of BigInt. */

@@ -1,155 +1,154 @@
-import type { Profile, RuleSet } from "@/types/gradebook";
-import type { Evaluation } from "./evaluate";
-import {
-  ONE,
-  ZERO,
-  add,
-  compare,
-  divide,
-  exact,
-  multiply,
-  ratio,
-  type Exact,
-} from "./exact";
-import { markToReach, outlookOf } from "./needed";
-import type { Outlook, Status, StatusReason, Tally } from "./result";
-import { roundNeeded } from "./rounding";
-import { STATUS_BY_RULE, judgeAverage } from "./status";
-import { tallyMarks } from "./tally";
+import type { Profile } from "@/types/gradebook";
+import { bandsOf, type Band } from "./bands";
+import { ZERO, compare } from "./exact";
+import { lacksPeriods } from "./lookup";
+import { forecastOf, higherNeed, needToReach } from "./needed";
+import { totalWeight } from "./percent";
+import type { Evaluation, Forecast, Status, Tally, Weighed } from "./result";
+import { toPoints } from "./scale";
+import { STATUS_BY_RULE, judgeAverage, misses } from "./status";
+import { ALL_AHEAD, isProvisional, tallyItems, tallyParts } from "./tally";
 
-/** Out of 20, and in proportion on any other scale. */
-const BANDS = [10, 12, 14, 16, 18] as const;
-export type Band = (typeof BANDS)[number];
-
-export interface BandResult {
-  band: Band;
-  /** Where the band starts on the profile's scale. */
-  from: Exact;
-  reached: boolean;
-  outlook: Outlook;
-  /** The mark needed on all that is left. Null when nothing is. */
-  needed: Exact | null;
+export interface BandResult extends Band, Forecast {
+  verdict: "open" | "secured" | "unreachable" | "reached" | "missed";
+  isReached: boolean;
+  /** Whether the floor on the final exam, and not the band, sets what is needed. */
+  isSetByFloor: boolean;
 }
 
-export interface ExamResult {
-  continuous: Exact | null;
-  final: Exact | null;
+export interface Sides {
+  continuous: Weighed;
+  final: Weighed;
+}
+
+interface Verdict {
   overall: Tally;
   status: Status;
-  reason: StatusReason;
-  provisional: boolean;
-  /** What the bands' needed marks are to be scored on. */
-  scoredOn: "nothing" | "papers" | "papersIfHeld" | "continuous" | "both";
+  /** The highest band reached. None unless the exam is passed. */
   honours: BandResult | null;
   bands: BandResult[];
 }
 
-interface Side {
-  tally: Tally;
-  percent: number;
+export interface ExamResult extends Sides, Verdict {
   provisional: boolean;
-}
-
-/** The continuous side is held as it stands, and is left only while it has no average. */
-function held({ average, simulated }: Tally): Tally {
-  return {
-    average,
-    earned: average ?? ZERO,
-    share: average === null ? ONE : ZERO,
-    simulated,
-    leftCount: average === null ? 1 : 0,
-    onlyLeft: null,
-  };
-}
-
-function combine(sides: Side[]): Tally {
-  const weigh = (pick: (tally: Tally) => Exact) =>
-    sides.reduce(
-      (sum, { tally, percent }) =>
-        add(sum, divide(multiply(pick(tally), exact(percent)), exact(100))),
-      ZERO,
-    );
-  const leftCount = sides.reduce((sum, { tally }) => sum + tally.leftCount, 0);
-  const sideLeft = sides.find(({ tally }) => tally.leftCount === 1);
-  return {
-    average: sides.some(({ tally }) => tally.average === null)
-      ? null
-      : weigh((tally) => tally.average ?? ZERO),
-    earned: weigh((tally) => tally.earned),
-    share: weigh((tally) => tally.share),
-    simulated: sides.some(({ tally }) => tally.simulated),
-    leftCount,
-    onlyLeft: leftCount === 1 && sideLeft ? sideLeft.tally.onlyLeft : null,
-  };
-}
-
-function whatIsLeft(
-  rules: RuleSet,
-  year: Tally,
-  papers: Tally,
-): ExamResult["scoredOn"] {
-  const papersLeft = rules.finalWeightPct > 0 && papers.leftCount > 0;
-  if (rules.ccWeightPct === 0) return papersLeft ? "papers" : "nothing";
-  if (year.average === null) return papersLeft ? "both" : "continuous";
-  return papersLeft ? "papersIfHeld" : "nothing";
+  /** What the bands' needed averages are to be scored on. */
+  scoredOn: "nothing" | "papers" | "continuous" | "both";
+  /** The terms' average is taken to hold, and some figure rests on that. */
+  holdsTerms: boolean;
+  /** That average can still move, so no band is settled. */
+  areTermsOpen: boolean;
 }
 
 export function hasExam({ type, rules }: Profile): boolean {
   return type === "secondary" && rules.examModeEnabled;
 }
 
-export function evaluateExam({
-  profile,
-  showImagined,
-  year,
-}: Evaluation): ExamResult {
-  const { rules } = profile;
-  const scale = exact(profile.scale);
-  const threshold = exact(rules.passThreshold);
-  const papers = tallyMarks(profile.papers, scale, showImagined);
-  const sides: Side[] = [
-    {
-      tally: held(year.tally),
-      percent: rules.ccWeightPct,
-      provisional: year.provisional,
-    },
-    {
-      tally: papers,
-      percent: rules.finalWeightPct,
-      provisional: papers.leftCount > 0,
-    },
-  ].filter(({ percent }) => percent > 0);
-  const overall = combine(sides);
-  const reason = judgeAverage(overall.average, rules.passThreshold);
+export function hasOwnList({ continuous }: Profile): boolean {
+  return continuous.length > 0;
+}
 
-  const bands = BANDS.map((band): BandResult => {
-    const from = multiply(scale, ratio(band, 20));
-    const target = compare(from, threshold) < 0 ? threshold : from;
-    const needed = overall.leftCount > 0 ? markToReach(overall, target) : null;
-    return {
-      band,
-      from,
-      reached:
-        overall.average !== null && compare(overall.average, target) >= 0,
-      outlook: needed === null ? "final" : outlookOf(needed, scale),
-      needed,
-    };
-  });
+export function sharesByCoefficient(profile: Profile): boolean {
+  return profile.rules.sharesByCoefficient && hasOwnList(profile);
+}
 
+/** A tally as it stands. It is left only while it has no average. */
+export function held(tally: Tally): Tally {
+  return tally.average === null
+    ? ALL_AHEAD
+    : {
+        ...tally,
+        earned: tally.average,
+        share: ZERO,
+        leftCount: 0,
+        onlyLeft: null,
+      };
+}
+
+export function sidesOf(evaluation: Evaluation): Sides {
+  const { profile, scale, showImagined, year } = evaluation;
+  const { rules, papers, continuous } = profile;
+  const byCoefficient = sharesByCoefficient(profile);
   return {
-    continuous: year.tally.average,
-    final: papers.average,
-    overall,
-    status: STATUS_BY_RULE[reason.rule],
-    reason,
-    provisional: sides.some(({ provisional }) => provisional),
-    scoredOn: whatIsLeft(rules, year.tally, papers),
-    honours: bands.filter(({ reached }) => reached).pop() ?? null,
-    bands,
+    continuous: {
+      weight: byCoefficient ? totalWeight(continuous) : rules.ccWeightPct,
+      tally: hasOwnList(profile)
+        ? tallyItems(continuous, scale, showImagined)
+        : held(year.tally),
+    },
+    final: {
+      weight: byCoefficient ? totalWeight(papers) : rules.finalWeightPct,
+      tally: tallyItems(papers, scale, showImagined),
+    },
   };
 }
 
-/** Where a band starts, to show beside its label: 12 on a scale of 20, 60 on a scale of 100. */
-export function bandStart({ from }: BandResult): number {
-  return Number(roundNeeded(from));
+export function judgeSides(
+  { continuous, final }: Sides,
+  { profile, scale }: Evaluation,
+): Verdict {
+  const { passThreshold, finalFloor } = profile.rules;
+  const counted = [continuous, final].filter(({ weight }) => weight > 0);
+  const mean = tallyParts(counted);
+  const isWhole = counted.every(({ tally }) => tally.average !== null);
+  const overall = isWhole ? mean : { ...mean, average: null };
+  const { average } = overall;
+
+  const floor = final.weight > 0 ? finalFloor : null;
+  const floorNeed =
+    floor === null ? null : needToReach(final.tally, toPoints(scale, floor));
+  const isBlocked =
+    average !== null &&
+    floor !== null &&
+    final.tally.average !== null &&
+    misses(final.tally.average, floor, scale);
+  const status = isBlocked
+    ? "blockedByFloor"
+    : STATUS_BY_RULE[judgeAverage(average, passThreshold, scale).rule];
+
+  const bands = bandsOf(profile).map((band): BandResult => {
+    const need = higherNeed(needToReach(overall, band.start), floorNeed);
+    const { outlook, needed } = forecastOf({ tally: overall, need }, scale);
+    const isReached =
+      status === "passed" &&
+      average !== null &&
+      compare(average, band.start) >= 0;
+    const ending = isReached ? "reached" : "missed";
+    return {
+      ...band,
+      outlook,
+      needed,
+      verdict: outlook === "final" ? ending : outlook,
+      isReached,
+      isSetByFloor: need !== null && need === floorNeed,
+    };
+  });
+  const honours = bands.filter(({ isReached }) => isReached).pop() ?? null;
+  return { overall, status, honours, bands };
+}
+
+function whatIsLeft({ continuous, final }: Sides): ExamResult["scoredOn"] {
+  const isLeft = ({ weight, tally }: Weighed) =>
+    weight > 0 && isProvisional(tally);
+  if (isLeft(continuous)) return isLeft(final) ? "both" : "continuous";
+  return isLeft(final) ? "papers" : "nothing";
+}
+
+export function evaluateExam(evaluation: Evaluation): ExamResult {
+  const { profile, year } = evaluation;
+  const sides = sidesOf(evaluation);
+  const scoredOn = whatIsLeft(sides);
+  const usesTerms =
+    sides.continuous.weight > 0 &&
+    !hasOwnList(profile) &&
+    year.tally.average !== null;
+  const areTermsLeft = usesTerms && isProvisional(year.tally);
+  const areTermsOpen = areTermsLeft || (usesTerms && lacksPeriods(profile));
+  return {
+    ...sides,
+    ...judgeSides(sides, evaluation),
+    provisional: scoredOn !== "nothing" || areTermsLeft,
+    scoredOn,
+    holdsTerms: areTermsOpen || (usesTerms && scoredOn !== "nothing"),
+    areTermsOpen,
+  };
 }

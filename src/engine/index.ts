@@ -1,43 +1,58 @@
-export { ancestorsOf, evaluate, resultAt, type Evaluation } from "./evaluate";
+export { BAND_SETS } from "./bands";
+export { caveatsOf, type Caveats } from "./caveats";
+export { evaluate } from "./evaluate";
 export {
   compare,
   exact,
   fromMillionths,
+  gcd,
   toMillionths,
   type Exact,
 } from "./exact";
 export {
-  bandStart,
   evaluateExam,
   hasExam,
+  hasOwnList,
+  sharesByCoefficient,
   type BandResult,
   type ExamResult,
 } from "./exam";
-export { missingPercent, totalWeight } from "./percent";
+export { leastExamGrade, leastGrades } from "./least";
 export {
-  demandingAncestor,
-  rankPriorities,
-  tagOf,
-  type Priority,
-  type Tag,
-} from "./priorities";
-export type {
-  Bound,
-  NodeResult,
-  Outlook,
-  Shortfall,
-  Status,
-  StatusReason,
-  Tally,
-} from "./result";
+  ancestorsOf,
+  branchesAlong,
+  lacksPeriods,
+  resultAt,
+  routeTo,
+} from "./lookup";
+export { forecastOf, targetForecast } from "./needed";
 export {
+  WHOLE_FROM_PERCENT,
+  missingPercent,
+  restOfHundred,
+  totalWeight,
+} from "./percent";
+export { rankPriorities, type Priority, type Tag } from "./priorities";
+export type * from "./result";
+export {
+  averageFigure,
+  missFigure,
   nearMiss,
-  neededMark,
+  neededFigure,
   rescale,
-  roundAverage,
-  roundNeeded,
-  roundUnder,
-  shownGap,
+  shownGain,
   type Figure,
 } from "./rounding";
-export { isPass } from "./status";
+export {
+  bestPoints,
+  gradeRange,
+  isWorse,
+  scaleOf,
+  toPoints,
+  turn,
+  type Scale,
+} from "./scale";
+export { isPass, misses } from "./status";
+export { effectiveGrade, isProvisional, isSimulated } from "./tally";
+export { creditsOf } from "./units";
+export { withoutDirectionControls } from "./yearly";

@@ -1,4 +1,8 @@
+import type { Subject } from "@/types/gradebook";
 import { fromMillionths, toMillionths } from "./exact";
+
+/** Three thirds are typed as 33 or 33.33, so from here up nothing is missing. */
+export const WHOLE_FROM_PERCENT = 99;
 
 /** Adds typed numbers exactly: 33.4 + 33.3 + 33.3 is 100. */
 export function totalWeight(items: readonly { weight: number }[]): number {
@@ -10,6 +14,13 @@ export function totalWeight(items: readonly { weight: number }[]): number {
 }
 
 /** Negative when the total is over 100. */
-export function missingPercent(total: number): number {
+export function restOfHundred(total: number): number {
   return fromMillionths(toMillionths(100) - toMillionths(total));
+}
+
+/** What a % subject lacks of 100, which is still to come. Otherwise 0. */
+export function missingPercent({ weightMode, assessments }: Subject): number {
+  if (weightMode === "coef" || assessments.length === 0) return 0;
+  const total = totalWeight(assessments);
+  return total < WHOLE_FROM_PERCENT ? restOfHundred(total) : 0;
 }

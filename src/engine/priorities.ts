@@ -1,18 +1,18 @@
-import type { NodePath } from "@/types/gradebook";
-import type { Evaluation } from "./evaluate";
-import { add, divide, exact, type Exact } from "./exact";
-import { compareMarks } from "./needed";
-import type { NodeResult } from "./result";
-import { roundNeeded } from "./rounding";
+import type { Branch, NodePath } from "@/types/gradebook";
+import { add, exact, over, type Exact } from "./exact";
+import { compareNeeded, forecastOf, targetForecast } from "./needed";
+import type { Evaluation, Forecast, NodeResult } from "./result";
+import { bestPoints, turn, type Scale } from "./scale";
 import { isPass } from "./status";
 
 export type Tag = "focus" | "watch" | "relax";
 
 export interface Priority {
-  result: NodeResult;
+  result: NodeResult<Branch>;
   /** From the year down to its parent. */
   ancestors: NodeResult[];
   path: NodePath;
+  tag: Tag;
 }
 
 export interface Priorities {
@@ -22,76 +22,63 @@ export interface Priorities {
   finished: Priority[];
 }
 
-function neededOf(result: NodeResult): Exact | null {
-  return result.need?.mark ?? null;
-}
-
-export function tagOf(result: NodeResult, scale: number): Tag {
-  if (result.outlook === "final") {
-    return isPass(result.status) ? "relax" : "focus";
-  }
-  if (result.outlook === "secured") return "relax";
-  const focusFrom = add(
-    exact(result.threshold),
-    divide(exact(scale), exact(10)),
-  );
-  return result.outlook === "unreachable" ||
-    compareMarks(neededOf(result), focusFrom) >= 0
+/** `aim` is in points. Focus starts a tenth of the scale past it. */
+function tagFor({ outlook, needed }: Forecast, aim: number, scale: Scale): Tag {
+  if (outlook === "secured") return "relax";
+  const focusFrom = add(exact(aim), over(exact(bestPoints(scale)), 10));
+  return outlook === "unreachable" || compareNeeded(needed, focusFrom) >= 0
     ? "focus"
     : "watch";
 }
 
-function needsMore(parent: NodeResult, result: NodeResult): boolean {
-  if (parent.outlook === "secured") return false;
-  const own = neededOf(result);
-  const parents = neededOf(parent);
-  if (own === null || parents === null || result.outlook === "secured")
-    return true;
-  return Number(roundNeeded(parents)) > Number(roundNeeded(own));
+interface Rank {
+  tag: Tag;
+  needed: Exact | null;
+  /** With a target, a pass in danger still comes first. */
+  isPassAtRisk: boolean;
 }
 
-/**
- * The level above that makes a node's own figure misleading: a subject's unit or
- * term if it needs more, or for anything secured, whichever still needs the most.
- */
-export function demandingAncestor(
-  result: NodeResult,
-  ancestors: NodeResult[],
-): NodeResult | undefined {
-  const parent = ancestors[ancestors.length - 1];
-  if (!parent || result.outlook === "final") return undefined;
-  if (result.node.kind === "subject" && needsMore(parent, result))
-    return parent;
-  if (result.outlook !== "secured") return undefined;
-  return ancestors
-    .filter(({ outlook }) => outlook === "open")
-    .sort((a, b) => compareMarks(neededOf(a), neededOf(b)))
-    .pop();
+function rankOf(result: NodeResult, evaluation: Evaluation): Rank {
+  const { scale, profile } = evaluation;
+  const pass = forecastOf(result, scale);
+  const threshold = turn(scale, result.threshold);
+  const tag = tagFor(pass, threshold, scale);
+  const target = targetForecast(result, evaluation);
+  if (!target) return { tag, needed: pass.needed, isPassAtRisk: false };
+
+  const aim = turn(scale, profile.rules.target ?? result.threshold);
+  const isPassAtRisk = tag === "focus";
+  return {
+    tag: isPassAtRisk ? tag : tagFor(target, Math.max(aim, threshold), scale),
+    needed: target.needed,
+    isPassAtRisk,
+  };
 }
 
-export function rankPriorities({ year }: Evaluation): Priorities {
-  const ahead: Priority[] = [];
+export function rankPriorities(evaluation: Evaluation): Priorities {
+  const ahead: (Priority & Rank)[] = [];
   const missed: Priority[] = [];
   const passed: Priority[] = [];
 
-  function collect(
-    parent: NodeResult,
-    parentPath: NodePath,
-    above: NodeResult[],
-  ): void {
-    const ancestors = [...above, parent];
-    for (const result of parent.children) {
+  function collect(ancestors: NodeResult[], parentPath: NodePath): void {
+    for (const result of ancestors[ancestors.length - 1]!.children) {
       const path = [...parentPath, result.node.id];
       if (result.node.kind !== "period") {
-        const finished = isPass(result.status) ? passed : missed;
-        const list = result.outlook === "final" ? finished : ahead;
-        list.push({ result, ancestors, path });
+        const row = { result, ancestors, path };
+        if (result.outlook !== "final") {
+          ahead.push({ ...row, ...rankOf(result, evaluation) });
+        } else if (isPass(result.status)) passed.push({ ...row, tag: "relax" });
+        else missed.push({ ...row, tag: "focus" });
       }
-      collect(result, path, ancestors);
+      if (result.children.length > 0) collect([...ancestors, result], path);
     }
   }
-  collect(year, [], []);
+  collect([evaluation.year], []);
 
-  ahead.sort((a, b) => compareMarks(neededOf(b.result), neededOf(a.result)));
+  ahead.sort(
+    (a, b) =>
+      Number(b.isPassAtRisk) - Number(a.isPassAtRisk) ||
+      compareNeeded(b.needed, a.needed),
+  );
   return { ahead, finished: missed.concat(passed) };
 }

@@ -1,5 +1,12 @@
-import type { GradeNode, Mark } from "@/types/gradebook";
+import type {
+  Assessment,
+  Branch,
+  GradeNode,
+  GradedItem,
+  Profile,
+} from "@/types/gradebook";
 import type { Exact } from "./exact";
+import type { Scale } from "./scale";
 
 export type Status =
   | "passed"
@@ -10,59 +17,98 @@ export type Status =
 
 export type Outlook = "final" | "secured" | "open" | "unreachable";
 
-/** A node that is under the mark it must reach. */
+/** What it takes on all that is left. */
+export interface Forecast {
+  outlook: Outlook;
+  /** In points. Null when nothing is left, or when no grade would do. */
+  needed: Exact | null;
+}
+
+/** A node that misses the threshold it must reach. */
 export interface Shortfall {
   node: GradeNode;
   average: Exact;
   limit: number;
 }
 
+/** An assessment's own minimum, and the subject that holds it. */
+export interface Minimum {
+  node: GradeNode;
+  item: Assessment;
+  limit: number;
+}
+
 /** Which rule decided a status, and which nodes it is about. */
 export type StatusReason =
   | { rule: "noGrades" | "reached" | "underThreshold" }
-  | { rule: "underFloor" | "offset" | "notOffset"; causes: Shortfall[] };
+  | { rule: "underMinimum"; cause: Minimum }
+  | {
+      rule: "underFloor" | "underYearly" | "offset" | "notOffset";
+      causes: Shortfall[];
+    };
 
-/** One condition of a pass: `node` must reach `limit`, which takes `mark` on all that is left. */
-export interface Bound {
-  rule: "threshold" | "floor";
-  node: GradeNode;
-  limit: number;
+/** One condition of a pass: `node` must reach `limit`, which takes `needed` on all that is left. */
+export type Bound = {
   /** Null when the condition is missed, with nothing left to move it. */
-  mark: Exact | null;
-}
+  needed: Exact | null;
+} & (
+  | {
+      rule: "threshold" | "floor" | "yearly" | "target";
+      node: GradeNode;
+      limit: number;
+    }
+  | ({ rule: "minimum" } & Minimum)
+);
 
-/** With x scored on all that is left, an average is `earned + share × x`. */
-export interface Line {
+/** A weighted mean as it stands, and as it ends with x on all that is left: `earned + share × x`. */
+export interface Tally {
+  average: Exact | null;
   earned: Exact;
   share: Exact;
-}
-
-/** A weighted mean, both as it stands and as it could end. */
-export interface Tally extends Line {
-  average: Exact | null;
   simulated: boolean;
-  /** Ungraded marks and empty nodes below. */
+  /** Ungraded items, empty nodes and missing percentages below. */
   leftCount: number;
-  /** The mark that is left, when it is the only thing left. */
-  onlyLeft: Mark | null;
+  /** The item that is left, when it is the only thing left. */
+  onlyLeft: GradedItem | null;
 }
 
-export interface NodeResult {
-  node: GradeNode;
-  children: readonly NodeResult[];
-  threshold: number;
+export interface Weighed {
+  weight: number;
   tally: Tally;
+}
+
+export interface NodeResult<
+  Node extends GradeNode = GradeNode,
+> extends Weighed {
+  node: Node;
+  children: readonly NodeResult<Branch>[];
+  threshold: number;
   status: Status;
   reason: StatusReason;
-  provisional: boolean;
   outlook: Outlook;
   /** The highest bound: the needed average, and its reason. Null for a final pass. */
   need: Bound | null;
-  /** The total of a % subject's weights, when it is not 100. */
-  percentTotal: number | null;
-  /** The first % subject, here or below, that totals under 100: more of it is to come. */
-  partial: { node: GradeNode; total: number } | null;
-  /** What the floor passes up to every level above: the subjects under it, and its highest bound. */
+  /** What nothing offsets goes up to every level above: what misses it, and its highest bound. */
   underFloor: Shortfall[];
+  underMinimum: Minimum | null;
   floorBound: Bound | null;
+}
+
+/** A pupil's subject over the whole year. */
+export interface YearlySubject {
+  key: string;
+  /** The subject, in the first term that has it. */
+  node: GradeNode;
+  tally: Tally;
+  status: Status;
+  need: Bound | null;
+}
+
+export interface Evaluation {
+  profile: Profile;
+  showImagined: boolean;
+  scale: Scale;
+  year: NodeResult<Profile>;
+  /** Empty at university. */
+  yearly: YearlySubject[];
 }

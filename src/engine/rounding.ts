@@ -1,4 +1,14 @@
-import { compare, divide, exact, multiply, toBig, type Exact } from "./exact";
+// Points leave the engine here, as grades that are rounded once.
+import {
+  compare,
+  divide,
+  exact,
+  isPositive,
+  multiply,
+  toBig,
+  type Exact,
+} from "./exact";
+import { bestPoints, toGrade, type Scale } from "./scale";
 
 /** A rounded number with a point, such as "11.80". Languages only respell it. */
 export type Figure = `${number}`;
@@ -16,7 +26,11 @@ function scaled(value: Exact, decimals: number, direction: Direction): bigint {
   return (direction === "up" ? shifted + d - 1n : shifted) / d;
 }
 
-function round(value: Exact, decimals: number, direction: Direction): Figure {
+export function round(
+  value: Exact,
+  direction: Direction,
+  decimals = SHOWN_DECIMALS,
+): Figure {
   const digits = String(scaled(value, decimals, direction)).padStart(
     decimals + 1,
     "0",
@@ -24,58 +38,68 @@ function round(value: Exact, decimals: number, direction: Direction): Figure {
   return `${digits.slice(0, -decimals)}.${digits.slice(-decimals)}` as Figure;
 }
 
-export function roundAverage(average: Exact): Figure {
-  return round(average, SHOWN_DECIMALS, "halfUp");
+export function averageFigure(average: Exact, scale: Scale): Figure {
+  return round(toGrade(scale, average), "halfUp");
 }
 
-/** Rounds up, so that scoring the figure shown is enough. */
-export function roundNeeded(needed: Exact): Figure {
-  return round(needed, SHOWN_DECIMALS, "up");
+/**
+ * A needed average as a grade out of `maxScore`, rounded towards the best so that
+ * the figure shown is enough. Null where there is no such grade to show.
+ */
+export function neededFigure(
+  needed: Exact | null,
+  scale: Scale,
+  maxScore = scale.max,
+): Figure | null {
+  if (needed === null || !isPositive(needed)) return null;
+  const isInReach = compare(needed, exact(bestPoints(scale))) <= 0;
+  if (scale.lowerIsBetter) {
+    return isInReach ? round(toGrade(scale, needed), "down") : null;
+  }
+  const grade = divide(multiply(needed, exact(maxScore)), exact(scale.max));
+  const figure = round(grade, "up");
+  return isInReach && Number(figure) > maxScore ? `${maxScore}` : figure;
 }
 
-/** An average that is under `limit`, with enough decimals to show that it is. */
-export function roundUnder(average: Exact, limit: Exact): Figure {
+/** An average that misses `limit`, in points, with enough decimals to show that it does. */
+export function missFigure(average: Exact, limit: Exact, scale: Scale): Figure {
+  const grade = toGrade(scale, average);
   for (let decimals = SHOWN_DECIMALS; decimals < MOST_DECIMALS; decimals++) {
     const shown: Exact = {
       big: true,
-      n: scaled(average, decimals, "halfUp"),
+      n: scaled(grade, decimals, "halfUp"),
       d: BigInt(10 ** decimals),
     };
-    if (compare(shown, limit) < 0) return round(average, decimals, "halfUp");
+    if (compare(toGrade(scale, shown), limit) < 0) {
+      return round(grade, "halfUp", decimals);
+    }
   }
-  return round(average, MOST_DECIMALS, "down");
+  return round(grade, scale.lowerIsBetter ? "up" : "down", MOST_DECIMALS);
 }
 
 /** The longer figure of an average that misses `limit` but is shown as reaching it. */
-export function nearMiss(average: Exact, limit: Exact): Figure | null {
+export function nearMiss(
+  average: Exact,
+  limit: Exact,
+  scale: Scale,
+): Figure | null {
   if (compare(average, limit) >= 0) return null;
-  const figure = roundUnder(average, limit);
-  return figure === roundAverage(average) ? null : figure;
+  const figure = missFigure(average, limit, scale);
+  return figure === averageFigure(average, scale) ? null : figure;
 }
 
-/** The gap between two averages as they are shown, so that the three figures agree. */
-export function shownGap(from: Exact, to: Exact): Figure {
-  const hundredths =
-    scaled(to, SHOWN_DECIMALS, "halfUp") -
-    scaled(from, SHOWN_DECIMALS, "halfUp");
-  return (Number(hundredths) / 100).toFixed(SHOWN_DECIMALS) as Figure;
-}
-
-/** A needed average within reach, as a mark out of `maxScore` and never above it. */
-export function neededMark(
-  needed: Exact,
-  scale: number,
-  maxScore: number,
-): Figure {
-  const mark = roundNeeded(
-    divide(multiply(needed, exact(maxScore)), exact(scale)),
-  );
-  return Number(mark) > maxScore ? `${maxScore}` : mark;
+/** How much better `to` is shown than `from`, so that the three figures agree. Negative if worse. */
+export function shownGain(from: Exact, to: Exact, scale: Scale): Figure {
+  const hundredths = (average: Exact) =>
+    scaled(toGrade(scale, average), SHOWN_DECIMALS, "halfUp");
+  const rise = hundredths(to) - hundredths(from);
+  const gain = Number(scale.lowerIsBetter ? -rise : rise);
+  return (gain / 100).toFixed(SHOWN_DECIMALS) as Figure;
 }
 
 /** Moves a threshold to another scale, rounded down so that no pass turns into a fail. */
 export function rescale(threshold: number, from: number, to: number): number {
   if (from === to) return threshold;
   const moved = divide(multiply(exact(threshold), exact(to)), exact(from));
-  return Number(round(moved, SHOWN_DECIMALS, "down"));
+  return Number(round(moved, "down"));
 }

@@ -1,14 +1,17 @@
-import { compare, exact, type Exact } from "./exact";
+import { compare, type Exact } from "./exact";
 import type { NodeResult, Shortfall, Status, StatusReason } from "./result";
+import { toPoints, type Scale } from "./scale";
 
-const NO_GRADES: StatusReason = { rule: "noGrades" };
-const REACHED: StatusReason = { rule: "reached" };
-const UNDER_THRESHOLD: StatusReason = { rule: "underThreshold" };
+const NO_GRADES = { rule: "noGrades" } as const;
+const REACHED = { rule: "reached" } as const;
+const UNDER_THRESHOLD = { rule: "underThreshold" } as const;
 
 export const STATUS_BY_RULE: Record<StatusReason["rule"], Status> = {
   noGrades: "incomplete",
   underFloor: "blockedByFloor",
+  underMinimum: "blockedByFloor",
   underThreshold: "failed",
+  underYearly: "failed",
   notOffset: "failed",
   offset: "passedByCompensation",
   reached: "passed",
@@ -18,26 +21,25 @@ export function isPass(status: Status): boolean {
   return status === "passed" || status === "passedByCompensation";
 }
 
-/** The verdict on an average alone: all there is for a subject, or for the exam. */
+export function misses(average: Exact, limit: number, scale: Scale): boolean {
+  return compare(average, toPoints(scale, limit)) < 0;
+}
+
+/** The verdict on an average alone. */
 export function judgeAverage(
   average: Exact | null,
   threshold: number,
-): StatusReason {
+  scale: Scale,
+) {
   if (average === null) return NO_GRADES;
-  return compare(average, exact(threshold)) < 0 ? UNDER_THRESHOLD : REACHED;
+  return misses(average, threshold, scale) ? UNDER_THRESHOLD : REACHED;
 }
 
-export function judgeGroup(
-  average: Exact | null,
-  threshold: number,
+/** The verdict on a group whose own average passes. */
+export function judgeChildren(
   children: readonly NodeResult[],
-  underFloor: Shortfall[],
   childrenOffset: boolean,
 ): StatusReason {
-  if (underFloor.length > 0) return { rule: "underFloor", causes: underFloor };
-  const own = judgeAverage(average, threshold);
-  if (own !== REACHED) return own;
-
   const causes: Shortfall[] = [];
   for (let index = 0; index < children.length; index++) {
     const { status, node, tally, threshold: limit } = children[index]!;

@@ -1,22 +1,23 @@
-import type { Branch, Mark } from "@/types/gradebook";
+import type { GradedItem } from "@/types/gradebook";
 import {
   ONE,
   ZERO,
   addPart,
   addWeighted,
   emptySum,
+  exact,
   multiply,
   over,
   ratio,
   reduced,
   totalOf,
   toMillionths,
-  type Exact,
 } from "./exact";
-import type { NodeResult, Tally } from "./result";
+import type { Tally, Weighed } from "./result";
+import { bestPoints, turn, type Scale } from "./scale";
 
 /** A node with no children is left as a whole. */
-const ALL_AHEAD: Tally = {
+export const ALL_AHEAD: Tally = {
   average: null,
   earned: ZERO,
   share: ONE,
@@ -24,6 +25,18 @@ const ALL_AHEAD: Tally = {
   leftCount: 1,
   onlyLeft: null,
 };
+
+/** The grade that counts. Zero is a grade, and null is none. */
+export function effectiveGrade(
+  item: GradedItem,
+  showImagined: boolean,
+): number | null {
+  return showImagined ? (item.imaginedGrade ?? item.realGrade) : item.realGrade;
+}
+
+export function isSimulated(item: GradedItem, showImagined: boolean): boolean {
+  return showImagined && item.imaginedGrade !== null;
+}
 
 /**
  * A factor that makes every weight an integer. Scaling all the weights changes
@@ -40,43 +53,45 @@ function integerFactor(items: readonly { weight: number }[]): number {
   return factor;
 }
 
-export function tallyMarks(
-  marks: readonly Mark[],
-  scale: Exact,
+/** `missingWeight` is left too, as if it were one more ungraded item. */
+export function tallyItems(
+  items: readonly GradedItem[],
+  scale: Scale,
   showImagined: boolean,
+  missingWeight = 0,
 ): Tally {
-  if (marks.length === 0) return ALL_AHEAD;
-  const factor = integerFactor(marks);
+  if (items.length === 0) return ALL_AHEAD;
+  const { lowerIsBetter } = scale;
+  const best = bestPoints(scale);
+  const factor = integerFactor(items);
   const points = emptySum();
   let gradedWeight = 0;
-  let leftWeight = 0;
-  let leftCount = 0;
-  let lastLeft: Mark | null = null;
+  let leftWeight = Math.round(missingWeight * factor);
+  let leftCount = missingWeight > 0 ? 1 : 0;
+  let lastLeft: GradedItem | null = null;
   let simulated = false;
 
-  for (let index = 0; index < marks.length; index++) {
-    const mark = marks[index]!;
-    const product = mark.weight * factor;
+  for (let index = 0; index < items.length; index++) {
+    const item = items[index]!;
+    const product = item.weight * factor;
     const weight = product % 1 === 0 ? product : Math.round(product);
-    let grade = mark.realGrade;
-    if (showImagined && mark.imaginedGrade !== null) {
-      grade = mark.imaginedGrade;
-      simulated = true;
-    }
+    const grade = effectiveGrade(item, showImagined);
     if (grade === null) {
       leftWeight += weight;
       leftCount++;
-      lastLeft = mark;
-    } else {
-      gradedWeight += weight;
-      addPart(points, weight, grade, mark.maxScore);
+      lastLeft = item;
+      continue;
     }
+    gradedWeight += weight;
+    simulated ||= isSimulated(item, showImagined);
+    if (lowerIsBetter) addPart(points, weight, turn(scale, grade), best);
+    else addPart(points, weight, grade, item.maxScore);
   }
 
   const onlyLeft = leftCount === 1 ? lastLeft : null;
   if (gradedWeight === 0) return { ...ALL_AHEAD, leftCount, onlyLeft };
   const totalWeight = gradedWeight + leftWeight;
-  const total = reduced(multiply(totalOf(points), scale));
+  const total = reduced(multiply(totalOf(points), exact(best)));
   const average = over(total, gradedWeight);
   return {
     average,
@@ -88,25 +103,23 @@ export function tallyMarks(
   };
 }
 
-/** `results` are those of `children`, in the same order. */
-export function tallyChildren(
-  children: readonly Branch[],
-  results: readonly NodeResult[],
-): Tally {
-  if (children.length === 0) return ALL_AHEAD;
-  const factor = integerFactor(children);
+/** The weighted mean of other tallies: a node's children, a subject's terms, an exam's sides. */
+export function tallyParts(parts: readonly Weighed[]): Tally {
+  if (parts.length === 0) return ALL_AHEAD;
+  const factor = integerFactor(parts);
   const averages = emptySum();
   const earned = emptySum();
   const shares = emptySum();
   let gradedWeight = 0;
   let totalWeight = 0;
   let leftCount = 0;
-  let lastLeft: Mark | null = null;
+  let lastLeft: GradedItem | null = null;
   let simulated = false;
 
-  for (let index = 0; index < children.length; index++) {
-    const { tally } = results[index]!;
-    const weight = Math.round(children[index]!.weight * factor);
+  for (let index = 0; index < parts.length; index++) {
+    const part = parts[index]!;
+    const { tally } = part;
+    const weight = Math.round(part.weight * factor);
     totalWeight += weight;
     if (tally.average !== null) {
       gradedWeight += weight;
@@ -129,4 +142,9 @@ export function tallyChildren(
     leftCount,
     onlyLeft: leftCount === 1 ? lastLeft : null,
   };
+}
+
+/** A result is provisional while anything is left below it. */
+export function isProvisional({ leftCount }: Tally): boolean {
+  return leftCount > 0;
 }

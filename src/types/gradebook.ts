@@ -1,8 +1,9 @@
 export type ProfileType = "university" | "secondary";
 export type WeightMode = "percent" | "coef";
+export type BandSet = "twenty" | "morocco" | "spain" | "hundred" | "none";
 
-/** Anything that is graded: an assessment, or a paper of the final exam. */
-export interface Mark {
+/** Anything that takes a grade: an assessment, or an item of the exam. */
+export interface GradedItem {
   id: string;
   name: string;
   weight: number;
@@ -11,9 +12,11 @@ export interface Mark {
   imaginedGrade: number | null;
 }
 
-export interface Assessment extends Mark {
+export interface Assessment extends GradedItem {
   /** A calendar day, `YYYY-MM-DD`, so that no time zone can move it. */
   date: string | null;
+  /** A floor on this one grade, out of its own maximum. */
+  minimum: number | null;
 }
 
 interface Weighted {
@@ -31,38 +34,68 @@ export interface Subject extends Weighted {
 
 export interface Unit extends Weighted {
   kind: "unit";
+  /** What it weighs in place of its ECTS, which then only count as credits. */
+  coefficient: number | null;
   passThreshold: number | null;
-  children: Branch[];
+  children: Subject[];
 }
 
-export interface Period extends Weighted {
+export interface Period<
+  Child extends Unit | Subject = Unit | Subject,
+> extends Weighted {
   kind: "period";
-  children: Branch[];
+  children: Child[];
 }
 
-export interface RuleSet {
+/** The rules that are grades on the profile's scale, and so follow it. */
+export interface Thresholds {
   passThreshold: number;
   floorGrade: number | null;
+  target: number | null;
+  /** A floor on the average of the final exam. */
+  finalFloor: number | null;
+}
+
+export interface RuleSet extends Thresholds {
+  lowerIsBetter: boolean;
+  bands: BandSet;
+  /** How many periods a whole year has, in this system. */
+  usualPeriods: number;
   compensateInUnit: boolean;
   compensateUnits: boolean;
   compensatePeriods: boolean;
+  weighByUnits: boolean;
   examModeEnabled: boolean;
   ccWeightPct: number;
   finalWeightPct: number;
+  sharesByCoefficient: boolean;
 }
 
-/** One year of study, and the root of its tree. */
-export interface Profile {
+/** How a profile is graded, apart from what it holds. */
+export interface Grading {
+  scale: number;
+  rules: RuleSet;
+}
+
+interface Year<
+  Type extends ProfileType,
+  PeriodChild extends Unit | Subject,
+> extends Grading {
   kind: "year";
   id: string;
   name: string;
-  type: ProfileType;
-  scale: number;
+  type: Type;
   createdAt: string;
-  rules: RuleSet;
-  children: Branch[];
-  papers: Mark[];
+  children: Period<PeriodChild>[];
+  papers: GradedItem[];
+  /** A diploma's own continuous side. With any item here, the terms do not count in it. */
+  continuous: GradedItem[];
 }
+
+/** One year of study, and the root of its tree. */
+export type Profile = Year<"university", Unit> | Year<"secondary", Subject>;
+
+export type ExamList = "papers" | "continuous";
 
 export type Branch = Period | Unit | Subject;
 export type Group = Profile | Period | Unit;

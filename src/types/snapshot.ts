@@ -8,6 +8,8 @@ export interface AppSettings {
   /** Shown when the active profile is gone, or was never written. */
   previousProfileId: string | null;
   showImagined: boolean;
+  /** The unread profiles that the student has been told of, by id. */
+  reportedUnread: string[];
 }
 
 /** Never mutated: an edit copies its own path and shares all the rest. */
@@ -17,8 +19,16 @@ export interface Snapshot {
 }
 
 export type LoadProblem =
-  "profileUnreadable" | "profileNewer" | "settingsUnreadable" | "settingsNewer";
+  "profilesUnlisted" | "settingsUnreadable" | "settingsNewer";
+
+/** A stored profile that this release cannot open. */
+export interface UnreadProfile {
+  id: string;
+  name: string | null;
+  cause: "unreadable" | "newer";
+}
 
 export interface LoadedSnapshot extends Snapshot {
   problems: LoadProblem[];
+  unread: UnreadProfile[];
 }
