@@ -5,24 +5,34 @@ import {
   MAX_WEIGHT,
   MIN_SCALE,
 } from "@/constants/limits";
-import { readNumber, type Checked, type NumberProblem } from "./typed-number";
+import { isWorse, type Scale } from "@/engine";
+import {
+  asThousands,
+  readNumber,
+  type Checked,
+  type NumberProblem,
+} from "./typed-number";
+
+type LimitCode =
+  | "nameTooLong"
+  | "tooLow"
+  | "tooHigh"
+  | "overMaxScore"
+  | "overScale"
+  | "outsideScale"
+  | "worstGrade"
+  | "underFloor"
+  | "underThreshold"
+  | "overThreshold";
 
 export type Problem =
   | NumberProblem
   | { code: "nameRequired" | "numberRequired" | "zero" }
-  | {
-      code:
-        | "nameTooLong"
-        | "tooLow"
-        | "tooHigh"
-        | "overMaxScore"
-        | "overScale"
-        | "underFloor"
-        | "overThreshold";
-      limit: number;
-    }
+  | { code: LimitCode; limit: number }
+  | { code: "thousands"; small: number; large: number }
   | { code: "overUnitThreshold"; name: string; limit: number }
   | { code: "unitThresholdLost"; name: string }
+  | { code: "misfit"; names: string[]; grade: number; limit: number }
   | { code: "percentSum"; total: number };
 
 export type Field<Value> = Checked<Value, Problem>;
@@ -39,18 +49,42 @@ export function invalid(problem: Problem): Field<never> {
 export const aboveZero: Check = (value) =>
   value > 0 ? null : { code: "zero" };
 
-export function atMost(
-  limit: number,
-  code: "tooHigh" | "overMaxScore" | "overScale" | "overThreshold" = "tooHigh",
-): Check {
+export function atMost(limit: number, code: LimitCode = "tooHigh"): Check {
   return (value) => (value > limit ? { code, limit } : null);
 }
 
-export function atLeast(
-  limit: number,
-  code: "tooLow" | "underFloor" = "tooLow",
+export function atLeast(limit: number): Check {
+  return (value) => (value < limit ? { code: "tooLow", limit } : null);
+}
+
+export function noWorseThan(
+  scale: Scale,
+  limit: number | null,
+  code: "underFloor" | "underThreshold",
 ): Check {
-  return (value) => (value < limit ? { code, limit } : null);
+  return (value) =>
+    limit !== null && isWorse(scale, value, limit) ? { code, limit } : null;
+}
+
+/** A grade on the scale itself, or on an item out of `maxScore`. */
+export function isGrade(scale: Scale, maxScore?: number): Check {
+  const { max, lowerIsBetter } = scale;
+  if (lowerIsBetter) {
+    return (value) =>
+      value < 1 || value > max ? { code: "outsideScale", limit: max } : null;
+  }
+  return maxScore === undefined
+    ? atMost(max, "overScale")
+    : atMost(maxScore, "overMaxScore");
+}
+
+/** A pass mark is a grade, and not the worst one. */
+export function isPassThreshold(scale: Scale): Check {
+  const notWorst: Check = scale.lowerIsBetter
+    ? (value) =>
+        value < scale.max ? null : { code: "worstGrade", limit: scale.max }
+    : aboveZero;
+  return (value) => isGrade(scale)(value) ?? notWorst(value);
 }
 
 /** The ranges that hold for typed and for stored numbers alike. */
@@ -61,35 +95,57 @@ export const RANGE = {
   percent: [atMost(100)],
 } satisfies Record<string, Check[]>;
 
+function problemWith(value: number, checks: Check[]): Problem | null {
+  return checks.reduce<Problem | null>(
+    (found, check) => found ?? check(value),
+    null,
+  );
+}
+
+/** "1,000" is refused wherever a thousand would do too, and always if `isSize`. */
 export function optionalNumber(
   text: string,
   checks: Check[],
+  isSize = false,
 ): Field<number | null> {
   const read = readNumber(text);
   if (!read.ok || read.value === null) return read;
-  for (const check of checks) {
-    const problem = check(read.value);
-    if (problem) return invalid(problem);
+  const large = asThousands(text);
+  if (large !== null && (isSize || !problemWith(large, checks))) {
+    return invalid({ code: "thousands", small: read.value, large });
   }
-  return read;
+  const problem = problemWith(read.value, checks);
+  return problem ? invalid(problem) : read;
 }
 
-export function requiredNumber(text: string, checks: Check[]): Field<number> {
-  const read = optionalNumber(text, checks);
+export function requiredNumber(
+  text: string,
+  checks: Check[],
+  isSize = false,
+): Field<number> {
+  const read = optionalNumber(text, checks, isSize);
   if (!read.ok) return read;
   return read.value === null
     ? invalid({ code: "numberRequired" })
     : valid(read.value);
 }
 
-const NOTHING_VISIBLE = /^[\s\u061c\u200b-\u200f\u202a-\u202e\u2060-\u2069]*$/;
+// Spaces, controls, the blank Braille cell and Unicode's default ignorables.
+const INVISIBLE =
+  /[\s\0-\x1f\x7f-\x9f\xad\u034f\u061c\u115f\u1160\u17b4\u17b5\u180b-\u180f\u200b-\u200f\u202a-\u202e\u2060-\u206f\u2800\u3164\ufe00-\ufe0f\uffa0\ufff0-\ufffb\u{1bca0}-\u{1bca3}\u{1d173}-\u{1d17a}\u{e0000}-\u{e0fff}]/gu;
+
+export function fitsAsName(name: string): boolean {
+  return name.length <= MAX_NAME_LENGTH || [...name].length <= MAX_NAME_LENGTH;
+}
 
 export function readName(text: string): Field<string> {
   const name = text.trim();
-  if (NOTHING_VISIBLE.test(name)) return invalid({ code: "nameRequired" });
-  return [...name].length > MAX_NAME_LENGTH
-    ? invalid({ code: "nameTooLong", limit: MAX_NAME_LENGTH })
-    : valid(name);
+  if (name.replace(INVISIBLE, "") === "") {
+    return invalid({ code: "nameRequired" });
+  }
+  return fitsAsName(name)
+    ? valid(name)
+    : invalid({ code: "nameTooLong", limit: MAX_NAME_LENGTH });
 }
 
 /** A whole form: its values, or a problem for each field that has one. */

@@ -1,37 +1,43 @@
-import { missingPercent, rescale, totalWeight } from "@/engine";
+import { missingPercent } from "@/engine";
 import type {
   Assessment,
   Branch,
-  GradeNode,
-  Mark,
+  ExamList,
+  GradedItem,
   NodePath,
   Profile,
-  RuleSet,
   Subject,
+  Unit,
   WeightMode,
 } from "@/types/gradebook";
+import { proportionsAsPercent } from "./percent-weights";
 import { Refusal, isFull, type Countable } from "./refusal";
-import { changeAt, mapShared, patched } from "./tree";
+import {
+  changeAt,
+  changeItems,
+  mapShared,
+  patched,
+  withChildren,
+} from "./tree";
 
 export type ProfileEdit = (profile: Profile) => Profile;
 
-export interface BranchFields {
-  name: string;
-  weight: number;
-  /** Units only. */
-  passThreshold?: number | null;
-}
+export type BranchFields = Pick<Branch, "name" | "weight"> &
+  Partial<Pick<Unit, "coefficient" | "passThreshold">>;
 
-/** Adds an item or updates the one with its id, so that saving twice adds one. */
+/**
+ * Adds an item, or changes the one with its id, so that saving twice adds one.
+ * An editor passes only what was typed as `changes`, so it undoes no other write.
+ */
 function put<Item extends { id: string }>(
   items: Item[],
   added: Item,
   kind: Countable,
-  fields: Partial<Item> = added,
+  changes: Partial<Item>,
 ): Item[] {
   if (items.some(({ id }) => id === added.id)) {
     return mapShared(items, (item) =>
-      item.id === added.id ? patched(item, fields) : item,
+      item.id === added.id ? patched(item, changes) : item,
     );
   }
   if (isFull(items, kind)) throw new Refusal(kind);
@@ -51,41 +57,40 @@ function editChildren(
     changeAt(profile, path, (node) =>
       node.kind === "subject"
         ? node
-        : patched(node, { children: change(node.children) }),
+        : withChildren(node, change(node.children)),
     );
 }
 
 function editSubject(
   path: NodePath,
-  change: (subject: Subject) => Partial<Subject>,
+  change: (subject: Subject, profile: Profile) => Partial<Subject>,
 ): ProfileEdit {
   return (profile) =>
     changeAt(profile, path, (node) =>
-      node.kind === "subject" ? patched(node, change(node)) : node,
+      node.kind === "subject" ? patched(node, change(node, profile)) : node,
     );
 }
 
-function newBranch(
-  kind: Branch["kind"],
+export function blankItem(
   id: string,
-  { name, weight, passThreshold = null }: BranchFields,
-): Branch {
-  if (kind === "subject") {
-    return { kind, id, name, weight, weightMode: "coef", assessments: [] };
-  }
-  return kind === "unit"
-    ? { kind, id, name, weight, passThreshold, children: [] }
-    : { kind, id, name, weight, children: [] };
+  name: string,
+  weight: number,
+  maxScore: number,
+): GradedItem {
+  return { id, name, weight, maxScore, realGrade: null, imaginedGrade: null };
+}
+
+export function asAssessment(item: GradedItem): Assessment {
+  return { date: null, minimum: null, ...item };
 }
 
 export function putBranch(
   parent: NodePath,
-  kind: Branch["kind"],
-  id: string,
-  fields: BranchFields,
+  branch: Branch,
+  changes: Partial<BranchFields> = {},
 ): ProfileEdit {
   return editChildren(parent, (children) =>
-    put(children, newBranch(kind, id, fields), kind, fields),
+    put(children, branch, branch.kind, changes),
   );
 }
 
@@ -119,33 +124,37 @@ export function setWeightMode(
 export function putAssessment(
   subject: NodePath,
   assessment: Assessment,
+  changes: Partial<Assessment> = assessment,
 ): ProfileEdit {
   return editSubject(subject, ({ assessments }) => ({
-    assessments: put(assessments, assessment, "assessment"),
+    assessments: put(assessments, assessment, "assessment", changes),
   }));
 }
 
 /** Adds what is missing from 100 % as an assessment still to come. With nothing missing, adds none. */
 export function addMissingPercent(
-  subject: NodePath,
+  path: NodePath,
   id: string,
   name: string,
 ): ProfileEdit {
-  return (profile) =>
-    editSubject(subject, ({ assessments }) => {
-      const weight = missingPercent(totalWeight(assessments));
-      if (weight <= 0) return {};
-      const toCome = {
-        id,
-        name,
-        weight,
-        maxScore: profile.scale,
-        realGrade: null,
-        imaginedGrade: null,
-        date: null,
-      };
-      return { assessments: put(assessments, toCome, "assessment") };
-    })(profile);
+  return editSubject(path, (subject, { scale }) => {
+    const weight = missingPercent(subject);
+    if (weight === 0) return {};
+    const toCome = asAssessment(blankItem(id, name, weight, scale));
+    return { assessments: put(subject.assessments, toCome, "assessment", {}) };
+  });
+}
+
+export function weighInProportion(path: NodePath): ProfileEdit {
+  return editSubject(path, ({ assessments }) => {
+    const weights = proportionsAsPercent(assessments);
+    if (!weights) return {};
+    return {
+      assessments: assessments.map((assessment, index) =>
+        patched(assessment, { weight: weights[index] }),
+      ),
+    };
+  });
 }
 
 export function removeAssessment(subject: NodePath, id: string): ProfileEdit {
@@ -154,58 +163,36 @@ export function removeAssessment(subject: NodePath, id: string): ProfileEdit {
   }));
 }
 
-export function putPaper(paper: Mark): ProfileEdit {
+export const EXAM_ITEM_KIND = {
+  papers: "paper",
+  continuous: "continuous",
+} as const satisfies Record<ExamList, Countable>;
+
+export function putExamItem(
+  list: ExamList,
+  item: GradedItem,
+  changes: Partial<GradedItem> = item,
+): ProfileEdit {
   return (profile) =>
-    patched(profile, { papers: put(profile.papers, paper, "paper") });
+    patched(profile, {
+      [list]: put(profile[list], item, EXAM_ITEM_KIND[list], changes),
+    });
 }
 
-export function removePaper(id: string): ProfileEdit {
-  return (profile) => patched(profile, { papers: without(profile.papers, id) });
+export function removeExamItem(list: ExamList, id: string): ProfileEdit {
+  return (profile) => patched(profile, { [list]: without(profile[list], id) });
 }
 
 export function rename(name: string): ProfileEdit {
   return (profile) => patched(profile, { name });
 }
 
-/** Changes every node of a tree, and keeps those that come out the same. */
-function changeAll<Node extends GradeNode>(
-  node: Node,
-  change: (target: GradeNode) => GradeNode,
-): Node {
-  const changed = change(node);
-  if (changed.kind === "subject") return changed as Node;
-  const children = mapShared(changed.children, (child) =>
-    changeAll(child, change),
-  );
-  return patched(changed, { children }) as Node;
-}
-
-/** Clears the imagined grade of one assessment or paper, or with no id, of them all. */
+/** Clears the imagined grade of one item, or with no id, of them all. */
 export function clearImagined(id?: string): ProfileEdit {
-  const clear = <Item extends Mark>(marks: Item[]) =>
-    mapShared(marks, (mark) =>
-      mark.imaginedGrade !== null && (id === undefined || mark.id === id)
-        ? { ...mark, imaginedGrade: null }
-        : mark,
-    );
   return (profile) =>
-    changeAll(patched(profile, { papers: clear(profile.papers) }), (node) =>
-      node.kind === "subject"
-        ? patched(node, { assessments: clear(node.assessments) })
-        : node,
-    );
-}
-
-/** `rules` are on the new scale already. The units' own thresholds follow it here. */
-export function setRules(scale: number, rules: RuleSet): ProfileEdit {
-  return (profile) =>
-    changeAll(
-      patched(profile, { scale, rules: patched(profile.rules, rules) }),
-      (node) =>
-        node.kind === "unit" && node.passThreshold !== null
-          ? patched(node, {
-              passThreshold: rescale(node.passThreshold, profile.scale, scale),
-            })
-          : node,
+    changeItems(profile, (item) =>
+      item.imaginedGrade !== null && (id === undefined || item.id === id)
+        ? { ...item, imaginedGrade: null }
+        : item,
     );
 }

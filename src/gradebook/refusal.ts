@@ -1,9 +1,9 @@
 import { MAX_COUNT } from "@/constants/limits";
 
 export type Countable = keyof typeof MAX_COUNT;
-export type RefusalReason = Countable | "size";
+export type RefusalReason = Countable | "size" | "storageFull" | "invalid";
 
-/** An edit that would pass a stated limit. */
+/** An edit that would pass a stated limit, or that could not be read back. */
 export class Refusal extends Error {
   readonly reason: RefusalReason;
 

@@ -1,61 +1,48 @@
-import { rescale, totalWeight } from "@/engine";
-import type { Profile, RuleSet } from "@/types/gradebook";
+import {
+  hasOwnList,
+  isWorse,
+  scaleOf,
+  totalWeight,
+  type Scale,
+} from "@/engine";
+import type { Profile, RuleSet, Thresholds } from "@/types/gradebook";
+import {
+  followScale,
+  misfit,
+  setGrading,
+  unitThresholds,
+} from "./change-of-scale";
 import {
   RANGE,
-  aboveZero,
-  atMost,
   invalid,
+  isGrade,
+  isPassThreshold,
+  noWorseThan,
   optionalNumber,
   readForm,
   requiredNumber,
   valid,
   type Check,
-  type Field,
   type Form,
 } from "./fields";
-import { descendants } from "./tree";
+import type { ProfileEdit } from "./profile-edits";
+import {
+  draftScale,
+  readScale,
+  thresholdText,
+  type RulesDraft,
+} from "./rules-draft";
 
-export interface RulesFields extends RuleSet {
-  scale: number;
+export type RulesFields = RuleSet & { scale: number; keepsNumbers: boolean };
+
+/** The two percentages are out of sight unless they count. */
+export function showsShares(draft: RulesDraft, profile: Profile): boolean {
+  return (
+    draft.examModeEnabled && !(draft.sharesByCoefficient && hasOwnList(profile))
+  );
 }
 
-export type RulesDraft = {
-  [Key in keyof RulesFields]: RulesFields[Key] extends boolean
-    ? boolean
-    : string;
-};
-
-export interface UnitThreshold {
-  id: string;
-  name: string;
-  before: number;
-  after: number;
-}
-
-/** The units' own thresholds, as they are and as they would be on another scale. */
-export function unitThresholds(
-  profile: Profile,
-  scale: number,
-): UnitThreshold[] {
-  return descendants(profile).flatMap((node) => {
-    if (node.kind !== "unit" || node.passThreshold === null) return [];
-    const { id, name, passThreshold: before } = node;
-    return { id, name, before, after: rescale(before, profile.scale, scale) };
-  });
-}
-
-export function readScale(text: string): Field<number> {
-  return requiredNumber(text, RANGE.scale);
-}
-
-function readExamWeights(draft: RulesDraft, saved: RuleSet) {
-  // Hidden fields must not block a save.
-  if (!draft.examModeEnabled) {
-    return {
-      ccWeightPct: valid(saved.ccWeightPct),
-      finalWeightPct: valid(saved.finalWeightPct),
-    };
-  }
+function readShares(draft: RulesDraft) {
   const ccWeightPct = requiredNumber(draft.ccWeightPct, RANGE.percent);
   const addsUp: Check = (weight) => {
     if (!ccWeightPct.ok) return null;
@@ -75,34 +62,103 @@ export function readRulesDraft(
   draft: RulesDraft,
   profile: Profile,
 ): Form<RulesFields> {
-  const scale = readScale(draft.scale);
-  const units = scale.ok ? unitThresholds(profile, scale.value) : [];
-  const lost = units.find(({ after }) => after === 0);
-  const passThreshold = requiredNumber(draft.passThreshold, [
-    aboveZero,
-    ...(scale.ok ? [atMost(scale.value, "overScale")] : []),
+  const { rules } = profile;
+  const scale = draftScale(draft);
+  const text = (key: keyof Thresholds) => thresholdText(draft[key], scale);
+  const units = unitThresholds(profile, scale);
+  const lost = units.find(
+    ({ after }) => after !== null && isPassThreshold(scale)(after) !== null,
+  );
+  const unfit = misfit(profile, scale, draft.keepsNumbers);
+  const passThreshold = requiredNumber(text("passThreshold"), [
+    isPassThreshold(scale),
   ]);
-  const underUnitThresholds: Check = (floor) => {
-    const [lowest] = [...units].sort((a, b) => a.after - b.after);
-    return lowest && floor > lowest.after
-      ? { code: "overUnitThreshold", name: lowest.name, limit: lowest.after }
-      : null;
+  const pass = passThreshold.ok ? passThreshold.value : null;
+  const withinThresholds: Check = (floor) => {
+    if (pass !== null && isWorse(scale, pass, floor)) {
+      return { code: "overThreshold", limit: pass };
+    }
+    for (const { name, after: limit } of units) {
+      if (limit === null || !isWorse(scale, limit, floor)) continue;
+      return { code: "overUnitThreshold", name, limit };
+    }
+    return null;
   };
+
+  // A field that is out of sight keeps its saved value, and never blocks a save.
   return readForm({
     scale: lost
       ? invalid({ code: "unitThresholdLost", name: lost.name })
-      : scale,
+      : readScale(draft),
+    keepsNumbers: unfit ? invalid(unfit) : valid(draft.keepsNumbers),
     passThreshold,
-    floorGrade: optionalNumber(draft.floorGrade, [
-      ...(passThreshold.ok
-        ? [atMost(passThreshold.value, "overThreshold")]
-        : []),
-      underUnitThresholds,
+    floorGrade: optionalNumber(text("floorGrade"), [
+      isGrade(scale),
+      withinThresholds,
     ]),
+    target: optionalNumber(text("target"), isTarget(scale, pass)),
+    finalFloor: draft.examModeEnabled
+      ? optionalNumber(text("finalFloor"), [isGrade(scale)])
+      : valid(hiddenFinalFloor(profile, scale)),
+    ...(showsShares(draft, profile)
+      ? readShares(draft)
+      : {
+          ccWeightPct: valid(rules.ccWeightPct),
+          finalWeightPct: valid(rules.finalWeightPct),
+        }),
+    lowerIsBetter: valid(draft.lowerIsBetter),
+    bands: valid(draft.bands),
+    usualPeriods: valid(draft.usualPeriods),
     compensateInUnit: valid(draft.compensateInUnit),
     compensateUnits: valid(draft.compensateUnits),
     compensatePeriods: valid(draft.compensatePeriods),
+    weighByUnits: valid(draft.weighByUnits),
     examModeEnabled: valid(draft.examModeEnabled),
-    ...readExamWeights(draft, profile.rules),
+    sharesByCoefficient: valid(draft.sharesByCoefficient),
   });
+}
+
+function hiddenFinalFloor(profile: Profile, scale: Scale): number | null {
+  const floor = followScale(profile.rules.finalFloor, scaleOf(profile), scale);
+  return floor !== null && isGrade(scale)(floor) === null ? floor : null;
+}
+
+export function setRules({
+  scale,
+  keepsNumbers,
+  ...rules
+}: RulesFields): ProfileEdit {
+  return setGrading({ scale, rules }, keepsNumbers);
+}
+
+/** The profile under a draft: itself if nothing differs, and null if the draft has a problem. */
+export function underDraft(
+  profile: Profile,
+  draft: RulesDraft,
+): Profile | null {
+  const form = readRulesDraft(draft, profile);
+  return form.ok ? setRules(form.value)(profile) : null;
+}
+
+export function readTarget(
+  draft: { target: string },
+  profile: Profile,
+): Form<Pick<RuleSet, "target">> {
+  return readForm({
+    target: optionalNumber(
+      draft.target,
+      isTarget(scaleOf(profile), profile.rules.passThreshold),
+    ),
+  });
+}
+
+function isTarget(scale: Scale, pass: number | null): Check[] {
+  return [isGrade(scale), noWorseThan(scale, pass, "underThreshold")];
+}
+
+export function changeRules(changes: Partial<RuleSet>): ProfileEdit {
+  return (profile) =>
+    setGrading({ ...profile, rules: { ...profile.rules, ...changes } })(
+      profile,
+    );
 }

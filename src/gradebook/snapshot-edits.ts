@@ -1,5 +1,4 @@
-import { DEFAULT_RULES, DEFAULT_SCALE } from "@/constants/defaults";
-import type { Profile } from "@/types/gradebook";
+import type { Grading, Profile } from "@/types/gradebook";
 import type { AppSettings, Language, Snapshot } from "@/types/snapshot";
 import type { ProfileEdit } from "./profile-edits";
 import { mapShared, patched } from "./tree";
@@ -12,6 +11,7 @@ export function defaultSettings(language: Language): AppSettings {
     activeProfileId: null,
     previousProfileId: null,
     showImagined: true,
+    reportedUnread: [],
   };
 }
 
@@ -48,24 +48,28 @@ export function inCreationOrder(profiles: Profile[]): Profile[] {
   return [...profiles].sort((a, b) => (key(a) < key(b) ? -1 : 1));
 }
 
+/** Never replaces one, so that saving twice adds it once. */
+export function addProfile(profile: Profile): Edit {
+  return (snapshot) =>
+    snapshot.profiles.some(({ id }) => id === profile.id)
+      ? snapshot
+      : {
+          ...snapshot,
+          profiles: inCreationOrder([...snapshot.profiles, profile]),
+        };
+}
+
 export function createProfile(
-  fields: Pick<Profile, "id" | "name" | "type" | "createdAt">,
+  fields: Pick<Profile, "id" | "name" | "type" | "createdAt"> & Grading,
 ): Edit {
-  return (snapshot) => {
-    if (snapshot.profiles.some(({ id }) => id === fields.id)) return snapshot;
-    const profile: Profile = {
-      kind: "year",
-      ...fields,
-      scale: DEFAULT_SCALE,
-      rules: DEFAULT_RULES,
-      children: [],
-      papers: [],
-    };
-    return {
-      settings: switchProfile(profile.id)(snapshot).settings,
-      profiles: inCreationOrder([...snapshot.profiles, profile]),
-    };
-  };
+  const add = addProfile({
+    kind: "year",
+    ...fields,
+    children: [],
+    papers: [],
+    continuous: [],
+  });
+  return (snapshot) => add(switchProfile(fields.id)(snapshot));
 }
 
 /** Leaves the settings alone, so that a deletion needs no write and works on a full disk. */

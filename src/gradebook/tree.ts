@@ -4,10 +4,11 @@ import type {
   GradeNode,
   Group,
   Level,
-  Mark,
+  GradedItem,
   NodePath,
   Profile,
   ProfileType,
+  Subject,
 } from "@/types/gradebook";
 
 export function childKind(group: Group, type: ProfileType): Branch["kind"] {
@@ -34,15 +35,20 @@ export function levelOf(kind: GradeNode["kind"], type: ProfileType): Level {
 }
 
 export function descendants(node: GradeNode): Branch[] {
-  return node.kind === "subject"
-    ? []
-    : node.children.flatMap((child) => [child, ...descendants(child)]);
+  if (node.kind === "subject") return [];
+  const children: Branch[] = node.children;
+  return children.flatMap((child) => [child, ...descendants(child)]);
 }
 
-function assessmentsIn(node: GradeNode): Mark[] {
-  return node.kind === "subject"
-    ? node.assessments
-    : node.children.flatMap(assessmentsIn);
+export function subjectsIn(node: GradeNode): Subject[] {
+  return [node, ...descendants(node)].filter((each) => each.kind === "subject");
+}
+
+const assessmentsIn = (node: GradeNode) =>
+  subjectsIn(node).flatMap(({ assessments }) => assessments);
+
+export function itemsIn(profile: Profile): GradedItem[] {
+  return [...assessmentsIn(profile), ...profile.continuous, ...profile.papers];
 }
 
 /** What goes with a node when it is deleted. */
@@ -55,14 +61,21 @@ export function countContents(node: GradeNode) {
     unit: count("unit"),
     subject: count("subject"),
     assessment: assessmentsIn(node).length,
-    paper: node.kind === "year" ? node.papers.length : 0,
+    paper:
+      node.kind === "year" ? node.papers.length + node.continuous.length : 0,
   };
 }
 
+const isImagined = ({ imaginedGrade }: GradedItem) => imaginedGrade !== null;
+
 export function countImagined(profile: Profile): number {
-  return [...assessmentsIn(profile), ...profile.papers].filter(
-    (mark) => mark.imaginedGrade !== null,
-  ).length;
+  return itemsIn(profile).filter(isImagined).length;
+}
+
+export function hasImagined(node: GradeNode): boolean {
+  if (node.kind === "subject") return node.assessments.some(isImagined);
+  const own = node.kind === "year" ? [...node.papers, ...node.continuous] : [];
+  return own.some(isImagined) || node.children.some(hasImagined);
 }
 
 /** Maps a list, and gives the same list back if no item changed. */
@@ -93,12 +106,49 @@ export function changeAt<Node extends GradeNode>(
 ): Node {
   if (path.length === 0) return change(node) as Node;
   if (node.kind === "subject") return node;
-  const index = node.children.findIndex(({ id }) => id === path[0]);
-  const child = node.children[index];
+  const children: Branch[] = node.children.slice();
+  const index = children.findIndex(({ id }) => id === path[0]);
+  const child = children[index];
   if (child === undefined) return node;
   const changed = changeAt(child, path.slice(1), change);
   if (changed === child) return node;
-  const children = node.children.slice();
   children[index] = changed;
   return { ...node, children };
+}
+
+/** Changes every node of a tree, and keeps those that come out the same. */
+export function changeAll<Node extends GradeNode>(
+  node: Node,
+  change: (target: GradeNode) => GradeNode,
+): Node {
+  const changed = change(node);
+  if (changed.kind === "subject") return changed as Node;
+  const children = mapShared<Branch>(changed.children, (child) =>
+    changeAll(child, change),
+  );
+  return withChildren(changed, children) as Node;
+}
+
+/** `children` are of the kind that the group holds. Storage refuses any other. */
+export function withChildren(group: Group, children: Branch[]): Group {
+  return patched<{ children: Branch[] }>(group, { children }) as Group;
+}
+
+/** Changes every assessment and exam item, and keeps those that come out the same. */
+export function changeItems<Node extends GradeNode>(
+  node: Node,
+  change: <Item extends GradedItem>(item: Item) => Item,
+): Node {
+  return changeAll(node, (each) => {
+    if (each.kind === "subject") {
+      return patched(each, {
+        assessments: mapShared(each.assessments, change),
+      });
+    }
+    if (each.kind !== "year") return each;
+    return patched(each, {
+      papers: mapShared(each.papers, change),
+      continuous: mapShared(each.continuous, change),
+    });
+  });
 }

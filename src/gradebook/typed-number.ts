@@ -1,18 +1,17 @@
 import { MAX_DECIMALS } from "@/constants/limits";
+import { withoutDirectionControls } from "@/engine";
 
 export type NumberProblem =
-  | { code: "negative" | "slash" | "space" | "twoMarks" | "noDigit" }
+  | { code: "negative" | "slash" | "space" | "twoSeparators" | "noDigit" }
   | { code: "character"; character: string }
   | { code: "decimals"; limit: number };
 
 export type Checked<Value, Problem> =
   { ok: true; value: Value } | { ok: false; problem: Problem };
 
-// Arabic keyboards and pasted text carry these invisible marks.
-const DIRECTION_MARKS = /[\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
 // Arabic-Indic, Persian and full-width digits. Each run starts on a multiple of 16.
 const OTHER_DIGITS = /[\u0660-\u0669\u06f0-\u06f9\uff10-\uff19]/g;
-const DECIMAL_MARKS = /[,\u066b\u060c\u3002\uff0e\uff0c]/g;
+const SEPARATORS = /[,\u066b\u060c\u3002\uff0e\uff0c]/g;
 
 function problemIn(text: string): NumberProblem | null {
   if (/^[-\u2212\uff0d]\s*[\d.]/.test(text)) return { code: "negative" };
@@ -21,23 +20,40 @@ function problemIn(text: string): NumberProblem | null {
   if (character !== undefined) return { code: "character", character };
   if (/\s/.test(text)) return { code: "space" };
   if (!/\d/.test(text)) return { code: "noDigit" };
-  if (/\..*\./.test(text)) return { code: "twoMarks" };
+  if (/\..*\./.test(text)) return { code: "twoSeparators" };
   const decimals = text.split(".")[1] ?? "";
   return /[1-9]/.test(decimals.slice(MAX_DECIMALS))
     ? { code: "decimals", limit: MAX_DECIMALS }
     : null;
 }
 
+function inWesternDigits(typed: string): string {
+  return withoutDirectionControls(typed)
+    .trim()
+    .replace(OTHER_DIGITS, (digit) => String(digit.charCodeAt(0) % 16))
+    .replace(SEPARATORS, ".");
+}
+
 /** Reads a number the same way in every language. Empty text is null, never 0. */
 export function readNumber(
   typed: string,
 ): Checked<number | null, NumberProblem> {
-  const text = typed
-    .replace(DIRECTION_MARKS, "")
-    .trim()
-    .replace(OTHER_DIGITS, (digit) => String(digit.charCodeAt(0) % 16))
-    .replace(DECIMAL_MARKS, ".");
+  const text = inWesternDigits(typed);
   if (text === "") return { ok: true, value: null };
   const problem = problemIn(text);
   return problem ? { ok: false, problem } : { ok: true, value: Number(text) };
+}
+
+/** What "1,000" is if its separator groups thousands. Null where it cannot. */
+export function asThousands(typed: string): number | null {
+  const text = inWesternDigits(typed);
+  return /^[1-9]\d{0,2}\.\d{3}$/.test(text)
+    ? Number(text.replace(".", ""))
+    : null;
+}
+
+/** Spells 7.125 as "7.1250" for a field that also takes 7125. */
+export function unambiguous(spelled: string, upTo = Infinity): string {
+  const thousands = asThousands(spelled);
+  return thousands !== null && thousands <= upTo ? `${spelled}0` : spelled;
 }

@@ -1,11 +1,8 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { getLocales } from "expo-localization";
 import { defaultSettings } from "@/gradebook";
-import { firstSupported } from "@/i18n";
+import { phoneLanguage } from "./phone-locale";
 import { createStorage } from "./storage";
 
 export const deviceStorage = createStorage(AsyncStorage, () =>
-  defaultSettings(
-    firstSupported(getLocales().map(({ languageTag }) => languageTag)),
-  ),
+  defaultSettings(phoneLanguage()),
 );

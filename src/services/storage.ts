@@ -1,4 +1,3 @@
-import type { GenericSchema } from "valibot";
 import { MAX_PROFILE_BYTES } from "@/constants/limits";
 import { Refusal, inCreationOrder } from "@/gradebook";
 import type { Profile } from "@/types/gradebook";
@@ -7,8 +6,14 @@ import type {
   LoadProblem,
   LoadedSnapshot,
   Snapshot,
+  UnreadProfile,
 } from "@/types/snapshot";
-import { decode, encode, profileSchema, settingsSchema } from "./stored-format";
+import {
+  parseJson,
+  profileFormat,
+  salvageName,
+  settingsFormat,
+} from "./stored-format";
 
 /** The part of AsyncStorage that the app uses. */
 export interface KeyValueStore {
@@ -19,16 +24,22 @@ export interface KeyValueStore {
 }
 
 export interface SnapshotStorage {
-  /** Never rejects: what cannot be read is left out, and named in `problems`. */
+  /** Never rejects: what cannot be read is left out, and named in `problems` or `unread`. */
   load: () => Promise<LoadedSnapshot>;
   /** One at a time. After a rejection, the last snapshot that was saved still stands. */
   save: (snapshot: Snapshot) => Promise<void>;
+  /** An unread profile, exactly as it is stored. */
+  textOfUnread: (id: string) => Promise<string | null>;
+  removeUnread: (id: string) => Promise<void>;
 }
 
 type Stored = Profile | AppSettings;
 
 const SETTINGS_KEY = "grade-simulation/settings";
 const PROFILE_PREFIX = "grade-simulation/profile/";
+
+// What a browser and Android's SQLite say once the app has used up its own share.
+const STORE_IS_FULL = /quota|database or disk is full/i;
 
 /**
  * Settings come first. They may then name a profile that is not written yet,
@@ -41,6 +52,9 @@ function byKey({ settings, profiles }: Snapshot): Map<string, Stored> {
   }
   return values;
 }
+
+const encode = (value: Stored) =>
+  "kind" in value ? profileFormat.encode(value) : settingsFormat.encode(value);
 
 const utf8Length = (text: string) => new TextEncoder().encode(text).length;
 
@@ -65,64 +79,70 @@ export function createStorage(
   const doubtful = new Set<string>();
   let settingsAreNewer = false;
 
-  async function read<Data>(key: string, schema: GenericSchema<Data>) {
-    try {
-      const text = await store.getItem(key);
-      return text === null ? "missing" : decode(text, schema);
-    } catch {
-      return "failed";
-    }
+  async function readSettings(problems: LoadProblem[]): Promise<AppSettings> {
+    const text = await store.getItem(SETTINGS_KEY).catch(() => {
+      problems.push("settingsUnreadable");
+      return null;
+    });
+    const settings =
+      text === null ? defaultSettings() : settingsFormat.open(parseJson(text));
+    settingsAreNewer = settings === "newer";
+    if (typeof settings === "object") return settings;
+    if (!settingsAreNewer) doubtful.add(SETTINGS_KEY);
+    problems.push(settingsAreNewer ? "settingsNewer" : "settingsUnreadable");
+    return defaultSettings();
   }
 
-  async function readProfiles(problems: Set<LoadProblem>): Promise<Profile[]> {
-    const allKeys = await store.getAllKeys().catch(() => {
-      problems.add("profileUnreadable");
+  async function readProfile(key: string): Promise<Profile | UnreadProfile> {
+    const id = key.slice(PROFILE_PREFIX.length);
+    const text = (await store.getItem(key).catch(() => null)) ?? "";
+    const profile = profileFormat.open(parseJson(text));
+    if (typeof profile === "object" && profile.id === id) return profile;
+    const cause = profile === "newer" ? profile : "unreadable";
+    return { id, name: salvageName(text), cause };
+  }
+
+  async function readProfiles(problems: LoadProblem[]) {
+    const keys = await store.getAllKeys().catch(() => {
+      problems.push("profilesUnlisted");
       return [];
     });
-    const keys = allKeys.filter((key) => key.startsWith(PROFILE_PREFIX));
-    const values = await Promise.all(
-      keys.map((key) => read(key, profileSchema)),
+    return Promise.all(
+      keys.filter((key) => key.startsWith(PROFILE_PREFIX)).map(readProfile),
     );
-    return values.flatMap((value, index) => {
-      if (
-        typeof value === "object" &&
-        PROFILE_PREFIX + value.id === keys[index]
-      ) {
-        return value;
-      }
-      problems.add(value === "newer" ? "profileNewer" : "profileUnreadable");
-      return [];
-    });
+  }
+
+  async function isSomeoneElses(key: string): Promise<boolean> {
+    const isOurs = key === SETTINGS_KEY || saved.has(key) || doubtful.has(key);
+    return !isOurs && (await store.getItem(key)) !== null;
   }
 
   async function write(key: string, value?: Stored, before?: Stored) {
     if (key === SETTINGS_KEY && settingsAreNewer) return;
     const text = value && encode(value);
     if (text) refuseIfTooLarge(text, before);
+    if (await isSomeoneElses(key)) throw new Error("That id is in use");
     doubtful.add(key);
-    await (text ? store.setItem(key, text) : store.multiRemove([key]));
+    try {
+      await (text ? store.setItem(key, text) : store.multiRemove([key]));
+    } catch (error) {
+      const isFull = STORE_IS_FULL.test(String(error));
+      throw isFull ? new Refusal("storageFull") : error;
+    }
   }
 
   return {
     async load() {
-      const problems = new Set<LoadProblem>();
-      const [settings, profiles] = await Promise.all([
-        read(SETTINGS_KEY, settingsSchema),
+      const problems: LoadProblem[] = [];
+      doubtful.clear();
+      const [settings, found] = await Promise.all([
+        readSettings(problems),
         readProfiles(problems),
       ]);
-      doubtful.clear();
-      settingsAreNewer = settings === "newer";
-      if (settings === "newer") problems.add("settingsNewer");
-      if (settings === "corrupt") doubtful.add(SETTINGS_KEY);
-      if (settings === "corrupt" || settings === "failed") {
-        problems.add("settingsUnreadable");
-      }
-      const snapshot = {
-        settings: typeof settings === "object" ? settings : defaultSettings(),
-        profiles: inCreationOrder(profiles),
-      };
-      saved = byKey(snapshot);
-      return { ...snapshot, problems: [...problems] };
+      const profiles = inCreationOrder(found.filter((each) => "kind" in each));
+      const unread = found.filter((each) => "cause" in each);
+      saved = byKey({ settings, profiles });
+      return { settings, profiles, problems, unread };
     },
 
     async save(snapshot) {
@@ -144,5 +164,8 @@ export function createStorage(
         );
       }
     },
+
+    textOfUnread: (id) => store.getItem(PROFILE_PREFIX + id),
+    removeUnread: (id) => store.multiRemove([PROFILE_PREFIX + id]),
   };
 }

@@ -1,141 +1,100 @@
-import { parseISO } from "date-fns/parseISO";
+// The one reader and writer of stored values, for storage and for backups.
 import * as v from "valibot";
-import { MAX_SCORE } from "@/constants/limits";
-import { fromMillionths, missingPercent, toMillionths } from "@/engine";
-import { RANGE, aboveZero, type Check } from "@/gradebook";
+import { MAX_NAME_LENGTH } from "@/constants/limits";
+import { Refusal, descendants, itemsIn } from "@/gradebook";
 import { LANGUAGES } from "@/i18n";
-import type { Branch, Mark, Profile, ProfileType } from "@/types/gradebook";
-import type { AppSettings } from "@/types/snapshot";
+import type { Profile } from "@/types/gradebook";
+import type { AppSettings, UnreadProfile } from "@/types/snapshot";
+import {
+  PROFILE_MIGRATIONS,
+  SETTINGS_MIGRATIONS,
+  type Migration,
+} from "./migrations";
+import { isProfile } from "./profile-schema";
 
-const FORMAT_VERSION = 1;
+export type ReadFault = UnreadProfile["cause"];
 
-/** A number that could have been typed, and that the engine can therefore take. */
-function typedNumber(checks: Check[] = []) {
-  return v.custom<number>(
-    (value) =>
-      typeof value === "number" &&
-      value >= 0 &&
-      value <= MAX_SCORE &&
-      fromMillionths(toMillionths(value)) === value &&
-      checks.every((check) => check(value) === null),
-  );
-}
-
-function listOf<Item extends { id: string }>(item: v.GenericSchema<Item>) {
-  return v.pipe(
-    v.array(item),
-    v.check(
-      (items) => new Set(items.map(({ id }) => id)).size === items.length,
-    ),
-  );
-}
-
-function marksOf<Item extends Mark>(item: v.GenericSchema<Item>) {
-  return v.pipe(
-    listOf(item),
-    v.everyItem(
-      (mark) =>
-        Math.max(mark.realGrade ?? 0, mark.imaginedGrade ?? 0) <= mark.maxScore,
-    ),
-  );
-}
-
-const weighted = {
-  id: v.string(),
-  name: v.string(),
-  weight: typedNumber(RANGE.weight),
-};
-
-const mark = {
-  ...weighted,
-  maxScore: typedNumber(RANGE.maxScore),
-  realGrade: v.nullable(typedNumber()),
-  imaginedGrade: v.nullable(typedNumber()),
-};
-
-const day = v.pipe(
-  v.string(),
-  v.isoDate(),
-  // The pattern alone lets 31 February through.
-  v.check((text) => Number(text.slice(-2)) <= 28 || !isNaN(+parseISO(text))),
-);
-
-const subject = v.object({
-  kind: v.literal("subject"),
-  ...weighted,
-  weightMode: v.picklist(["percent", "coef"]),
-  assessments: marksOf(v.object({ ...mark, date: v.nullable(day) })),
+const envelope = v.object({
+  version: v.pipe(v.number(), v.integer(), v.minValue(1)),
+  data: v.optional(v.unknown()),
 });
 
-const unit = v.object({
-  kind: v.literal("unit"),
-  ...weighted,
-  passThreshold: v.nullable(typedNumber([aboveZero])),
-  children: listOf(subject),
-});
-
-function year(type: ProfileType, periodChild: v.GenericSchema<Branch>) {
-  return v.object({
-    kind: v.literal("year"),
-    id: v.string(),
-    name: v.string(),
-    type: v.literal(type),
-    scale: typedNumber(RANGE.scale),
-    createdAt: v.string(),
-    rules: v.object({
-      passThreshold: typedNumber([aboveZero]),
-      floorGrade: v.nullable(typedNumber()),
-      compensateInUnit: v.boolean(),
-      compensateUnits: v.boolean(),
-      compensatePeriods: v.boolean(),
-      examModeEnabled: v.boolean(),
-      ccWeightPct: typedNumber(RANGE.percent),
-      finalWeightPct: typedNumber(RANGE.percent),
-    }),
-    children: listOf(
-      v.object({
-        kind: v.literal("period"),
-        ...weighted,
-        children: listOf(periodChild),
-      }),
-    ),
-    papers: marksOf(v.object(mark)),
-  });
+export interface Format<Data> {
+  /** Refuses what it could not read back. */
+  encode: (data: Data) => string;
+  /** Takes a value that has been parsed, in any released version. */
+  open: (stored: unknown) => Data | ReadFault;
 }
 
-export const profileSchema: v.GenericSchema<Profile> = v.pipe(
-  v.variant("type", [year("university", unit), year("secondary", subject)]),
-  v.check(
-    ({ rules }) => missingPercent(rules.ccWeightPct) === rules.finalWeightPct,
-  ),
+function format<Data>(
+  migrations: Migration[],
+  isValid: (data: unknown) => data is Data,
+  mend: (data: Data) => Data = (data) => data,
+): Format<Data> {
+  const current = migrations.length + 1;
+  return {
+    encode(data) {
+      if (!isValid(data)) throw new Refusal("invalid");
+      return JSON.stringify({ version: current, data });
+    },
+    open(stored) {
+      try {
+        const { version, data } = v.parse(envelope, stored);
+        if (version > current) return "newer";
+        const migrated = migrations
+          .slice(version - 1)
+          .reduce((older, migrate) => migrate(older), data);
+        return isValid(migrated) ? mend(migrated) : "unreadable";
+      } catch {
+        return "unreadable";
+      }
+    },
+  };
+}
+
+/** Two things with one id would change together. The profile is fresh from its text, so nothing shares it yet. */
+function withDistinctIds(profile: Profile): Profile {
+  const seen = new Set<string>();
+  for (const each of [...descendants(profile), ...itemsIn(profile)]) {
+    while (seen.has(each.id)) each.id += `~${seen.size}`;
+    seen.add(each.id);
+  }
+  return profile;
+}
+
+export const profileFormat = format(
+  PROFILE_MIGRATIONS,
+  isProfile,
+  withDistinctIds,
 );
 
-export const settingsSchema: v.GenericSchema<AppSettings> = v.object({
+const settingsSchema: v.GenericSchema<AppSettings> = v.object({
   language: v.picklist(LANGUAGES),
   activeProfileId: v.nullable(v.string()),
   previousProfileId: v.nullable(v.string()),
   showImagined: v.boolean(),
+  reportedUnread: v.array(v.string()),
 });
 
-const envelope = v.object({
-  version: v.pipe(v.number(), v.minValue(1)),
-  data: v.optional(v.unknown()),
-});
+export const settingsFormat = format(
+  SETTINGS_MIGRATIONS,
+  (data): data is AppSettings => v.is(settingsSchema, data),
+);
 
-export function encode(data: Profile | AppSettings): string {
-  return JSON.stringify({ version: FORMAT_VERSION, data });
+/** Undefined if it is not JSON. */
+export function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return undefined;
+  }
 }
 
-export function decode<Data>(
-  text: string,
-  schema: v.GenericSchema<Data>,
-): Data | "corrupt" | "newer" {
-  try {
-    const { version, data } = v.parse(envelope, JSON.parse(text));
-    return version > FORMAT_VERSION
-      ? "newer"
-      : v.parse(schema, data, { abortEarly: true });
-  } catch {
-    return "corrupt";
-  }
+/** A profile's name is written before its contents, so it outlives most damage. */
+export function salvageName(text: string): string | null {
+  const [head = ""] = text.split('"children"', 1);
+  const name = parseJson(/"name":\s*("(?:[^"\\]|\\.)+")/.exec(head)?.[1] ?? "");
+  return typeof name === "string"
+    ? [...name].slice(0, MAX_NAME_LENGTH).join("")
+    : null;
 }

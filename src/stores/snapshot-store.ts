@@ -1,7 +1,7 @@
 import { create } from "zustand";
 import { Refusal, defaultSettings, type Edit } from "@/gradebook";
 import { deviceStorage } from "@/services/device-storage";
-import type { LoadProblem, Snapshot } from "@/types/snapshot";
+import type { LoadProblem, Snapshot, UnreadProfile } from "@/types/snapshot";
 import {
   clearNotice,
   showNotice,
@@ -14,19 +14,46 @@ interface SnapshotState {
   /** What storage holds. It changes only after a write has succeeded. */
   saved: Snapshot;
   problems: LoadProblem[];
+  unread: UnreadProfile[];
 }
 
 export const useSnapshotStore = create<SnapshotState>(() => ({
   isLoaded: false,
   saved: { settings: defaultSettings("en"), profiles: [] },
   problems: [],
+  unread: [],
 }));
 
 let queue: Promise<unknown> = Promise.resolve();
 
-export async function loadSnapshot(): Promise<void> {
-  const { problems, ...saved } = await deviceStorage.load();
-  useSnapshotStore.setState({ isLoaded: true, saved, problems });
+function inTurn<Result>(task: () => Promise<Result>): Promise<Result> {
+  const outcome = queue.then(task);
+  queue = outcome;
+  return outcome;
+}
+
+/** At launch, and whenever something else has written to the storage. */
+export function loadSnapshot(): Promise<void> {
+  return inTurn(async () => {
+    const { problems, unread, ...saved } = await deviceStorage.load();
+    useSnapshotStore.setState({ isLoaded: true, saved, problems, unread });
+  });
+}
+
+/** False, with a toast, if it is still stored. */
+export function removeUnread(id: string): Promise<boolean> {
+  return inTurn(async () => {
+    try {
+      await deviceStorage.removeUnread(id);
+    } catch {
+      showNotice({ kind: "saveFailed" });
+      return false;
+    }
+    useSnapshotStore.setState(({ unread }) => ({
+      unread: unread.filter((profile) => profile.id !== id),
+    }));
+    return true;
+  });
 }
 
 export function dismissLoadProblem(dismissed: LoadProblem): void {
@@ -62,7 +89,5 @@ async function saveEdit(
 export function commit(edit: Edit): Promise<boolean> {
   // A toast that the student has seen goes with their next success. One raised meanwhile stays.
   const { notice } = useToastStore.getState();
-  const outcome = queue.then(() => saveEdit(edit, notice));
-  queue = outcome;
-  return outcome;
+  return inTurn(() => saveEdit(edit, notice));
 }

@@ -1,10 +1,20 @@
 import { create } from "zustand";
 import { CONFIRMATION_MS, WARNING_MS } from "@/constants/defaults";
 import type { RefusalReason } from "@/gradebook";
+import type { BackupFault } from "@/services/backup";
 
 export type Notice =
-  | { kind: "saveFailed" | "rulesSaved" | "rulesUnsaved" | "imaginedCleared" }
-  | { kind: "refused"; reason: RefusalReason };
+  | {
+      kind:
+        | "saveFailed"
+        | "fileFailed"
+        | "rulesSaved"
+        | "rulesUnsaved"
+        | "imaginedCleared";
+    }
+  | { kind: "refused"; reason: RefusalReason }
+  | { kind: "backupRefused"; fault: BackupFault }
+  | { kind: "restored"; count: number };
 
 interface ToastState {
   notice: Notice | null;
@@ -17,6 +27,12 @@ export const useToastStore = create<ToastState>(() => ({
   hosts: [],
 }));
 
+const CONFIRMATIONS: Notice["kind"][] = [
+  "rulesSaved",
+  "imaginedCleared",
+  "restored",
+];
+
 let timer: ReturnType<typeof setTimeout> | undefined;
 
 export function clearNotice(): void {
@@ -26,8 +42,7 @@ export function clearNotice(): void {
 
 export function showNotice(notice: Notice): void {
   clearTimeout(timer);
-  const isDone =
-    notice.kind === "rulesSaved" || notice.kind === "imaginedCleared";
+  const isDone = CONFIRMATIONS.includes(notice.kind);
   timer = setTimeout(clearNotice, isDone ? CONFIRMATION_MS : WARNING_MS);
   useToastStore.setState({ notice });
 }

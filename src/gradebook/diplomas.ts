@@ -1,0 +1,59 @@
+import type { Diploma } from "@/constants/diplomas";
+import { scaleOf } from "@/engine";
+import type { Grading, Profile } from "@/types/gradebook";
+import { followScale, hasGrades, setGrading } from "./change-of-scale";
+import { blankItem, type ProfileEdit } from "./profile-edits";
+import { changeRules } from "./rules-form";
+
+/** A diploma replaces no list, and cannot convert grades where lower is better. */
+export function canTakeDiploma(profile: Profile): boolean {
+  return (
+    profile.type === "secondary" &&
+    profile.papers.length + profile.continuous.length === 0 &&
+    !(profile.rules.lowerIsBetter && hasGrades(profile))
+  );
+}
+
+export function gradingUnder(diploma: Diploma, profile: Profile): Grading {
+  const { rules } = profile;
+  const to = { max: diploma.scale, lowerIsBetter: false };
+  const follow = (threshold: number | null) =>
+    followScale(threshold, scaleOf(profile), to);
+  return {
+    scale: diploma.scale,
+    rules: {
+      ...rules,
+      ...diploma.rules,
+      examModeEnabled: true,
+      lowerIsBetter: false,
+      passThreshold: follow(rules.passThreshold) ?? diploma.passThreshold,
+      floorGrade: follow(rules.floorGrade),
+      target: follow(rules.target),
+    },
+  };
+}
+
+export function takeDiploma(
+  diploma: Diploma,
+  newId: () => string,
+): ProfileEdit {
+  const items = (list: Diploma["papers"]) =>
+    list.map(([name, weight]) =>
+      blankItem(newId(), name, weight, diploma.scale),
+    );
+  return (profile) =>
+    canTakeDiploma(profile)
+      ? {
+          ...setGrading(gradingUnder(diploma, profile))(profile),
+          continuous: items(diploma.continuous),
+          papers: items(diploma.papers),
+        }
+      : profile;
+}
+
+/** Empties both lists, and drops the rules that only a diploma sets. */
+export const emptyExam: ProfileEdit = (profile) => ({
+  ...changeRules({ sharesByCoefficient: false, finalFloor: null })(profile),
+  continuous: [],
+  papers: [],
+});
