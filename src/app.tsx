@@ -2,6 +2,7 @@ import { StatusBar } from "expo-status-bar";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
+import { RestoreSheet } from "@/components/backup";
 import { CrashGuard, RestartPrompt } from "@/components/feedback";
 import { Directed } from "@/components/ui";
 import { useLaunch } from "@/hooks/use-launch";
@@ -23,6 +24,7 @@ export function App() {
               <CrashGuard>
                 <RootNavigator />
               </CrashGuard>
+              <RestoreSheet />
               <RestartPrompt />
             </Directed>
           </TranslatorContext>

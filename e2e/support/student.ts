@@ -3,6 +3,19 @@ import { translatorFor } from "@/i18n";
 import { seed } from "../../scripts/browser/built-app";
 import { tap } from "../../scripts/browser/tap";
 
+/** Matches `text` wherever it is, with or without the invisible isolates around names and figures. */
+export function containing(text: string): RegExp {
+  const pieces = [...text.replace(/[\u2066-\u2069]/g, "")].map((character) =>
+    /\s/.test(character)
+      ? "\\s"
+      : character.replace(/[.*+?^${}()|[\]\\]/, "\\$&"),
+  );
+  return new RegExp(["", ...pieces, ""].join("[\u2066-\u2069]*"));
+}
+
+export const exactly = (text: string) =>
+  new RegExp(`^${containing(text).source}$`);
+
 /** Uses the app as a student would: by what its controls are, and what they are called. */
 export class Student {
   language = "en";
@@ -24,22 +37,25 @@ export class Student {
   }
 
   button(name: string) {
-    return this.page.getByRole("button", { name, exact: true });
+    return this.page.getByRole("button", { name: exactly(name) });
   }
 
-  field(key: string) {
-    return this.page.getByRole("textbox", { name: this.t(key), exact: true });
+  field(key: string, params?) {
+    return this.page.getByRole("textbox", {
+      name: exactly(this.t(key, params)),
+    });
   }
 
   text(text: string | RegExp) {
-    return this.page.getByText(text, { exact: true }).filter({ visible: true });
+    return this.page
+      .getByText(typeof text === "string" ? exactly(text) : text)
+      .filter({ visible: true });
   }
 
   /** The button that shows this name. */
   row(name: string) {
-    const escaped = name.replace(/[.*+?^${}()|[\]\\]/g, "\\$&");
     return this.page.getByRole("button").filter({
-      has: this.page.getByText(new RegExp(`^\u2068?${escaped}\u2069?$`)),
+      has: this.page.getByText(exactly(name)),
     });
   }
 
@@ -53,7 +69,7 @@ export class Student {
 
   async expectCard(...texts: string[]) {
     for (const text of texts) {
-      await expect(this.card.getByText(text, { exact: true })).toBeVisible();
+      await expect(this.card.getByText(exactly(text))).toBeVisible();
     }
   }
 
@@ -65,8 +81,10 @@ export class Student {
     return tap(this.page.getByRole("radio", { name }));
   }
 
-  flip(key: string) {
-    return tap(this.page.getByRole("switch", { name: this.t(key) }));
+  flip(key: string, params?) {
+    return tap(
+      this.page.getByRole("switch", { name: containing(this.t(key, params)) }),
+    );
   }
 
   tab(name: string) {

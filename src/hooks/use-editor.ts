@@ -4,28 +4,56 @@ import { newId } from "@/services/new-id";
 import { showNotice } from "@/stores/toast-store";
 import { writePendingDeletions } from "@/stores/undo-store";
 
-/** Which item of a list is open in its sheet. A new one has its id from the start. */
+export interface EditorSession<Item> {
+  /** A new item has its id from the start. */
+  id: string;
+  /** None for a new one. */
+  item?: Item;
+  /** The item that "Save and add another" has just saved. */
+  justAdded?: Item;
+  close: () => void;
+  addAnother?: () => void;
+}
+
+interface Target<Item> {
+  id: string;
+  opened?: Item;
+  previousId?: string;
+}
+
+/** Which item of a list is open in its sheet. */
 export function useEditor<Item extends { id: string }>(
   items: readonly Item[],
   kind: Countable,
 ) {
-  const [target, setTarget] = useState<{ id: string; item?: Item } | null>(
-    null,
-  );
+  const [target, setTarget] = useState<Target<Item> | null>(null);
+  const close = () => setTarget(null);
+  const find = (id?: string) => items.find((item) => item.id === id);
 
-  function open(id: string, item?: Item): void {
-    // A sheet is a screen of its own, and opening it ends the time for Undo.
+  function add(): void {
+    if (isFull(items, kind))
+      return showNotice({ kind: "refused", reason: kind });
+    // A row that waits for Undo is still stored, and would count towards the limit.
     void writePendingDeletions();
-    setTarget({ id, item });
+    setTarget({ id: newId() });
   }
 
+  const others = items.filter(({ id }) => id !== target?.id);
+  const session: EditorSession<Item> | null = target && {
+    id: target.id,
+    // As it is now, since a write may land after the sheet has opened.
+    item: target.opened && (find(target.id) ?? target.opened),
+    justAdded: find(target.previousId),
+    close,
+    addAnother:
+      target.opened || isFull([...others, target], kind)
+        ? undefined
+        : () => setTarget({ id: newId(), previousId: target.id }),
+  };
+
   return {
-    target,
-    add: () =>
-      isFull(items, kind)
-        ? showNotice({ kind: "refused", reason: kind })
-        : open(newId()),
-    edit: (item: Item) => open(item.id, item),
-    close: () => setTarget(null),
+    session,
+    add,
+    edit: (item: Item) => setTarget({ id: item.id, opened: item }),
   };
 }

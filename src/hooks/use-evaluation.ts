@@ -23,6 +23,8 @@ export function useEvaluation(): Evaluation {
   return evaluateShared(useProfile(), useShowImagined());
 }
 
-export function useRealEvaluation(): Evaluation {
-  return evaluateShared(useProfile(), false);
+/** The same year without its imagined grades. It is computed only for a result that rests on one. */
+export function useRealEvaluation(isSimulated: boolean): Evaluation | null {
+  const profile = useProfile();
+  return isSimulated ? evaluateShared(profile, false) : null;
 }

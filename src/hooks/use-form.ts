@@ -1,72 +1,113 @@
 import { useRef, useState } from "react";
 import type { Form } from "@/gradebook";
 import { describeProblem } from "@/i18n";
-
 import { useTranslator } from "./use-translator";
 
+type Update<Draft> = (earlier: Partial<Draft>) => Partial<Draft>;
+
 interface FormOptions<Draft, Value> {
+  /** It may change while the form is open. Fields that were not typed in follow it. */
   initial: Draft;
-  /** Values that follow what was typed elsewhere, until they are typed themselves. */
-  follow?: (typed: Partial<Draft>) => Partial<Draft>;
   read: (draft: Draft) => Form<Value>;
-  /** Resolves to false if nothing was saved, and the draft then stays. */
-  save: (value: Value) => Promise<boolean>;
+  /** `typed` has only the fields that were typed in. Resolves to false if nothing was saved. */
+  save: (value: Value, typed: Partial<Value>) => Promise<boolean>;
   onSaved?: () => void;
+  /** The text fields in view, in the order that the Next key takes them. The last one saves. */
+  order?: (keyof Draft)[];
   /** Shows problems while typing, without waiting for Save. */
   eager?: boolean;
+  /** Where the typed values are kept, if they are to outlive the form. */
+  kept?: [Partial<Draft>, (update: Update<Draft>) => void];
 }
 
 export interface FieldState<Value> {
   value: Value;
   onChange: (value: Value) => void;
   error?: string;
-  /** Changes each time a refused Save should bring this field into view. */
+  /** Changes each time this field should take the focus. */
   focusRequest: number;
+  /** Whether the keyboard's Enter key moves on. */
+  hasNext?: boolean;
+  onEnter?: () => void;
 }
 
 /** Holds what is typed, untouched, and derives every message from it. */
-export function useForm<Draft extends object, Value>({
+export function useForm<Draft extends object, Value extends object>({
   initial,
-  follow,
   read,
   save,
   onSaved,
+  order = [],
   eager = false,
+  kept,
 }: FormOptions<Draft, Value>) {
   const translator = useTranslator();
-  const [changes, setChanges] = useState<Partial<Draft>>({});
-  const [refusal, setRefusal] = useState({ count: 0, field: "" });
+  const own = useState<Partial<Draft>>({});
+  const [changes, setChanges] = kept ?? own;
+  const [wasRefused, setRefused] = useState(false);
+  const [focus, setFocus] = useState({ count: 0, field: "" as PropertyKey });
   const isSaving = useRef(false);
 
-  const draft: Draft = { ...initial, ...follow?.(changes), ...changes };
+  const draft: Draft = { ...initial, ...changes };
   const form = read(draft);
-  const shown = !form.ok && (eager || refusal.count > 0) ? form.problems : [];
+  const shown = !form.ok && (eager || wasRefused) ? form.problems : [];
+
+  const change = (fields: Partial<Draft>) =>
+    setChanges((earlier) => ({ ...earlier, ...fields }));
+  const focusOn = (field: PropertyKey) =>
+    setFocus(({ count }) => ({ count: count + 1, field }));
+
+  /** Resolves to whether it was saved. */
+  async function saveWith(write: typeof save): Promise<boolean> {
+    if (!form.ok) {
+      setRefused(true);
+      focusOn(form.problems[0]?.[0] ?? "");
+      return false;
+    }
+    if (isSaving.current) return false;
+    const typed = Object.entries(form.value).filter(([key]) => key in changes);
+    isSaving.current = true;
+    const isSaved = await write(
+      form.value,
+      Object.fromEntries(typed) as Partial<Value>,
+    );
+    isSaving.current = false;
+    if (!isSaved) return false;
+    setRefused(false);
+    // What was typed during the write is still unsaved, and stays.
+    setChanges((latest) => (latest === changes ? {} : latest));
+    return true;
+  }
+
+  async function submit(): Promise<void> {
+    if (await saveWith(save)) onSaved?.();
+  }
+
+  /** Saves, and stays open on its first field. */
+  async function submitAndRestart(onRestart: () => void): Promise<void> {
+    if (!(await saveWith(save))) return;
+    onRestart();
+    focusOn(order[0] ?? "");
+  }
 
   function field<Key extends keyof Draft>(key: Key): FieldState<Draft[Key]> {
     const problem = shown.find(([name]) => name === key)?.[1];
+    const position = order.indexOf(key);
+    const next = position < 0 ? undefined : order[position + 1];
     return {
       value: draft[key],
       onChange: (value) =>
         setChanges((earlier) => ({ ...earlier, [key]: value })),
       error: problem && describeProblem(translator, problem),
-      focusRequest: refusal.field === key ? refusal.count : 0,
+      focusRequest: focus.field === key ? focus.count : 0,
+      hasNext: next !== undefined,
+      onEnter:
+        position < 0
+          ? undefined
+          : next
+            ? () => focusOn(next)
+            : () => void submit(),
     };
-  }
-
-  async function submit(): Promise<void> {
-    if (!form.ok) {
-      const [first = ""] = form.problems.map(([name]) => name);
-      setRefusal(({ count }) => ({ count: count + 1, field: first }));
-      return;
-    }
-    if (isSaving.current) return;
-    isSaving.current = true;
-    const isSaved = await save(form.value);
-    isSaving.current = false;
-    if (!isSaved) return;
-    // What was typed during the write is still unsaved, and stays.
-    setChanges((latest) => (latest === changes ? {} : latest));
-    onSaved?.();
   }
 
   return {
@@ -76,7 +117,10 @@ export function useForm<Draft extends object, Value>({
       (key) => draft[key] !== initial[key],
     ),
     field,
+    change,
     submit,
-    discard: () => setChanges({}),
+    submitAndRestart,
+    saveWith,
+    discard: () => setChanges(() => ({})),
   };
 }

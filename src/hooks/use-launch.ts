@@ -4,6 +4,7 @@ import * as SplashScreen from "expo-splash-screen";
 import { useEffect, useLayoutEffect } from "react";
 import { AppState } from "react-native";
 import { applyLayoutDirection } from "@/services/layout-direction";
+import { watchStorage } from "@/services/watch-storage";
 import { loadSnapshot, useSnapshotStore } from "@/stores/snapshot-store";
 import { writePendingDeletions } from "@/stores/undo-store";
 import type { Language } from "@/types/snapshot";
@@ -25,6 +26,8 @@ export function useLaunch(): Language | null {
     });
     return () => subscription.remove();
   }, []);
+
+  useEffect(() => watchStorage(() => void loadSnapshot()), []);
 
   useLayoutEffect(() => {
     if (isLoaded) applyLayoutDirection(language);

@@ -1,43 +1,87 @@
 import { useState } from "react";
+import type { System } from "@/constants/systems";
 import {
+  activeProfile,
   createProfile,
+  gradingOf,
   inProfile,
-  readProfileDraft,
+  preselectedSystem,
+  readForm,
+  readName,
   rename,
   schoolYearOf,
-  type ProfileDraft,
+  systemAs,
+  unusedName,
 } from "@/gradebook";
 import { newId } from "@/services/new-id";
-import { commit } from "@/stores/snapshot-store";
-import type { Profile } from "@/types/gradebook";
+import { phoneRegion } from "@/services/phone-locale";
+import { commit, useSnapshotStore } from "@/stores/snapshot-store";
+import type { Profile, ProfileType } from "@/types/gradebook";
 import { useForm } from "./use-form";
 import { useTranslator } from "./use-translator";
 
+interface ProfileDraft {
+  name: string;
+  type: ProfileType;
+  /** Null until one is chosen, so that the preselected one follows the language and the type. */
+  system: System | null;
+  keepsRules: boolean;
+}
+
 /** Renames `existing`, or creates a profile and makes it the active one. */
 export function useProfileForm(existing?: Profile, onSaved?: () => void) {
-  const { plain } = useTranslator();
-  const [{ id, schoolYear }] = useState(() => ({
-    id: newId(),
-    schoolYear: schoolYearOf(new Date()),
-  }));
-  const initial: ProfileDraft = {
-    name: existing?.name ?? plain("default.year", schoolYear),
-    type: existing?.type ?? "university",
-  };
-  return useForm({
-    initial,
-    read: readProfileDraft,
-    save: ({ name, type }) =>
+  const { plain, language } = useTranslator();
+  const [{ id, schoolYear, others, current }] = useState(() => {
+    const { saved } = useSnapshotStore.getState();
+    return {
+      id: newId(),
+      schoolYear: schoolYearOf(new Date()),
+      others: saved.profiles,
+      current: activeProfile(saved),
+    };
+  });
+
+  const systemIn = ({ system, type }: ProfileDraft) =>
+    system
+      ? systemAs(system, type)
+      : preselectedSystem(type, language, phoneRegion());
+  // Rules are of one type: a term has no units.
+  const modelIn = ({ type }: ProfileDraft) =>
+    current?.type === type ? current : undefined;
+
+  function create(name: string, draft: ProfileDraft) {
+    const { scale, rules } =
+      (draft.keepsRules && modelIn(draft)) || gradingOf(systemIn(draft));
+    const createdAt = new Date().toISOString();
+    return createProfile({
+      id,
+      name,
+      type: draft.type,
+      createdAt,
+      scale,
+      rules,
+    });
+  }
+
+  const form = useForm<ProfileDraft, { name: string; draft: ProfileDraft }>({
+    initial: {
+      name:
+        existing?.name ?? unusedName(plain("default.year", schoolYear), others),
+      type: (existing ?? current)?.type ?? "university",
+      system: null,
+      keepsRules: false,
+    },
+    order: ["name"],
+    read: (draft) =>
+      readForm({
+        name: readName(draft.name),
+        draft: { ok: true, value: draft },
+      }),
+    save: ({ name, draft }) =>
       commit(
-        existing
-          ? inProfile(existing.id, rename(name))
-          : createProfile({
-              id,
-              name,
-              type,
-              createdAt: new Date().toISOString(),
-            }),
+        existing ? inProfile(existing.id, rename(name)) : create(name, draft),
       ),
     onSaved,
   });
+  return { ...form, system: systemIn(form.draft), model: modelIn(form.draft) };
 }

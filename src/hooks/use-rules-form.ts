@@ -1,61 +1,89 @@
 import { Keyboard } from "react-native";
-import { rescale } from "@/engine";
+import type { Diploma } from "@/constants/diplomas";
+import type { System } from "@/constants/systems";
 import {
+  draftScale,
   readRulesDraft,
-  readScale,
+  rulesDraftOf,
   setRules,
-  unitThresholds,
-  type RulesDraft,
+  systemChanges,
+  takeDiploma,
+  thresholdText,
+  underDraft,
 } from "@/gradebook";
+import { translatorFor, type Translator } from "@/i18n";
+import { newId } from "@/services/new-id";
+import {
+  changeTypedRules,
+  useRulesStore,
+  type RulesChanges,
+} from "@/stores/rules-store";
 import { showNotice } from "@/stores/toast-store";
-import { useForm } from "./use-form";
+import type { Thresholds } from "@/types/gradebook";
+import { useForm, type FieldState } from "./use-form";
 import { useEditProfile, useProfile } from "./use-profile";
 import { useTranslator } from "./use-translator";
+
+const UNTOUCHED: RulesChanges = {};
+
+function useTypedRules(profileId: string): RulesChanges {
+  return useRulesStore((typed) => typed[profileId] ?? UNTOUCHED);
+}
+
+/** Rules speaks of the scale that is being typed, and not of the saved one. */
+export function useDraftTranslator(): Translator {
+  const profile = useProfile();
+  const { language } = useTranslator();
+  const draft = { ...rulesDraftOf(profile), ...useTypedRules(profile.id) };
+  return translatorFor(language, draftScale(draft));
+}
 
 export function useRulesForm() {
   const profile = useProfile();
   const editProfile = useEditProfile();
   const { number } = useTranslator();
-  const { rules } = profile;
-  const initial: RulesDraft = {
-    ...rules,
-    scale: number(profile.scale),
-    passThreshold: number(rules.passThreshold),
-    floorGrade: number(rules.floorGrade),
-    ccWeightPct: number(rules.ccWeightPct),
-    finalWeightPct: number(rules.finalWeightPct),
-  };
-  function scaleIn(text: string): number {
-    const scale = readScale(text);
-    return scale.ok ? scale.value : profile.scale;
-  }
-
   const form = useForm({
-    initial,
-    // From the saved values, so that typing "1", "10", "100" rounds once.
-    follow: (typed) => {
-      const scale = scaleIn(typed.scale ?? initial.scale);
-      const moved = (saved: number | null) =>
-        number(saved && rescale(saved, profile.scale, scale));
-      return {
-        passThreshold: moved(rules.passThreshold),
-        floorGrade: moved(rules.floorGrade),
-      };
-    },
+    initial: rulesDraftOf(profile, number),
+    kept: [
+      useTypedRules(profile.id),
+      (update) => changeTypedRules(profile.id, update),
+    ],
     eager: true,
     read: (draft) => readRulesDraft(draft, profile),
-    save: ({ scale, ...next }) => editProfile(setRules(scale, next)),
+    save: (fields) => editProfile(setRules(fields)),
     onSaved: () => {
       Keyboard.dismiss();
       showNotice({ kind: "rulesSaved" });
     },
   });
-  const draftScale = scaleIn(form.draft.scale);
+  const scale = draftScale(form.draft);
+  const drafted = underDraft(profile, form.draft);
+
+  function threshold(key: keyof Thresholds): FieldState<string> {
+    const field = form.field(key);
+    return {
+      ...field,
+      value: thresholdText(field.value, scale, number),
+      onChange: (text) => field.onChange({ text, on: scale }),
+    };
+  }
 
   return {
     ...form,
-    isRescaled: draftScale !== profile.scale,
-    unitThresholds: unitThresholds(profile, draftScale),
+    scale,
+    /** The profile under these rules. Null while they have a problem. */
+    drafted,
+    isDirty: drafted !== profile,
+    threshold,
+    chooseSystem: (system: System) =>
+      form.change(systemChanges(system, number)),
+    /** Saves what is typed and the diploma together. */
+    saveWithDiploma: (diploma: Diploma) =>
+      form.saveWith((fields) =>
+        editProfile((saved) =>
+          takeDiploma(diploma, newId)(setRules(fields)(saved)),
+        ),
+      ),
   };
 }
 

@@ -1,113 +1,124 @@
-// Puts what is still needed into words.
+// Puts what a node still needs into words.
 import {
-  demandingAncestor,
-  neededMark,
-  roundNeeded,
-  type Bound,
+  lacksPeriods,
+  routeTo,
+  targetForecast,
+  type Evaluation,
   type Exact,
   type NodeResult,
-  type Tally,
 } from "@/engine";
+import type { Profile } from "@/types/gradebook";
+import { minimumParams, pathTo, periodNames, switchedOff } from "./naming";
 import type { Translator } from "./translator";
 
-/** The needed average as a mark on the one thing left, if there is only one. */
-export function markOnLast(
-  { t, figure, outOf }: Translator,
-  needed: Exact,
-  { onlyLeft }: Tally,
-  scale: number,
-): string[] {
-  if (!onlyLeft) return [];
-  const { name, maxScore } = onlyLeft;
-  const mark = outOf(figure(neededMark(needed, scale, maxScore)), maxScore);
-  return [t("need.lastMark", { mark, name })];
+/** The periods that a year speaks for while it lacks some. Null for any other node. */
+export function periodsSoFar(
+  translator: Translator,
+  { node }: NodeResult,
+): string | null {
+  return node.kind === "year" && lacksPeriods(node)
+    ? periodNames(translator, node)
+    : null;
 }
 
-function needReason(
-  { t }: Translator,
-  { rule, node, limit, mark }: Bound,
+/** The condition that sets the needed average, unless it is the node's own pass. */
+export function needReason(
+  translator: Translator,
   result: NodeResult,
+  profile: Profile,
 ): string[] {
+  const { t } = translator;
+  const { need, outlook } = result;
+  if (!need || outlook === "final" || outlook === "secured") return [];
+  const isOpen = need.needed !== null;
+  if (need.rule === "minimum") {
+    const params = minimumParams(translator, need, result);
+    return [t(isOpen ? "need.minimum" : "why.underMinimum", params)];
+  }
+  const { rule, node, limit } = need;
   if (node === result.node) return [];
-  const params = { name: node.name, limit };
+  const params = { name: pathTo(node, result), limit };
   if (rule === "floor") {
-    return [t(mark ? "need.floor" : "need.floorMissed", params)];
+    return [t(isOpen ? "need.floor" : "need.floorMissed", params)];
   }
-  return [t(mark ? "need.child" : "need.childMissed", params)];
-}
-
-function ancestorNote(
-  { t, figure }: Translator,
-  result: NodeResult,
-  { node, need, outlook }: NodeResult,
-  isParent: boolean,
-): string {
-  const level = node.kind === "unit" ? "unit" : "term";
-  if (!need?.mark) return t(`note.parentOutOfReach.${level}`);
-  const needed = figure(roundNeeded(need.mark));
-  if (!isParent || result.node.kind !== "subject") {
-    return t("note.securedButAbove", { name: node.name, needed });
-  }
-  if (outlook === "unreachable")
-    return t(`note.parentWouldNeed.${level}`, { needed });
-  return result.outlook === "secured"
-    ? t(`note.securedButParent.${level}`, { needed })
-    : t(`note.parentNeeds.${level}`, { needed });
-}
-
-function ownNeed(
-  translator: Translator,
-  result: NodeResult,
-  scale: number,
-): string[] {
-  const { t, figure } = translator;
-  const { outlook, need, tally } = result;
-  if (outlook === "final" || need === null) return [];
-  if (outlook === "secured") return [t("need.secured")];
-  const reason = needReason(translator, need, result);
-  if (need.mark === null) return [t("need.impossible"), ...reason];
-  const needed = figure(roundNeeded(need.mark));
-  return outlook === "unreachable"
-    ? [t("need.unreachable", { needed }), ...reason]
-    : [
-        t("need.open", { needed }),
-        ...markOnLast(translator, need.mark, tally, scale),
-        ...reason,
-      ];
-}
-
-export interface Needed {
-  /** None when nothing is left. */
-  headline: string | undefined;
-  details: string[];
-  /** Whether these sentences rest on an imagined grade, here or in a level that they quote. */
-  simulated: boolean;
-}
-
-export function whatIsNeeded(
-  translator: Translator,
-  result: NodeResult,
-  ancestors: NodeResult[],
-  scale: number,
-): Needed {
-  const { t, percent } = translator;
-  const { node, outlook, partial } = result;
-  const above = demandingAncestor(result, ancestors);
-  // "Secured on its own; its unit still needs…" takes the place of "Secured".
-  const isReplaced = outlook === "secured" && above?.outlook === "open";
-  const [headline, ...details] = [
-    ...(isReplaced ? [] : ownNeed(translator, result, scale)),
-    ...(above
-      ? [ancestorNote(translator, result, above, above === ancestors.at(-1))]
-      : []),
+  return [
+    switchedOff(translator, node, profile),
+    rule === "yearly"
+      ? t(isOpen ? "need.yearly" : "need.yearlyMissed", {
+          name: node.name,
+          limit,
+        })
+      : t(isOpen ? "need.child" : "need.childMissed", params),
   ];
-  if (partial && partial.node !== node) {
-    details.push(
-      t("note.percentMissing", {
-        name: partial.node.name,
-        total: percent(partial.total),
-      }),
-    );
+}
+
+/** With one assessment left, the grade to score on it. That is the average itself if they share a scale. */
+function openNeed(
+  translator: Translator,
+  result: NodeResult,
+  points: Exact | null,
+): string[] {
+  const { t, needed, scale } = translator;
+  const average = t("need.open", { needed: needed(points) ?? "" });
+  const last = result.tally.onlyLeft;
+  if (!last) return [average];
+  const subject =
+    routeTo(result, ({ tally }) => tally.onlyLeft === last).pop() ?? result;
+  const params = {
+    needed: needed(points, last.maxScore) ?? "",
+    name: [...pathTo(subject.node, result), last.name],
+  };
+  return last.maxScore === scale.max
+    ? [t("need.onLast", params)]
+    : [average, t("need.thatIs", params)];
+}
+
+/** None when nothing is left. */
+export function passNeed(translator: Translator, result: NodeResult): string[] {
+  const { t } = translator;
+  const points = result.need?.needed ?? null;
+  const periods = periodsSoFar(translator, result);
+  switch (result.outlook) {
+    case "final":
+      return [];
+    case "open":
+      return openNeed(translator, result, points);
+    case "secured":
+      return [
+        periods ? t("need.securedSoFar", { periods }) : t("need.secured"),
+      ];
+    case "unreachable": {
+      if (periods) return [t("need.unreachableSoFar", { periods })];
+      const needed = translator.needed(points);
+      return [
+        needed ? t("need.unreachable", { needed }) : t("need.impossible"),
+      ];
+    }
   }
-  return { headline, details, simulated: (above ?? result).tally.simulated };
+}
+
+/** None without a target. */
+export function targetNeed(
+  translator: Translator,
+  result: NodeResult,
+  evaluation: Evaluation,
+): string[] {
+  const { t } = translator;
+  const forecast = targetForecast(result, evaluation);
+  const { target } = evaluation.profile.rules;
+  if (!forecast || target === null) return [];
+  const { outlook, isMet } = forecast;
+  if (outlook === "final") {
+    return [t(isMet ? "target.reached" : "target.missed", { target })];
+  }
+  if (outlook === "open") {
+    const needed = translator.needed(forecast.needed) ?? "";
+    return [t("target.open", { target, needed })];
+  }
+  const periods = periodsSoFar(translator, result);
+  return [
+    periods
+      ? t(`target.${outlook}SoFar`, { target, periods })
+      : t(`target.${outlook}`, { target }),
+  ];
 }

@@ -1,45 +1,54 @@
 // Puts the reason for a status into words.
 import {
-  bandStart,
-  compare,
-  exact,
+  missFigure,
+  misses,
   nearMiss,
-  roundUnder,
-  type ExamResult,
+  compare,
+  toPoints,
   type Exact,
   type NodeResult,
   type Shortfall,
-  type StatusReason,
 } from "@/engine";
 import { branchLevel } from "@/gradebook";
 import type { Profile } from "@/types/gradebook";
+import { minimumParams, pathTo, switchedOff } from "./naming";
 import type { Translator } from "./translator";
 
-function lowest(causes: Shortfall[]): Shortfall {
-  return causes.reduce((worst, cause) =>
-    compare(cause.average, worst.average) < 0 ? cause : worst,
+function worst(causes: Shortfall[]): Shortfall {
+  return causes.reduce((found, cause) =>
+    compare(cause.average, found.average) < 0 ? cause : found,
   );
 }
 
-function justUnder(
-  { t, figure }: Translator,
+/** An average beside a limit, with enough decimals to show a miss. */
+export function averageAgainst(
+  { figure, average: spell, scale }: Translator,
   average: Exact,
   limit: number,
-  mark = exact(limit),
+): string {
+  return misses(average, limit, scale)
+    ? figure(missFigure(average, toPoints(scale, limit), scale))
+    : spell(average);
+}
+
+/** For a figure that would seem to contradict its status: "Just under 10 (9.996)". */
+export function justUnder(
+  { t, figure, scale }: Translator,
+  average: Exact | null,
+  limit: number,
+  points = toPoints(scale, limit),
 ): string | null {
-  const near = nearMiss(average, mark);
+  const near = average && nearMiss(average, points, scale);
   return near && t("why.justUnder", { limit, average: figure(near) });
 }
 
-function whyAverage(
+export function whyAverage(
   translator: Translator,
-  rule: StatusReason["rule"],
-  average: Exact | null,
+  average: Exact,
   limit: number,
 ): string {
-  const { t } = translator;
-  if (average === null) return t("why.noGrades");
-  if (rule === "reached") return t("why.reached", { limit });
+  const { t, scale } = translator;
+  if (!misses(average, limit, scale)) return t("why.reached", { limit });
   return (
     justUnder(translator, average, limit) ?? t("why.underThreshold", { limit })
   );
@@ -47,76 +56,64 @@ function whyAverage(
 
 export function whyStatus(
   translator: Translator,
-  { node, reason, tally, threshold, underFloor }: NodeResult,
-  { type }: Profile,
-): string {
-  const { t, figure, average } = translator;
+  result: NodeResult,
+  profile: Profile,
+): string[] {
+  const { t, scale } = translator;
+  const { node, reason, tally, threshold, underFloor } = result;
+  if (tally.average === null) return [t("why.noGrades")];
+  if (reason.rule === "underMinimum") {
+    return [
+      t("why.underMinimum", minimumParams(translator, reason.cause, result)),
+    ];
+  }
   if (!("causes" in reason)) {
     const [own] = underFloor;
-    if (own) {
-      return t("why.ownFloor", {
-        average: figure(roundUnder(own.average, exact(own.limit))),
-        limit: own.limit,
-      });
-    }
-    return whyAverage(translator, reason.rule, tally.average, threshold);
+    if (!own) return [whyAverage(translator, tally.average, threshold)];
+    const average = averageAgainst(translator, own.average, own.limit);
+    return [t("why.ownFloor", { average, limit: own.limit })];
   }
-  const cause = lowest(reason.causes);
+
+  const cause = worst(reason.causes);
   // A child can fail on its own children, with an average that would pass.
-  const isUnder = compare(cause.average, exact(cause.limit)) < 0;
+  const isUnder = misses(cause.average, cause.limit, scale);
   const params = {
-    name: cause.node.name,
-    average: isUnder
-      ? figure(roundUnder(cause.average, exact(cause.limit)))
-      : average(cause.average),
+    name:
+      reason.rule === "underYearly"
+        ? cause.node.name
+        : pathTo(cause.node, result),
+    average: averageAgainst(translator, cause.average, cause.limit),
     limit: cause.limit,
     count: reason.causes.length - 1,
   };
   const alone = params.count === 0;
+  const off = switchedOff(translator, cause.node, profile);
 
-  if (reason.rule === "underFloor") {
-    return t(alone ? "why.underFloor" : "why.underFloorSeveral", params);
+  switch (reason.rule) {
+    case "underFloor":
+      return [t(alone ? "why.underFloor" : "why.underFloorSeveral", params)];
+    case "underYearly":
+      return [
+        off,
+        t(alone ? "why.underYearly" : "why.underYearlySeveral", params),
+      ];
+    case "notOffset":
+      if (!alone) return [off, t("why.notOffsetSeveral", params)];
+      return [
+        off,
+        t(isUnder ? "why.notOffset" : "why.notOffsetFailed", params),
+      ];
+    case "offset": {
+      if (!isUnder) {
+        return [t("why.offsetFailed", { name: params.name, limit: threshold })];
+      }
+      const level =
+        node.kind === "year" || node.kind === "unit"
+          ? node.kind
+          : branchLevel("period", profile.type);
+      return [
+        t(alone ? `why.offset.${level}` : `why.offsetSeveral.${level}`, params),
+      ];
+    }
   }
-  if (reason.rule === "notOffset") {
-    if (!alone) return t("why.notOffsetSeveral", params);
-    return t(isUnder ? "why.notOffset" : "why.notOffsetFailed", params);
-  }
-  if (!isUnder)
-    return t("why.offsetFailed", { name: params.name, limit: threshold });
-
-  const level =
-    node.kind === "year" || node.kind === "unit"
-      ? node.kind
-      : branchLevel("period", type);
-  return t(
-    alone ? `why.offset.${level}` : `why.offsetSeveral.${level}`,
-    params,
-  );
-}
-
-export function whyExam(
-  translator: Translator,
-  { reason, overall, bands }: ExamResult,
-  { rules }: Profile,
-): string {
-  if (overall.average === null) return translator.t("exam.incomplete");
-  const next = bands.find(({ reached }) => !reached);
-  const near =
-    next && justUnder(translator, overall.average, bandStart(next), next.from);
-  if (reason.rule === "reached" && near) return near;
-  return whyAverage(
-    translator,
-    reason.rule,
-    overall.average,
-    rules.passThreshold,
-  );
-}
-
-/** For a row whose figure would seem to contradict its status: "Just under 10 (9.996)". */
-export function nearMissNote(
-  translator: Translator,
-  { tally, threshold }: NodeResult,
-): string[] {
-  const near = tally.average && justUnder(translator, tally.average, threshold);
-  return near ? [near] : [];
 }

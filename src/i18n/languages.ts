@@ -8,7 +8,9 @@ import frMessages from "./locales/fr.json";
 import itMessages from "./locales/it.json";
 import zhMessages from "./locales/zh.json";
 
-export type MessageKey = keyof typeof enMessages;
+type DictionaryKey = keyof typeof enMessages;
+/** A key that ends in ":lower" stands in for its own where lower is better. */
+export type MessageKey = Exclude<DictionaryKey, `${string}:lower`>;
 type PluralForm = "zero" | "one" | "two" | "few" | "many" | "other";
 type Message = string | Partial<Record<PluralForm, string>>;
 
@@ -18,7 +20,9 @@ export interface LanguagePack {
   /** Whose decimal mark and digits to use. */
   numberLocale: string;
   pluralForm: (count: number) => PluralForm;
-  messages: Partial<Record<MessageKey, Message>>;
+  messages: Partial<Record<string, Message>>;
+  /** What a percentage takes before it in a sentence. */
+  percentArticle?: (value: number) => string;
 }
 
 function pack(
@@ -31,11 +35,21 @@ function pack(
   return { ownName, isRtl, numberLocale, pluralForm, messages };
 }
 
+/** By the sound that the number starts with: lo zero, l’otto, l’undici, il dieci. */
+function italianArticle(value: number): string {
+  const whole = String(Math.floor(value));
+  if (whole === "0") return "lo ";
+  return /^(8\d*|11?)$/.test(whole) ? "l’" : "il ";
+}
+
 export const LANGUAGE_PACKS: Record<Language, LanguagePack> = {
   fr: pack("Français", "fr", fr, frMessages),
   en: pack("English", "en", en, enMessages),
   es: pack("Español", "es", es, esMessages),
-  it: pack("Italiano", "it", it, itMessages),
+  it: {
+    ...pack("Italiano", "it", it, itMessages),
+    percentArticle: italianArticle,
+  },
   de: pack("Deutsch", "de", de, deMessages),
   zh: pack("中文", "zh", zh, zhMessages),
   // The digits of "ar" vary from phone to phone, so Arabic borrows those of "en".

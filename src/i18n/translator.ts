@@ -1,13 +1,23 @@
 import { MAX_DECIMALS } from "@/constants/limits";
-import { roundAverage, type Exact, type Figure } from "@/engine";
+import {
+  averageFigure,
+  neededFigure,
+  withoutDirectionControls,
+  type Exact,
+  type Figure,
+  type Scale,
+} from "@/engine";
 import type { Language } from "@/types/snapshot";
 import { LANGUAGE_PACKS, type MessageKey } from "./languages";
 
-type Params = Record<string, string | number>;
+/** `{name}` and `{character}` are the student's own text. A list is a path, from the top down. */
+type Params = Record<string, string | number | string[]>;
 
 export interface Translator {
   language: Language;
   isRtl: boolean;
+  /** The scale that its grades are on, and that its sentences speak of. */
+  scale: Scale;
   /** A `count` parameter picks the plural form. */
   t: (key: MessageKey, params?: Params) => string;
   /** A message to be stored as a name or put in a field, free of direction marks. */
@@ -16,93 +26,135 @@ export interface Translator {
   number: (value: number | null) => string;
   figure: (figure: Figure) => string;
   average: (average: Exact | null) => string;
+  /** A needed average with what it is out of. Null where it has no figure. */
+  needed: (needed: Exact | null, maxScore?: number) => string | null;
   signed: (figure: Figure) => string;
   percent: (value: number) => string;
-  outOf: (mark: string, maxScore: number) => string;
-  /** A student's own text, kept in its own order whatever surrounds it. */
-  name: (text: string) => string;
+  /** The same inside a sentence, with its article where the language has one. */
+  thePercent: (value: number) => string;
+  /** Where lower is better there is no maximum to show. */
+  outOf: (grade: string, maxScore: number) => string;
+  /** A student's own text, which can then turn nothing around it. */
+  name: (text: string | string[]) => string;
 }
 
 const NO_AVERAGE = "—";
-const RTL_LETTER = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
+const DEFAULT_SCALE: Scale = { max: 20, lowerIsBetter: false };
+const STUDENTS_TEXT = ["name", "character"];
+// A new paragraph would end the isolate.
+const LINE_BREAKS = /[\n\r\x1c-\x1e\x85\u2028\u2029]/g;
 
-function createTranslator(language: Language): Translator {
-  const { isRtl, numberLocale, pluralForm, messages } =
-    LANGUAGE_PACKS[language];
-  // Creating a formatter is slow on Android, so each one is kept.
-  const formatters = new Map<string, Intl.NumberFormat>();
+const isolated = (text: string) => `\u2068${text}\u2069`;
 
-  function spell(value: number, least: number, most: number): string {
-    const key = `${least}-${most}`;
-    const formatter =
-      formatters.get(key) ??
-      new Intl.NumberFormat(numberLocale, {
-        useGrouping: false,
-        minimumFractionDigits: least,
-        maximumFractionDigits: most,
-      });
-    formatters.set(key, formatter);
-    return formatter.format(value);
-  }
+function name(text: string | string[]): string {
+  return typeof text === "string"
+    ? isolated(withoutDirectionControls(text).replace(LINE_BREAKS, " "))
+    : text.map(name).join(" › ");
+}
+
+// Creating a formatter is slow on Android, so each one is kept.
+const formatters = new Map<string, Intl.NumberFormat>();
+
+function spell(locale: string, value: number, least: number, most: number) {
+  const key = `${locale} ${least} ${most}`;
+  const formatter =
+    formatters.get(key) ??
+    new Intl.NumberFormat(locale, {
+      useGrouping: false,
+      minimumFractionDigits: least,
+      maximumFractionDigits: most,
+    });
+  formatters.set(key, formatter);
+  return formatter.format(value);
+}
+
+function createTranslator(language: Language, scale: Scale): Translator {
+  const own = LANGUAGE_PACKS[language];
+  const { isRtl, numberLocale, percentArticle } = own;
 
   const number = (value: number | null) =>
-    value === null ? "" : spell(value, 0, MAX_DECIMALS);
+    value === null ? "" : spell(numberLocale, value, 0, MAX_DECIMALS);
 
   function figure(rounded: Figure): string {
     const decimals = rounded.split(".")[1]?.length ?? 0;
-    return spell(Number(rounded), decimals, decimals);
+    return spell(numberLocale, Number(rounded), decimals, decimals);
   }
 
-  const name = (text: string) =>
-    isRtl || RTL_LETTER.test(text) ? `\u2068${text}\u2069` : text;
   const leftToRight = (text: string) => (isRtl ? `\u2066${text}\u2069` : text);
 
   function fill(
     key: MessageKey,
     params: Params,
-    wrap: (text: string) => string,
+    wrap: (text: string | string[], param: string) => string,
   ): string {
-    const own = messages[key];
-    const message = own ?? LANGUAGE_PACKS.en.messages[key] ?? key;
-    const formOf = own ? pluralForm : LANGUAGE_PACKS.en.pluralForm;
+    const { messages, pluralForm } = own.messages[key]
+      ? own
+      : LANGUAGE_PACKS.en;
+    const message =
+      (scale.lowerIsBetter && messages[`${key}:lower`]) || messages[key] || key;
     const template =
       typeof message === "string"
         ? message
-        : (message[formOf(Number(params.count))] ?? message.other ?? key);
+        : (message[pluralForm(Number(params.count))] ?? message.other ?? key);
     // One pass, with a function: a name such as "{count}" or "$&" stays as typed.
     return template.replace(/\{(\w+)\}/g, (placeholder, param: string) => {
       const value = params[param] ?? placeholder;
-      return typeof value === "number" ? number(value) : wrap(value);
+      return typeof value === "number" ? number(value) : wrap(value, param);
     });
   }
 
+  function inSentence(text: string | string[], param: string): string {
+    if (typeof text !== "string" || STUDENTS_TEXT.includes(param)) {
+      return name(text);
+    }
+    return isRtl ? isolated(text) : text;
+  }
+
   const plain: Translator["plain"] = (key, params = {}) =>
-    fill(key, params, (text) => text);
+    fill(key, params, String);
+  const percent = (value: number) =>
+    leftToRight(plain("format.percent", { value }));
+  const outOf = (grade: string, maxScore: number) =>
+    scale.lowerIsBetter
+      ? grade
+      : leftToRight(`${grade}\u00a0/\u00a0${number(maxScore)}`);
 
   return {
     language,
     isRtl,
-    t: (key, params = {}) => fill(key, params, name),
+    scale,
+    t: (key, params = {}) => fill(key, params, inSentence),
     plain,
     number,
     figure,
     average: (average) =>
-      average ? figure(roundAverage(average)) : NO_AVERAGE,
+      average ? figure(averageFigure(average, scale)) : NO_AVERAGE,
+    needed(needed, maxScore = scale.max) {
+      const rounded = neededFigure(needed, scale, maxScore);
+      return rounded && outOf(figure(rounded), maxScore);
+    },
     signed: (gap) =>
       leftToRight(
         gap.startsWith("-")
           ? `−${figure(gap.slice(1) as Figure)}`
           : `+${figure(gap)}`,
       ),
-    percent: (value) => leftToRight(plain("format.percent", { value })),
-    outOf: (mark, maxScore) =>
-      leftToRight(`${mark}\u00a0/\u00a0${number(maxScore)}`),
+    percent,
+    thePercent: (value) => (percentArticle?.(value) ?? "") + percent(value),
+    outOf,
     name,
   };
 }
 
-const translators: Partial<Record<Language, Translator>> = {};
+const translators = new Map<string, Translator>();
 
-export function translatorFor(language: Language): Translator {
-  return (translators[language] ??= createTranslator(language));
+/** The same object for the same language and scale, so that nothing redraws for it. */
+export function translatorFor(
+  language: Language,
+  scale = DEFAULT_SCALE,
+): Translator {
+  const key = `${language} ${scale.max} ${scale.lowerIsBetter}`;
+  const translator = translators.get(key) ?? createTranslator(language, scale);
+  translators.set(key, translator);
+  return translator;
 }

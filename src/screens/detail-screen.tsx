@@ -1,7 +1,8 @@
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import { SubjectView } from "@/components/assessments";
+import { NodeCard } from "@/components/results";
 import { EditBranchButton, GroupView } from "@/components/tree";
-import { resultAt } from "@/engine";
+import { branchesAlong } from "@/engine";
 import { useEvaluation } from "@/hooks/use-evaluation";
 import { useLeaveWhenGone } from "@/hooks/use-leave-when-gone";
 import type { ResultsRoutes } from "@/types/navigation";
@@ -12,19 +13,26 @@ export function DetailScreen({
   navigation,
 }: NativeStackScreenProps<ResultsRoutes, "Period" | "Unit" | "Subject">) {
   const { path } = route.params;
-  const result = resultAt(useEvaluation(), path);
+  const evaluation = useEvaluation();
+  const along = branchesAlong(evaluation, path);
+  const result = along[path.length - 1];
   useLeaveWhenGone(!result);
-  if (!result || result.node.kind === "year") return null;
+  if (!result) return null;
 
   const { node } = result;
-  const shared = { result, path, onBack: navigation.goBack };
+  const groups = along
+    .map((each) => each.node)
+    .filter((each) => each.kind !== "subject");
+  const parent = groups[path.length - 2] ?? evaluation.profile;
+  const shared = {
+    path,
+    onBack: navigation.goBack,
+    action: <EditBranchButton branch={node} parent={parent} path={path} />,
+    card: <NodeCard result={result} path={path} />,
+  };
   return node.kind === "subject" ? (
     <SubjectView subject={node} {...shared} />
   ) : (
-    <GroupView
-      group={node}
-      action={<EditBranchButton branch={node} path={path} />}
-      {...shared}
-    />
+    <GroupView group={node} result={result} {...shared} />
   );
 }

@@ -1,16 +1,31 @@
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
-import { MarkRow } from "@/components/assessments";
-import { BandTable, ExamCard, PaperEditor } from "@/components/exam";
-import { ResultList } from "@/components/results";
-import { Button, EmptyState, Heading, Screen } from "@/components/ui";
-import { evaluateExam, hasExam } from "@/engine";
-import { clearImagined } from "@/gradebook";
+import { ItemRow } from "@/components/assessments";
+import {
+  BandTable,
+  DiplomaPicker,
+  EmptyExamButton,
+  ExamCard,
+  ExamItemEditor,
+  ExamStrip,
+} from "@/components/exam";
+import {
+  ListHeading,
+  ResultList,
+  type ListHeadingProps,
+} from "@/components/results";
+import { Button, EmptyState, Screen, TextButton } from "@/components/ui";
+import { evaluateExam, hasExam, hasOwnList } from "@/engine";
+import { clearImagined, takeDiploma } from "@/gradebook";
 import { useEditor } from "@/hooks/use-editor";
 import { useEvaluation } from "@/hooks/use-evaluation";
 import { useLeaveWhenGone } from "@/hooks/use-leave-when-gone";
 import { useEditProfile } from "@/hooks/use-profile";
 import { useTranslator } from "@/hooks/use-translator";
+import { newId } from "@/services/new-id";
+import type { ExamList, GradedItem } from "@/types/gradebook";
 import type { ResultsRoutes } from "@/types/navigation";
+
+type Item = ListHeadingProps | { list: ExamList; graded: GradedItem };
 
 export function ExamScreen({
   navigation,
@@ -19,38 +34,80 @@ export function ExamScreen({
   const evaluation = useEvaluation();
   const editProfile = useEditProfile();
   const { profile } = evaluation;
-  const editor = useEditor(profile.papers, "paper");
+  const editors = {
+    papers: useEditor(profile.papers, "paper"),
+    continuous: useEditor(profile.continuous, "continuous"),
+  };
   const exam = evaluateExam(evaluation);
   useLeaveWhenGone(!hasExam(profile));
+
+  const section = (list: ExamList, heading: ListHeadingProps): Item[] =>
+    profile[list].length > 0
+      ? [heading, ...profile[list].map((graded) => ({ list, graded }))]
+      : [];
+  const items = [
+    ...section("papers", { title: t("list.paper") }),
+    ...section("continuous", { title: t("list.continuous") }),
+  ];
 
   return (
     <Screen
       title={t("exam.title")}
       onBack={navigation.goBack}
-      footer={<Button icon="add" label={t("add.paper")} onPress={editor.add} />}
+      footer={
+        <Button
+          icon="add"
+          label={t("add.paper")}
+          onPress={editors.papers.add}
+        />
+      }
     >
       <ResultList
         card={<ExamCard exam={exam} />}
-        items={profile.papers}
-        keyOf={({ id }) => id}
-        renderItem={({ item }) => (
-          <MarkRow
-            mark={item}
-            detail={t("weight.subject", { weight: item.weight })}
-            onPress={() => editor.edit(item)}
-            onClearImagined={(id) => void editProfile(clearImagined(id))}
-          />
-        )}
+        pinned={<ExamStrip exam={exam} />}
+        items={items}
+        keyOf={(item) => ("title" in item ? item.title : item.graded.id)}
+        isAddedHere={(item) => "graded" in item}
+        renderItem={({ item }) =>
+          "title" in item ? (
+            <ListHeading {...item} />
+          ) : (
+            <ItemRow
+              item={item.graded}
+              detail={t("weight.subject", { weight: item.graded.weight })}
+              onPress={() => editors[item.list].edit(item.graded)}
+              onClearImagined={(id) => void editProfile(clearImagined(id))}
+            />
+          )
+        }
         empty={
           <EmptyState title={t("empty.paper")} hint={t("emptyHint.paper")} />
         }
+        closing={
+          <>
+            <TextButton
+              icon="add"
+              label={t(
+                hasOwnList(profile) ? "add.continuous" : "exam.startOwnList",
+              )}
+              onPress={editors.continuous.add}
+            />
+            {items.length > 0 && <EmptyExamButton />}
+          </>
+        }
       >
+        <DiplomaPicker
+          profile={profile}
+          onPick={(diploma) => void editProfile(takeDiploma(diploma, newId))}
+        />
         <BandTable exam={exam} />
-        <Heading title={t("list.paper")} />
       </ResultList>
-      {editor.target && (
-        <PaperEditor {...editor.target} onClose={editor.close} />
-      )}
+      {(["papers", "continuous"] as const).map((list) => {
+        const { session } = editors[list];
+        return (
+          session && <ExamItemEditor key={list} list={list} session={session} />
+        );
+      })}
     </Screen>
   );
 }

@@ -1,35 +1,49 @@
-import { View } from "react-native";
+import { ExamSummary } from "@/components/exam";
 import { PriorityRow, YearOutlook } from "@/components/priorities";
-import { ResultList } from "@/components/results";
-import { EmptyState, Heading, Screen } from "@/components/ui";
-import { rankPriorities } from "@/engine";
+import {
+  ListHeading,
+  ResultList,
+  type ListHeadingProps,
+} from "@/components/results";
+import { EmptyState, Screen } from "@/components/ui";
+import { hasExam, rankPriorities, type Priority } from "@/engine";
 import { useEvaluation } from "@/hooks/use-evaluation";
 import { useTranslator } from "@/hooks/use-translator";
+
+const section = (heading: ListHeadingProps, rows: Priority[]) =>
+  rows.length > 0 ? [heading, ...rows] : [];
 
 export function PrioritiesScreen() {
   const { t } = useTranslator();
   const evaluation = useEvaluation();
-  const { type, scale } = evaluation.profile;
   const { ahead, finished } = rankPriorities(evaluation);
+  const isExam = hasExam(evaluation.profile);
   const items = [
-    ...(ahead.length > 0 ? [t("priorities.ahead"), ...ahead] : []),
-    ...(finished.length > 0 ? [t("priorities.finished"), ...finished] : []),
+    ...section({ title: t("priorities.ahead") }, ahead),
+    ...section(
+      {
+        title: t(isExam ? "priorities.finishedInTerms" : "priorities.finished"),
+        note: t("note.addToCome"),
+      },
+      finished,
+    ),
   ];
   return (
     <Screen title={t("tab.Priorities")}>
       <ResultList
-        card={<YearOutlook />}
-        items={items}
-        keyOf={(item) =>
-          typeof item === "string" ? item : item.result.node.id
+        card={
+          <>
+            <ExamSummary />
+            <YearOutlook />
+          </>
         }
+        items={items}
+        keyOf={(item) => ("title" in item ? item.title : item.result.node.id)}
         renderItem={({ item }) =>
-          typeof item === "string" ? (
-            <View className="px-4 pt-4">
-              <Heading title={item} />
-            </View>
+          "title" in item ? (
+            <ListHeading {...item} />
           ) : (
-            <PriorityRow {...item} type={type} scale={scale} />
+            <PriorityRow priority={item} evaluation={evaluation} />
           )
         }
         empty={

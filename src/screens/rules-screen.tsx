@@ -1,17 +1,38 @@
 import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import { useEffect } from "react";
 import { View } from "react-native";
-import { CompensationRules, ExamRules, MarkRules } from "@/components/rules";
-import { AppText, Button, FormScroll, Note, Screen } from "@/components/ui";
+import {
+  CompensationRules,
+  DraftResult,
+  ExamRules,
+  ScaleRules,
+  ThresholdRules,
+} from "@/components/rules";
+import {
+  AppText,
+  Button,
+  FormScroll,
+  Note,
+  Screen,
+  Section,
+} from "@/components/ui";
 import { useProfile } from "@/hooks/use-profile";
-import { useRulesForm } from "@/hooks/use-rules-form";
-import { useTranslator } from "@/hooks/use-translator";
+import { useDraftTranslator, useRulesForm } from "@/hooks/use-rules-form";
+import { TranslatorContext, useTranslator } from "@/hooks/use-translator";
 import { clearNotice, showNotice } from "@/stores/toast-store";
 import type { TabRoutes } from "@/types/navigation";
 
-export function RulesScreen({
-  navigation,
-}: BottomTabScreenProps<TabRoutes, "Rules">) {
+type RulesScreenProps = BottomTabScreenProps<TabRoutes, "Rules">;
+
+export function RulesScreen(props: RulesScreenProps) {
+  return (
+    <TranslatorContext value={useDraftTranslator()}>
+      <RulesEditor {...props} />
+    </TranslatorContext>
+  );
+}
+
+function RulesEditor({ navigation }: RulesScreenProps) {
   const { name, type } = useProfile();
   const { t } = useTranslator();
   const form = useRulesForm();
@@ -38,6 +59,7 @@ export function RulesScreen({
               {t(form.isValid ? "rules.unsaved" : "rules.invalid")}
             </AppText>
           )}
+          {isDirty && form.drafted && <DraftResult profile={form.drafted} />}
           <View className="flex-row flex-wrap gap-2">
             {isDirty && (
               <Button
@@ -60,7 +82,10 @@ export function RulesScreen({
       <FormScroll>
         <Note text={t("rules.for", { name })} />
         {type === "secondary" && <ExamRules form={form} />}
-        <MarkRules form={form} />
+        <Section title={t("rules.grades")}>
+          <ScaleRules form={form} />
+          <ThresholdRules form={form} />
+        </Section>
         <CompensationRules form={form} />
       </FormScroll>
     </Screen>

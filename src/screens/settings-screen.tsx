@@ -1,4 +1,6 @@
+import Constants from "expo-constants";
 import { useState } from "react";
+import { BackupSection, UnreadProfiles } from "@/components/backup";
 import {
   ClearImagined,
   LanguagePicker,
@@ -6,10 +8,10 @@ import {
   ProfileList,
 } from "@/components/settings";
 import {
+  AppText,
   Banner,
   Button,
   FormScroll,
-  Note,
   Screen,
   Section,
 } from "@/components/ui";
@@ -25,6 +27,7 @@ export function SettingsScreen() {
         <Banner message={t("disclaimer")} />
         <Section title={t("settings.profiles")}>
           <ProfileList onEdit={(profile) => setEditing({ profile })} />
+          <UnreadProfiles />
           <Button
             variant="secondary"
             icon="add"
@@ -32,11 +35,16 @@ export function SettingsScreen() {
             onPress={() => setEditing({})}
           />
         </Section>
-        <LanguagePicker />
-        <ClearImagined />
-        <Section title={t("settings.data")}>
-          <Note text={t("settings.privacy")} />
+        <Section title={t("settings.language")}>
+          <LanguagePicker />
         </Section>
+        <ClearImagined />
+        <BackupSection />
+        <AppText centred variant="caption" colour="muted">
+          {t("settings.version", {
+            version: Constants.expoConfig?.version ?? "",
+          })}
+        </AppText>
       </FormScroll>
       {editing && (
         <ProfileEditor {...editing} onClose={() => setEditing(null)} />

@@ -2,9 +2,16 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { LoadProblems } from "@/components/feedback";
 import { LanguagePicker, ProfileFields } from "@/components/settings";
-import { AppText, Button, FormScroll, Screen } from "@/components/ui";
+import {
+  AppText,
+  Button,
+  FormScroll,
+  Screen,
+  TextButton,
+} from "@/components/ui";
 import { useProfileForm } from "@/hooks/use-profile-form";
 import { useTranslator } from "@/hooks/use-translator";
+import { openBackup } from "@/stores/backup-store";
 
 export function WelcomeScreen() {
   const { t } = useTranslator();
@@ -22,11 +29,15 @@ export function WelcomeScreen() {
         </View>
       }
     >
-      <FormScroll>
+      <FormScroll showsMore>
         <LoadProblems />
-        <AppText colour="muted">{t("welcome.pitch")}</AppText>
         <LanguagePicker />
         <ProfileFields form={form} isNew />
+        <TextButton
+          icon="folder-open-outline"
+          label={t("backup.restore")}
+          onPress={() => void openBackup()}
+        />
       </FormScroll>
     </Screen>
   );

@@ -1,24 +1,33 @@
-import { ExamLink } from "@/components/exam";
+import { ExamSummary } from "@/components/exam";
 import { LoadProblems } from "@/components/feedback";
+import { NodeCard } from "@/components/results";
+import { TargetButton } from "@/components/rules";
 import { ProfileSwitcher } from "@/components/settings";
-import { GroupView } from "@/components/tree";
-
+import { GroupView, NextPeriod } from "@/components/tree";
 import { useEvaluation } from "@/hooks/use-evaluation";
 
 const YEAR_PATH: string[] = [];
 
 export function YearScreen() {
-  const { profile, year } = useEvaluation();
+  const { profile, year, yearly } = useEvaluation();
   return (
     <GroupView
       key={profile.id}
       group={profile}
       result={year}
       path={YEAR_PATH}
+      yearly={yearly}
       action={<ProfileSwitcher />}
-      notice={<LoadProblems />}
-    >
-      <ExamLink />
-    </GroupView>
+      card={
+        <>
+          <LoadProblems />
+          <NodeCard result={year} path={YEAR_PATH}>
+            <NextPeriod />
+            <TargetButton />
+          </NodeCard>
+          <ExamSummary />
+        </>
+      }
+    />
   );
 }

@@ -2,7 +2,7 @@ import { useRef } from "react";
 import { useTranslator } from "@/hooks/use-translator";
 import { spellDay } from "@/i18n";
 import type { Assessment, WeightMode } from "@/types/gradebook";
-import { MarkRow } from "./mark-row";
+import { ItemRow } from "./item-row";
 import { SwipeToDelete } from "./swipe-to-delete";
 
 interface AssessmentRowProps {
@@ -23,11 +23,14 @@ export function AssessmentRow({
   const { t, percent, language } = useTranslator();
   // A swipe with a mouse also ends in a press.
   const isDragging = useRef(false);
-  const { weight, date } = assessment;
-  const weighting =
+  const { weight, date, minimum } = assessment;
+  const details = [
     weightMode === "percent"
       ? percent(weight)
-      : t("weight.subject", { weight });
+      : t("weight.subject", { weight }),
+    minimum !== null && t("grade.minimum", { minimum }),
+    date && spellDay(date, language),
+  ];
   return (
     <SwipeToDelete
       onDelete={() => onDelete(assessment)}
@@ -35,9 +38,9 @@ export function AssessmentRow({
         isDragging.current = dragging;
       }}
     >
-      <MarkRow
-        mark={assessment}
-        detail={date ? `${weighting} · ${spellDay(date, language)}` : weighting}
+      <ItemRow
+        item={assessment}
+        detail={details.filter(Boolean).join(" · ")}
         onPress={() => {
           if (!isDragging.current) onEdit(assessment);
         }}

@@ -1,3 +1,3 @@
-export { MarkEditor } from "./mark-editor";
-export { MarkRow } from "./mark-row";
+export { ItemEditor } from "./item-editor";
+export { ItemRow } from "./item-row";
 export { SubjectView } from "./subject-view";

@@ -52,7 +52,12 @@ export function ItemEditor({
     unambiguous(number(grade ?? null), maxScore);
   const hasMaximum = !scale.lowerIsBetter;
 
-  const order: (keyof ItemDraft)[] = ["realGrade", "imaginedGrade", "name", "weight"];
+  const order: (keyof ItemDraft)[] = [
+    "realGrade",
+    "imaginedGrade",
+    "name",
+    "weight",
+  ];
   const form = useForm({
     initial: {
       realGrade: spell(item?.realGrade),
@@ -65,7 +70,8 @@ export function ItemEditor({
     },
     order: hasMaximum ? [...order, "maxScore"] : order,
     read: (draft) => readItemDraft(draft, scale),
-    save: (fields, typed) => editProfile(putItem(place, { id, ...fields }, typed)),
+    save: (fields, typed) =>
+      editProfile(putItem(place, { id, ...fields }, typed)),
     onSaved: session.close,
   });
   const { draft } = form;
@@ -84,7 +90,11 @@ export function ItemEditor({
       removal={removal}
     >
       <FormTop>
-        <Ladder rungs={ladder.rungs} maxScore={ladder.maxScore} onTry={tryGrade} />
+        <Ladder
+          rungs={ladder.rungs}
+          maxScore={ladder.maxScore}
+          onTry={tryGrade}
+        />
         <FieldPair>
           <TextField
             isNumber
@@ -100,7 +110,11 @@ export function ItemEditor({
             {...form.field("imaginedGrade")}
           />
         </FieldPair>
-        <GradeSlider grade={ladder.grade} maxScore={ladder.maxScore} onChange={tryGrade} />
+        <GradeSlider
+          grade={ladder.grade}
+          maxScore={ladder.maxScore}
+          onChange={tryGrade}
+        />
       </FormTop>
       <TextField label={t("field.name")} {...form.field("name")} />
       <FieldPair>
@@ -110,7 +124,11 @@ export function ItemEditor({
           {...form.field("weight")}
         />
         {hasMaximum && (
-          <TextField isNumber label={t("field.maxScore")} {...form.field("maxScore")} />
+          <TextField
+            isNumber
+            label={t("field.maxScore")}
+            {...form.field("maxScore")}
+          />
         )}
       </FieldPair>
       {kind === "assessment" && (

@@ -1,12 +1,9 @@
-import { NodeCard, ResultList } from "@/components/results";
-import { EditBranchButton } from "@/components/tree";
-import { Button, EmptyState, Heading, Screen } from "@/components/ui";
-import type { NodeResult } from "@/engine";
+import type { ReactNode } from "react";
+import { ResultList } from "@/components/results";
+import { Button, EmptyState, Screen } from "@/components/ui";
 import {
   addMissingPercent,
   clearImagined,
-  putAssessment,
-  setWeightMode,
   suggestedName,
   suggestedWeight,
 } from "@/gradebook";
@@ -14,31 +11,33 @@ import { useEditor } from "@/hooks/use-editor";
 import { useEditProfile, useProfile } from "@/hooks/use-profile";
 import { useTranslator } from "@/hooks/use-translator";
 import { newId } from "@/services/new-id";
-import { deleteWithUndo, writePendingDeletions } from "@/stores/undo-store";
+import { deleteWithUndo } from "@/stores/undo-store";
 import type { Assessment, NodePath, Subject } from "@/types/gradebook";
 import { AssessmentRow } from "./assessment-row";
-import { MarkEditor } from "./mark-editor";
+import { ItemEditor } from "./item-editor";
 import { WeightModePanel } from "./weight-mode-panel";
 
 interface SubjectViewProps {
   subject: Subject;
-  result: NodeResult;
+  card: ReactNode;
   path: NodePath;
   onBack: () => void;
+  action: ReactNode;
 }
 
 export function SubjectView({
   subject,
-  result,
+  card,
   path,
   onBack,
+  action,
 }: SubjectViewProps) {
   const { id: profileId } = useProfile();
   const editProfile = useEditProfile();
   const { t, plain } = useTranslator();
   const { assessments, weightMode } = subject;
-  const { target, add, edit, close } = useEditor(assessments, "assessment");
-  const edited = target?.item;
+  const { session, add, edit } = useEditor(assessments, "assessment");
+  const edited = session?.item;
   const nextName = suggestedName(assessments, (position) =>
     plain("default.assessment", { position }),
   );
@@ -46,23 +45,18 @@ export function SubjectView({
     deleteWithUndo(profileId, path, assessment);
   const clear = (id: string) => void editProfile(clearImagined(id));
 
-  function addMissing(): void {
-    // What is missing must be worked out on the rows that the student sees.
-    void writePendingDeletions();
-    void editProfile(addMissingPercent(path, newId(), nextName));
-  }
-
   return (
     <Screen
       title={subject.name}
       onBack={onBack}
-      action={<EditBranchButton branch={subject} path={path} />}
+      action={action}
       footer={<Button icon="add" label={t("add.assessment")} onPress={add} />}
     >
       <ResultList
-        card={<NodeCard result={result} path={path} />}
+        card={card}
         items={assessments}
         keyOf={({ id }) => id}
+        isAddedHere={() => true}
         renderItem={({ item }) => (
           <AssessmentRow
             assessment={item}
@@ -78,33 +72,29 @@ export function SubjectView({
             hint={t("emptyHint.assessment")}
           />
         }
-      >
-        <Heading title={t("list.assessment")} />
-        <WeightModePanel
-          mode={weightMode}
-          percentTotal={result.percentTotal}
-          onModeChange={(mode) => void editProfile(setWeightMode(path, mode))}
-          onAddMissing={addMissing}
-        />
-      </ResultList>
-      {target && (
-        <MarkEditor
+        closing={
+          <WeightModePanel
+            subject={subject}
+            path={path}
+            addMissing={() => addMissingPercent(path, newId(), nextName)}
+          />
+        }
+      />
+      {session && (
+        <ItemEditor
           kind="assessment"
-          mark={edited}
+          place={path}
+          session={session}
           suggested={{ name: nextName, weight: suggestedWeight(subject) }}
           isPercent={weightMode === "percent"}
-          save={(fields) =>
-            editProfile(putAssessment(path, { id: target.id, ...fields }))
-          }
           removal={
             edited && {
               onRemove: () => {
-                close();
+                session.close();
                 remove(edited);
               },
             }
           }
-          onClose={close}
         />
       )}
     </Screen>

@@ -1,50 +1,69 @@
 import { Banner, Segmented } from "@/components/ui";
-import { missingPercent } from "@/engine";
+import {
+  percentWarning,
+  setWeightMode,
+  weighInProportion,
+  type ProfileEdit,
+} from "@/gradebook";
+import { useEditProfile } from "@/hooks/use-profile";
 import { useTranslator } from "@/hooks/use-translator";
-import type { WeightMode } from "@/types/gradebook";
+import { writePendingDeletions } from "@/stores/undo-store";
+import type { NodePath, Subject, WeightMode } from "@/types/gradebook";
 
 interface WeightModePanelProps {
-  mode: WeightMode;
-  /** The weights' total, when it should be 100 and is not. */
-  percentTotal: number | null;
-  onModeChange: (mode: WeightMode) => void;
-  onAddMissing: () => void;
+  subject: Subject;
+  path: NodePath;
+  addMissing: () => ProfileEdit;
 }
 
 export function WeightModePanel({
-  mode,
-  percentTotal,
-  onModeChange,
-  onAddMissing,
+  subject,
+  path,
+  addMissing,
 }: WeightModePanelProps) {
-  const { t, percent } = useTranslator();
-  const missing = missingPercent(percentTotal ?? 100);
+  const { t, percent, thePercent } = useTranslator();
+  const editProfile = useEditProfile();
+  const warning = percentWarning(subject);
+
+  const mend = (label: string, edit: () => ProfileEdit) => ({
+    label,
+    onPress() {
+      // The weights must be worked out on the rows that the student sees.
+      void writePendingDeletions();
+      void editProfile(edit());
+    },
+  });
+
+  let action;
+  if (warning?.proportions) {
+    const shares = warning.proportions.map(percent).join(" · ");
+    action = mend(t("mode.useProportions", { shares }), () =>
+      weighInProportion(path),
+    );
+  } else if (warning?.missing) {
+    const missing = percent(warning.missing);
+    action = mend(t("mode.addMissing", { missing }), addMissing);
+  }
+
   return (
     <>
-      <Segmented
+      <Segmented<WeightMode>
         label={t("mode.label")}
-        value={mode}
-        onChange={onModeChange}
+        value={subject.weightMode}
+        onChange={(mode) => void editProfile(setWeightMode(path, mode))}
         options={[
           { value: "coef", label: t("mode.coef") },
           { value: "percent", label: t("mode.percent") },
         ]}
       />
-      {percentTotal !== null && (
+      {warning && (
         <Banner
           isWarning
-          message={t("mode.warning", {
-            total: percent(percentTotal),
-            full: percent(100),
+          message={t(warning.missing ? "mode.warningToCome" : "mode.warning", {
+            total: thePercent(warning.total),
+            full: thePercent(100),
           })}
-          action={
-            missing > 0
-              ? {
-                  label: t("mode.addMissing", { missing: percent(missing) }),
-                  onPress: onAddMissing,
-                }
-              : undefined
-          }
+          action={action}
         />
       )}
     </>

@@ -1,67 +1,77 @@
 import { View } from "react-native";
-import { AppText, Note, Section } from "@/components/ui";
-import {
-  bandStart,
-  roundNeeded,
-  type BandResult,
-  type ExamResult,
-} from "@/engine";
+import { AppText, Heading, Note } from "@/components/ui";
+import type { BandResult, ExamResult } from "@/engine";
 import { useProfile } from "@/hooks/use-profile";
 import { useTranslator } from "@/hooks/use-translator";
-import { markOnLast } from "@/i18n";
+import { bandLabel, bandOnLast, finalFloorNote } from "@/i18n";
+
+const COLOUR_BY_VERDICT = {
+  open: "ink",
+  secured: "pass",
+  reached: "pass",
+  unreachable: "muted",
+  missed: "muted",
+} as const;
 
 function BandRow({ exam, band }: { exam: ExamResult; band: BandResult }) {
-  const { scale } = useProfile();
   const translator = useTranslator();
-  const { t, figure } = translator;
-  const { outlook, needed, reached } = band;
-  const open = outlook === "open" ? needed : null;
-  const isWon = outlook === "secured" || (outlook === "final" && reached);
-  const settled = outlook === "secured" ? "exam.secured" : "exam.reached";
-  const lost = outlook === "final" ? "exam.missed" : "exam.unreachable";
+  const { t } = translator;
+  const { verdict, from } = band;
+  const notes = bandOnLast(translator, band, exam);
+  if (verdict !== "open" && exam.areTermsOpen) notes.push(t("exam.ifHeld"));
   return (
-    <View role="listitem" className="border-b border-line py-2">
+    <View role="listitem" className="border-b border-line py-1.5">
       <View className="flex-row items-center justify-between gap-4">
         <AppText variant="small" className="flex-1">
-          {t("exam.band", {
-            label: t(`band.${band.band}`),
-            from: bandStart(band),
-          })}
+          {t("exam.band", { label: bandLabel(translator, band), from })}
         </AppText>
         <AppText
           variant="label"
-          colour={open ? "ink" : isWon ? "pass" : "muted"}
-          className="max-w-[50%]"
+          colour={COLOUR_BY_VERDICT[verdict]}
+          className="max-w-[55%]"
         >
-          {open
-            ? t("exam.needs", { needed: figure(roundNeeded(open)) })
-            : t(isWon ? settled : lost)}
+          {verdict === "open"
+            ? t("exam.needs", { needed: translator.needed(band.needed) ?? "" })
+            : t(`exam.${verdict}`)}
         </AppText>
       </View>
-      {open &&
-        exam.overall.onlyLeft?.maxScore !== scale &&
-        markOnLast(translator, open, exam.overall, scale).map((text) => (
-          <Note key={text} text={text} />
-        ))}
+      {notes.map((text) => (
+        <AppText
+          key={text}
+          variant="caption"
+          colour="muted"
+          className="self-end"
+        >
+          {text}
+        </AppText>
+      ))}
     </View>
   );
 }
 
-/** What each honours band needs on the papers that are left. */
+/** What each band needs on all that is left. */
 export function BandTable({ exam }: { exam: ExamResult }) {
-  const { t } = useTranslator();
-  const { passThreshold } = useProfile().rules;
+  const translator = useTranslator();
+  const profile = useProfile();
+  const { t } = translator;
+  const { scoredOn, holdsTerms, bands } = exam;
+  const notes = finalFloorNote(translator, exam, profile);
+  if (scoredOn !== "nothing") {
+    notes.unshift(
+      t(holdsTerms ? "exam.left.papersIfHeld" : `exam.left.${scoredOn}`),
+    );
+  }
   return (
-    <Section title={t("exam.bands")}>
-      <Note text={t(`exam.left.${exam.scoredOn}`)} />
-      {exam.bands.some((band) => bandStart(band) < passThreshold) && (
-        <Note text={t("exam.needsPass", { limit: passThreshold })} />
-      )}
+    <View className="pt-2">
+      <Heading title={t(bands.length > 1 ? "exam.bands" : "exam.toPass")} />
+      {notes.map((text) => (
+        <Note key={text} text={text} />
+      ))}
       <View role="list">
-        {exam.bands.map((band) => (
-          <BandRow key={band.band} exam={exam} band={band} />
+        {bands.map((band) => (
+          <BandRow key={band.place} exam={exam} band={band} />
         ))}
       </View>
-    </Section>
+    </View>
   );
 }

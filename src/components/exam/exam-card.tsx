@@ -1,60 +1,56 @@
 import { View } from "react-native";
-import { ResultCard } from "@/components/results";
+import { ResultCard, examStanding } from "@/components/results";
 import { AppText, Note } from "@/components/ui";
-import { bandStart, evaluateExam, type Exact, type ExamResult } from "@/engine";
+import {
+  evaluateExam,
+  hasOwnList,
+  sharesByCoefficient,
+  type ExamResult,
+} from "@/engine";
 import { useRealEvaluation } from "@/hooks/use-evaluation";
 import { useProfile } from "@/hooks/use-profile";
 import { useTranslator } from "@/hooks/use-translator";
-import { whyExam } from "@/i18n";
-
-function Side({ label, average }: { label: string; average: Exact | null }) {
-  const translator = useTranslator();
-  return (
-    <View className="flex-row items-center gap-2">
-      <View className="flex-1">
-        <Note text={label} />
-      </View>
-      <AppText variant="strong">{translator.average(average)}</AppText>
-    </View>
-  );
-}
+import { bandLabel, honoursOf, whyExam } from "@/i18n";
 
 export function ExamCard({ exam }: { exam: ExamResult }) {
   const profile = useProfile();
   const translator = useTranslator();
-  const { t, percent } = translator;
-  const real = evaluateExam(useRealEvaluation());
-  const { overall, status, provisional, honours } = exam;
-  const { ccWeightPct, finalWeightPct } = profile.rules;
+  const { t, percent, average } = translator;
+  const real = useRealEvaluation(exam.overall.simulated);
+  const honours = honoursOf(exam);
+  const share = (weight: number) =>
+    sharesByCoefficient(profile)
+      ? t("exam.shareByCoefficient", { weight })
+      : percent(weight);
   return (
     <ResultCard
-      standing={{
-        level: "exam",
-        status,
-        provisional,
-        simulated: overall.simulated,
-      }}
-      average={overall.average}
-      realAverage={real.overall.average}
-      why={whyExam(translator, exam, profile)}
+      standing={examStanding(exam)}
+      average={exam.overall.average}
+      realAverage={real && evaluateExam(real).overall.average}
+      notes={[whyExam(translator, exam, profile)]}
     >
       {honours && (
         <AppText variant="strong">
           {t("exam.honours", {
-            label: t(`band.${honours.band}`),
-            from: bandStart(honours),
+            label: bandLabel(translator, honours),
+            from: honours.from,
           })}
         </AppText>
       )}
-      <View className="gap-1 border-t border-line pt-2">
-        <Side
-          label={t("exam.continuous", { share: percent(ccWeightPct) })}
-          average={exam.continuous}
-        />
-        <Side
-          label={t("exam.final", { share: percent(finalWeightPct) })}
-          average={exam.final}
-        />
+      <View className="mt-1 border-t border-line pt-2">
+        {(["continuous", "final"] as const).map((side) => (
+          <View key={side} className="flex-row items-center gap-2">
+            <View className="flex-1">
+              <Note
+                text={t(`exam.${side}`, { share: share(exam[side].weight) })}
+              />
+            </View>
+            <AppText variant="label">
+              {average(exam[side].tally.average)}
+            </AppText>
+          </View>
+        ))}
+        {hasOwnList(profile) && <Note text={t("exam.termsDoNotCount")} />}
       </View>
     </ResultCard>
   );

@@ -1,6 +1,11 @@
 import { useNavigation, type NavigationProp } from "@react-navigation/native";
 import { View } from "react-native";
-import { AverageFigure, NeededLines, StatusLine, examStanding } from "@/components/results";
+import {
+  AverageFigure,
+  NeededLines,
+  StatusLine,
+  examStanding,
+} from "@/components/results";
 import { AppText, Icon, Tappable } from "@/components/ui";
 import { evaluateExam, hasExam, type ExamResult } from "@/engine";
 import { useEvaluation } from "@/hooks/use-evaluation";
@@ -11,7 +16,11 @@ import type { ResultsRoutes } from "@/types/navigation";
 function BandName({ exam }: { exam: ExamResult }) {
   const translator = useTranslator();
   const honours = honoursOf(exam);
-  return honours && <AppText variant="label">{bandLabel(translator, honours)}</AppText>;
+  return (
+    honours && (
+      <AppText variant="label">{bandLabel(translator, honours)}</AppText>
+    )
+  );
 }
 
 /** The exam's result in one line, to stay in view above its papers. */

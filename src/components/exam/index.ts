@@ -1,4 +1,6 @@
 export { BandTable } from "./band-table";
+export { DiplomaPicker } from "./diploma-picker";
+export { EmptyExamButton } from "./empty-exam-button";
 export { ExamCard } from "./exam-card";
-export { ExamLink } from "./exam-link";
-export { PaperEditor } from "./paper-editor";
+export { ExamItemEditor } from "./exam-item-editor";
+export { ExamStrip, ExamSummary } from "./exam-summary";

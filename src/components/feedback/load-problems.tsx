@@ -1,20 +1,41 @@
 import { Banner } from "@/components/ui";
+import { changeSettings } from "@/gradebook";
 import { useTranslator } from "@/hooks/use-translator";
-import { dismissLoadProblem, useSnapshotStore } from "@/stores/snapshot-store";
+import {
+  commit,
+  dismissLoadProblem,
+  useSnapshotStore,
+} from "@/stores/snapshot-store";
 
-/** Says what could not be read at launch. */
+/** Says what could not be read at launch. An unread profile is told of once, and then waits in Settings. */
 export function LoadProblems() {
   const { t } = useTranslator();
   const problems = useSnapshotStore((state) => state.problems);
-  return problems.map((problem) => (
+  const unread = useSnapshotStore((state) => state.unread);
+  const reported = useSnapshotStore(
+    ({ saved }) => saved.settings.reportedUnread,
+  );
+  const banners = [
+    ...problems.map((problem) => ({
+      key: problem,
+      message: t(`load.${problem}`),
+      onPress: () => dismissLoadProblem(problem),
+    })),
+    ...unread
+      .filter(({ id }) => !reported.includes(id))
+      .map(({ id, name, cause }) => ({
+        key: id,
+        message: t(`load.${cause}`, { name: name ?? t("unread.unnamed") }),
+        onPress: () =>
+          void commit(changeSettings({ reportedUnread: [...reported, id] })),
+      })),
+  ];
+  return banners.map(({ key, message, onPress }) => (
     <Banner
-      key={problem}
+      key={key}
       isWarning
-      message={t(`load.${problem}`)}
-      action={{
-        label: t("action.gotIt"),
-        onPress: () => dismissLoadProblem(problem),
-      }}
+      message={message}
+      action={{ label: t("action.gotIt"), onPress }}
     />
   ));
 }

@@ -1,27 +1,62 @@
 import { reloadAppAsync } from "expo";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { Dialog } from "@/components/ui";
 import { useTranslator } from "@/hooks/use-translator";
+import { useBackupStore } from "@/stores/backup-store";
+import { areUnsaved, useRulesStore } from "@/stores/rules-store";
 import { useSnapshotStore } from "@/stores/snapshot-store";
+
+/** Long enough for the dialog to fade. One still up at a reload can stay on the screen for good. */
+const CLOSING_MS = 400;
+
+interface RestartDialogProps {
+  onRestart: () => void;
+  onLater: () => void;
+}
+
+function RestartDialog({ onRestart, onLater }: RestartDialogProps) {
+  const { t } = useTranslator();
+  const typed = useRulesStore();
+  const losses = useSnapshotStore(({ saved }) => saved.profiles)
+    .filter((profile) => areUnsaved(profile, typed[profile.id]))
+    .map(({ name }) => t("restart.unsavedRules", { name }));
+  const losesRules = losses.length > 0;
+  return (
+    <Dialog
+      isDestructive={losesRules}
+      title={t("restart.title")}
+      lines={[t("restart.body"), ...losses]}
+      confirmLabel={t(losesRules ? "restart.discard" : "restart.now")}
+      cancelLabel={t("restart.later")}
+      onConfirm={onRestart}
+      onCancel={onLater}
+    />
+  );
+}
 
 /**
  * Asks for a restart when the language changes direction. It never looks at the
  * phone's flags, which Expo Go resets, so it does not come back at every launch.
  */
 export function RestartPrompt() {
-  const { t, isRtl } = useTranslator();
+  const { isRtl } = useTranslator();
   const hasProfile = useSnapshotStore(({ saved }) => saved.profiles.length > 0);
+  const isRestoring = useBackupStore(({ opened }) => opened !== null);
   const [settledRtl, setSettledRtl] = useState(isRtl);
-  if (!hasProfile || isRtl === settledRtl) return null;
+  const [isRestarting, setRestarting] = useState(false);
+
+  useEffect(() => {
+    if (!isRestarting) return;
+    const timer = setTimeout(() => void reloadAppAsync(), CLOSING_MS);
+    return () => clearTimeout(timer);
+  }, [isRestarting]);
+
+  if (!hasProfile || isRestoring || isRestarting || isRtl === settledRtl)
+    return null;
   return (
-    <Dialog
-      isDestructive={false}
-      title={t("restart.title")}
-      lines={[t("restart.body")]}
-      confirmLabel={t("restart.now")}
-      cancelLabel={t("restart.later")}
-      onConfirm={() => void reloadAppAsync()}
-      onCancel={() => setSettledRtl(isRtl)}
+    <RestartDialog
+      onRestart={() => setRestarting(true)}
+      onLater={() => setSettledRtl(isRtl)}
     />
   );
 }

@@ -1,12 +1,15 @@
-import { View } from "react-native";
 import { NeededLines, StatusLine, standingOf } from "@/components/results";
 import { AppText, Badge, Note, Row, type Tone } from "@/components/ui";
-import { tagOf, type Priority, type Tag } from "@/engine";
+import {
+  missingPercent,
+  type Evaluation,
+  type Priority,
+  type Tag,
+} from "@/engine";
 import { branchLevel } from "@/gradebook";
 import { useOpenNode } from "@/hooks/use-open-node";
 import { useTranslator } from "@/hooks/use-translator";
-import { nearMissNote, whatIsNeeded } from "@/i18n";
-import type { ProfileType } from "@/types/gradebook";
+import { justUnder, priorityOutlook } from "@/i18n";
 
 const TONE_BY_TAG: Record<Tag, Tone> = {
   focus: "fail",
@@ -14,60 +17,53 @@ const TONE_BY_TAG: Record<Tag, Tone> = {
   relax: "pass",
 };
 
-interface PriorityRowProps extends Priority {
-  type: ProfileType;
-  scale: number;
+interface PriorityRowProps {
+  priority: Priority;
+  evaluation: Evaluation;
 }
 
 export function PriorityRow({
-  result,
-  ancestors,
-  path,
-  type,
-  scale,
+  priority: { result, ancestors, path, tag },
+  evaluation,
 }: PriorityRowProps) {
   const translator = useTranslator();
-  const { t, average, percent } = translator;
+  const { t, average, thePercent } = translator;
   const openNode = useOpenNode();
-  const { node, tally, outlook, percentTotal } = result;
-  const kind = node.kind === "unit" ? "unit" : "subject";
-  const noun = branchLevel(kind, type);
-  const tag = tagOf(result, scale);
+  const { type } = evaluation.profile;
+  const { node, tally, outlook, threshold } = result;
+  const noun = branchLevel(node.kind === "unit" ? "unit" : "subject", type);
   const isFinal = outlook === "final";
-
-  const notes = isFinal ? nearMissNote(translator, result) : [];
-  if (percentTotal !== null) {
-    notes.push(
-      t("note.percent", { total: percent(percentTotal), full: percent(100) }),
-    );
-  }
-  if (isFinal && kind === "subject") notes.push(t("note.addToCome"));
+  const near = isFinal && justUnder(translator, tally.average, threshold);
+  const missing = node.kind === "subject" ? missingPercent(node) : 0;
+  const needed = priorityOutlook(translator, result, ancestors, evaluation);
 
   return (
     <Row
       hasChevron
       name={node.name}
-      detail={t(`priorities.in.${noun}`, {
-        parent: ancestors.at(-1)?.node.name ?? "",
-      })}
-      onPress={() => openNode(kind, path)}
+      onPress={() => openNode(node.kind, path)}
       figure={<Badge label={t(`tag.${tag}`)} tone={TONE_BY_TAG[tag]} />}
     >
-      {isFinal && (
-        <View className="flex-row items-center gap-2">
-          <AppText variant="label">{average(tally.average)}</AppText>
-          <View className="flex-1">
-            <StatusLine {...standingOf(result, type)} />
-          </View>
-        </View>
-      )}
-      <NeededLines
-        variant="label"
-        {...whatIsNeeded(translator, result, ancestors, scale)}
+      <Note
+        text={t(`priorities.in.${noun}`, {
+          name: ancestors.slice(1).map((above) => above.node.name),
+        })}
       />
-      {notes.map((text) => (
-        <Note key={text} text={text} />
-      ))}
+      {isFinal && (
+        <StatusLine {...standingOf(result, type)}>
+          <AppText variant="label">{average(tally.average)}</AppText>
+        </StatusLine>
+      )}
+      {near && <Note text={near} />}
+      <NeededLines
+        lines={needed.lines}
+        simulated={needed.simulated && !(isFinal && tally.simulated)}
+      />
+      {missing > 0 && (
+        <Note
+          text={t("note.percentToCome", { missing: thePercent(missing) })}
+        />
+      )}
     </Row>
   );
 }

@@ -1,30 +1,22 @@
+import { View } from "react-native";
 import { AppText, Note } from "@/components/ui";
 import type { Needed } from "@/i18n";
 import { BadgeLine, SimulatedBadge } from "./status-line";
 
-interface NeededLinesProps extends Needed {
-  variant?: "strong" | "label";
-}
-
-export function NeededLines({
-  headline,
-  details,
-  simulated,
-  variant = "strong",
-}: NeededLinesProps) {
+export function NeededLines({ lines, simulated }: Needed) {
+  const [headline, ...details] = lines;
+  if (headline === undefined) return null;
   return (
-    <>
-      {headline !== undefined && (
-        <BadgeLine>
-          <AppText variant={variant} className="shrink">
-            {headline}
-          </AppText>
-          {simulated && <SimulatedBadge />}
-        </BadgeLine>
-      )}
+    <View>
+      <BadgeLine>
+        <AppText variant="label" className="shrink">
+          {headline}
+        </AppText>
+        {simulated && <SimulatedBadge />}
+      </BadgeLine>
       {details.map((text) => (
         <Note key={text} text={text} />
       ))}
-    </>
+    </View>
   );
 }

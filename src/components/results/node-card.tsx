@@ -1,43 +1,72 @@
+import type { ReactNode } from "react";
 import { View } from "react-native";
-
-import { ancestorsOf, resultAt, type NodeResult } from "@/engine";
+import {
+  ancestorsOf,
+  creditsOf,
+  resultAt,
+  type Evaluation,
+  type NodeResult,
+} from "@/engine";
 import { useEvaluation, useRealEvaluation } from "@/hooks/use-evaluation";
-import { useProfile } from "@/hooks/use-profile";
 import { useTranslator } from "@/hooks/use-translator";
-import { whatIsNeeded, whyStatus } from "@/i18n";
+import { cardOutlook, whyStatus, type Translator } from "@/i18n";
 import type { NodePath } from "@/types/gradebook";
 import { NeededLines } from "./needed-lines";
 import { ResultCard } from "./result-card";
 import { standingOf } from "./status-line";
 
-/** The result of a year, a period, a unit or a subject, with why and what is still needed. */
-export function NodeCard({
-  result,
-  path,
-}: {
+interface NodeCardProps {
   result: NodeResult;
   path: NodePath;
-}) {
-  const profile = useProfile();
+  children?: ReactNode;
+}
+
+function creditsLine(
+  { t }: Translator,
+  result: NodeResult,
+  evaluation: Evaluation,
+  isProvisional: boolean,
+): string[] {
+  const { kind } = result.node;
+  const hasCredits = kind === "year" || kind === "period";
+  if (!hasCredits || evaluation.profile.type !== "university") return [];
+  const semesters = kind === "year" ? result.children : [result];
+  const credits = creditsOf(semesters, evaluation);
+  if (credits.entered === 0) return [];
+  return [
+    t(isProvisional ? "credits.soFar" : "credits.earned", { ...credits }),
+  ];
+}
+
+/** The result of a year, a period, a unit or a subject, with why and what is still needed. */
+export function NodeCard({ result, path, children }: NodeCardProps) {
+  const evaluation = useEvaluation();
   const translator = useTranslator();
-  const real = resultAt(useRealEvaluation(), path);
-  const ancestors = ancestorsOf(useEvaluation(), path);
-  const needed = whatIsNeeded(translator, result, ancestors, profile.scale);
+  const { profile, year } = evaluation;
+  const standing = standingOf(result, profile.type);
+  const real = useRealEvaluation(standing.simulated);
+  const ancestors = ancestorsOf(evaluation, path);
+  const needed = cardOutlook(translator, result, ancestors, evaluation);
+  const isBlank = result === year && year.children.length === 0;
   return (
     <ResultCard
-      standing={standingOf(result, profile.type)}
+      standing={standing}
       average={result.tally.average}
-      realAverage={real?.tally.average ?? null}
-      why={whyStatus(translator, result, profile)}
+      realAverage={(real && resultAt(real, path)?.tally.average) ?? null}
+      notes={[
+        whyStatus(translator, result, profile).join(" "),
+        ...creditsLine(translator, result, evaluation, standing.provisional),
+      ]}
     >
-      {(needed.headline !== undefined || needed.details.length > 0) && (
-        <View className="border-t border-line pt-2">
+      {needed.lines.length > 0 && !isBlank && (
+        <View className="mt-1 border-t border-line pt-2">
           <NeededLines
-            {...needed}
-            simulated={needed.simulated && !result.tally.simulated}
+            lines={needed.lines}
+            simulated={needed.simulated && !standing.simulated}
           />
         </View>
       )}
+      {children}
     </ResultCard>
   );
 }

@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { AppText, Card, Note } from "@/components/ui";
-import { shownGap, type Exact } from "@/engine";
-import { useProfile } from "@/hooks/use-profile";
+import { shownGain, type Exact, type Figure } from "@/engine";
 import { useTranslator } from "@/hooks/use-translator";
+import type { Translator } from "@/i18n";
 import { StatusLine, type Standing } from "./status-line";
 
 interface ResultCardProps {
@@ -11,19 +11,28 @@ interface ResultCardProps {
   average: Exact | null;
   /** The same average without imagined grades. */
   realAverage: Exact | null;
-  why: string;
+  notes: string[];
   children?: ReactNode;
+}
+
+/** Where lower is better, a sign could be read either way, so words say it. */
+function describeGain({ t, signed, figure, scale }: Translator, gain: Figure) {
+  if (!scale.lowerIsBetter || Number(gain) === 0) {
+    return t("result.gap", { gap: signed(gain) });
+  }
+  const gap = figure(gain.replace("-", "") as Figure);
+  return t(Number(gain) > 0 ? "result.gapBetter" : "result.gapWorse", { gap });
 }
 
 export function ResultCard({
   standing,
   average,
   realAverage,
-  why,
+  notes,
   children,
 }: ResultCardProps) {
-  const { scale } = useProfile();
-  const { t, signed, average: spell } = useTranslator();
+  const translator = useTranslator();
+  const { t, scale, average: spell } = translator;
   const label = t(`average.${standing.level}`);
   return (
     <Card label={label}>
@@ -41,27 +50,32 @@ export function ResultCard({
             >
               {spell(average)}
             </AppText>
-            <Note text={t("result.outOf", { scale })} />
+            <Note text={t("result.outOf", { scale: scale.max })} />
           </View>
         </View>
         {standing.simulated && (
-          <View className="max-w-[40%]">
+          <View className="max-w-[45%]">
             <AppText variant="caption" colour="muted">
               {t("result.realOnly")}
             </AppText>
-            <AppText variant="heading">{spell(realAverage)}</AppText>
+            <AppText variant="strong">{spell(realAverage)}</AppText>
             {average && realAverage && (
               <AppText variant="tag" colour="imagined">
-                {t("result.gap", {
-                  gap: signed(shownGap(realAverage, average)),
-                })}
+                {describeGain(
+                  translator,
+                  shownGain(realAverage, average, scale),
+                )}
               </AppText>
             )}
           </View>
         )}
       </View>
-      <StatusLine {...standing} />
-      <Note text={why} />
+      <StatusLine isOnCard {...standing} />
+      <View>
+        {notes.map((text) => (
+          <Note key={text} text={text} />
+        ))}
+      </View>
       {children}
     </Card>
   );

@@ -1,12 +1,18 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { AppText, Badge, type Tone } from "@/components/ui";
-import type { NodeResult, Status } from "@/engine";
+import {
+  isProvisional,
+  type ExamResult,
+  type NodeResult,
+  type Status,
+} from "@/engine";
 import { levelOf } from "@/gradebook";
 import { useTranslator } from "@/hooks/use-translator";
+import type { Translator } from "@/i18n";
 import type { Level, ProfileType } from "@/types/gradebook";
 
-const TONE_BY_STATUS: Record<Status, Tone> = {
+export const TONE_BY_STATUS: Record<Status, Tone> = {
   passed: "pass",
   passedByCompensation: "offset",
   failed: "fail",
@@ -19,6 +25,32 @@ export interface Standing {
   status: Status;
   provisional: boolean;
   simulated: boolean;
+}
+
+export function standingOf(
+  { node, status, tally }: Pick<NodeResult, "node" | "status" | "tally">,
+  type: ProfileType,
+): Standing {
+  return {
+    level: levelOf(node.kind, type),
+    status,
+    provisional: isProvisional(tally),
+    simulated: tally.simulated,
+  };
+}
+
+export function examStanding(exam: ExamResult): Standing {
+  const { status, provisional, overall } = exam;
+  return { level: "exam", status, provisional, simulated: overall.simulated };
+}
+
+/** A status agrees with its noun, so each level has its own words. */
+export function statusLabel({ t }: Translator, { level, status }: Standing) {
+  if (level === "course" || level === "subject" || level === "exam") {
+    const own = status === "passedByCompensation" ? "passed" : status;
+    return t(`status.${level}.${own}`);
+  }
+  return t(`status.${level}.${status}`);
 }
 
 export function BadgeLine({ children }: { children: ReactNode }) {
@@ -34,39 +66,35 @@ export function SimulatedBadge() {
   return <Badge label={t("result.simulated")} tone="imagined" />;
 }
 
-/** A status agrees with its noun, so each level has its own words. */
+interface StatusLineProps extends Standing {
+  /** Only a card says that a final result is "on the grades entered". */
+  isOnCard?: boolean;
+  /** What the line starts with. */
+  children?: ReactNode;
+}
+
 export function StatusLine({
-  level,
-  status,
-  provisional,
-  simulated,
-}: Standing) {
-  const { t } = useTranslator();
-  let label: string;
-  if (level === "course" || level === "subject" || level === "exam") {
-    const own =
-      status === "passed" || status === "incomplete" ? status : "failed";
-    label = t(`status.${level}.${own}`);
-  } else {
-    label = t(`status.${level}.${status}`);
-  }
+  isOnCard = false,
+  children,
+  ...standing
+}: StatusLineProps) {
+  const translator = useTranslator();
+  const { status, provisional, simulated } = standing;
   return (
     <BadgeLine>
-      <Badge label={label} tone={TONE_BY_STATUS[status]} />
-      {status !== "incomplete" && (
+      {children}
+      <Badge
+        label={statusLabel(translator, standing)}
+        tone={TONE_BY_STATUS[status]}
+      />
+      {status !== "incomplete" && (provisional || isOnCard) && (
         <AppText variant="caption" colour="muted" className="shrink">
-          {t(provisional ? "result.soFar" : "result.onGradesEntered")}
+          {translator.t(
+            provisional ? "result.soFar" : "result.onGradesEntered",
+          )}
         </AppText>
       )}
       {simulated && <SimulatedBadge />}
     </BadgeLine>
   );
-}
-
-export function standingOf(
-  { node, status, provisional, tally }: NodeResult,
-  type: ProfileType,
-): Standing {
-  const level = levelOf(node.kind, type);
-  return { level, status, provisional, simulated: tally.simulated };
 }

@@ -1,4 +1,4 @@
-import { Note, Section, SwitchRow } from "@/components/ui";
+import { Note, Section, SwitchRow, Tucked } from "@/components/ui";
 import { useProfile } from "@/hooks/use-profile";
 import type { RulesForm } from "@/hooks/use-rules-form";
 import { useTranslator } from "@/hooks/use-translator";
@@ -24,6 +24,17 @@ export function CompensationRules({ form }: { form: RulesForm }) {
       {SWITCHES[type].map(([rule, label]) => (
         <SwitchRow key={rule} label={t(label)} {...form.field(rule)} />
       ))}
+      {type === "university" && (
+        <Tucked
+          label={t("rules.moreWeights")}
+          isInUse={form.draft.weighByUnits}
+        >
+          <SwitchRow
+            label={t("rules.weighByUnits")}
+            {...form.field("weighByUnits")}
+          />
+        </Tucked>
+      )}
     </Section>
   );
 }

@@ -1,16 +1,42 @@
-import { ExamLink } from "@/components/exam";
-import { Note, Section, SwitchRow, TextField } from "@/components/ui";
+import { DiplomaPicker } from "@/components/exam";
+import {
+  Button,
+  FieldPair,
+  Note,
+  Section,
+  SwitchRow,
+  TextField,
+} from "@/components/ui";
+import type { Diploma } from "@/constants/diplomas";
+import { hasExam, hasOwnList } from "@/engine";
+import { showsShares } from "@/gradebook";
+import { useOpenExam } from "@/hooks/use-open-exam";
+import { useProfile } from "@/hooks/use-profile";
 import type { RulesForm } from "@/hooks/use-rules-form";
 import { useTranslator } from "@/hooks/use-translator";
 
 export function ExamRules({ form }: { form: RulesForm }) {
   const { t } = useTranslator();
+  const profile = useProfile();
+  const openExam = useOpenExam();
+  const isOn = form.draft.examModeEnabled;
+
+  async function take(diploma: Diploma): Promise<void> {
+    if (await form.saveWithDiploma(diploma)) openExam();
+  }
+
   return (
     <Section title={t("rules.exam")}>
       <Note text={t("rules.examHint")} />
       <SwitchRow label={t("exam.title")} {...form.field("examModeEnabled")} />
-      {form.draft.examModeEnabled && (
-        <>
+      {isOn && hasOwnList(profile) && (
+        <SwitchRow
+          label={t("rules.sharesByCoefficient")}
+          {...form.field("sharesByCoefficient")}
+        />
+      )}
+      {showsShares(form.draft, profile) && (
+        <FieldPair>
           <TextField
             isNumber
             label={t("rules.ccWeight")}
@@ -21,9 +47,19 @@ export function ExamRules({ form }: { form: RulesForm }) {
             label={t("rules.finalWeight")}
             {...form.field("finalWeightPct")}
           />
-        </>
+        </FieldPair>
       )}
-      {!form.isDirty && <ExamLink />}
+      {hasExam(profile) && !form.isDirty && (
+        <Button
+          variant="secondary"
+          icon="ribbon-outline"
+          label={t("exam.title")}
+          onPress={openExam}
+        />
+      )}
+      {isOn && (
+        <DiplomaPicker profile={form.drafted ?? profile} onPick={take} />
+      )}
     </Section>
   );
 }

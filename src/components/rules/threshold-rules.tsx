@@ -10,7 +10,11 @@ export function ThresholdRules({ form }: { form: RulesForm }) {
   return (
     <>
       <FieldPair>
-        <TextField isNumber label={t("rules.threshold")} {...form.threshold("passThreshold")} />
+        <TextField
+          isNumber
+          label={t("rules.threshold")}
+          {...form.threshold("passThreshold")}
+        />
         <TextField
           isNumber
           label={t("rules.target")}
@@ -22,11 +26,16 @@ export function ThresholdRules({ form }: { form: RulesForm }) {
         isNumber
         label={t("rules.floor")}
         placeholder={t("rules.noFloor")}
-        hint={t(type === "secondary" ? "rules.floorHintSchool" : "rules.floorHint")}
+        hint={t(
+          type === "secondary" ? "rules.floorHintSchool" : "rules.floorHint",
+        )}
         {...form.threshold("floorGrade")}
       />
       {form.draft.examModeEnabled && (
-        <Tucked label={t("rules.addFinalFloor")} isInUse={finalFloor.value !== ""}>
+        <Tucked
+          label={t("rules.addFinalFloor")}
+          isInUse={finalFloor.value !== ""}
+        >
           <TextField
             isNumber
             label={t("rules.finalFloor")}

@@ -25,7 +25,7 @@ export function ProfileEditor({ profile, onClose }: ProfileEditorProps) {
     <FormSheet
       title={translator.t(profile ? "edit.profile" : "new.profile")}
       form={form}
-      onClose={onClose}
+      session={{ close: onClose }}
       removal={
         profile && {
           onRemove: () => void remove(profile.id),

@@ -1,66 +1,41 @@
-import { FormSheet, TextField } from "@/components/ui";
-import { DEFAULT_WEIGHT } from "@/constants/defaults";
 import {
-  branchLevel,
-  childKind,
-  putBranch,
-  readBranchDraft,
-  removeBranch,
-  suggestedName,
-} from "@/gradebook";
-import { useForm } from "@/hooks/use-form";
+  FieldPair,
+  FormSheet,
+  SwitchRow,
+  TextField,
+  Tucked,
+} from "@/components/ui";
+import { descendants, gradeKey, removeBranch } from "@/gradebook";
 import { useEditProfile, useProfile } from "@/hooks/use-profile";
 import { useTranslator } from "@/hooks/use-translator";
-import type { Branch, Group, NodePath } from "@/types/gradebook";
 import { deletionQuestion } from "./deletion-question";
-
-interface BranchEditorProps {
-  parent: Group;
-  parentPath: NodePath;
-  id: string;
-  /** None for a new one. */
-  item?: Branch;
-  onClose: () => void;
-}
+import { useBranchForm, type BranchEditorProps } from "./use-branch-form";
 
 /** Adds, edits or deletes a period, a unit or a subject. */
-export function BranchEditor({
-  parent,
-  parentPath,
-  id,
-  item,
-  onClose,
-}: BranchEditorProps) {
+export function BranchEditor(props: BranchEditorProps) {
+  const { parentPath, session } = props;
+  const { id, item, close } = session;
   const profile = useProfile();
   const editProfile = useEditProfile();
   const translator = useTranslator();
-  const { t, plain, number } = translator;
-  const kind = childKind(parent, profile.type);
-  const level = branchLevel(kind, profile.type);
-  const form = useForm({
-    initial: {
-      name:
-        item?.name ??
-        suggestedName(parent.children, (position) =>
-          plain(`default.${level}`, { position }),
-        ),
-      weight: number(item?.weight ?? DEFAULT_WEIGHT[kind]),
-      passThreshold: number(item?.kind === "unit" ? item.passThreshold : null),
-    },
-    read: (draft) => readBranchDraft(draft, kind, profile),
-    save: (fields) => editProfile(putBranch(parentPath, kind, id, fields)),
-    onSaved: onClose,
-  });
+  const { t, outOf } = translator;
+  const { form, kind, level, model, copied, takesOverallGrade, setWantsCopy } =
+    useBranchForm(props);
+  const usesCoefficients =
+    kind === "unit" &&
+    descendants(profile).some(
+      (node) => node.kind === "unit" && node.coefficient !== null,
+    );
 
   async function remove(): Promise<void> {
-    if (await editProfile(removeBranch(parentPath, id))) onClose();
+    if (await editProfile(removeBranch(parentPath, id))) close();
   }
 
   return (
     <FormSheet
       title={t(item ? `edit.${level}` : `new.${level}`)}
       form={form}
-      onClose={onClose}
+      session={kind === "period" ? { close } : session}
       removal={
         item && {
           onRemove: remove,
@@ -71,26 +46,65 @@ export function BranchEditor({
       <TextField
         label={t("field.name")}
         autoFocus={!item}
-        onSubmit={form.submit}
         {...form.field("name")}
       />
-      <TextField
-        isNumber
-        label={t(`field.weight.${kind}`)}
-        onSubmit={form.submit}
-        {...form.field("weight")}
-      />
-      {kind === "unit" && (
+      <FieldPair>
         <TextField
           isNumber
-          label={t("field.ownThreshold")}
-          placeholder={t("field.optional")}
-          hint={t("field.ownThresholdHint", {
-            limit: profile.rules.passThreshold,
-          })}
-          onSubmit={form.submit}
-          {...form.field("passThreshold")}
+          label={t(`field.weight.${kind}`)}
+          hint={
+            level === "semester" && profile.rules.weighByUnits
+              ? t("field.weightUnused")
+              : undefined
+          }
+          {...form.field("weight")}
         />
+        {takesOverallGrade && (
+          <TextField
+            isNumber
+            label={t("field.overallGrade")}
+            placeholder={t("field.ifKnown")}
+            {...form.field("overallGrade")}
+          />
+        )}
+      </FieldPair>
+      {model && (
+        <SwitchRow
+          label={t(`copy.${model.kind}`, { name: model.name })}
+          value={form.draft.isCopy}
+          onChange={setWantsCopy}
+        />
+      )}
+      {copied.map((assessment, index) => (
+        <TextField
+          key={index}
+          isNumber
+          label={t("field.gradeOf", { name: assessment.name })}
+          placeholder={outOf("—", assessment.maxScore)}
+          {...form.field(gradeKey(index))}
+        />
+      ))}
+      {kind === "unit" && (
+        <>
+          <TextField
+            isNumber
+            label={t("field.ownThreshold")}
+            placeholder={t("field.optional")}
+            hint={t("field.ownThresholdHint", {
+              limit: profile.rules.passThreshold,
+            })}
+            {...form.field("passThreshold")}
+          />
+          <Tucked label={t("field.addCoefficient")} isInUse={usesCoefficients}>
+            <TextField
+              isNumber
+              label={t("field.weight.subject")}
+              placeholder={t("field.optional")}
+              hint={t("field.unitCoefficientHint")}
+              {...form.field("coefficient")}
+            />
+          </Tucked>
+        </>
       )}
     </FormSheet>
   );

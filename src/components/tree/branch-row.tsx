@@ -1,16 +1,17 @@
-import { StatusLine, standingOf } from "@/components/results";
-import { AppText, IconButton, Note, Row } from "@/components/ui";
+import { AverageFigure, StatusLine, standingOf } from "@/components/results";
+import { IconButton, Note, Row } from "@/components/ui";
 import type { NodeResult } from "@/engine";
 import { useOpenNode } from "@/hooks/use-open-node";
 import { useTranslator } from "@/hooks/use-translator";
-import { nearMissNote } from "@/i18n";
+import { justUnder, type Translator } from "@/i18n";
 import type { Branch, NodePath, ProfileType } from "@/types/gradebook";
 
 interface BranchRowProps {
-  branch: Branch;
-  result: NodeResult;
+  result: NodeResult<Branch>;
   parentPath: NodePath;
   type: ProfileType;
+  /** False for a semester that weighs what its units do. */
+  hasOwnWeight: boolean;
   isReordering: boolean;
   isFirst: boolean;
   isLast: boolean;
@@ -18,11 +19,18 @@ interface BranchRowProps {
   onMove: (id: string, step: -1 | 1) => void;
 }
 
+function describeWeight({ t }: Translator, branch: Branch): string {
+  const own = t(`weight.${branch.kind}`, { weight: branch.weight });
+  return branch.kind === "unit" && branch.coefficient !== null
+    ? `${own} · ${t("weight.subject", { weight: branch.coefficient })}`
+    : own;
+}
+
 export function BranchRow({
-  branch,
   result,
   parentPath,
   type,
+  hasOwnWeight,
   isReordering,
   isFirst,
   isLast,
@@ -30,23 +38,17 @@ export function BranchRow({
   onMove,
 }: BranchRowProps) {
   const translator = useTranslator();
-  const { t, average } = translator;
+  const { t } = translator;
   const openNode = useOpenNode();
-  const { id, kind, name, weight } = branch;
+  const { node, tally, threshold } = result;
+  const { id, kind, name } = node;
+  const near = justUnder(translator, tally.average, threshold);
   return (
     <Row
       hasChevron
       name={name}
-      detail={t(`weight.${kind}`, { weight })}
       onPress={() => openNode(kind, [...parentPath, id])}
-      figure={
-        <AppText
-          variant="heading"
-          colour={result.tally.simulated ? "imagined" : "ink"}
-        >
-          {average(result.tally.average)}
-        </AppText>
-      }
+      figure={<AverageFigure tally={tally} />}
       actions={
         isReordering ? (
           <>
@@ -67,15 +69,15 @@ export function BranchRow({
           <IconButton
             icon="create-outline"
             label={t("action.edit", { name })}
-            onPress={() => onEdit(branch)}
+            onPress={() => onEdit(node)}
           />
         )
       }
     >
-      <StatusLine {...standingOf(result, type)} />
-      {nearMissNote(translator, result).map((text) => (
-        <Note key={text} text={text} />
-      ))}
+      <StatusLine {...standingOf(result, type)}>
+        {hasOwnWeight && <Note text={describeWeight(translator, node)} />}
+      </StatusLine>
+      {near && <Note text={near} />}
     </Row>
   );
 }

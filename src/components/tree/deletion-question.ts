@@ -5,20 +5,30 @@ import type { GradeNode, ProfileType } from "@/types/gradebook";
 
 const KINDS = ["period", "unit", "subject", "assessment", "paper"] as const;
 
-/** Asks before a node is deleted, and counts what goes with it. */
-export function deletionQuestion(
+/** "2 semesters", "5 units" and so on, for each kind that a node holds. */
+export function contentsOf(
   { t }: Translator,
   node: GradeNode,
   type: ProfileType,
-): Removal["confirmation"] {
+): string[] {
   const counts = countContents(node);
-  const contents = KINDS.filter((kind) => counts[kind] > 0).map((kind) => {
+  return KINDS.filter((kind) => counts[kind] > 0).map((kind) => {
     const noun =
       kind === "assessment" || kind === "paper"
         ? kind
         : branchLevel(kind, type);
     return t(`count.${noun}`, { count: counts[kind] });
   });
+}
+
+/** Asks before a node is deleted, and counts what goes with it. */
+export function deletionQuestion(
+  translator: Translator,
+  node: GradeNode,
+  type: ProfileType,
+): Removal["confirmation"] {
+  const { t } = translator;
+  const contents = contentsOf(translator, node, type);
   return {
     title: t("delete.title", { name: node.name }),
     lines: [

@@ -1,38 +1,36 @@
-import { useState } from "react";
 import { IconButton } from "@/components/ui";
-import { resultAt } from "@/engine";
-import { useEvaluation } from "@/hooks/use-evaluation";
+import { useEditor } from "@/hooks/use-editor";
 import { useTranslator } from "@/hooks/use-translator";
-import type { Branch, NodePath } from "@/types/gradebook";
+import type { Branch, Group, NodePath } from "@/types/gradebook";
 import { BranchEditor } from "./branch-editor";
+
+interface EditBranchButtonProps {
+  branch: Branch;
+  parent: Group;
+  path: NodePath;
+}
 
 /** Edits the period, unit or subject whose screen this is. */
 export function EditBranchButton({
   branch,
+  parent,
   path,
-}: {
-  branch: Branch;
-  path: NodePath;
-}) {
+}: EditBranchButtonProps) {
   const { t } = useTranslator();
-  const [isOpen, setOpen] = useState(false);
-  const parentPath = path.slice(0, -1);
-  const parent = resultAt(useEvaluation(), parentPath)?.node;
+  const { session, edit } = useEditor([branch], branch.kind);
   return (
     <>
       <IconButton
         filled
         icon="create-outline"
         label={t("action.edit", { name: branch.name })}
-        onPress={() => setOpen(true)}
+        onPress={() => edit(branch)}
       />
-      {isOpen && parent && parent.kind !== "subject" && (
+      {session && (
         <BranchEditor
           parent={parent}
-          parentPath={parentPath}
-          id={branch.id}
-          item={branch}
-          onClose={() => setOpen(false)}
+          parentPath={path.slice(0, -1)}
+          session={session}
         />
       )}
     </>

@@ -1,3 +1,4 @@
-export { deletionQuestion } from "./deletion-question";
+export { contentsOf, deletionQuestion } from "./deletion-question";
 export { EditBranchButton } from "./edit-branch-button";
 export { GroupView } from "./group-view";
+export { NextPeriod } from "./next-period";

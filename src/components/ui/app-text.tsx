@@ -4,7 +4,7 @@ import { TEXT_COLOUR, type TextColour } from "./tone";
 
 // Lines are tall enough for Arabic's marks, and nothing is letter-spaced.
 const VARIANTS = {
-  figure: "text-[40px] font-bold leading-[52px]",
+  figure: "text-[32px] font-bold leading-[42px]",
   title: "text-[28px] font-bold leading-[42px]",
   heading: "text-[18px] font-bold leading-[28px]",
   strong: "text-[16px] font-semibold leading-[25px]",

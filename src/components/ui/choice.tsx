@@ -26,14 +26,16 @@ export function Choice({
       role="radio"
       aria-checked={isChosen}
       onPress={onPress}
-      className={`min-h-11 flex-row items-center justify-center gap-2 rounded-xl border px-3 py-2 active:opacity-70 ${isChosen ? "border-accent bg-warn-tint" : "border-line bg-surface"} ${className}`}
+      className={`min-h-11 flex-row items-center justify-center gap-2 rounded-xl border-2 px-2 py-1.5 active:opacity-70 ${isChosen ? "border-ink bg-warn-tint" : "border-line bg-surface"} ${className}`}
     >
-      {isChosen && <Icon name="checkmark-circle" />}
-      {!isChosen && hint !== undefined && (
-        <Icon name="ellipse-outline" colour="muted" />
+      {hint !== undefined && (
+        <Icon
+          name={isChosen ? "checkmark-circle" : "ellipse-outline"}
+          colour={isChosen ? "ink" : "muted"}
+        />
       )}
       {hint === undefined ? (
-        <AppText centred variant="label">
+        <AppText centred variant="label" className="shrink">
           {label}
         </AppText>
       ) : (

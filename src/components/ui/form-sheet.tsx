@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from "react";
 import { Keyboard } from "react-native";
+import type { EditorSession } from "@/hooks/use-editor";
 import { useTranslator } from "@/hooks/use-translator";
 import { Button } from "./button";
 import type { Question } from "./dialog";
@@ -13,8 +14,16 @@ export interface Removal {
 
 interface FormSheetProps {
   title: string;
-  form: { isDirty: boolean; submit: () => void };
-  onClose: () => void;
+  note?: string;
+  form: {
+    isDirty: boolean;
+    submit: () => void;
+    submitAndRestart: (onRestart: () => void) => void;
+  };
+  session: Pick<
+    EditorSession<{ name: string }>,
+    "close" | "addAnother" | "justAdded"
+  > & { id?: string };
   removal?: Removal;
   children: ReactNode;
 }
@@ -22,8 +31,9 @@ interface FormSheetProps {
 /** An editor: Save, Delete, and a question before anything typed or stored is lost. */
 export function FormSheet({
   title,
+  note,
   form,
-  onClose,
+  session: { id, justAdded, addAnother, close: onClose },
   removal,
   children,
 }: FormSheetProps) {
@@ -59,6 +69,9 @@ export function FormSheet({
   return (
     <Sheet
       title={title}
+      note={[justAdded && t("action.added", { name: justAdded.name }), note]
+        .filter(Boolean)
+        .join(" · ")}
       question={question}
       onClose={form.isDirty ? () => ask("discard") : onClose}
       footer={
@@ -73,10 +86,20 @@ export function FormSheet({
               className="grow"
             />
           )}
+          {addAnother && (
+            <Button
+              // A new button for each item, so that a double tap adds only one.
+              key={id}
+              variant="compact"
+              label={t("action.saveAndAdd")}
+              onPress={() => form.submitAndRestart(addAnother)}
+              className="flex-1"
+            />
+          )}
           <Button
             label={t("action.save")}
             onPress={form.submit}
-            className="grow-[3]"
+            className={addAnother ? "min-w-[40%]" : "grow-[3]"}
           />
         </>
       }

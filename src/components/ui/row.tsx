@@ -3,12 +3,10 @@ import { View } from "react-native";
 import { useTranslator } from "@/hooks/use-translator";
 import { AppText } from "./app-text";
 import { Icon } from "./icon";
-import { Note } from "./section";
 import { Tappable } from "./tappable";
 
 interface RowProps {
   name: string;
-  detail: string;
   /** The row's figure, across from its name. */
   figure?: ReactNode;
   /** Whether a tap leads to another screen. */
@@ -21,7 +19,6 @@ interface RowProps {
 
 export function Row({
   name,
-  detail,
   figure,
   hasChevron = false,
   onPress,
@@ -34,13 +31,12 @@ export function Row({
       <Tappable
         role="button"
         onPress={onPress}
-        className={`flex-1 gap-1 py-3 ps-4 active:opacity-60 ${actions ? "" : "pe-4"}`}
+        className={`min-w-0 flex-1 py-2 ps-4 active:opacity-60 ${actions ? "" : "pe-4"}`}
       >
         <View className="flex-row items-center gap-2">
-          <View className="flex-1">
-            <AppText variant="strong">{translator.name(name)}</AppText>
-            <Note text={detail} />
-          </View>
+          <AppText variant="strong" className="min-w-0 flex-1">
+            {translator.name(name)}
+          </AppText>
           {figure}
           {hasChevron && (
             <Icon name="chevron-forward" size={16} colour="muted" />
@@ -48,7 +44,7 @@ export function Row({
         </View>
         {children}
       </Tappable>
-      {actions && <View className="self-start pe-1 pt-3.5">{actions}</View>}
+      {actions && <View className="pe-1">{actions}</View>}
     </View>
   );
 }

@@ -41,7 +41,7 @@ export function Screen({
         className="w-full max-w-xl flex-1 self-center"
         style={{ paddingTop: insets.top }}
       >
-        <View className="min-h-[68px] flex-row items-center gap-2 px-4 py-2">
+        <View className="min-h-[56px] flex-row items-center gap-2 px-4 py-1">
           {onBack && (
             <IconButton
               filled

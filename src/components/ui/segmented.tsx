@@ -16,11 +16,7 @@ export function Segmented<Value>({
   onChange,
 }: SegmentedProps<Value>) {
   return (
-    <View
-      role="radiogroup"
-      aria-label={label}
-      className="flex-row rounded-xl border border-line bg-surface"
-    >
+    <View role="radiogroup" aria-label={label} className="flex-row">
       {options.map((option) => {
         const isChosen = option.value === value;
         return (
@@ -29,12 +25,12 @@ export function Segmented<Value>({
             role="radio"
             aria-checked={isChosen}
             onPress={() => onChange(option.value)}
-            className={`min-h-11 flex-1 justify-center rounded-xl px-2 py-1 active:opacity-70 ${isChosen ? "bg-ink" : "bg-surface"}`}
+            className={`min-h-11 flex-1 justify-center px-2 py-1 active:opacity-70 ${isChosen ? "border-b-2 border-ink" : "border-b border-line"}`}
           >
             <AppText
               centred
-              variant="label"
-              colour={isChosen ? "page" : "muted"}
+              variant={isChosen ? "label" : "small"}
+              colour={isChosen ? "ink" : "muted"}
             >
               {option.label}
             </AppText>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useTranslator } from "@/hooks/use-translator";
+import { AppText } from "./app-text";
 import { QuestionLayer, type Question } from "./dialog";
 import { FormScroll } from "./form-scroll";
 import { IconButton } from "./icon-button";
@@ -13,6 +14,8 @@ import { ToastHost } from "./toast-host";
 
 interface SheetProps {
   title: string;
+  /** A few words under the title. */
+  note?: string;
   onClose: () => void;
   /** Stays above the keyboard, under the scrolling body. */
   footer: ReactNode;
@@ -22,6 +25,7 @@ interface SheetProps {
 
 export function Sheet({
   title,
+  note,
   onClose,
   footer,
   question,
@@ -55,8 +59,15 @@ export function Sheet({
             className="w-full max-w-xl shrink self-center rounded-t-3xl border-t border-line bg-raised"
             style={{ paddingBottom: insets.bottom }}
           >
-            <View className="flex-row items-center justify-between gap-2 pe-2 ps-4 pt-2">
-              <Heading title={title} />
+            <View className="flex-row items-center justify-between gap-2 pe-2 ps-4 pt-1">
+              <View className="min-w-0 flex-1">
+                <Heading title={title} />
+                {note ? (
+                  <AppText role="status" variant="caption" colour="muted">
+                    {note}
+                  </AppText>
+                ) : null}
+              </View>
               <IconButton
                 icon="close"
                 label={t("action.close")}

@@ -5,14 +5,12 @@ import {
   useLayoutEffect,
   useRef,
   useState,
-  type ReactNode,
 } from "react";
 import {
   Platform,
   // eslint-disable-next-line no-restricted-imports -- The one field, inside its TapGuard.
   TextInput,
   View,
-  useWindowDimensions,
 } from "react-native";
 import type { FieldState } from "@/hooks/use-form";
 import { usePalette } from "@/hooks/use-palette";
@@ -31,7 +29,6 @@ interface TextFieldProps extends FieldState<string> {
   placeholder?: string;
   isNumber?: boolean;
   autoFocus?: boolean;
-  onSubmit?: () => void;
 }
 
 export function TextField({
@@ -40,7 +37,8 @@ export function TextField({
   placeholder,
   isNumber = false,
   autoFocus = false,
-  onSubmit,
+  hasNext = false,
+  onEnter,
   value,
   onChange,
   error,
@@ -60,7 +58,7 @@ export function TextField({
   });
   useLayoutEffect(() => {
     if (isFocused) selectValue();
-  }, [isFocused]);
+  }, [isFocused, focusRequest]);
 
   useLayoutEffect(() => {
     if (autoFocus && canFocus) input.current?.focus();
@@ -92,12 +90,13 @@ export function TextField({
             forgetTap();
             onChange(text);
           }}
-          onSubmitEditing={onSubmit}
+          onSubmitEditing={onEnter}
+          enterKeyHint={hasNext ? "next" : "done"}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
           // On Android a single line aligned right keeps any drag, so its form would not scroll.
           multiline={isRtl && Platform.OS === "android"}
-          submitBehavior="blurAndSubmit"
+          submitBehavior={hasNext ? "submit" : "blurAndSubmit"}
           autoComplete="off"
           keyboardType={isNumber ? "decimal-pad" : "default"}
           placeholder={placeholder}
@@ -114,24 +113,6 @@ export function TextField({
         </AppText>
       )}
       {hint !== undefined && <Note text={hint} />}
-    </View>
-  );
-}
-
-/** Two fields side by side, or one above the other when the phone's text is large. */
-export function FieldPair({ children }: { children: [ReactNode, ReactNode] }) {
-  const { fontScale } = useWindowDimensions();
-  if (fontScale > 1.15)
-    return (
-      <>
-        {children[0]}
-        {children[1]}
-      </>
-    );
-  return (
-    <View className="flex-row gap-2">
-      <View className="flex-1">{children[0]}</View>
-      <View className="flex-1">{children[1]}</View>
     </View>
   );
 }

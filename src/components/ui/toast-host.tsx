@@ -1,19 +1,11 @@
 import { useEffect, useId, useState, type ReactNode } from "react";
 import { AccessibilityInfo, View } from "react-native";
-import { MAX_COUNT, MAX_PROFILE_BYTES } from "@/constants/limits";
 import { useTranslator } from "@/hooks/use-translator";
-import type { Translator } from "@/i18n";
-import { addToastHost, useToastStore, type Notice } from "@/stores/toast-store";
+import { addToastHost, useToastStore } from "@/stores/toast-store";
 import { undoDeletion, useUndoStore, type Deletion } from "@/stores/undo-store";
 import { AppText } from "./app-text";
+import { describeNotice } from "./describe-notice";
 import { Tappable } from "./tappable";
-
-function describeNotice({ t }: Translator, notice: Notice): string {
-  if (notice.kind !== "refused") return t(`toast.${notice.kind}`);
-  return notice.reason === "size"
-    ? t("limit.size", { megabytes: MAX_PROFILE_BYTES / 1_000_000 })
-    : t(`limit.${notice.reason}`, { limit: MAX_COUNT[notice.reason] });
-}
 
 function Toast({
   message,

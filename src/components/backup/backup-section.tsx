@@ -1,0 +1,37 @@
+import { Button, Note, Section } from "@/components/ui";
+import { useProfile } from "@/hooks/use-profile";
+import { useTranslator } from "@/hooks/use-translator";
+import {
+  openBackup,
+  saveBackup,
+  saveWithoutGrades,
+} from "@/stores/backup-store";
+
+export function BackupSection() {
+  const { t } = useTranslator();
+  const profile = useProfile();
+  return (
+    <Section title={t("settings.data")}>
+      <Note text={t("settings.privacy")} />
+      <Button
+        variant="secondary"
+        icon="download-outline"
+        label={t("backup.save")}
+        onPress={() => void saveBackup()}
+      />
+      <Button
+        variant="secondary"
+        icon="folder-open-outline"
+        label={t("backup.restore")}
+        onPress={() => void openBackup()}
+      />
+      <Button
+        variant="secondary"
+        icon="people-outline"
+        label={t("backup.withoutGrades")}
+        onPress={() => void saveWithoutGrades(profile)}
+      />
+      <Note text={t("backup.withoutGradesHint", { name: profile.name })} />
+    </Section>
+  );
+}

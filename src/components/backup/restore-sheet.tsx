@@ -1,0 +1,82 @@
+import { View } from "react-native";
+import { contentsOf } from "@/components/tree";
+import { AppText, Badge, Banner, Button, Note, Sheet } from "@/components/ui";
+import { hasGrades } from "@/gradebook";
+import { useTranslator } from "@/hooks/use-translator";
+import {
+  closeBackup,
+  restoreBackup,
+  useBackupStore,
+} from "@/stores/backup-store";
+import { useSnapshotStore } from "@/stores/snapshot-store";
+import type { Profile } from "@/types/gradebook";
+
+function BackedUpProfile({
+  profile,
+  hasFailed,
+}: {
+  profile: Profile;
+  hasFailed: boolean;
+}) {
+  const translator = useTranslator();
+  const { t, name } = translator;
+  const isBack = useSnapshotStore(({ saved }) =>
+    saved.profiles.some(({ id }) => id === profile.id),
+  );
+  const facts = [
+    t(`profile.${profile.type}`),
+    ...contentsOf(translator, profile, profile.type),
+    ...(hasGrades(profile) ? [] : [t("restore.noGrades")]),
+  ];
+  return (
+    <View role="listitem" className="items-start border-b border-line pb-2">
+      <AppText variant="strong">{name(profile.name)}</AppText>
+      <Note text={facts.join(" · ")} />
+      {hasFailed && (
+        <Badge
+          label={t(isBack ? "restore.isBack" : "restore.isNotBack")}
+          tone={isBack ? "pass" : "fail"}
+        />
+      )}
+    </View>
+  );
+}
+
+/** What a picked file holds. After a failure, it says which profiles came back. */
+export function RestoreSheet() {
+  const { t } = useTranslator();
+  const { opened, hasFailed } = useBackupStore();
+  if (!opened) return null;
+  const { profiles, leftOut } = opened;
+  return (
+    <Sheet
+      title={t("backup.restore")}
+      onClose={closeBackup}
+      footer={
+        <Button
+          label={t("restore.confirm")}
+          onPress={() => void restoreBackup(opened)}
+          className="flex-1"
+        />
+      }
+    >
+      {hasFailed ? (
+        <Banner isWarning message={t("restore.stopped")} />
+      ) : (
+        <Note text={t("restore.adds")} />
+      )}
+      {[...new Set(leftOut)].map((cause) => (
+        <Banner key={cause} isWarning message={t(`restore.leftOut.${cause}`)} />
+      ))}
+      <View role="list" className="gap-2">
+        {profiles.map((profile) => (
+          <BackedUpProfile
+            key={profile.id}
+            profile={profile}
+            hasFailed={hasFailed}
+          />
+        ))}
+      </View>
+    </Sheet>
+  );
+}

@@ -1,0 +1,84 @@
+import { View } from "react-native";
+import { AppText, Banner, Choice, Note, TextField } from "@/components/ui";
+import { scaleOf } from "@/engine";
+import {
+  canConvert,
+  hasGrades,
+  isSameScale,
+  systemOf,
+  unitThresholds,
+} from "@/gradebook";
+import { useProfile } from "@/hooks/use-profile";
+import type { RulesForm } from "@/hooks/use-rules-form";
+import { useTranslator } from "@/hooks/use-translator";
+import { SystemPicker } from "./system-picker";
+
+/** What becomes of the grades on a new scale. */
+function GradesOnNewScale({ form }: { form: RulesForm }) {
+  const { t } = useTranslator();
+  const from = scaleOf(useProfile());
+  const { value, onChange, error } = form.field("keepsNumbers");
+  const isOpen = canConvert(from, form.scale);
+  const scale = form.scale.max;
+  return (
+    <View role="radiogroup" aria-label={t("rescale.label")} className="gap-2">
+      {isOpen && (
+        <Choice
+          label={t("rescale.convert")}
+          hint={t("rescale.convertHint", { scale })}
+          isChosen={!value}
+          onPress={() => onChange(false)}
+        />
+      )}
+      <Choice
+        label={t("rescale.keep", { scale })}
+        hint={t(isOpen ? "rescale.keepHint" : "rescale.keepOnlyHint")}
+        isChosen={value || !isOpen}
+        onPress={() => onChange(true)}
+      />
+      {error !== undefined && (
+        <AppText role="alert" variant="small" colour="fail">
+          {error}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+export function ScaleRules({ form }: { form: RulesForm }) {
+  const { t } = useTranslator();
+  const profile = useProfile();
+  const { scale } = form;
+  const isRescaled = !isSameScale(scaleOf(profile), scale);
+  const units = isRescaled ? unitThresholds(profile, scale) : [];
+  return (
+    <>
+      <SystemPicker
+        type={profile.type}
+        value={systemOf(profile.type, scale, form.draft.bands)}
+        onChange={form.chooseSystem}
+      />
+      <TextField
+        isNumber
+        label={t("rules.scale")}
+        hint={t("rules.scaleHint")}
+        {...form.field("scale")}
+      />
+      {isRescaled && hasGrades(profile) && <GradesOnNewScale form={form} />}
+      {isRescaled && (
+        <Banner message={t("rules.rescaled")}>
+          {units.map(({ id, name, before, after }) => (
+            <Note
+              key={id}
+              text={
+                after === null
+                  ? t("rules.unitCleared", { name })
+                  : t("rules.unitRescaled", { name, before, after })
+              }
+            />
+          ))}
+        </Banner>
+      )}
+    </>
+  );
+}

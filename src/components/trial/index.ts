@@ -1,0 +1,3 @@
+export { GradeSlider } from "./grade-slider";
+export { Ladder } from "./ladder";
+export { useLadder } from "./use-ladder";
