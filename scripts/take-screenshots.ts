@@ -17,7 +17,7 @@ const FRENCH_NAMES: Names = {
   ...ENGLISH_NAMES,
   first: "Semestre 1",
   physics: "Physique",
-  chemistry: "Chimie",
+  exam: "Examen final",
 };
 
 const ARABIC_NAMES: Names = {
@@ -37,20 +37,25 @@ interface Shot {
   taps: string[];
 }
 
-function unitShot(language: Language, names: Names): Shot {
-  const taps = [names.first, names.sciences];
-  return {
-    language,
-    colorScheme: "light",
-    profile: universityYear(names),
-    taps,
-  };
-}
-
 const { t } = translatorFor("en");
 const SHOTS: Shot[] = [
-  unitShot("fr", FRENCH_NAMES),
-  unitShot("ar", ARABIC_NAMES),
+  {
+    language: "fr",
+    colorScheme: "light",
+    profile: universityYear(FRENCH_NAMES),
+    taps: [
+      FRENCH_NAMES.first,
+      FRENCH_NAMES.sciences,
+      FRENCH_NAMES.physics,
+      FRENCH_NAMES.exam,
+    ],
+  },
+  {
+    language: "ar",
+    colorScheme: "light",
+    profile: universityYear(ARABIC_NAMES),
+    taps: [ARABIC_NAMES.first, ARABIC_NAMES.sciences],
+  },
   {
     language: "en",
     colorScheme: "dark",
