@@ -6,6 +6,9 @@ import { parseJson, profileFormat, type ReadFault } from "./stored-format";
 const FORMAT = "grade-simulation-backup";
 const VERSION = 1;
 
+/** Far more than a student has. Each is a row to draw and a write to make. */
+export const MAX_BACKUP_PROFILES = 200;
+
 export type BackupFault =
   ReadFault | "notABackup" | "cutOff" | "empty" | "tooLarge" | "notOpened";
 
@@ -28,22 +31,20 @@ export function backupOf(profiles: Profile[]): string {
   return backupOfTexts(profiles.map(profileFormat.encode));
 }
 
-const header = v.looseObject({
-  format: v.literal(FORMAT),
-  version: v.number(),
-});
+const ours = v.looseObject({ format: v.literal(FORMAT) });
 
 export function readBackup(text: string): Backup | BackupFault {
   // `trim` takes a byte order mark off too.
   const trimmed = text.trim();
   if (trimmed === "") return "empty";
+  if (!trimmed.includes(FORMAT)) return "notABackup";
   const file = parseJson(trimmed);
-  if (file === undefined) {
-    return trimmed.includes(FORMAT) ? "cutOff" : "notABackup";
-  }
-  if (!v.is(header, file)) return "notABackup";
-  if (file.version > VERSION) return "newer";
-  if (!Array.isArray(file.profiles)) return "unreadable";
+  if (file === undefined) return "cutOff";
+  if (!v.is(ours, file)) return "notABackup";
+  const { version } = file;
+  if (typeof version === "number" && version > VERSION) return "newer";
+  if (version !== VERSION || !Array.isArray(file.profiles)) return "unreadable";
+  if (file.profiles.length > MAX_BACKUP_PROFILES) return "tooLarge";
 
   const opened = file.profiles.map(profileFormat.open);
   const profiles = opened.filter((each) => typeof each === "object");

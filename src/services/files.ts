@@ -1,11 +1,9 @@
 import { getDocumentAsync } from "expo-document-picker";
 import { File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
+import { Platform } from "react-native";
 
-export interface PickedFile {
-  size: number;
-  text: () => Promise<string>;
-}
+export type PickedText = { text: string } | "tooLarge" | "notText";
 
 let isSheetOpen = false;
 
@@ -34,7 +32,22 @@ export async function shareFile(name: string, text: string): Promise<void> {
 }
 
 /** Null if the student cancels. Any type, since chat apps pass JSON on under others. */
-export async function pickFile(): Promise<PickedFile | null> {
-  const picked = (await alone(() => getDocumentAsync()))?.assets?.[0];
-  return picked ? new File(picked.uri) : null;
+export async function pickText(maxBytes: number): Promise<PickedText | null> {
+  // Android would copy even a film, on its main thread. It can read the file where it is.
+  const isCopy = Platform.OS === "ios";
+  const result = await alone(() =>
+    getDocumentAsync({ copyToCacheDirectory: isCopy }),
+  );
+  const picked = result?.assets?.[0];
+  if (!picked) return null;
+  const file = new File(picked.uri);
+  try {
+    return file.size > maxBytes ? "tooLarge" : { text: await file.text() };
+  } catch (error) {
+    // The copy is the app's own, so iOS fails only on bytes that are not text.
+    if (isCopy) return "notText";
+    throw error;
+  } finally {
+    if (isCopy) file.delete();
+  }
 }

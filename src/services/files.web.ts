@@ -1,5 +1,8 @@
 import { getDocumentAsync } from "expo-document-picker";
-import type { PickedFile } from "./files";
+import type { PickedText } from "./files";
+
+/** Safari reads the address only once the student has allowed the download. */
+const DOWNLOAD_MS = 60_000;
 
 export async function shareFile(name: string, text: string): Promise<void> {
   const link = document.createElement("a");
@@ -8,10 +11,12 @@ export async function shareFile(name: string, text: string): Promise<void> {
     new Blob([text], { type: "application/json" }),
   );
   link.click();
-  URL.revokeObjectURL(link.href);
+  setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_MS);
 }
 
-export async function pickFile(): Promise<PickedFile | null> {
+export async function pickText(maxBytes: number): Promise<PickedText | null> {
   const { assets } = await getDocumentAsync({ base64: false });
-  return assets?.[0]?.file ?? null;
+  const file = assets?.[0]?.file;
+  if (!file) return null;
+  return file.size > maxBytes ? "tooLarge" : { text: await file.text() };
 }

@@ -1,8 +1,10 @@
 import { create } from "zustand";
 import { MAX_BACKUP_BYTES } from "@/constants/limits";
 import {
+  activeProfile,
   addProfile,
   changeRules,
+  inCreationOrder,
   switchProfile,
   unusedName,
   withoutGrades,
@@ -16,21 +18,28 @@ import {
   type BackupFault,
 } from "@/services/backup";
 import { deviceStorage } from "@/services/device-storage";
-import { pickFile, shareFile } from "@/services/files";
+import { pickText, shareFile } from "@/services/files";
 import { newId } from "@/services/new-id";
 import type { Profile } from "@/types/gradebook";
 import { commit, useSnapshotStore } from "./snapshot-store";
-import { clearNotice, showNotice } from "./toast-store";
+import {
+  clearNotice,
+  showNotice,
+  useToastStore,
+  type Notice,
+} from "./toast-store";
 
 interface BackupState {
   /** A file that has been read, under new ids, and waits for "Restore". */
   opened: Backup | null;
+  isRestoring: boolean;
   hasFailed: boolean;
 }
 
 /** It outlives Welcome, which the first restored profile closes. */
 export const useBackupStore = create<BackupState>(() => ({
   opened: null,
+  isRestoring: false,
   hasFailed: false,
 }));
 
@@ -65,10 +74,9 @@ export function saveUnread(id: string): Promise<void> {
 
 async function pickBackup(): Promise<Backup | BackupFault | null> {
   try {
-    const file = await pickFile();
-    if (!file) return null;
-    if (file.size > MAX_BACKUP_BYTES) return "tooLarge";
-    return readBackup(await file.text());
+    const picked = await pickText(MAX_BACKUP_BYTES);
+    if (picked === null || picked === "tooLarge") return picked;
+    return picked === "notText" ? "notABackup" : readBackup(picked.text);
   } catch {
     return "notOpened";
   }
@@ -96,14 +104,42 @@ export function closeBackup(): void {
   useBackupStore.setState({ opened: null });
 }
 
-/** One write for each profile. A second call adds only those that are not back yet. */
-export async function restoreBackup({ profiles }: Backup): Promise<void> {
-  const newest = savedProfiles().length === 0 ? profiles.at(-1) : undefined;
+/** One write for each, so that a profile that does not fit holds no other back. Null if all are saved. */
+async function addEach(profiles: Profile[]): Promise<Notice | null> {
+  let failure: Notice | null = null;
   for (const profile of profiles) {
-    if (await commit(addProfile(profile))) continue;
-    return useBackupStore.setState({ hasFailed: true });
+    const isSaved = await commit(addProfile(profile));
+    if (!isSaved) failure = useToastStore.getState().notice;
   }
-  if (newest) await commit(switchProfile(newest.id));
-  closeBackup();
-  showNotice({ kind: "restored", count: profiles.length });
+  return failure;
+}
+
+/** A profile may be in view only for being the oldest, and an older one would take its place. */
+async function keepProfileInView(): Promise<void> {
+  const shown = activeProfile(useSnapshotStore.getState().saved);
+  if (shown) await commit(switchProfile(shown.id));
+}
+
+/** On a new phone, the student wants the latest year. */
+async function showNewestIfAlone(restored: Profile[]): Promise<void> {
+  const newest = inCreationOrder(restored).at(-1);
+  if (newest && savedProfiles().length === restored.length) {
+    await commit(switchProfile(newest.id));
+  }
+}
+
+/** After a failure, a second call adds only the profiles that are not back yet. */
+export async function restoreBackup(backup: Backup): Promise<void> {
+  if (useBackupStore.getState().isRestoring) return;
+  useBackupStore.setState({ isRestoring: true });
+  await keepProfileInView();
+  const failure = await addEach(backup.profiles);
+  if (!failure) await showNewestIfAlone(backup.profiles);
+  useBackupStore.setState({
+    // Even if the sheet was closed meanwhile, since it says which came back.
+    opened: failure ? backup : null,
+    isRestoring: false,
+    hasFailed: failure !== null,
+  });
+  showNotice(failure ?? { kind: "restored", count: backup.profiles.length });
 }

@@ -1,7 +1,8 @@
 import { View } from "react-native";
 import { contentsOf } from "@/components/tree";
 import { AppText, Badge, Banner, Button, Note, Sheet } from "@/components/ui";
-import { hasGrades } from "@/gradebook";
+import { effectiveGrade } from "@/engine";
+import { itemsIn } from "@/gradebook";
 import { useTranslator } from "@/hooks/use-translator";
 import {
   closeBackup,
@@ -23,10 +24,13 @@ function BackedUpProfile({
   const isBack = useSnapshotStore(({ saved }) =>
     saved.profiles.some(({ id }) => id === profile.id),
   );
+  const isGraded = itemsIn(profile).some(
+    (item) => effectiveGrade(item, true) !== null,
+  );
   const facts = [
     t(`profile.${profile.type}`),
     ...contentsOf(translator, profile, profile.type),
-    ...(hasGrades(profile) ? [] : [t("restore.noGrades")]),
+    ...(isGraded ? [] : [t("restore.noGrades")]),
   ];
   return (
     <View role="listitem" className="items-start border-b border-line pb-2">
