@@ -1,5 +1,11 @@
 import { create } from "zustand";
-import { Refusal, defaultSettings, type Edit } from "@/gradebook";
+import {
+  Refusal,
+  activeProfile,
+  defaultSettings,
+  switchProfile,
+  type Edit,
+} from "@/gradebook";
 import { deviceStorage } from "@/services/device-storage";
 import type { LoadProblem, Snapshot, UnreadProfile } from "@/types/snapshot";
 import {
@@ -32,10 +38,20 @@ function inTurn<Result>(task: () => Promise<Result>): Promise<Result> {
   return outcome;
 }
 
+/** Another tab's switch of profile must not take this one's editor to a different year. */
+function keepingProfileInView(loaded: Snapshot): Snapshot {
+  const shownId = activeProfile(useSnapshotStore.getState().saved)?.id;
+  const shown = loaded.profiles.find(({ id }) => id === shownId);
+  return shown && shown !== activeProfile(loaded)
+    ? switchProfile(shown.id)(loaded)
+    : loaded;
+}
+
 /** At launch, and whenever something else has written to the storage. */
 export function loadSnapshot(): Promise<void> {
   return inTurn(async () => {
-    const { problems, unread, ...saved } = await deviceStorage.load();
+    const { problems, unread, ...loaded } = await deviceStorage.load();
+    const saved = keepingProfileInView(loaded);
     useSnapshotStore.setState({ isLoaded: true, saved, problems, unread });
   });
 }

@@ -1,11 +1,18 @@
 import { Banner } from "@/components/ui";
-import { changeSettings } from "@/gradebook";
+import { changeSettings, type Edit } from "@/gradebook";
 import { useTranslator } from "@/hooks/use-translator";
 import {
   commit,
   dismissLoadProblem,
   useSnapshotStore,
 } from "@/stores/snapshot-store";
+
+function markReported(id: string): Edit {
+  return (snapshot) =>
+    changeSettings({
+      reportedUnread: [...snapshot.settings.reportedUnread, id],
+    })(snapshot);
+}
 
 /** Says what could not be read at launch. An unread profile is told of once, and then waits in Settings. */
 export function LoadProblems() {
@@ -26,8 +33,7 @@ export function LoadProblems() {
       .map(({ id, name, cause }) => ({
         key: id,
         message: t(`load.${cause}`, { name: name ?? t("unread.unnamed") }),
-        onPress: () =>
-          void commit(changeSettings({ reportedUnread: [...reported, id] })),
+        onPress: () => void commit(markReported(id)),
       })),
   ];
   return banners.map(({ key, message, onPress }) => (

@@ -6,8 +6,21 @@ import { useBackupStore } from "@/stores/backup-store";
 import { areUnsaved, useRulesStore } from "@/stores/rules-store";
 import { useSnapshotStore } from "@/stores/snapshot-store";
 
-/** Long enough for the dialog to fade. One still up at a reload can stay on the screen for good. */
-const CLOSING_MS = 400;
+/** Long enough for a dialog or a sheet to leave the screen. */
+const CLOSING_MS = 500;
+
+/** True until the restore sheet has gone. iOS shows no modal while another is closing. */
+function useIsRestoring(): boolean {
+  const isOpen = useBackupStore(({ opened }) => opened !== null);
+  const [wasOpen, setWasOpen] = useState(false);
+  if (isOpen && !wasOpen) setWasOpen(true);
+  useEffect(() => {
+    if (isOpen || !wasOpen) return;
+    const timer = setTimeout(() => setWasOpen(false), CLOSING_MS);
+    return () => clearTimeout(timer);
+  }, [isOpen, wasOpen]);
+  return wasOpen;
+}
 
 interface RestartDialogProps {
   onRestart: () => void;
@@ -41,12 +54,13 @@ function RestartDialog({ onRestart, onLater }: RestartDialogProps) {
 export function RestartPrompt() {
   const { isRtl } = useTranslator();
   const hasProfile = useSnapshotStore(({ saved }) => saved.profiles.length > 0);
-  const isRestoring = useBackupStore(({ opened }) => opened !== null);
+  const isRestoring = useIsRestoring();
   const [settledRtl, setSettledRtl] = useState(isRtl);
   const [isRestarting, setRestarting] = useState(false);
 
   useEffect(() => {
     if (!isRestarting) return;
+    // A dialog that is still up at a reload can stay on the screen for good.
     const timer = setTimeout(() => void reloadAppAsync(), CLOSING_MS);
     return () => clearTimeout(timer);
   }, [isRestarting]);
