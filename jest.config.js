@@ -41,6 +41,8 @@ function phone(platform) {
     transform: { "\\.[jt]sx?$": ["babel-jest", { caller }] },
     moduleNameMapper: {
       ...shared.moduleNameMapper,
+      "^expo-(document-picker|file-system|sharing)$":
+        "<rootDir>/tests/support/phone-files.ts",
       "^react-native-gesture-handler$": "react-native-gesture-handler/src",
       "^react-native-gesture-handler/jest-utils$":
         "react-native-gesture-handler/src/jestUtils",

@@ -9,7 +9,15 @@ import {
   year,
 } from "../../scripts/years/builders";
 import disk from "../support/async-storage";
-import { launch, openRow, pass, t, tap, type } from "../support/phone-app";
+import {
+  launch,
+  onDisk,
+  openRow,
+  pass,
+  t,
+  tap,
+  type,
+} from "../support/phone-app";
 
 jest.mock("@/engine/evaluate", () => {
   const real = jest.requireActual("@/engine/evaluate");
@@ -20,9 +28,10 @@ jest.mock("@/engine/priorities", () => ({
   rankPriorities: jest.fn(),
 }));
 
-const onDisk = () => [...disk.values.values()].join();
 const rows = () =>
-  screen.queryAllByText(/^Quiz \d$/).map(({ props }) => props.children);
+  screen
+    .queryAllByText(/^\u2068Quiz \d\u2069$/)
+    .map(({ props }) => props.children.slice(1, -1));
 
 async function deleteRow(name) {
   await openRow(name);
@@ -30,15 +39,24 @@ async function deleteRow(name) {
 }
 
 beforeEach(async () => {
-  evaluate.mockImplementation(jest.requireActual("@/engine/evaluate").evaluate);
+  evaluate
+    .mockClear()
+    .mockImplementation(jest.requireActual("@/engine/evaluate").evaluate);
   AppState.addEventListener = jest.fn(() => ({ remove: jest.fn() }));
   const quizzes = [1, 2, 3].map((number) =>
     assessment(`Quiz ${number}`, number * 5),
   );
   await launch([
-    year("Y", [period("Term", [subject("Maths", quizzes)])], {
-      type: "secondary",
-    }),
+    year(
+      "Y",
+      [
+        period("Term", [subject("Maths", quizzes), subject("Art", [])]),
+        period("Spring", [subject("Music", [])]),
+      ],
+      {
+        type: "secondary",
+      },
+    ),
   ]);
   await openRow("Term", "Maths");
 });
@@ -78,7 +96,7 @@ describe("a deletion", () => {
     await tap("Undo");
     await pass(6000);
     expect(rows()).toEqual(["Quiz 1", "Quiz 2", "Quiz 3"]);
-    expect(onDisk()).toMatch(/"percent".*Quiz 2/);
+    expect(onDisk()).toMatch(/Quiz 2.*"percent"/);
   });
 
   test("that cannot be written brings the row back, with the toast", async () => {
@@ -100,14 +118,25 @@ test("a double tap on Save adds one assessment", async () => {
   expect(disk.written).toHaveLength(1);
 });
 
-test("typing in a field computes no results", async () => {
+test("typing in a field writes nothing, and recomputes only the item's own path", async () => {
+  const resultsIn = (result) => [result, ...result.children.flatMap(resultsIn)];
   await openRow("Quiz 1");
+  const shown = resultsIn(evaluate.mock.results[0].value.year);
   evaluate.mockClear();
   type("Real grade", "12");
   await pass(100);
-  expect(evaluate).not.toHaveBeenCalled();
+
+  const computed = new Set(
+    evaluate.mock.results.flatMap(({ value }) => resultsIn(value.year)),
+  );
+  expect(
+    [...computed]
+      .filter((result) => !shown.includes(result))
+      .map(({ node }) => node.name),
+  ).toEqual(["Y", "Term", "Maths"]);
+  expect(disk.written).toEqual([]);
   await tap("Save");
-  expect(evaluate).toHaveBeenCalled();
+  expect(disk.written).toHaveLength(1);
 });
 
 test("a screen that throws says so in the app's language, with a way back and the data whole", async () => {

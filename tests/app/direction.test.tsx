@@ -1,9 +1,9 @@
 import { screen } from "@testing-library/react-native";
 import { reloadAppAsync } from "expo";
-import { I18nManager, StyleSheet } from "react-native";
+import { I18nManager, Modal, StyleSheet } from "react-native";
 import { year } from "../../scripts/years/builders";
 import { phoneLanguages } from "../support/localization";
-import { launch, t, tap } from "../support/phone-app";
+import { launch, pass, t, tap, type } from "../support/phone-app";
 
 /** On a phone both flags persist, and are read once per load. Expo Go resets them. */
 function phoneIn(tag, { flagsStick = true } = {}) {
@@ -64,12 +64,42 @@ test("where the flags do not stick, the layout still mirrors and the prompt does
   await tap(t("tab.Settings"), "tab");
   await tap("العربية", "radio");
   await tap(t("restart.now"));
+  await pass(1000);
   expect(reloadAppAsync).toHaveBeenCalledTimes(1);
 
   await load();
   expect(I18nManager.isRTL).toBe(false);
   expect(layoutDirection()).toBe("rtl");
   expect(prompt()).toBeNull();
+});
+
+test("the dialog has had time to close before the reload", async () => {
+  await phoneIn("fr-FR")([year("L2", [])], { language: "fr" });
+  await tap(t("tab.Settings"), "tab");
+  await tap("العربية", "radio");
+  expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(1);
+  await tap(t("restart.now"));
+  expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(0);
+  await pass(300);
+  expect(reloadAppAsync).not.toHaveBeenCalled();
+  await pass(1000);
+  expect(reloadAppAsync).toHaveBeenCalledTimes(1);
+  expect(prompt()).toBeNull();
+});
+
+test("the dialog names the rules that a restart would discard", async () => {
+  await phoneIn("fr-FR")([year("L2", [])]);
+  await tap("Rules", "tab");
+  type("Pass mark", "12");
+  await tap("Settings", "tab");
+  await tap("العربية", "radio");
+  expect(
+    screen.getByText(t("restart.unsavedRules", { name: "L2" })),
+  ).toBeOnTheScreen();
+  expect(screen.queryByText(t("restart.now"))).toBeNull();
+  await tap(t("restart.later"));
+  await tap(t("tab.rulesUnsaved"), "tab");
+  expect(screen.getByDisplayValue("12")).toBeOnTheScreen();
 });
 
 test("leaving Arabic prompts too, and a change between two other languages does not", async () => {

@@ -1,20 +1,27 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
-import { useSnapshotStore } from "@/stores/snapshot-store";
 import {
   assessment,
   period,
   subject,
   year,
 } from "../../scripts/years/builders";
-import { launch, openRow, pass, t, tap, type } from "../support/phone-app";
+import {
+  launch,
+  named,
+  openRow,
+  pass,
+  saved,
+  t,
+  tap,
+  type,
+} from "../support/phone-app";
 
 const HOLD_MS = 80;
 
-const saved = () => useSnapshotStore.getState().saved;
 const control = (name, role = "button") => screen.getByRole(role, { name });
 const button = (key, params?) => control(t(key, params));
-const clearButton = (name) => button("mark.clearImagined", { name });
+const clearButton = (name) => button("grade.clearImagined", { name });
 
 /** A finger that comes down after a pause, as a phone reports it. */
 async function touch(element, pause = 1000, { x = 100, y = 100 } = {}) {
@@ -117,7 +124,7 @@ describe.each([100, 300])(
       await openMaths();
       await touch(button("action.back"));
       await touch(button("action.back"), gap);
-      expect(control("Term", "heading")).toBeOnTheScreen();
+      expect(control(named("Term"), "heading")).toBeOnTheScreen();
     });
 
     test("works on the same control", async () => {
@@ -135,7 +142,7 @@ describe.each([100, 300])(
       await touch(button("add.assessment"));
       type("Name", "Resit");
       await touch(button("action.save"), gap);
-      expect(control(/^Resit/)).toBeOnTheScreen();
+      expect(control(/^\u2068Resit/)).toBeOnTheScreen();
     });
   },
 );
@@ -163,7 +170,7 @@ test("fields are covered just after a tap on another control, and not after thei
   const covers = () =>
     screen.getAllByTestId("tap-cover").map(({ props }) => props.pointerEvents);
   await openMaths();
-  await touch(control(/^Quiz/));
+  await touch(control(/^\u2068Quiz/));
   await pass(300);
   expect(new Set(covers())).toEqual(new Set(["auto"]));
   await pass(100);
@@ -174,7 +181,8 @@ test("fields are covered just after a tap on another control, and not after thei
   fireEvent(screen.getByDisplayValue("Resit"), "touchEnd", {
     nativeEvent: { pageX: 100, pageY: 100, timestamp: Date.now() },
   });
-  expect(covers().slice(0, 2)).toEqual(["none", "auto"]);
+  // The two grades, the slider, the name, the coefficient and the maximum.
+  expect(covers()).toEqual(["auto", "auto", "auto", "none", "auto", "auto"]);
   await touch(button("action.save"), 100);
   expect(screen.getByDisplayValue("Resit")).toBeOnTheScreen();
 });

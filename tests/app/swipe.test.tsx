@@ -1,4 +1,4 @@
-import { act, screen } from "@testing-library/react-native";
+import { act } from "@testing-library/react-native";
 import { State } from "react-native-gesture-handler";
 import {
   fireGestureHandler,
@@ -10,18 +10,14 @@ import {
   subject,
   year,
 } from "../../scripts/years/builders";
-import disk from "../support/async-storage";
-import { launch, pass, press, t, tap } from "../support/phone-app";
-
-const onDisk = () => [...disk.values.values()].join();
+import { launch, onDisk, openRow, pass, t, tap } from "../support/phone-app";
 
 async function openMaths(language) {
   const maths = subject("Maths", [assessment("Quiz", 12)]);
   await launch([year("Y", [period("Term", [maths])], { type: "secondary" })], {
     language,
   });
-  for (const name of [/^\W?Term\W?$/, /^\W?Maths\W?$/])
-    await press(screen.getByText(name));
+  await openRow("Term", "Maths");
 }
 
 async function pan(translationX, velocityX, state) {

@@ -8,8 +8,14 @@ test.each(["ar", "fr"])(
   async (language) => {
     await launch([year("L2", [])], { language });
     await tap(t("add.semester"));
-    expect(screen.getByLabelText(t("field.name")).props).toMatchObject({
-      multiline: language === "ar" && Platform.OS === "android",
+    const multiline = language === "ar" && Platform.OS === "android";
+    const field = (key) => screen.getByLabelText(t(key)).props;
+    expect(field("field.name")).toMatchObject({
+      multiline,
+      submitBehavior: "submit",
+    });
+    expect(field("field.weight.period")).toMatchObject({
+      multiline,
       submitBehavior: "blurAndSubmit",
     });
   },

@@ -44,6 +44,11 @@ test("a release asks for no permission, and is not backed up", () => {
   ).toEqual([]);
 });
 
+test("a release shows no file to the Files app or to a computer", () => {
+  expect(release.infoPlist.UIFileSharingEnabled).toBeFalsy();
+  expect(release.infoPlist.LSSupportsOpeningDocumentsInPlace).toBeFalsy();
+});
+
 test("a release may be laid out from right to left", () => {
   expect(release.application["android:supportsRtl"]).toBe("true");
 });
@@ -66,6 +71,14 @@ test("a release removes every permission that a native dependency declares", () 
       ({ platforms }) => platforms.android.sourceDir,
     ),
   ];
+  expect(folders.map((folder) => path.basename(path.dirname(folder)))).toEqual(
+    expect.arrayContaining([
+      "expo-document-picker",
+      "expo-file-system",
+      "expo-sharing",
+      "slider",
+    ]),
+  );
   const declared = folders.flatMap((folder) =>
     readdirSync(folder, { recursive: true })
       .filter((file) =>

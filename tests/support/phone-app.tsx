@@ -7,6 +7,8 @@ import {
 } from "@testing-library/react-native";
 import { App } from "@/app";
 import { translatorFor } from "@/i18n";
+import { useBackupStore } from "@/stores/backup-store";
+import { useRulesStore } from "@/stores/rules-store";
 import { useSnapshotStore } from "@/stores/snapshot-store";
 import { DOUBLE_TAP_MS, forgetTap, useTapStore } from "@/stores/tap-store";
 import { clearNotice } from "@/stores/toast-store";
@@ -14,6 +16,8 @@ import { useUndoStore } from "@/stores/undo-store";
 import disk from "./async-storage";
 import { phoneLanguages } from "./localization";
 import { storedEntries } from "./memory-storage";
+
+const STORES = [useSnapshotStore, useUndoStore, useBackupStore, useRulesStore];
 
 const user = userEvent.setup({ advanceTimers: jest.advanceTimersByTime });
 
@@ -31,6 +35,9 @@ export const t = (key, params?) =>
     params,
   );
 
+/** A student's own name for something, as every screen shows it. */
+export const named = (name) => `\u2068${name}\u2069`;
+
 export const pass = (milliseconds) =>
   act(() => jest.advanceTimersByTimeAsync(milliseconds));
 
@@ -42,8 +49,7 @@ export async function launch(profiles?, settings?) {
   jest.clearAllTimers();
   clearNotice();
   forgetTap();
-  useSnapshotStore.setState(useSnapshotStore.getInitialState());
-  useUndoStore.setState(useUndoStore.getInitialState());
+  for (const store of STORES) store.setState(store.getInitialState(), true);
   render(<App />);
   await pass(50);
 }
@@ -64,5 +70,23 @@ export function type(label, text) {
 }
 
 export async function openRow(...names) {
-  for (const name of names) await press(screen.getByText(name));
+  for (const name of names) await press(screen.getByText(named(name)));
+}
+
+export const saved = () => useSnapshotStore.getState().saved;
+
+export const onDisk = () => [...disk.values.values()].join();
+
+/** Holds every write back until the function that it returns is called. */
+export function holdWrites() {
+  const { setItem } = disk;
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  jest
+    .spyOn(disk, "setItem")
+    .mockImplementation((...entry) => released.then(() => setItem(...entry)));
+  return async () => {
+    release();
+    await pass(0);
+  };
 }

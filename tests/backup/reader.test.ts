@@ -1,0 +1,116 @@
+import { readFileSync } from "node:fs";
+import { MAX_BACKUP_PROFILES, backupOf, readBackup } from "@/services/backup";
+import { profileFormat } from "@/services/stored-format";
+import { year } from "../../scripts/years/builders";
+
+const TEXT = readFileSync("tests/fixtures/backup-v1.json", "utf8");
+const FILE = JSON.parse(TEXT);
+const whole = readBackup(TEXT);
+
+const changed = (fields) => JSON.stringify({ ...FILE, ...fields });
+const holding = (profiles) =>
+  changed({ profiles: "HERE" }).replace('"HERE"', `[${profiles}]`);
+
+afterEach(() => jest.restoreAllMocks());
+
+test("what is written is plain ASCII, and reads back the same", () => {
+  const text = backupOf(whole.profiles);
+  expect(text).toMatch(/^[\n -~]+$/);
+  expect(readBackup(text)).toEqual(whole);
+});
+
+describe("makes no difference:", () => {
+  const indented = JSON.stringify(FILE, null, 2);
+  const reversed = (_, value) =>
+    value && typeof value === "object" && !Array.isArray(value)
+      ? Object.fromEntries(Object.entries(value).reverse())
+      : value;
+
+  test.each([
+    ["a byte order mark", `\uFEFF${TEXT}`],
+    ["Windows line ends", indented.replaceAll("\n", "\r\n")],
+    ["old Mac line ends", indented.replaceAll("\n", "\r")],
+    ["tabs", JSON.stringify(FILE, null, "\t")],
+    ["one line, with its names unescaped", JSON.stringify(FILE)],
+    ["blank lines around it", `\n\n${TEXT}\n\n`],
+    ["keys in another order", JSON.stringify(FILE, reversed)],
+    [
+      "numbers with a decimal point",
+      TEXT.replace(/(?<=":)\d+(?=[,}])/g, "$&.0"),
+    ],
+  ])("%s", (_, text) => expect(readBackup(text)).toEqual(whole));
+});
+
+test.each([
+  ["nothing", "", "empty"],
+  ["a byte order mark alone", "\uFEFF\r\n", "empty"],
+  ["no profile", changed({ profiles: [] }), "empty"],
+  ["a spreadsheet", "Subject;Grade\nMaths;12", "notABackup"],
+  ["null", "null", "notABackup"],
+  ["a list", JSON.stringify(FILE.profiles), "notABackup"],
+  ["another app's backup", changed({ format: "notes" }), "notABackup"],
+  ["two backups in one file", TEXT + TEXT, "cutOff"],
+  ["a newer backup", changed({ version: 2, profiles: {} }), "newer"],
+  ["only a newer profile", holding('{"version":99}'), "newer"],
+  ["a damaged version", changed({ version: "1" }), "unreadable"],
+  ["a version that never was", changed({ version: 0 }), "unreadable"],
+  ["no list of profiles", changed({ profiles: null }), "unreadable"],
+  ["only damaged profiles", holding("null,3,{}"), "unreadable"],
+])("%s is refused", (_, text, fault) => expect(readBackup(text)).toBe(fault));
+
+test("a file cut anywhere after its first field is called cut off", () => {
+  const faults = new Set();
+  for (let end = TEXT.indexOf(","); end < TEXT.trimEnd().length; end++) {
+    faults.add(readBackup(TEXT.slice(0, end)));
+  }
+  expect([...faults]).toEqual(["cutOff"]);
+});
+
+test.each([
+  ['"realGrade":8', '"realGrade":"8"'],
+  ['"realGrade":8', '"realGrade":21'],
+  ['"realGrade":8', '"realGrade":-8'],
+  ['"realGrade":8', '"realGrade":13.100000000000001'],
+  ['"realGrade":8,', ""],
+  ['"2026-11-12"', '"12/11/2026"'],
+  ['"type":"university"', '"type":"secondary"'],
+])(
+  "a profile with %s changed to %s is left out, and the others open",
+  (from, to) => {
+    expect(readBackup(TEXT.replace(from, to))).toEqual({
+      profiles: whole.profiles.slice(1),
+      leftOut: ["unreadable"],
+    });
+  },
+);
+
+describe("a hostile file", () => {
+  const tiny = profileFormat.encode(year("Y", []));
+  const DEPTH = 100_000;
+
+  test("of thousands of profiles is refused before one is opened", () => {
+    const open = jest.spyOn(profileFormat, "open");
+    expect(readBackup(holding(Array(5000).fill(tiny)))).toBe("tooLarge");
+    expect(readBackup(holding(Array(MAX_BACKUP_PROFILES + 1).fill(tiny)))).toBe(
+      "tooLarge",
+    );
+    expect(open).not.toHaveBeenCalled();
+    expect(
+      readBackup(holding(Array(MAX_BACKUP_PROFILES).fill(tiny))).profiles,
+    ).toHaveLength(MAX_BACKUP_PROFILES);
+  });
+
+  test("of nested lists is no backup", () => {
+    expect(readBackup("[".repeat(DEPTH) + "]".repeat(DEPTH))).toBe(
+      "notABackup",
+    );
+  });
+
+  test.each([1, 2])("of nested nodes in format %i is unreadable", (version) => {
+    const nested =
+      '{"kind":"unit","children":['.repeat(DEPTH) + "]}".repeat(DEPTH);
+    expect(readBackup(holding(`{"version":${version},"data":${nested}}`))).toBe(
+      "unreadable",
+    );
+  });
+});
