@@ -21,3 +21,5 @@ export const MAX_PROFILE_BYTES = 1_500_000;
 
 /** More than any phone's storage holds, even when the file has been indented. */
 export const MAX_BACKUP_BYTES = 25_000_000;
+/** Far more than a student has. Each is a row to draw and a write to make. */
+export const MAX_BACKUP_PROFILES = 200;

@@ -1,13 +1,11 @@
 // A backup is a list of stored profiles, each exactly as storage holds it.
 import * as v from "valibot";
+import { MAX_BACKUP_PROFILES } from "@/constants/limits";
 import type { Profile } from "@/types/gradebook";
 import { parseJson, profileFormat, type ReadFault } from "./stored-format";
 
 const FORMAT = "grade-simulation-backup";
 const VERSION = 1;
-
-/** Far more than a student has. Each is a row to draw and a write to make. */
-export const MAX_BACKUP_PROFILES = 200;
 
 export type BackupFault =
   ReadFault | "notABackup" | "cutOff" | "empty" | "tooLarge" | "notOpened";

@@ -1,9 +1,9 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { readFileSync } from "node:fs";
 import { Modal, Platform } from "react-native";
-import { MAX_BACKUP_BYTES } from "@/constants/limits";
+import { MAX_BACKUP_BYTES, MAX_BACKUP_PROFILES } from "@/constants/limits";
 import { activeProfile, itemsIn } from "@/gradebook";
-import { MAX_BACKUP_PROFILES, backupOf, readBackup } from "@/services/backup";
+import { backupOf, readBackup } from "@/services/backup";
 import { version } from "../../package.json";
 import {
   assessment,

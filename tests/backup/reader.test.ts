@@ -1,5 +1,6 @@
 import { readFileSync } from "node:fs";
-import { MAX_BACKUP_PROFILES, backupOf, readBackup } from "@/services/backup";
+import { MAX_BACKUP_PROFILES } from "@/constants/limits";
+import { backupOf, readBackup } from "@/services/backup";
 import { profileFormat } from "@/services/stored-format";
 import { year } from "../../scripts/years/builders";
 

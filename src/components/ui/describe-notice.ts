@@ -1,5 +1,6 @@
 import {
   MAX_BACKUP_BYTES,
+  MAX_BACKUP_PROFILES,
   MAX_COUNT,
   MAX_PROFILE_BYTES,
 } from "@/constants/limits";
@@ -29,6 +30,7 @@ export function describeNotice(translator: Translator, notice: Notice): string {
     case "backupRefused":
       return t(`backup.fault.${notice.fault}`, {
         megabytes: MAX_BACKUP_BYTES / MEGABYTE,
+        profiles: MAX_BACKUP_PROFILES,
       });
     case "restored":
       return t("toast.restored", { count: notice.count });
