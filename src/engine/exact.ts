@@ -31,13 +31,15 @@ const HUNDRED_DECIMALS = BigInt("1" + "0".repeat(100));
 export const ZERO: Exact = { big: false, n: 0, d: 1 };
 export const ONE: Exact = { big: false, n: 1, d: 1 };
 
+/** `b` is zero or more. The loop ends on NaN too. */
 export function gcd(a: number, b: number): number {
-  while (b !== 0) {
+  if (a < 0) a = -a;
+  while (b > 0) {
     const rest = a % b;
     a = b;
     b = rest;
   }
-  return a < 0 ? -a : a;
+  return a;
 }
 
 /** `n` and `d` are safe integers, and `d` is positive. */

@@ -63,8 +63,10 @@ export function sliderStops(scale: Scale, maxScore: number) {
   const last = Math.ceil(best / step);
   return {
     last,
-    gradeAt: (stop: number) =>
-      turn(scale, fromMillionths(Math.min(Math.round(stop) * step, best))),
+    gradeAt: (stop: number) => {
+      const points = Math.max(0, Math.round(stop) * step);
+      return turn(scale, fromMillionths(Math.min(points, best)));
+    },
     stopAt: (grade: number) => {
       const points = toMillionths(turn(scale, grade));
       return points >= best ? last : Math.round(points / step);

@@ -1,27 +1,26 @@
 import { execSync, spawnSync } from "node:child_process";
 import { answerCase } from "../../scripts/cases/case-form";
-import { readLines } from "../support/fixtures";
+import { keysExpected, readCases } from "../support/fixtures";
 
-const cases = readLines("engine.jsonl");
+const cases = readCases();
+const withoutAnswer = ({ expect: _, ...year }) => year;
 
-test.each(cases)("$name", ({ expect: expected, ...year }) => {
-  expect(answerCase(year)).toEqual(expected);
+test.each(cases)("$name", (line) => {
+  const answer = answerCase(withoutAnswer(line));
+  expect(keysExpected(answer, line)).toEqual(line.expect);
 });
 
 test("npm run evaluate prints one line for each year, from a Windows file too", () => {
-  const years = cases
-    .slice(0, 10)
-    .map(({ expect: _, ...year }) => JSON.stringify(year));
+  const years = cases.map((line) => JSON.stringify(withoutAnswer(line)));
   const output = execSync("npm run -s evaluate", {
     input: `\ufeff${years.join("\r\n")}\r\n\r\n`,
     encoding: "utf8",
   });
-  expect(
-    output
-      .trim()
-      .split("\n")
-      .map((line) => JSON.parse(line)),
-  ).toEqual(cases.slice(0, 10).map((line) => line.expect));
+  const answers = output
+    .trim()
+    .split("\n")
+    .map((text, index) => keysExpected(JSON.parse(text), cases[index]));
+  expect(answers).toEqual(cases.map((line) => line.expect));
 });
 
 test("it names the line and the field of a year that it cannot read", () => {

@@ -1,15 +1,15 @@
 import * as fc from "fast-check";
 import { Fraction } from "fraction.js";
 import {
+  averageFigure,
   evaluate,
   nearMiss,
-  neededMark,
+  neededFigure,
   rescale,
-  roundAverage,
-  roundNeeded,
-  shownGap,
+  shownGain,
 } from "@/engine";
 import * as x from "@/engine/exact";
+import { round } from "@/engine/rounding";
 import {
   assessment,
   period,
@@ -20,6 +20,8 @@ import { makeYear } from "../../scripts/years/generated";
 
 fc.configureGlobal({ seed: 53, numRuns: 3000 });
 
+const TWENTY = { max: 20, lowerIsBetter: false };
+const ONE_TO_FIVE = { max: 5, lowerIsBetter: true };
 const SAFE = Number.MAX_SAFE_INTEGER;
 const around = (centre) =>
   fc.integer({ min: centre - 50, max: Math.min(centre + 50, SAFE) });
@@ -105,10 +107,15 @@ describe("agreement with fraction.js", () => {
     fc.assert(
       fc.property(aboveZero, (value) => {
         expect(
-          new Fraction(roundAverage(value)).equals(reference(value).round(2)),
+          new Fraction(round(value, "halfUp")).equals(
+            reference(value).round(2),
+          ),
         ).toBe(true);
         expect(
-          new Fraction(roundNeeded(value)).equals(reference(value).ceil(2)),
+          new Fraction(round(value, "up")).equals(reference(value).ceil(2)),
+        ).toBe(true);
+        expect(
+          new Fraction(round(value, "down")).equals(reference(value).floor(2)),
         ).toBe(true);
       }),
     );
@@ -134,11 +141,11 @@ describe("agreement with fraction.js", () => {
   }
 
   test.each([
-    ["the largest subjects", [2, 2, 30, 50], false],
-    ["so many subjects that the sums must be reduced", [12, 30, 30, 2], false],
-    ["6-decimal maxima and weights", [2, 2, 3, 8], true],
-  ])("a year's exact average, with %s", (_, shape, awkward) => {
-    const profile = makeYear(shape, 5, awkward);
+    ["the largest subjects", [2, 2, 30, 50], 0],
+    ["so many subjects that the sums must be reduced", [12, 30, 30, 2], 0],
+    ["6-decimal maxima and weights", [2, 2, 3, 8], 6],
+  ])("a year's exact average, with %s", (_, shape, decimals) => {
+    const profile = makeYear(shape, 5, decimals);
     expectSame(
       evaluate(profile, false).year.tally.average,
       referenceAverage(profile),
@@ -146,13 +153,20 @@ describe("agreement with fraction.js", () => {
   });
 
   test("past 16,384 bits, an average is still right to 90 decimals", () => {
-    const profile = makeYear([1, 1, 20, 50], 5, true);
+    const profile = makeYear([1, 1, 20, 50], 5, 6);
     const gap = reference(evaluate(profile, false).year.tally.average).sub(
       referenceAverage(profile),
     );
     expect(gap.abs().lt(new Fraction(`0.${"0".repeat(89)}1`))).toBe(true);
   });
 });
+
+test.each([NaN, Infinity])(
+  "a scale of %d throws, where it could loop for ever",
+  (scale) => {
+    expect(() => rescale(10, 20, scale)).toThrow(RangeError);
+  },
+);
 
 describe("figures", () => {
   test("8.1 and 11.9 at 50 % each pass", () => {
@@ -172,21 +186,32 @@ describe("figures", () => {
     [9.9996, "9.9996"],
     [9.999999, "9.999999"],
   ])("a near miss of 10 by %d shows as %s", (average, figure) => {
-    expect(nearMiss(x.exact(average), x.exact(10))).toBe(figure);
+    expect(nearMiss(x.exact(average), x.exact(10), TWENTY)).toBe(figure);
   });
 
   test("a miss too fine to print is still shown under the mark", () => {
-    expect(nearMiss(x.ratio(1e14 - 1, 1e13), x.exact(10))).toBe("9.999999999");
+    expect(nearMiss(x.ratio(1e14 - 1, 1e13), x.exact(10), TWENTY)).toBe(
+      "9.999999999",
+    );
   });
 
   test("a needed mark is rounded up, but never past its maximum", () => {
-    expect(neededMark(x.ratio(34, 3), 20, 40)).toBe("22.67");
-    expect(neededMark(x.exact(20), 20, 7.125)).toBe("7.125");
+    expect(neededFigure(x.ratio(34, 3), TWENTY, 40)).toBe("22.67");
+    expect(neededFigure(x.exact(20), TWENTY, 7.125)).toBe("7.125");
   });
 
   test("a gap is that of the figures shown", () => {
-    expect(shownGap(x.exact(9.994), x.exact(10.005))).toBe("0.02");
-    expect(shownGap(x.exact(12), x.exact(10.8))).toBe("-1.20");
+    expect(shownGain(x.exact(9.994), x.exact(10.005), TWENTY)).toBe("0.02");
+    expect(shownGain(x.exact(12), x.exact(10.8), TWENTY)).toBe("-1.20");
+  });
+
+  test("where lower is better, points turn back into grades that round towards 1 when needed", () => {
+    expect(averageFigure(x.exact(2.875), ONE_TO_FIVE)).toBe("2.13");
+    expect(neededFigure(x.ratio(4, 3), ONE_TO_FIVE)).toBe("3.66");
+    expect(neededFigure(x.exact(4), ONE_TO_FIVE)).toBe("1.00");
+    expect(neededFigure(x.exact(4.01), ONE_TO_FIVE)).toBeNull();
+    expect(nearMiss(x.exact(0.996), x.exact(1), ONE_TO_FIVE)).toBe("4.004");
+    expect(shownGain(x.exact(1), x.exact(2.5), ONE_TO_FIVE)).toBe("1.50");
   });
 
   test("a threshold moves to another scale rounded down", () => {

@@ -6,3 +6,17 @@ export function readLines(name) {
     .split("\n")
     .map((line) => JSON.parse(line));
 }
+
+/** Every year that has its right results under `expect`. */
+export function readCases() {
+  return ["engine", "what-if", "systems"].flatMap((name) =>
+    readLines(`${name}.jsonl`),
+  );
+}
+
+/** A case may leave a key out. Those that it has must match whole. */
+export function keysExpected(answer, line) {
+  return Object.fromEntries(
+    Object.keys(line.expect).map((key) => [key, answer[key]]),
+  );
+}
