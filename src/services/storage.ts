@@ -117,11 +117,8 @@ export function createStorage(
     return !isOurs && (await store.getItem(key)) !== null;
   }
 
-  async function write(key: string, value?: Stored, before?: Stored) {
+  async function write(key: string, text: string | undefined) {
     if (key === SETTINGS_KEY && settingsAreNewer) return;
-    const text = value && encode(value);
-    if (text) refuseIfTooLarge(text, before);
-    if (await isSomeoneElses(key)) throw new Error("That id is in use");
     doubtful.add(key);
     try {
       await (text ? store.setItem(key, text) : store.multiRemove([key]));
@@ -129,6 +126,20 @@ export function createStorage(
       const isFull = STORE_IS_FULL.test(String(error));
       throw isFull ? new Refusal("storageFull") : error;
     }
+  }
+
+  /** Checks every value before it writes the first, so that a refusal writes nothing. */
+  async function writeAll(keys: string[], values: Map<string, Stored>) {
+    const texts = new Map<string, string>();
+    for (const key of keys) {
+      if (await isSomeoneElses(key)) throw new Error("That id is in use");
+      const value = values.get(key);
+      if (!value) continue;
+      const text = encode(value);
+      refuseIfTooLarge(text, saved.get(key));
+      texts.set(key, text);
+    }
+    for (const key of keys) await write(key, texts.get(key));
   }
 
   return {
@@ -150,15 +161,13 @@ export function createStorage(
       const changed = [...new Set([...wanted.keys(), ...saved.keys()])].filter(
         (key) => wanted.get(key) !== saved.get(key),
       );
-      for (const key of changed) {
-        await write(key, wanted.get(key), saved.get(key));
-      }
+      await writeAll(changed, wanted);
       saved = wanted;
       changed.forEach((key) => doubtful.delete(key));
 
       // This edit is saved whatever happens here. A repair that fails waits for the next.
       for (const key of [...doubtful]) {
-        await write(key, saved.get(key), saved.get(key)).then(
+        await writeAll([key], saved).then(
           () => doubtful.delete(key),
           () => undefined,
         );

@@ -1,7 +1,7 @@
 // The one reader and writer of stored values, for storage and for backups.
 import * as v from "valibot";
 import { MAX_NAME_LENGTH } from "@/constants/limits";
-import { Refusal, descendants, itemsIn } from "@/gradebook";
+import { Refusal, descendants, itemsIn, readName } from "@/gradebook";
 import { LANGUAGES } from "@/i18n";
 import type { Profile } from "@/types/gradebook";
 import type { AppSettings, UnreadProfile } from "@/types/snapshot";
@@ -92,9 +92,9 @@ export function parseJson(text: string): unknown {
 
 /** A profile's name is written before its contents, so it outlives most damage. */
 export function salvageName(text: string): string | null {
-  const [head = ""] = text.split('"children"', 1);
+  const [head = ""] = text.split(/"children"\s*:/, 1);
   const name = parseJson(/"name":\s*("(?:[^"\\]|\\.)+")/.exec(head)?.[1] ?? "");
-  return typeof name === "string"
-    ? [...name].slice(0, MAX_NAME_LENGTH).join("")
-    : null;
+  if (typeof name !== "string") return null;
+  const read = readName([...name].slice(0, MAX_NAME_LENGTH).join(""));
+  return read.ok ? read.value : null;
 }

@@ -1,6 +1,9 @@
+import { SYSTEMS } from "@/constants/systems";
 import {
   activeProfile,
   createProfile,
+  emptyBranch,
+  gradingOf,
   inProfile,
   putAssessment,
   putBranch,
@@ -30,9 +33,9 @@ const outline = ({ profiles }) =>
   Object.fromEntries(
     profiles.map(({ id, children }) => [
       id,
-      children[0].children[0].assessments.map((mark) => [
-        mark.id,
-        mark.realGrade,
+      children[0].children[0].assessments.map((item) => [
+        item.id,
+        item.realGrade,
       ]),
     ]),
   );
@@ -44,11 +47,18 @@ const newProfile = (id, step) => (snapshot) =>
       name: id,
       type: "secondary",
       createdAt: String(step).padStart(6, "0"),
+      ...gradingOf(SYSTEMS.secondary[0]),
     }),
-    inProfile(id, putBranch([], "period", "term", { name: "T", weight: 1 })),
     inProfile(
       id,
-      putBranch(["term"], "subject", "subject", { name: "S", weight: 1 }),
+      putBranch([], emptyBranch("period", "term", { name: "T", weight: 1 })),
+    ),
+    inProfile(
+      id,
+      putBranch(
+        ["term"],
+        emptyBranch("subject", "subject", { name: "S", weight: 1 }),
+      ),
     ),
   ].reduce((next, edit) => edit(next), snapshot);
 
@@ -64,14 +74,14 @@ test("random edits, failed writes, undos and restarts lose no acknowledged edit"
   let isFailing = false;
 
   const savedState = () => useSnapshotStore.getState().saved;
-  const shownMarks = (profile) =>
+  const shownItems = (profile) =>
     saved[profile].filter(([id]) => !waiting.some((swipe) => swipe.id === id));
 
   function settle(isDue) {
     for (const { profile, id } of waiting.filter(isDue)) {
       happened.add(isFailing ? "deletion failed" : "deletion written");
       if (!isFailing && saved[profile])
-        saved[profile] = saved[profile].filter((mark) => mark[0] !== id);
+        saved[profile] = saved[profile].filter((item) => item[0] !== id);
     }
     waiting = waiting.filter((swipe) => !isDue(swipe));
   }
@@ -91,7 +101,7 @@ test("random edits, failed writes, undos and restarts lose no acknowledged edit"
         putAssessment(PATH, assessment("A", realGrade, { id })),
       ),
       () => {
-        const index = saved[profile].findIndex((mark) => mark[0] === id);
+        const index = saved[profile].findIndex((item) => item[0] === id);
         saved[profile][index < 0 ? saved[profile].length : index] = [
           id,
           realGrade,
@@ -103,7 +113,7 @@ test("random edits, failed writes, undos and restarts lose no acknowledged edit"
   const add = (profile, suffix = "") =>
     saved[profile].length < 40 && grade(profile, `a${step}${suffix}`);
   function swipe(profile) {
-    const [id] = pick(shownMarks(profile)) ?? [];
+    const [id] = pick(shownItems(profile)) ?? [];
     if (!id) return;
     deleteWithUndo(profile, PATH, { id, name: "A" });
     waiting.push({ profile, id, due: Date.now() + 5000 });
@@ -115,8 +125,8 @@ test("random edits, failed writes, undos and restarts lose no acknowledged edit"
     swipe,
     (profile) => Promise.all([add(profile, "x"), add(profile, "y")]),
     (profile) =>
-      shownMarks(profile).length > 0 &&
-      grade(profile, pick(shownMarks(profile))[0]),
+      shownItems(profile).length > 0 &&
+      grade(profile, pick(shownItems(profile))[0]),
     function undo() {
       if (!waiting.pop()) return;
       happened.add("undone");
@@ -164,7 +174,7 @@ test("random edits, failed writes, undos and restarts lose no acknowledged edit"
     const { hidden } = useUndoStore.getState();
     const shown = hidden.reduce((rest, { edit }) => edit(rest), savedState());
     const visible = Object.fromEntries(
-      Object.keys(saved).map((id) => [id, shownMarks(id)]),
+      Object.keys(saved).map((id) => [id, shownItems(id)]),
     );
     expect(JSON.stringify([outline(savedState()), outline(shown)])).toBe(
       JSON.stringify([saved, visible]),

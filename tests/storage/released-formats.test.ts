@@ -1,27 +1,119 @@
-import { evaluate, evaluateExam, roundAverage } from "@/engine";
-import { activeProfile } from "@/gradebook";
-import stored from "../fixtures/stored-v1.json";
+import { evaluate } from "@/engine";
+import { activeProfile, changeSettings, inProfile, rename } from "@/gradebook";
+import { describeEvaluation } from "../../scripts/cases/case-form";
+import version1 from "../fixtures/stored-v1.json";
+import version2 from "../fixtures/stored-v2.json";
+import {
+  mapAssessments,
+  mapNodes,
+  withRules,
+} from "../support/arbitrary-years";
 import { createDisk, memoryStorage } from "../support/memory-storage";
 
-// The fixture is what version 1 wrote. It never changes: every later release must open it.
-test("what version 1 stored opens whole", async () => {
-  const disk = createDisk(
+// Each fixture is what that version wrote. It never changes: every later release must open it.
+const diskOf = (stored) =>
+  createDisk(
     Object.entries(stored).map(([key, value]) => [key, JSON.stringify(value)]),
   );
-  const snapshot = await memoryStorage(disk).load();
-  const [settings, university, school] = Object.values(stored).map(
-    ({ data }) => data,
+const dataIn = (stored) => Object.values(stored).map(({ data }) => data);
+const answers = ({ profiles }) =>
+  profiles.map((profile) => describeEvaluation(evaluate(profile, true)));
+
+/** Every field that it had, and all that version 2 added switched off. */
+function asVersion2(profile, usualPeriods) {
+  const tree = mapNodes(
+    mapAssessments(profile, (item) => ({ ...item, minimum: null })),
+    (node) => (node.kind === "unit" ? { ...node, coefficient: null } : node),
   );
+  return withRules(
+    { ...tree, continuous: [] },
+    {
+      target: null,
+      finalFloor: null,
+      lowerIsBetter: false,
+      bands: "twenty",
+      usualPeriods,
+      weighByUnits: false,
+      sharesByCoefficient: false,
+    },
+  );
+}
+
+test("what version 1 stored opens whole, and opening it writes nothing", async () => {
+  const disk = diskOf(version1);
+  const snapshot = await memoryStorage(disk).load();
+  const [settings, university, school] = dataIn(version1);
+
+  expect(snapshot).toEqual({
+    settings: { ...settings, reportedUnread: [] },
+    profiles: [asVersion2(university, 2), asVersion2(school, 3)],
+    problems: [],
+    unread: [],
+  });
+  expect(disk.written).toEqual([]);
+  expect(activeProfile(snapshot).type).toBe("secondary");
+  const [first, second] = answers(snapshot);
+  expect(first.results[university.id].average).toBe("11.95");
+  expect(second.exam.overall).toBe("13.64");
+});
+
+test("what version 2 stored opens whole", async () => {
+  const snapshot = await memoryStorage(diskOf(version2)).load();
+  const [settings, university, school] = dataIn(version2);
 
   expect(snapshot).toEqual({
     settings,
     profiles: [university, school],
     problems: [],
+    unread: [],
   });
-  expect(activeProfile(snapshot).type).toBe("secondary");
-  const [first, second] = snapshot.profiles.map((profile) =>
-    evaluate(profile, true),
-  );
-  expect(roundAverage(first.year.tally.average)).toBe("11.95");
-  expect(roundAverage(evaluateExam(second).overall.average)).toBe("13.64");
+  const [first, second] = answers(snapshot);
+  // (2 × 2.4 + 1 × 3 + 5 × 1.3) / 8, by the units' coefficients or else their credits.
+  expect(first.results[university.id]).toMatchObject({
+    average: "1.79",
+    status: "passed",
+  });
+  expect(first.credits[university.id]).toEqual(["20.00", "20.00"]);
+  // (6 × 8 + 2 × 3.5) / 8, with the papers under their floor of 4.
+  expect(second.exam).toMatchObject({
+    overall: "6.88",
+    status: "blockedByFloor",
+  });
+});
+
+test("settings and each profile move to the new version on their own", async () => {
+  const disk = diskOf(version1);
+  const versions = () =>
+    [...disk.values.values()].map((text) => JSON.parse(text).version);
+  const storage = memoryStorage(disk);
+  const loaded = await storage.load();
+
+  const renamed = inProfile(loaded.profiles[1].id, rename("Renamed"))(loaded);
+  await storage.save(renamed);
+  expect(versions()).toEqual([1, 1, 2]);
+  expect(await memoryStorage(disk).load()).toEqual(renamed);
+
+  const inGerman = changeSettings({ language: "de" })(renamed);
+  await storage.save(inGerman);
+  expect(versions()).toEqual([2, 1, 2]);
+  expect(await memoryStorage(disk).load()).toEqual(inGerman);
+});
+
+test("a new step for profiles leaves the version of the settings alone", () => {
+  jest.isolateModules(() => {
+    jest
+      .requireActual("@/services/migrations")
+      .PROFILE_MIGRATIONS.push((data) => ({ ...data, name: "Migrated" }));
+    const { profileFormat, settingsFormat } = jest.requireActual(
+      "@/services/stored-format",
+    );
+    const [settings, profile] = Object.values(version1);
+    const rewritten = (format, stored) =>
+      JSON.parse(format.encode(format.open(stored)));
+    expect(rewritten(profileFormat, profile)).toMatchObject({
+      version: 3,
+      data: { name: "Migrated", continuous: [] },
+    });
+    expect(rewritten(settingsFormat, settings).version).toBe(2);
+  });
 });

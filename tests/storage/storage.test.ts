@@ -1,9 +1,15 @@
+import { SYSTEMS } from "@/constants/systems";
 import {
+  Refusal,
   activeProfile,
+  addProfile,
   changeSettings,
   clearImagined,
   createProfile,
+  descendants,
+  gradingOf,
   inProfile,
+  itemsIn,
   putAssessment,
   removeAssessment,
   removeProfile,
@@ -17,7 +23,12 @@ import {
   schoolYear,
   universityYear,
 } from "../../scripts/years/showcase";
-import { mapAssessments, nodesOf } from "../support/arbitrary-years";
+import {
+  mapAssessments,
+  mapItems,
+  mapNodes,
+  nodesOf,
+} from "../support/arbitrary-years";
 import {
   createDisk,
   memoryStorage,
@@ -35,14 +46,17 @@ const create = createProfile({
   name: "New",
   type: "secondary",
   createdAt: "2027",
+  ...gradingOf(SYSTEMS.secondary[0]),
 });
 
 async function open(disk) {
   const storage = memoryStorage(disk);
-  let { problems, ...snapshot } = await storage.load();
+  let { problems, unread, ...snapshot } = await storage.load();
   return {
     ...snapshot,
     problems,
+    unread,
+    storage,
     async apply(edit) {
       const next = edit(snapshot);
       await storage.save(next);
@@ -90,7 +104,7 @@ describe.each([
       expect(seen(after)).toEqual(
         seen(survived >= writes ? edit(before) : before),
       );
-      expect(after.problems).toEqual([]);
+      expect([after.problems, after.unread]).toEqual([[], []]);
     },
   );
 });
@@ -105,51 +119,75 @@ test("a failed write that lands all the same is put right by the next save", asy
 });
 
 describe("a profile that cannot be read", () => {
-  const text = JSON.stringify({ version: 1, data: university });
+  const text = JSON.stringify({ version: 2, data: university });
 
   test.each([
-    ["cut-off JSON", text.slice(0, 200), "profileUnreadable"],
-    ["an empty value", "", "profileUnreadable"],
-    ["null", "null", "profileUnreadable"],
-    ["another shape", '{"version":1,"data":[]}', "profileUnreadable"],
+    ["cut-off JSON", text.slice(0, 200), "unreadable"],
+    ["an empty value", "", "unreadable"],
+    ["null", "null", "unreadable"],
+    ["another shape", '{"version":1,"data":[]}', "unreadable"],
     [
       "a maximum of 0",
       text.replace('"maxScore":40', '"maxScore":0'),
-      "profileUnreadable",
+      "unreadable",
     ],
     [
       "a grade over its maximum",
       text.replace('"realGrade":6.5', '"realGrade":21'),
-      "profileUnreadable",
+      "unreadable",
     ],
     [
       "a grade as text",
       text.replace('"realGrade":6.5', '"realGrade":"6"'),
-      "profileUnreadable",
+      "unreadable",
     ],
     [
       "a day that does not exist",
       text.replace("2026-11-12", "2026-02-31"),
-      "profileUnreadable",
+      "unreadable",
     ],
     [
       "units in a school year",
       text.replace('"university"', '"secondary"'),
-      "profileUnreadable",
+      "unreadable",
     ],
     [
       "another profile's id",
-      JSON.stringify({ version: 1, data: school }),
-      "profileUnreadable",
+      JSON.stringify({ version: 2, data: school }),
+      "unreadable",
     ],
-    ["a newer format", '{"version":2,"years":[]}', "profileNewer"],
+    ["a newer format", '{"version":3,"years":[]}', "newer"],
+    [
+      "version 1 in a shape that cannot be migrated",
+      '{"version":1,"data":{"children":[null]}}',
+      "unreadable",
+    ],
+    [
+      "a minimum over its maximum",
+      text.replace('"minimum":null', '"minimum":21'),
+      "unreadable",
+    ],
+    [
+      "maxima of its own where lower is better",
+      text
+        .replace('"lowerIsBetter":false', '"lowerIsBetter":true')
+        .replace('"twenty"', '"none"'),
+      "unreadable",
+    ],
   ])(
     "with %s is reported, and outlives every save",
-    async (_, value, problem) => {
+    async (_, value, cause) => {
       const disk = await diskWith();
       disk.values.set(keyOf(university), value);
       const app = await open(disk);
-      expect(app).toMatchObject({ profiles: [school], problems: [problem] });
+      expect(app).toMatchObject({
+        profiles: [school],
+        problems: [],
+        unread: [{ id: university.id, cause }],
+      });
+      await expect(app.apply(addProfile(university))).rejects.toThrow(
+        "That id is in use",
+      );
       await app.apply(create);
       await app.apply(removeProfile(school.id));
       await app.apply(removeProfile("new"));
@@ -163,8 +201,11 @@ describe("a profile that cannot be read", () => {
     const app = await open(disk);
     expect(app).toMatchObject({
       profiles: [university],
-      problems: ["profileUnreadable"],
+      unread: [{ id: school.id, name: null, cause: "unreadable" }],
     });
+    await expect(
+      app.apply(addProfile({ ...school, name: "Other" })),
+    ).rejects.toThrow("The read failed");
     await app.apply(changeSettings({ language: "de" }));
     disk.unreadable.clear();
     expect(seen(await open(disk))).toEqual({
@@ -182,11 +223,98 @@ describe("a profile that cannot be read", () => {
     });
     expect(app).toMatchObject({
       profiles: [],
-      problems: ["profileUnreadable"],
+      problems: ["profilesUnlisted"],
     });
+    await expect(app.apply(addProfile(school))).rejects.toThrow(
+      "That id is in use",
+    );
     await app.apply(create);
     expect((await open(disk)).profiles).toHaveLength(3);
   });
+
+  const storedAs = (name) =>
+    JSON.stringify({ version: 3, data: { ...university, name } });
+
+  test.each([
+    ["cut off after it", text.slice(0, 90), university.name],
+    ["cut off inside it", text.slice(0, text.indexOf("year 2")), null],
+    [
+      "lost, though a semester has one",
+      text.replace(`"name":"${university.name}",`, ""),
+      null,
+    ],
+    ["full of escapes", storedAs('L2 "bis" \\ 🎓'), 'L2 "bis" \\ 🎓'],
+    ["the name of a field", storedAs("children"), "children"],
+    ["too long", storedAs("😀".repeat(99)), "😀".repeat(60)],
+    ["invisible", storedAs(" \u200b"), null],
+  ])("is named where that can be read: %s", async (_, value, name) => {
+    const { unread } = await open(createDisk([[keyOf(university), value]]));
+    expect(unread.map((profile) => profile.name)).toEqual([name]);
+  });
+
+  test("can be saved as it is stored, and deleted", async () => {
+    const disk = await diskWith();
+    disk.values.set(keyOf(university), text.slice(0, 200));
+    const { storage } = await open(disk);
+    expect(await storage.textOfUnread(university.id)).toBe(text.slice(0, 200));
+    await storage.removeUnread(university.id);
+    expect(await open(disk)).toMatchObject({ profiles: [school], unread: [] });
+  });
+});
+
+test("ids that repeat under different parents no longer change together", async () => {
+  const sameId = (item) => ({ ...item, id: "same", imaginedGrade: 5 });
+  const repeating = mapNodes(mapItems(school, sameId), (node) =>
+    node.kind === "subject" ? { ...node, id: "same" } : node,
+  );
+  const disk = createDisk([
+    [keyOf(school), JSON.stringify({ version: 2, data: repeating })],
+  ]);
+  const app = await open(disk);
+  const [profile] = app.profiles;
+  const ids = [...descendants(profile), ...itemsIn(profile)].map(
+    ({ id }) => id,
+  );
+  expect(new Set(ids).size).toBe(ids.length);
+  expect((await open(disk)).profiles).toEqual([profile]);
+
+  const saved = await app.apply(
+    inProfile(school.id, clearImagined(itemsIn(profile)[1].id)),
+  );
+  expect(itemsIn(saved.profiles[0]).map((item) => item.imaginedGrade)).toEqual([
+    5,
+    null,
+    5,
+    5,
+    5,
+  ]);
+  expect((await open(disk)).profiles).toEqual(saved.profiles);
+});
+
+test.each([
+  [
+    "a browser's quota",
+    new DOMException("Setting the value failed.", "QuotaExceededError"),
+    "storageFull",
+  ],
+  [
+    "Android's database",
+    new Error("database or disk is full (code 13 SQLITE_FULL)"),
+    "storageFull",
+  ],
+  ["any other failure", new Error("Failed to write value."), undefined],
+])("a full store is told apart: %s", async (_, error, reason) => {
+  const disk = await diskWith();
+  const app = await open({ ...disk, setItem: () => Promise.reject(error) });
+  const failure = await app
+    .apply(inProfile(school.id, rename("Renamed")))
+    .catch((thrown) => thrown);
+  expect([
+    failure instanceof Refusal || failure === error,
+    failure.reason,
+  ]).toEqual([true, reason]);
+  await app.apply(removeProfile(university.id));
+  expect((await open(disk)).profiles).toEqual([school]);
 });
 
 describe("settings", () => {
@@ -229,18 +357,18 @@ describe("settings", () => {
 
   test("in a newer format are left alone", async () => {
     const disk = await diskWith();
-    disk.values.set(SETTINGS, '{"version":2}');
+    disk.values.set(SETTINGS, '{"version":3}');
     const app = await open(disk);
     expect(app.problems).toEqual(["settingsNewer"]);
     await app.apply(create);
-    expect(disk.values.get(SETTINGS)).toBe('{"version":2}');
+    expect(disk.values.get(SETTINGS)).toBe('{"version":3}');
   });
 });
 
 describe("size", () => {
   const named = (shape, name, fields = {}) =>
-    mapAssessments(makeYear(shape, 1), (mark) => ({
-      ...mark,
+    mapAssessments(makeYear(shape, 1), (item) => ({
+      ...item,
       name,
       ...fields,
     }));
@@ -265,7 +393,7 @@ describe("size", () => {
       imaginedGrade: 8,
     });
     const disk = createDisk([
-      [keyOf(profile), JSON.stringify({ version: 1, data: profile })],
+      [keyOf(profile), JSON.stringify({ version: 2, data: profile })],
     ]);
     const app = await open(disk);
     const { node, path } = firstSubject(profile);
