@@ -1,5 +1,5 @@
 // All that a change of scale does: to thresholds, to units' own, and to maxima.
-import { rescale, scaleOf, type Scale } from "@/engine";
+import { effectiveGrade, rescale, scaleOf, type Scale } from "@/engine";
 import type { GradedItem, Grading, Profile } from "@/types/gradebook";
 import { isGrade, type Problem } from "./fields";
 import type { ProfileEdit } from "./profile-edits";
@@ -54,8 +54,13 @@ function numbersOf(item: GradedItem & { minimum?: number | null }): number[] {
   );
 }
 
+/** It has no grade and no minimum, so its maximum can change at no cost. */
+export function isBlank(item: GradedItem): boolean {
+  return numbersOf(item).length === 0;
+}
+
 export function hasGrades(profile: Profile): boolean {
-  return itemsIn(profile).some((item) => numbersOf(item).length > 0);
+  return itemsIn(profile).some((item) => effectiveGrade(item, true) !== null);
 }
 
 /** Grades cannot be converted to or from a scale where lower is better. */
@@ -68,9 +73,9 @@ function takesNewScale(profile: Profile, to: Scale, keepsNumbers: boolean) {
   const from = scaleOf(profile);
   if (isSameScale(from, to)) return null;
   if (!canConvert(from, to)) return () => true;
-  return keepsNumbers || !hasGrades(profile)
-    ? ({ maxScore }: GradedItem) => maxScore === from.max
-    : null;
+  if (!keepsNumbers && hasGrades(profile)) return null;
+  return (item: GradedItem) =>
+    item.maxScore === from.max && (keepsNumbers || isBlank(item));
 }
 
 /** The first number that would not fit the new scale, by name. */

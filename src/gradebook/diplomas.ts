@@ -1,16 +1,17 @@
 import type { Diploma } from "@/constants/diplomas";
 import { scaleOf } from "@/engine";
 import type { Grading, Profile } from "@/types/gradebook";
-import { followScale, hasGrades, setGrading } from "./change-of-scale";
+import { followScale, isBlank, setGrading } from "./change-of-scale";
 import { blankItem, type ProfileEdit } from "./profile-edits";
 import { changeRules } from "./rules-form";
+import { itemsIn } from "./tree";
 
 /** A diploma replaces no list, and cannot convert grades where lower is better. */
 export function canTakeDiploma(profile: Profile): boolean {
   return (
     profile.type === "secondary" &&
     profile.papers.length + profile.continuous.length === 0 &&
-    !(profile.rules.lowerIsBetter && hasGrades(profile))
+    (!profile.rules.lowerIsBetter || itemsIn(profile).every(isBlank))
   );
 }
 

@@ -10,6 +10,7 @@ import {
   valid,
   type Form,
 } from "./fields";
+import { readNumber } from "./typed-number";
 
 /** An assessment as it is typed. An exam item leaves `minimum` and `date` empty. */
 export interface ItemDraft {
@@ -34,7 +35,9 @@ export function readItemDraft(
 ): Form<ItemFields> {
   const maxScore = readMaxScore(draft.maxScore);
   const grade = (text: string) =>
-    optionalNumber(text, maxScore.ok ? [isGrade(scale, maxScore.value)] : []);
+    maxScore.ok
+      ? optionalNumber(text, [isGrade(scale, maxScore.value)])
+      : readNumber(text);
   return readForm({
     realGrade: grade(draft.realGrade),
     imaginedGrade: grade(draft.imaginedGrade),

@@ -11,7 +11,8 @@ import {
 import type { GradedItem, Subject } from "@/types/gradebook";
 
 const HUNDRED = toMillionths(100);
-const HUNDREDTH = toMillionths(0.01);
+/** Two decimals where they come close enough to 100, and else more. */
+const PRECISIONS = [0.01, 0.001, 0.0001, 0.00001, 0.000001].map(toMillionths);
 
 /** Weights this small were typed as coefficients, and are no part of a hundred. */
 const LIKE_COEFFICIENTS = { each: 10, total: 30 };
@@ -28,10 +29,10 @@ export function proportionsAsPercent(items: GradedItem[]): number[] | null {
   const each =
     HUNDRED % whole === 0
       ? HUNDRED / whole
-      : Math.floor(HUNDRED / whole / HUNDREDTH) * HUNDREDTH;
-  return each * whole >= toMillionths(WHOLE_FROM_PERCENT)
-    ? parts.map((part) => fromMillionths(part * each))
-    : null;
+      : PRECISIONS.map(
+          (step) => Math.floor(HUNDRED / whole / step) * step,
+        ).find((size) => size * whole >= toMillionths(WHOLE_FROM_PERCENT));
+  return each ? parts.map((part) => fromMillionths(part * each)) : null;
 }
 
 export interface PercentWarning {

@@ -8,6 +8,7 @@ import {
 import type { Profile, RuleSet, Thresholds } from "@/types/gradebook";
 import {
   followScale,
+  hasGrades,
   misfit,
   setGrading,
   unitThresholds,
@@ -90,7 +91,11 @@ export function readRulesDraft(
     scale: lost
       ? invalid({ code: "unitThresholdLost", name: lost.name })
       : readScale(draft),
-    keepsNumbers: unfit ? invalid(unfit) : valid(draft.keepsNumbers),
+    keepsNumbers: valid(draft.keepsNumbers),
+    // With no grades, the choice of what becomes of them is not offered.
+    ...(unfit && {
+      [hasGrades(profile) ? "keepsNumbers" : "scale"]: invalid(unfit),
+    }),
     passThreshold,
     floorGrade: optionalNumber(text("floorGrade"), [
       isGrade(scale),

@@ -1,12 +1,18 @@
 import * as fc from "fast-check";
 import {
+  draftScale,
   readBranchDraft,
-  readMarkDraft,
+  readItemDraft,
+  readName,
   readNumber,
   readRulesDraft,
+  readTarget,
+  rulesDraftOf,
   schoolYearOf,
   suggestedName,
   suggestedWeight,
+  unambiguous,
+  unusedName,
 } from "@/gradebook";
 import { LANGUAGES, describeProblem, translatorFor } from "@/i18n";
 import {
@@ -18,6 +24,7 @@ import {
 } from "../../scripts/years/builders";
 import { readLines } from "../support/fixtures";
 
+const TWENTY = { max: 20, lowerIsBetter: false };
 const problemsOf = (form) =>
   Object.fromEntries(
     (form.problems ?? []).map(([field, { code }]) => [field, code]),
@@ -39,7 +46,7 @@ test.each(readLines("typed-numbers.jsonl"))(
 test.each([
   ["12/20", "slash"],
   ["12 5", "space"],
-  ["1,2.3", "twoMarks"],
+  ["1,2.3", "twoSeparators"],
   [".", "noDigit"],
   ["-3", "negative"],
   ["40%", "character"],
@@ -69,16 +76,18 @@ describe("an assessment", () => {
     maxScore: "20",
     realGrade: "0",
     imaginedGrade: " ",
+    minimum: "",
     date: null,
   };
 
   test("keeps a zero, and takes an empty grade as none", () => {
-    expect(readMarkDraft(draft).value).toEqual({
+    expect(readItemDraft(draft, TWENTY).value).toEqual({
       name: "Quiz",
       weight: 1,
       maxScore: 20,
       realGrade: 0,
       imaginedGrade: null,
+      minimum: null,
       date: null,
     });
   });
@@ -108,14 +117,54 @@ describe("an assessment", () => {
       { maxScore: "10", realGrade: "12", imaginedGrade: "10,5" },
       { realGrade: "overMaxScore", imaginedGrade: "overMaxScore" },
     ],
+    [{ minimum: "20" }, {}],
+    [{ minimum: "20.5" }, { minimum: "overMaxScore" }],
+    [{ maxScore: "1,000" }, { maxScore: "thousands" }],
+    [{ maxScore: "1.000" }, { maxScore: "thousands" }],
+    [{ maxScore: "١٫٠٠٠" }, { maxScore: "thousands" }],
+    [{ maxScore: "2000", realGrade: "1,500" }, { realGrade: "thousands" }],
+    [{ maxScore: "1000", realGrade: "7.125", weight: "1.000" }, {}],
+    [{ maxScore: "", realGrade: "7.125" }, { maxScore: "numberRequired" }],
+    [{ maxScore: "0.125" }, {}],
   ])("%j has the problems %j", (fields, problems) => {
-    expect(problemsOf(readMarkDraft({ ...draft, ...fields }))).toEqual(
+    expect(problemsOf(readItemDraft({ ...draft, ...fields }, TWENTY))).toEqual(
       problems,
     );
   });
 
+  test("says how to type either reading of 1,500, and both are then taken", () => {
+    const read = (maxScore) => readItemDraft({ ...draft, maxScore }, TWENTY);
+    const [[, problem]] = read("1,500").problems;
+    expect(describeProblem(translatorFor("en"), problem)).toMatch(
+      /Type 1500 or 1\.5\.$/,
+    );
+    expect(
+      ["1500", "1.5", unambiguous("7.125")].map(
+        (text) => read(text).value.maxScore,
+      ),
+    ).toEqual([1500, 1.5, 7.125]);
+  });
+
+  test.each([
+    ["1", {}],
+    ["5", {}],
+    ["0", { realGrade: "outsideScale" }],
+    ["5.1", { realGrade: "outsideScale" }],
+  ])(
+    "from 1 to 5, a grade of %s has the problems %j",
+    (realGrade, problems) => {
+      const form = readItemDraft(
+        { ...draft, maxScore: "5", realGrade },
+        { max: 5, lowerIsBetter: true },
+      );
+      expect(problemsOf(form)).toEqual(problems);
+    },
+  );
+
   test.each([
     ["coef", [3], 1],
+    ["percent", [33.33, 33.33, 33.33], null],
+    ["percent", [1, 2], null],
     ["percent", [], null],
     ["percent", [33.3, 33.3], 33.4],
     ["percent", [33.4, 33.3, 33.3], null],
@@ -123,8 +172,8 @@ describe("an assessment", () => {
   ])(
     "in %s mode after %j starts at a weight of %s",
     (weightMode, weights, expected) => {
-      const marks = weights.map((weight) => assessment("A", null, { weight }));
-      expect(suggestedWeight(subject("S", marks, { weightMode }))).toBe(
+      const items = weights.map((weight) => assessment("A", null, { weight }));
+      expect(suggestedWeight(subject("S", items, { weightMode }))).toBe(
         expected,
       );
     },
@@ -139,14 +188,25 @@ describe("thresholds", () => {
       rules: { floorGrade: 0.05 },
     },
   );
-  const rules = {
-    ...profile.rules,
-    scale: "20",
-    passThreshold: "10",
-    floorGrade: "",
-    ccWeightPct: "40",
-    finalWeightPct: "60",
-  };
+
+  /** The form once these are typed, each threshold on the scale beside it. */
+  function rulesWith({
+    passThreshold = "10",
+    floorGrade = "",
+    target = "",
+    finalFloor = "",
+    ...fields
+  }) {
+    const draft = { ...rulesDraftOf(profile), ...fields };
+    const on = draftScale(draft);
+    return {
+      ...draft,
+      passThreshold: { text: passThreshold, on },
+      floorGrade: { text: floorGrade, on },
+      target: { text: target, on },
+      finalFloor: { text: finalFloor, on },
+    };
+  }
 
   test.each([
     ["", {}],
@@ -154,7 +214,13 @@ describe("thresholds", () => {
     ["20.5", { passThreshold: "overScale" }],
   ])("a unit's own of '%s' has the problems %j", (passThreshold, problems) => {
     const form = readBranchDraft(
-      { name: "U", weight: "6", passThreshold },
+      {
+        name: "U",
+        weight: "6",
+        coefficient: "",
+        overallGrade: "",
+        passThreshold,
+      },
       "unit",
       profile,
     );
@@ -166,6 +232,15 @@ describe("thresholds", () => {
     [{ scale: "0.5" }, { scale: "tooLow" }],
     [{ scale: "1001" }, { scale: "tooHigh" }],
     [{ scale: "1", passThreshold: "0.5" }, { scale: "unitThresholdLost" }],
+    [{ scale: "1,000" }, { scale: "thousands" }],
+    [{ target: "10" }, {}],
+    [{ target: "9.99" }, { target: "underThreshold" }],
+    [{ target: "20.01" }, { target: "overScale" }],
+    [
+      { examModeEnabled: true, finalFloor: "20.5" },
+      { finalFloor: "overScale" },
+    ],
+    [{ examModeEnabled: false, finalFloor: "20.5" }, {}],
     [{ passThreshold: "21" }, { passThreshold: "overScale" }],
     [{ floorGrade: "11" }, { floorGrade: "overThreshold" }],
     [{ floorGrade: "5" }, { floorGrade: "overUnitThreshold" }],
@@ -180,10 +255,54 @@ describe("thresholds", () => {
     ],
     [{ examModeEnabled: false, ccWeightPct: "50" }, {}],
   ])("rules with %j have the problems %j", (fields, problems) => {
-    expect(
-      problemsOf(readRulesDraft({ ...rules, ...fields }, profile)),
-    ).toEqual(problems);
+    expect(problemsOf(readRulesDraft(rulesWith(fields), profile))).toEqual(
+      problems,
+    );
   });
+});
+
+test.each([
+  ["", {}],
+  ["1", {}],
+  ["4", {}],
+  ["4.1", { target: "underThreshold" }],
+  ["0.9", { target: "outsideScale" }],
+])("from 1 to 5, a target of '%s' has the problems %j", (target, problems) => {
+  const profile = year("Y", [], {
+    scale: 5,
+    rules: { lowerIsBetter: true, passThreshold: 4 },
+  });
+  expect(problemsOf(readTarget({ target }, profile))).toEqual(problems);
+});
+
+test("a name of invisible characters alone is no name", () => {
+  // Built at run time, so that the classes are Node's own and not Babel's.
+  const anyOf = (...classes) =>
+    new RegExp(`[${classes.map((name) => `\\p{${name}}`).join("")}]`, "u");
+  const invisible = anyOf("Default_Ignorable_Code_Point", "White_Space", "Cc");
+  const visible = anyOf("L", "N", "P", "Emoji_Presentation");
+  const plane = (number) =>
+    Array.from({ length: 0x10000 }, (_, code) =>
+      String.fromCodePoint(number * 0x10000 + code),
+    );
+  const characters = [0, 1, 14].flatMap(plane);
+  const taken = characters.filter(
+    (each) => invisible.test(each) && readName(each + each).ok,
+  );
+  const refused = characters.filter(
+    (each) => visible.test(each) && !invisible.test(each) && !readName(each).ok,
+  );
+  expect([taken, refused]).toEqual([[], []]);
+  expect(readName("\u2800").ok).toBe(false);
+  expect(readName(" 👩\u200d🔬 ").value).toBe("👩\u200d🔬");
+});
+
+test("a new profile's name is not one in use, and still fits", () => {
+  const named = (...names) => names.map((name) => ({ name }));
+  const longest = "😀".repeat(60);
+  expect(unusedName("Year", named("Other"))).toBe("Year");
+  expect(unusedName("Year", named("Year", "Year (2)"))).toBe("Year (3)");
+  expect(unusedName(longest, named(longest))).toBe(`${"😀".repeat(56)} (2)`);
 });
 
 test("a suggested name is one that no sibling has", () => {
