@@ -31,12 +31,13 @@ function aboveNote(
   const needed = translator.needed(points);
   const isSecured = result.outlook === "secured";
   const noun = level.node.kind === "unit" ? "unit" : "term";
-  if (needed === null) return t(`note.parentOutOfReach.${noun}`);
-  if (outlook === "unreachable") {
-    return t(`note.parentWouldNeed.${noun}`, { needed });
-  }
-  // "Its unit needs" is true only if nothing else asks more of that unit.
+  // The figure is the unit's only if nothing else asks more of that unit.
   const isWholeNeed = level.need?.node === level.node;
+  if (needed === null || outlook === "unreachable") {
+    return needed !== null && isWholeNeed
+      ? t(`note.parentWouldNeed.${noun}`, { needed })
+      : t(`note.parentOutOfReach.${noun}`);
+  }
   if (level === parent && result.node.kind === "subject" && isWholeNeed) {
     return isSecured
       ? t(`note.securedButParent.${noun}`, { needed })
@@ -78,8 +79,10 @@ function explain(
   evaluation: Evaluation,
   { above, yearly, cover }: Caveats,
 ) {
-  // "Secured on its own; its unit still needs…" takes the place of "Secured".
-  const isReplaced = result.outlook === "secured" && above?.outlook === "open";
+  // "Whatever you score" gives way to a note that something else still needs those scores.
+  const isReplaced =
+    result.outlook === "secured" &&
+    (above?.outlook === "open" || yearly?.outlook === "open");
   const notes = [
     cover && coverNote(translator, cover),
     above && aboveNote(translator, result, ancestors.at(-1), above),

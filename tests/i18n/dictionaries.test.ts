@@ -9,6 +9,8 @@ const paramsIn = (text) =>
   [
     ...new Set([...text.matchAll(/\{(\w+)\}/g)].map((match) => match[1])),
   ].sort();
+const LOWER = ":lower";
+const baseKeys = Object.keys(english).filter((key) => !key.endsWith(LOWER));
 const paramsOf = (key) => paramsIn(formsOf(english[key]).other);
 
 describe.each(LANGUAGES)("%s", (language) => {
@@ -41,6 +43,18 @@ describe.each(LANGUAGES)("%s", (language) => {
       expect([key, Object.keys(message).sort()]).toEqual([key, forms]);
     }
   });
+});
+
+test("each wording for where lower is better stands in for a key, and says neither above nor under", () => {
+  const lower = Object.keys(english).filter((key) => key.endsWith(LOWER));
+  expect(baseKeys).toEqual(
+    expect.arrayContaining(lower.map((key) => key.slice(0, -LOWER.length))),
+  );
+  // "Above" is also said of the levels above a subject.
+  const comparing = /\b(under|higher|above (the|its))\b/i;
+  expect(
+    lower.filter((key) => comparing.test(JSON.stringify(english[key]))),
+  ).toEqual([]);
 });
 
 test("Arabic has Western digits, and starts in Arabic, since Android aligns by the first letter", () => {
@@ -87,10 +101,13 @@ function callsInSource() {
 test("the source uses every key, and passes each one its parameters", () => {
   const calls = callsInSource();
   expect([...new Set(calls.map(({ key }) => key))].sort()).toEqual(
-    Object.keys(english).sort(),
+    [...baseKeys].sort(),
   );
   const lacking = calls.filter(({ key, passed }) =>
-    paramsOf(key).some((name) => !passed.includes(name)),
+    [key, key + LOWER]
+      .filter((wording) => wording in english)
+      .flatMap(paramsOf)
+      .some((name) => !passed.includes(name)),
   );
   expect(lacking).toEqual([]);
 });

@@ -1,10 +1,14 @@
 import {
+  LANGUAGES,
   LANGUAGE_PACKS,
+  describeProblem,
   firstSupported,
   spellDay,
   spellMonth,
   translatorFor,
 } from "@/i18n";
+
+const DIRECTION_CONTROL = /\p{Bidi_Control}/u;
 
 test.each([
   ["fr", "11,80", "6 janvier 2027", "janvier 2027"],
@@ -57,12 +61,12 @@ test.each(["{count}", "{limit}", "$&", "$1", "<b>", "__proto__", "🎓"])(
   "the name %s stays as typed",
   (name) => {
     expect(translatorFor("en").t("need.floor", { name, limit: 8 })).toBe(
-      `${name} must reach the floor of 8.`,
+      `\u2068${name}\u2069 must reach the floor of 8.`,
     );
   },
 );
 
-test("mixed text is isolated, and only where directions mix", () => {
+test("every name is isolated, and figures only where directions mix", () => {
   const [arabic, french] = [translatorFor("ar"), translatorFor("fr")];
   expect(arabic.t("delete.title", { name: "Maths 2 (TD)" })).toContain(
     "\u2068Maths 2 (TD)\u2069",
@@ -70,9 +74,75 @@ test("mixed text is isolated, and only where directions mix", () => {
   expect(french.t("delete.title", { name: "رياضيات 2" })).toContain(
     "\u2068رياضيات 2\u2069",
   );
-  expect(french.t("delete.title", { name: "Maths" })).not.toContain("\u2068");
+  expect(french.t("delete.title", { name: "Maths" })).toContain(
+    "\u2068Maths\u2069",
+  );
+  expect(french.outOf("12,5", 20)).toBe("12,5\u00a0/\u00a020");
   expect(arabic.outOf("12.5", 20)).toBe("\u206612.5\u00a0/\u00a020\u2069");
   expect(arabic.percent(40)).toBe("\u206640%\u2069");
   expect(arabic.signed("-1.20")).toBe("\u2066−1.20\u2069");
   expect(french.signed("1.20")).toBe("+1,20");
+});
+
+test.each(LANGUAGES)(
+  "in %s, nothing in a name can turn the sentence around it",
+  (language) => {
+    const { t } = translatorFor(language);
+    const sentence = (name) =>
+      t("why.underFloor", { name, average: "7.25", limit: 8 });
+    const basicPlane = Array.from({ length: 0x10000 }, (_, code) =>
+      String.fromCharCode(code),
+    );
+    const controls = basicPlane.filter((each) => DIRECTION_CONTROL.test(each));
+    expect(controls).toContain("\u202e");
+    for (const control of controls) {
+      expect(sentence(`Ma${control}ths${control}`)).toBe(sentence("Maths"));
+      expect(sentence([`S1${control}`, "Maths"])).toBe(
+        sentence(["S1", "Maths"]),
+      );
+    }
+    for (const paragraph of "\n\r\x1c\x1d\x1e\x85\u2029") {
+      expect(sentence(`A${paragraph}B`)).toBe(sentence("A B"));
+    }
+    expect(sentence("Maths")).toContain("\u2068Maths\u2069");
+  },
+);
+
+test("a message that is stored as a name has no direction marks", () => {
+  expect(
+    translatorFor("ar").plain("default.year", { from: "2026", to: "2027" }),
+  ).not.toMatch(DIRECTION_CONTROL);
+});
+
+test.each([
+  [0.5, "lo "],
+  [1, "l’"],
+  [1.5, "l’"],
+  [8, "l’"],
+  [10, "il "],
+  [11, "l’"],
+  [18, "il "],
+  [80, "l’"],
+  [89.9, "l’"],
+  [100, "il "],
+  [110, "il "],
+  [800, "l’"],
+])("in Italian, %d per cent takes '%s'", (total, article) => {
+  const italian = translatorFor("it");
+  const spelled = article + italian.percent(total);
+  expect(italian.thePercent(total)).toBe(spelled);
+  expect(describeProblem(italian, { code: "percentSum", total })).toContain(
+    ` ${spelled}`,
+  );
+});
+
+test("where lower is better, a message takes its own wording if it has one, and a grade no maximum", () => {
+  const { t, outOf } = translatorFor("en", { max: 5, lowerIsBetter: true });
+  expect(t("why.underThreshold", { limit: 4 })).toBe(
+    "The average is worse than the pass mark of 4.",
+  );
+  expect(t("why.reached", { limit: 4 })).toBe(
+    "The average reaches the pass mark of 4.",
+  );
+  expect(outOf("3.66", 5)).toBe("3.66");
 });
