@@ -1,8 +1,7 @@
 import { View } from "react-native";
 import { contentsOf } from "@/components/tree";
 import { AppText, Badge, Banner, Button, Note, Sheet } from "@/components/ui";
-import { effectiveGrade } from "@/engine";
-import { itemsIn } from "@/gradebook";
+import { hasGrades } from "@/gradebook";
 import { useTranslator } from "@/hooks/use-translator";
 import {
   closeBackup,
@@ -24,13 +23,10 @@ function BackedUpProfile({
   const isBack = useSnapshotStore(({ saved }) =>
     saved.profiles.some(({ id }) => id === profile.id),
   );
-  const isGraded = itemsIn(profile).some(
-    (item) => effectiveGrade(item, true) !== null,
-  );
   const facts = [
     t(`profile.${profile.type}`),
     ...contentsOf(translator, profile, profile.type),
-    ...(isGraded ? [] : [t("restore.noGrades")]),
+    ...(hasGrades(profile) ? [] : [t("restore.noGrades")]),
   ];
   return (
     <View role="listitem" className="items-start border-b border-line pb-2">
