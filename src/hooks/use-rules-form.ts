@@ -7,6 +7,7 @@ import {
   rulesDraftOf,
   setRules,
   systemChanges,
+  systemOf,
   takeDiploma,
   thresholdText,
   underDraft,
@@ -57,6 +58,7 @@ export function useRulesForm() {
     },
   });
   const scale = draftScale(form.draft);
+  const system = systemOf(profile.type, scale, form.draft.bands);
   const drafted = underDraft(profile, form.draft);
 
   function threshold(key: keyof Thresholds): FieldState<string> {
@@ -68,15 +70,25 @@ export function useRulesForm() {
     };
   }
 
+  // "Already out of 10" was said of one scale, and is not said of the next.
+  const changeScale = (changes: RulesChanges) =>
+    form.change({ ...changes, keepsNumbers: false });
+
+  function chooseSystem(chosen: System): void {
+    // Choosing it again must not undo the student's own changes to its rules.
+    if (chosen !== system) changeScale(systemChanges(chosen, number));
+  }
+
   return {
     ...form,
     scale,
+    system,
     /** The profile under these rules. Null while they have a problem. */
     drafted,
     isDirty: drafted !== profile,
     threshold,
-    chooseSystem: (system: System) =>
-      form.change(systemChanges(system, number)),
+    chooseSystem,
+    typeScale: (text: string) => changeScale({ scale: text }),
     /** Saves what is typed and the diploma together. */
     saveWithDiploma: (diploma: Diploma) =>
       form.saveWith((fields) =>

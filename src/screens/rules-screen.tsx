@@ -33,10 +33,11 @@ export function RulesScreen(props: RulesScreenProps) {
 }
 
 function RulesEditor({ navigation }: RulesScreenProps) {
-  const { name, type } = useProfile();
+  const { id, name, type } = useProfile();
   const { t } = useTranslator();
   const form = useRulesForm();
-  const { isDirty } = form;
+  const { isDirty, discard } = form;
+  const misfit = form.field("keepsNumbers").error;
 
   // The other tabs go on showing the saved rules, so they must say that these are not.
   useEffect(() => {
@@ -49,12 +50,23 @@ function RulesEditor({ navigation }: RulesScreenProps) {
     );
   }, [isDirty, navigation]);
 
+  // A value that was typed and put back must not hide a later change made on another screen.
+  useEffect(() => {
+    if (!isDirty) return navigation.addListener("blur", discard);
+  }, [isDirty, discard, navigation]);
+
   return (
     <Screen
       title={t("tab.Rules")}
       footer={
         <>
-          {isDirty && (
+          {/* Here, since the choice that it refuses is often at the fold. */}
+          {misfit !== undefined && (
+            <AppText role="alert" variant="small" colour="fail">
+              {misfit}
+            </AppText>
+          )}
+          {isDirty && misfit === undefined && (
             <AppText role="status" variant="label" colour="warn">
               {t(form.isValid ? "rules.unsaved" : "rules.invalid")}
             </AppText>
@@ -65,7 +77,7 @@ function RulesEditor({ navigation }: RulesScreenProps) {
               <Button
                 variant="secondary"
                 label={t("action.discard")}
-                onPress={form.discard}
+                onPress={discard}
                 className="grow"
               />
             )}
@@ -79,7 +91,7 @@ function RulesEditor({ navigation }: RulesScreenProps) {
         </>
       }
     >
-      <FormScroll>
+      <FormScroll key={id} showsMore>
         <Note text={t("rules.for", { name })} />
         {type === "secondary" && <ExamRules form={form} />}
         <Section title={t("rules.grades")}>

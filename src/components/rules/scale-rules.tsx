@@ -1,11 +1,10 @@
 import { View } from "react-native";
-import { AppText, Banner, Choice, Note, TextField } from "@/components/ui";
+import { Banner, Choice, Note, TextField } from "@/components/ui";
 import { scaleOf } from "@/engine";
 import {
   canConvert,
   hasGrades,
   isSameScale,
-  systemOf,
   unitThresholds,
 } from "@/gradebook";
 import { useProfile } from "@/hooks/use-profile";
@@ -17,7 +16,7 @@ import { SystemPicker } from "./system-picker";
 function GradesOnNewScale({ form }: { form: RulesForm }) {
   const { t } = useTranslator();
   const from = scaleOf(useProfile());
-  const { value, onChange, error } = form.field("keepsNumbers");
+  const { value, onChange } = form.field("keepsNumbers");
   const isOpen = canConvert(from, form.scale);
   const scale = form.scale.max;
   return (
@@ -36,11 +35,6 @@ function GradesOnNewScale({ form }: { form: RulesForm }) {
         isChosen={value || !isOpen}
         onPress={() => onChange(true)}
       />
-      {error !== undefined && (
-        <AppText role="alert" variant="small" colour="fail">
-          {error}
-        </AppText>
-      )}
     </View>
   );
 }
@@ -55,7 +49,7 @@ export function ScaleRules({ form }: { form: RulesForm }) {
     <>
       <SystemPicker
         type={profile.type}
-        value={systemOf(profile.type, scale, form.draft.bands)}
+        value={form.system}
         onChange={form.chooseSystem}
       />
       <TextField
@@ -63,6 +57,7 @@ export function ScaleRules({ form }: { form: RulesForm }) {
         label={t("rules.scale")}
         hint={t("rules.scaleHint")}
         {...form.field("scale")}
+        onChange={form.typeScale}
       />
       {isRescaled && hasGrades(profile) && <GradesOnNewScale form={form} />}
       {isRescaled && (

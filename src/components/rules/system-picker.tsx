@@ -51,8 +51,7 @@ export function SystemPicker({ type, value, onChange }: SystemPickerProps) {
               isChosen={system === value}
               onPress={() => {
                 setOpen(false);
-                // Choosing it again must not undo the student's own changes to its rules.
-                if (system !== value) onChange(system);
+                onChange(system);
               }}
             />
           ))}
