@@ -1,4 +1,5 @@
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+import { useState } from "react";
 import { ItemRow } from "@/components/assessments";
 import {
   BandTable,
@@ -15,7 +16,12 @@ import {
 } from "@/components/results";
 import { Button, EmptyState, Screen, TextButton } from "@/components/ui";
 import { evaluateExam, hasExam, hasOwnList } from "@/engine";
-import { clearImagined, takeDiploma } from "@/gradebook";
+import {
+  clearImagined,
+  emptyExam,
+  takeDiploma,
+  type ProfileEdit,
+} from "@/gradebook";
 import { useEditor } from "@/hooks/use-editor";
 import { useEvaluation } from "@/hooks/use-evaluation";
 import { useLeaveWhenGone } from "@/hooks/use-leave-when-gone";
@@ -41,6 +47,12 @@ export function ExamScreen({
   const exam = evaluateExam(evaluation);
   useLeaveWhenGone(!hasExam(profile));
 
+  // A new list starts from its top, where the diplomas and the result are.
+  const [listKey, setListKey] = useState(0);
+  async function replaceLists(edit: ProfileEdit): Promise<void> {
+    if (await editProfile(edit)) setListKey((key) => key + 1);
+  }
+
   const section = (list: ExamList, heading: ListHeadingProps): Item[] =>
     profile[list].length > 0
       ? [heading, ...profile[list].map((graded) => ({ list, graded }))]
@@ -63,6 +75,7 @@ export function ExamScreen({
       }
     >
       <ResultList
+        key={listKey}
         card={<ExamCard exam={exam} />}
         pinned={<ExamStrip exam={exam} />}
         items={items}
@@ -92,13 +105,15 @@ export function ExamScreen({
               )}
               onPress={editors.continuous.add}
             />
-            {items.length > 0 && <EmptyExamButton />}
+            {items.length > 0 && (
+              <EmptyExamButton onConfirm={() => void replaceLists(emptyExam)} />
+            )}
           </>
         }
       >
         <DiplomaPicker
           profile={profile}
-          onPick={(diploma) => void editProfile(takeDiploma(diploma, newId))}
+          onPick={(diploma) => void replaceLists(takeDiploma(diploma, newId))}
         />
         <BandTable exam={exam} />
       </ResultList>

@@ -1,14 +1,12 @@
 import { useState } from "react";
 import { Dialog, TextButton } from "@/components/ui";
-import { countContents, emptyExam } from "@/gradebook";
-import { useEditProfile, useProfile } from "@/hooks/use-profile";
+import { useProfile } from "@/hooks/use-profile";
 import { useTranslator } from "@/hooks/use-translator";
 
 /** The way back from the wrong diploma. */
-export function EmptyExamButton() {
+export function EmptyExamButton({ onConfirm }: { onConfirm: () => void }) {
   const { t } = useTranslator();
-  const profile = useProfile();
-  const editProfile = useEditProfile();
+  const { papers, continuous } = useProfile();
   const [isAsking, setAsking] = useState(false);
   return (
     <>
@@ -21,12 +19,15 @@ export function EmptyExamButton() {
         <Dialog
           title={t("exam.emptyTitle")}
           lines={[
-            t("count.paper", { count: countContents(profile).paper }),
+            ...(papers.length > 0
+              ? [t("count.paper", { count: papers.length })]
+              : []),
+            ...(continuous.length > 0 ? [t("list.continuous")] : []),
             t("delete.final"),
           ]}
           confirmLabel={t("action.delete")}
           cancelLabel={t("action.cancel")}
-          onConfirm={() => void editProfile(emptyExam)}
+          onConfirm={onConfirm}
           onCancel={() => setAsking(false)}
         />
       )}
