@@ -2,10 +2,10 @@ import {
   FieldPair,
   FormSheet,
   SwitchRow,
+  TextButton,
   TextField,
-  Tucked,
 } from "@/components/ui";
-import { descendants, gradeKey, removeBranch } from "@/gradebook";
+import { gradeKey, removeBranch } from "@/gradebook";
 import { useEditProfile, useProfile } from "@/hooks/use-profile";
 import { useTranslator } from "@/hooks/use-translator";
 import { deletionQuestion } from "./deletion-question";
@@ -19,13 +19,17 @@ export function BranchEditor(props: BranchEditorProps) {
   const editProfile = useEditProfile();
   const translator = useTranslator();
   const { t, outOf } = translator;
-  const { form, kind, level, model, copied, takesOverallGrade, setWantsCopy } =
-    useBranchForm(props);
-  const usesCoefficients =
-    kind === "unit" &&
-    descendants(profile).some(
-      (node) => node.kind === "unit" && node.coefficient !== null,
-    );
+  const {
+    form,
+    kind,
+    level,
+    model,
+    copied,
+    takesOverallGrade,
+    takesCoefficient,
+    setWantsCopy,
+    askForCoefficient,
+  } = useBranchForm(props);
 
   async function remove(): Promise<void> {
     if (await editProfile(removeBranch(parentPath, id))) close();
@@ -86,6 +90,21 @@ export function BranchEditor(props: BranchEditorProps) {
       ))}
       {kind === "unit" && (
         <>
+          {takesCoefficient ? (
+            <TextField
+              isNumber
+              label={t("field.weight.subject")}
+              placeholder={t("field.optional")}
+              hint={t("field.unitCoefficientHint")}
+              {...form.field("coefficient")}
+            />
+          ) : (
+            <TextButton
+              icon="add"
+              label={t("field.addCoefficient")}
+              onPress={askForCoefficient}
+            />
+          )}
           <TextField
             isNumber
             label={t("field.ownThreshold")}
@@ -95,15 +114,6 @@ export function BranchEditor(props: BranchEditorProps) {
             })}
             {...form.field("passThreshold")}
           />
-          <Tucked label={t("field.addCoefficient")} isInUse={usesCoefficients}>
-            <TextField
-              isNumber
-              label={t("field.weight.subject")}
-              placeholder={t("field.optional")}
-              hint={t("field.unitCoefficientHint")}
-              {...form.field("coefficient")}
-            />
-          </Tucked>
         </>
       )}
     </FormSheet>

@@ -4,6 +4,7 @@ import {
   branchLevel,
   childKind,
   copiedBranch,
+  descendants,
   emptyBranch,
   gradeKey,
   modelFor,
@@ -48,6 +49,14 @@ export function useBranchForm({
   const gradeKeys = copied.map((_, index) => gradeKey(index));
   const takesOverallGrade = !item && !copy && kind !== "period";
 
+  const [wantsCoefficient, setWantsCoefficient] = useState(false);
+  const takesCoefficient =
+    kind === "unit" &&
+    (wantsCoefficient ||
+      descendants(profile).some(
+        (node) => node.kind === "unit" && node.coefficient !== null,
+      ));
+
   function built(values: BranchValues): Branch {
     if (copy) return copiedBranch(copy, id, values, newId);
     const branch = emptyBranch(kind, id, values);
@@ -79,6 +88,7 @@ export function useBranchForm({
       "name",
       "weight",
       ...(takesOverallGrade ? (["overallGrade"] as const) : gradeKeys),
+      ...(takesCoefficient ? (["coefficient"] as const) : []),
       ...(unit ? (["passThreshold"] as const) : []),
     ],
     read: (draft) => readBranchDraft(draft, kind, profile, copied),
@@ -91,5 +101,15 @@ export function useBranchForm({
     onSaved: session.close,
   });
 
-  return { form, kind, level, model, copied, takesOverallGrade, setWantsCopy };
+  return {
+    form,
+    kind,
+    level,
+    model,
+    copied,
+    takesOverallGrade,
+    takesCoefficient,
+    setWantsCopy,
+    askForCoefficient: () => setWantsCoefficient(true),
+  };
 }
