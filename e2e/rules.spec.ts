@@ -1,0 +1,282 @@
+import {
+  assessment,
+  period,
+  subject,
+  unit,
+  year,
+} from "../scripts/years/builders";
+import {
+  chooseSystem,
+  expectIn,
+  expectSystem,
+  install,
+  openEmptyExam,
+  bandRow,
+  addSubject,
+  enterPeriod,
+  storedProfiles,
+  toggle,
+} from "./support/newcomer";
+import { containing } from "./support/student";
+import { expect, test } from "./support/test";
+
+const withGrade = (name: string, grade: number, fields?) =>
+  year(
+    name,
+    [period("S1", [unit("U1", [subject("Maths", [assessment("A", grade)])])])],
+    fields,
+  );
+
+const preview = ({ page }) =>
+  page.getByRole("group", { name: "Result under these rules" });
+
+async function switchTo(student, name: string) {
+  await student.tab("Settings");
+  await student.choose(name);
+  await student.tab("Rules");
+  await expect(student.text(`These rules apply to ${name}.`)).toBeVisible();
+}
+
+test.describe("a change of scale flips no verdict", () => {
+  test("the pass mark follows, even after it was retyped", async ({
+    student,
+  }) => {
+    await student.launch([withGrade("Law", 4)]);
+    await student.tab("Rules");
+    const before = await student.stored();
+    await student.fill({ "rules.threshold": "12" });
+    await student.fill({ "rules.threshold": "10" });
+    await student.fill({ "rules.scale": "100" });
+    await expect(student.field("rules.threshold")).toHaveValue("50");
+    await expectIn(
+      preview(student),
+      "Year under these rules: 20.00 / 100",
+      "Failed",
+    );
+    await expect(preview(student)).toBeInViewport({ ratio: 1 });
+    expect(await student.stored()).toBe(before);
+    await student.saveRules();
+    await student.tab("Year");
+    await student.expectCard("20.00", "out of 100", "Failed");
+    expect((await storedProfiles(student))[0].rules.passThreshold).toBe(50);
+  });
+
+  test("so does the floor, with the scale typed digit by digit", async ({
+    student,
+  }) => {
+    await student.launch([withGrade("Law", 4, { rules: { floorGrade: 8 } })]);
+    await student.tab("Rules");
+    await student.fill({ "rules.floor": "9" });
+    await student.fill({ "rules.floor": "8" });
+    await student.tap(student.field("rules.scale"));
+    await student.page.keyboard.type("100");
+    await expect(student.field("rules.floor")).toHaveValue("40");
+    await expectIn(preview(student), "Blocked by floor");
+    await student.saveRules();
+    await student.tab("Year");
+    await student.expectCard("20.00", "Blocked by floor");
+  });
+
+  test("the scale stands above the limits", async ({ student }) => {
+    await install(student, "en", "university");
+    await student.tab("Rules");
+    const top = async (key) => (await student.field(key).boundingBox())!.y;
+    expect(await top("rules.scale")).toBeLessThan(await top("rules.threshold"));
+    expect(await top("rules.scale")).toBeLessThan(await top("rules.floor"));
+  });
+});
+
+test("the exam's pass row starts at the pass mark", async ({ student }) => {
+  await install(student, "en", "secondary");
+  await student.tab("Rules");
+  await student.fill({ "rules.scale": "100", "rules.threshold": "40" });
+  await student.saveRules();
+  await student.tab("Year");
+  await enterPeriod(student, "term");
+  await addSubject(student, "Maths", "40");
+  await openEmptyExam(student);
+  await student.add("paper", { "field.realGrade": "40" });
+  await expect(student.card).toContainText("40.00");
+  await student.expectCard("Passed");
+  await expectIn(bandRow(student, "twenty.10", 40), "Reached");
+  await expect(student.text("Pass (50)")).toBeHidden();
+});
+
+test("a small phone shows that Rules has more below", async ({
+  student,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await install(student, "en", "secondary");
+  await student.tab("Rules");
+  await student.flip("exam.title");
+  await expect(student.row("Brevet")).not.toBeInViewport();
+  await expect(page.getByTestId("more-below")).toBeInViewport();
+});
+
+test("choosing her system again keeps her own changes to it", async ({
+  student,
+}) => {
+  await student.launch([withGrade("Law", 4, { rules: { passThreshold: 12 } })]);
+  await student.tab("Rules");
+  await chooseSystem(student, "twenty");
+  await expect(student.field("rules.threshold")).toHaveValue("12");
+  await expect(student.button("Save")).toBeDisabled();
+});
+
+const DEFAULT_SWITCHES = {
+  university: ["Within a unit", "Between units", "Between semesters"],
+  secondary: ["Exam mode", "Between subjects", "Between terms"],
+};
+
+async function expectOnlyDefaults({ page }, type) {
+  await expect(page.getByRole("switch")).toHaveText(DEFAULT_SWITCHES[type]);
+  await expect(page.getByRole("radio")).toHaveCount(0);
+  expect(
+    await page
+      .getByRole("textbox")
+      .evaluateAll((fields) => fields.map(({ ariaLabel }) => ariaLabel)),
+  ).toEqual(["Grade scale", "Pass mark", "Target", "Floor grade"]);
+}
+
+test.describe("Rules on the defaults shows no unused rule", () => {
+  for (const type of Object.keys(DEFAULT_SWITCHES)) {
+    test(type, async ({ student }) => {
+      await install(student, "en", type);
+      await student.tab("Rules");
+      await expectOnlyDefaults(student, type);
+    });
+  }
+
+  test("after a profile that uses one", async ({ student }) => {
+    await student.launch([
+      withGrade("Law", 4, { rules: { weighByUnits: true } }),
+      withGrade("Art", 14),
+    ]);
+    await switchTo(student, "Law");
+    await expect(toggle(student, "rules.weighByUnits")).toBeChecked();
+    await switchTo(student, "Art");
+    await expectOnlyDefaults(student, "university");
+  });
+});
+
+test.describe("unsaved rules", () => {
+  test.beforeEach(async ({ student }) => {
+    await student.launch([withGrade("Law", 11), withGrade("Art", 14)]);
+    await switchTo(student, "Law");
+    await student.fill({ "rules.threshold": "12" });
+  });
+
+  test("survive a switch of profile, and stay in their own", async ({
+    student,
+  }) => {
+    const unsavedTab = student.page.getByRole("tab", { name: /unsaved/ });
+    await student.flip("rules.betweenUnits");
+    await switchTo(student, "Art");
+    await expect(student.field("rules.threshold")).toHaveValue("10");
+    await expect(toggle(student, "rules.betweenUnits")).toBeChecked();
+    await expect(unsavedTab).toBeHidden();
+    await student.fill({ "rules.floor": "7" });
+    await student.saveRules();
+
+    await switchTo(student, "Law");
+    await expect(unsavedTab).toBeVisible();
+    await expect(student.field("rules.threshold")).toHaveValue("12");
+    await expect(student.field("rules.floor")).toHaveValue("");
+    await student.saveRules();
+    const saved = await storedProfiles(student);
+    const rulesOf = (name) => saved.find((each) => each.name === name).rules;
+    expect(rulesOf("Law")).toMatchObject({
+      passThreshold: 12,
+      floorGrade: null,
+      compensateUnits: false,
+    });
+    expect(rulesOf("Art")).toMatchObject({
+      passThreshold: 10,
+      floorGrade: 7,
+      compensateUnits: true,
+    });
+  });
+
+  test("are named before a restart discards them", async ({ student }) => {
+    const { page, t } = student;
+    await switchTo(student, "Art");
+    await student.tab("Settings");
+    await student.choose("العربية");
+    student.language = "ar";
+    await expect(page.getByRole("alertdialog")).toContainText(
+      containing(t("restart.unsavedRules", { name: "Law" })),
+    );
+    await expect(student.button(t("restart.now"))).toBeHidden();
+    await student.press("restart.later");
+    await student.choose("Law");
+    await student.tap(page.getByRole("tab", { name: t("tab.rulesUnsaved") }));
+    await expect(student.field("rules.threshold")).toHaveValue("12");
+
+    await student.tab("Settings");
+    await student.choose("English");
+    student.language = "en";
+    const reloaded = page.waitForEvent("load");
+    await student.press("restart.discard");
+    await reloaded;
+    await student.tab("Rules");
+    await expect(student.field("rules.threshold")).toHaveValue("10");
+  });
+
+  test("that were put back do not undo a later change made elsewhere", async ({
+    student,
+  }) => {
+    await student.fill({ "rules.threshold": "10", "rules.target": "13" });
+    await student.fill({ "rules.target": "" });
+    await student.tab("Year");
+    await student.press("target.set");
+    await student.saveSheet({ "rules.target": "14" });
+    await student.tab("Rules");
+    await expect(student.field("rules.target")).toHaveValue("14");
+    await expect(student.button("Save")).toBeDisabled();
+  });
+});
+
+test.describe("a new profile", () => {
+  test("is offered a name that is not in use", async ({ student, page }) => {
+    await page.clock.setSystemTime(new Date(2027, 0, 6));
+    await install(student, "en", "university");
+    for (const name of ["Year 2026–2027 (2)", "Year 2026–2027 (3)"]) {
+      await student.tab("Settings");
+      await student.press("add.profile");
+      await expect(student.field("field.yearName")).toHaveValue(name);
+      await student.saveSheet();
+    }
+  });
+
+  test("takes a system in one row", async ({ student }) => {
+    await student.launch([withGrade("Law", 11)]);
+    await student.tab("Settings");
+    await student.press("add.profile");
+    await chooseSystem(student, "italyThirty");
+    await student.saveSheet();
+    await student.tab("Rules");
+    await expectSystem(student, "italyThirty");
+    await expect(student.field("rules.threshold")).toHaveValue("18");
+  });
+
+  test("can take the current rules, and none of the grades", async ({
+    student,
+  }) => {
+    const law = withGrade("Law", 11, {
+      scale: 30,
+      rules: { passThreshold: 17, floorGrade: 9, compensateUnits: false },
+    });
+    await student.launch([law]);
+    await student.tab("Settings");
+    await student.press("add.profile");
+    await student.flip("copy.rules", { name: "Law" });
+    await student.saveSheet({ "field.yearName": "Law 2" });
+    const saved = await storedProfiles(student);
+    expect(saved.find(({ name }) => name === "Law 2")).toMatchObject({
+      scale: 30,
+      rules: law.rules,
+      children: [],
+    });
+  });
+});

@@ -1,0 +1,130 @@
+// What a student does from a fresh install: her system, grades from a transcript, a diploma.
+import { expect, type Locator } from "@playwright/test";
+import { containing, exactly, type Student } from "./student";
+
+export function radio({ page }: Student, label: string) {
+  return page
+    .getByRole("radio")
+    .filter({ has: page.getByText(exactly(label)) });
+}
+
+export function toggle(student: Student, key: string, params?) {
+  return student.page.getByRole("switch", {
+    name: exactly(student.t(key, params)),
+  });
+}
+
+export function chooseType(student: Student, type: string) {
+  return student.tap(radio(student, student.t(`profile.${type}`)));
+}
+
+export const systemRow = (student: Student) =>
+  student.row(student.t("system.label"));
+
+export function expectSystem(student: Student, id: string) {
+  return expectIn(systemRow(student), student.t(`system.${id}`));
+}
+
+export async function chooseSystem(student: Student, id: string) {
+  await student.tap(systemRow(student));
+  await student.tap(radio(student, student.t(`system.${id}`)));
+}
+
+/** Nothing is stored, so the language comes from the browser's locale. */
+export async function install(student: Student, language, type, system?) {
+  await student.launch(undefined, language);
+  await chooseType(student, type);
+  if (system) await chooseSystem(student, system);
+  await student.press("welcome.start");
+}
+
+export async function enterPeriod(student: Student, noun, name = "P1") {
+  await student.add(noun, { "field.name": name });
+  await student.open(name);
+}
+
+/** Each is its name, its ECTS and its grade, if it has one. */
+export async function addUnits(student: Student, ...units: string[][]) {
+  for (const [name, ects, grade = ""] of units) {
+    await student.add("unit", {
+      "field.name": name,
+      "field.weight.unit": ects,
+      "field.overallGrade": grade,
+    });
+  }
+}
+
+export function addSubject(student: Student, name: string, grade: string) {
+  return student.add("subject", {
+    "field.name": name,
+    "field.overallGrade": grade,
+  });
+}
+
+export async function takeDiploma(student: Student, name: string) {
+  await student.tab("Rules");
+  await student.flip("exam.title");
+  await student.open(name);
+  await expect(student.button(student.t("add.paper"))).toBeVisible();
+}
+
+export async function openEmptyExam(student: Student) {
+  await student.tab("Rules");
+  await student.flip("exam.title");
+  await student.saveRules();
+  await student.press("exam.title");
+}
+
+function pointAtList({ page }: Student) {
+  const { width, height } = page.viewportSize()!;
+  return page.mouse.move(width / 2, height / 2);
+}
+
+/** A list draws only the rows near the screen. */
+export async function scrollTo(student: Student, target: Locator) {
+  await pointAtList(student);
+  await expect(async () => {
+    if ((await target.count()) === 0) await student.page.mouse.wheel(0, 300);
+    await target.scrollIntoViewIfNeeded({ timeout: 500 });
+  }).toPass({ intervals: [100], timeout: 15_000 });
+}
+
+export async function scrollToTop(student: Student) {
+  await pointAtList(student);
+  await student.page.mouse.wheel(0, -5000);
+  await expect(student.card).toBeInViewport();
+}
+
+/** In the order of the screen. */
+export async function gradeExam(student: Student, grades) {
+  for (const [name, grade] of Object.entries<string>(grades)) {
+    await scrollTo(student, student.row(name));
+    await student.open(name);
+    await student.saveSheet({ "field.realGrade": grade });
+  }
+}
+
+export function bandRow({ page, t }: Student, band: string, from: number) {
+  const label = t("exam.band", { label: t(`band.${band}`), from });
+  return page
+    .getByRole("listitem")
+    .filter({ has: page.getByText(exactly(label)) });
+}
+
+export async function expectIn(holder: Locator, ...texts: string[]) {
+  for (const text of texts) {
+    await expect(holder.getByText(exactly(text))).toBeVisible();
+  }
+}
+
+export function expectAlert({ page }: Student, text: string) {
+  return expect(page.getByRole("alert")).toHaveText(containing(text));
+}
+
+export function storedProfiles({ page }: Student) {
+  return page.evaluate(() =>
+    Object.keys(localStorage)
+      .filter((key) => key.includes("/profile/"))
+      .map((key) => JSON.parse(localStorage[key]).data),
+  );
+}

@@ -1,0 +1,135 @@
+import { LANGUAGES, LANGUAGE_PACKS } from "@/i18n";
+import {
+  chooseSystem,
+  chooseType,
+  expectSystem,
+  radio,
+  systemRow,
+} from "./support/newcomer";
+import { expect, test } from "./support/test";
+
+const PRESELECTED = [
+  ["es-ES", "spain", "spain"],
+  ["it-IT", "italyThirty", "italyTen"],
+  ["de-DE", "germanyFive", "germanySix"],
+  ["zh-CN", "hundred", "hundred"],
+  ["es-MX", "twenty", "twenty"],
+  ["de-AT", "twenty", "twenty"],
+  ["en-DE", "twenty", "twenty"],
+  ["fr-FR", "twenty", "twenty"],
+  ["ar-DZ", "twenty", "twenty"],
+];
+
+for (const [locale, university, school] of PRESELECTED) {
+  test.describe(locale, () => {
+    test.use({ locale });
+    test(`preselects ${university} at university and ${school} at school`, async ({
+      student,
+    }) => {
+      await student.launch(undefined, locale.slice(0, 2));
+      await expectSystem(student, university);
+      await chooseType(student, "secondary");
+      await expectSystem(student, school);
+      await student.press("welcome.start");
+      await student.tab("Rules");
+      await expectSystem(student, school);
+    });
+  });
+}
+
+test.describe("a phone in Germany", () => {
+  test.use({ locale: "en-DE" });
+
+  test("the system follows the language, whose own are listed first", async ({
+    student,
+  }) => {
+    await student.launch();
+    await student.choose("Deutsch");
+    student.language = "de";
+    await expectSystem(student, "germanyFive");
+    await chooseType(student, "secondary");
+    await student.tap(systemRow(student));
+    await expect(
+      student.page
+        .getByRole("radiogroup", { name: student.t("system.label") })
+        .getByRole("radio"),
+    ).toContainText(
+      ["germanySix", "germanyPoints", "twenty"].map((id) =>
+        student.t(`system.${id}`),
+      ),
+    );
+  });
+
+  test("a system that she chose outlasts a change of language or of school", async ({
+    student,
+  }) => {
+    await student.launch();
+    await chooseSystem(student, "italyThirty");
+    await student.choose("Deutsch");
+    student.language = "de";
+    await expectSystem(student, "italyThirty");
+    await chooseType(student, "secondary");
+    await expectSystem(student, "italyTen");
+  });
+
+  test("so does the preselected one, if she confirmed it", async ({
+    student,
+  }) => {
+    await student.launch();
+    await chooseSystem(student, "twenty");
+    await student.choose("Deutsch");
+    student.language = "de";
+    await expectSystem(student, "twenty");
+  });
+});
+
+const WHOLLY = { ratio: 1 };
+
+for (const language of LANGUAGES) {
+  test.describe(`Welcome in ${language}`, () => {
+    test.use({ locale: language });
+
+    test("shows every choice and Start at 360 × 640", async ({ student }) => {
+      const { page, t } = student;
+      await page.setViewportSize({ width: 360, height: 640 });
+      await student.launch(undefined, language);
+      const choices = [
+        ...LANGUAGES.map((each) => LANGUAGE_PACKS[each].ownName),
+        t("profile.university"),
+        t("profile.secondary"),
+      ].map((name) => radio(student, name));
+      for (const control of [
+        ...choices,
+        systemRow(student),
+        student.field("field.yearName"),
+        student.button(t("backup.restore")),
+        student.button(t("welcome.start")),
+      ]) {
+        await expect(control).toBeInViewport(WHOLLY);
+      }
+      await expect(page.getByTestId("more-below")).toBeHidden();
+    });
+
+    test("shows the pupil's choice at 320 × 568, and that there is more", async ({
+      student,
+    }) => {
+      const { page, t } = student;
+      await page.setViewportSize({ width: 320, height: 568 });
+      await student.launch(undefined, language);
+      await expect(radio(student, t("profile.secondary"))).toBeInViewport(
+        WHOLLY,
+      );
+      await expect(student.button(t("welcome.start"))).toBeInViewport(WHOLLY);
+      const last = student.button(t("backup.restore"));
+      const cue = page.getByTestId("more-below");
+      // Chinese is short enough to fit.
+      const fits = language === "zh";
+      await (fits ? expect(last) : expect(last).not).toBeInViewport(WHOLLY);
+      await expect(cue).toBeVisible({ visible: !fits });
+      await page.mouse.move(160, 200);
+      await page.mouse.wheel(0, 600);
+      await expect(last).toBeInViewport(WHOLLY);
+      await expect(cue).toBeHidden();
+    });
+  });
+}
