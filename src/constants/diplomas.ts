@@ -8,7 +8,6 @@ export interface Diploma {
   name: string;
   session: number;
   scale: number;
-  /** For a profile whose own pass mark cannot be converted. */
   passThreshold: number;
   rules: Pick<
     RuleSet,

@@ -1,9 +1,10 @@
 import type { Diploma } from "@/constants/diplomas";
-import { scaleOf } from "@/engine";
+import { scaleOf, type Scale } from "@/engine";
 import type { Grading, Profile } from "@/types/gradebook";
 import { followScale, isBlank, setGrading } from "./change-of-scale";
 import { blankItem, type ProfileEdit } from "./profile-edits";
 import { changeRules } from "./rules-form";
+import { systemOf } from "./systems";
 import { itemsIn } from "./tree";
 
 /** A diploma replaces no list, and cannot convert grades where lower is better. */
@@ -15,11 +16,26 @@ export function canTakeDiploma(profile: Profile): boolean {
   );
 }
 
+/** A system's pass mark gives way to the diploma's: 5 out of 15 is no pass in the bac. */
+function passUnder(diploma: Diploma, profile: Profile, to: Scale): number {
+  const { passThreshold, bands } = profile.rules;
+  const from = scaleOf(profile);
+  const isStudentsOwn =
+    systemOf(profile.type, from, bands)?.rules.passThreshold !== passThreshold;
+  return (
+    (isStudentsOwn && followScale(passThreshold, from, to)) ||
+    diploma.passThreshold
+  );
+}
+
 export function gradingUnder(diploma: Diploma, profile: Profile): Grading {
   const { rules } = profile;
   const to = { max: diploma.scale, lowerIsBetter: false };
   const follow = (threshold: number | null) =>
     followScale(threshold, scaleOf(profile), to);
+  const passThreshold = passUnder(diploma, profile, to);
+  const floor = follow(rules.floorGrade);
+  const target = follow(rules.target);
   return {
     scale: diploma.scale,
     rules: {
@@ -27,9 +43,9 @@ export function gradingUnder(diploma: Diploma, profile: Profile): Grading {
       ...diploma.rules,
       examModeEnabled: true,
       lowerIsBetter: false,
-      passThreshold: follow(rules.passThreshold) ?? diploma.passThreshold,
-      floorGrade: follow(rules.floorGrade),
-      target: follow(rules.target),
+      passThreshold,
+      floorGrade: floor && Math.min(floor, passThreshold),
+      target: target && Math.max(target, passThreshold),
     },
   };
 }

@@ -61,8 +61,8 @@ export function countContents(node: GradeNode) {
     unit: count("unit"),
     subject: count("subject"),
     assessment: assessmentsIn(node).length,
-    paper:
-      node.kind === "year" ? node.papers.length + node.continuous.length : 0,
+    paper: node.kind === "year" ? node.papers.length : 0,
+    continuous: node.kind === "year" ? node.continuous.length : 0,
   };
 }
 

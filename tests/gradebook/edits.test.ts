@@ -84,8 +84,7 @@ test.each([
 ])(
   "a %s is added up to %d, and refused past that",
   (kind, limit, holding, add) => {
-    const counted = kind === "continuous" ? "paper" : kind;
-    expect(countContents(add(holding(limit - 1)))[counted]).toBe(limit);
+    expect(countContents(add(holding(limit - 1)))[kind]).toBe(limit);
     expect(() => add(holding(limit))).toThrow(`Past the limit: ${kind}`);
   },
 );

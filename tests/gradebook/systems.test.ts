@@ -233,6 +233,21 @@ describe("a diploma", () => {
     expect(moved.children).toBe(profile.children);
   });
 
+  test("passes at its own mark from any system, and keeps a mark that the student set", () => {
+    for (const { id: system } of SYSTEMS.secondary) {
+      const passes = ["bacGeneral", "pau"].map(
+        (id) => take(id)(pupil(system)).rules.passThreshold,
+      );
+      expect([system, passes]).toEqual([system, [10, 5]]);
+    }
+    const profile = pupil();
+    const strict = {
+      ...profile,
+      rules: { ...profile.rules, passThreshold: 12 },
+    };
+    expect(take("pau")(strict).rules.passThreshold).toBe(6);
+  });
+
   test("replaces no list, and reads no number the other way round", () => {
     const taken = take("brevet")(pupil());
     const german = (fields) =>

@@ -22,7 +22,10 @@ export function DiplomaPicker({ profile, onPick }: DiplomaPickerProps) {
         const hints = [
           t(`diploma.${diploma.id}`, { session: diploma.session }),
         ];
-        if (scale !== profile.scale) {
+        if (
+          scale !== profile.scale ||
+          rules.passThreshold !== profile.rules.passThreshold
+        ) {
           hints.push(
             t("diploma.movesScale", { scale, limit: rules.passThreshold }),
           );

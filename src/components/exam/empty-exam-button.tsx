@@ -1,12 +1,14 @@
 import { useState } from "react";
+import { contentsOf } from "@/components/tree";
 import { Dialog, TextButton } from "@/components/ui";
 import { useProfile } from "@/hooks/use-profile";
 import { useTranslator } from "@/hooks/use-translator";
 
 /** The way back from the wrong diploma. */
 export function EmptyExamButton({ onConfirm }: { onConfirm: () => void }) {
-  const { t } = useTranslator();
-  const { papers, continuous } = useProfile();
+  const translator = useTranslator();
+  const { t } = translator;
+  const profile = useProfile();
   const [isAsking, setAsking] = useState(false);
   return (
     <>
@@ -19,10 +21,11 @@ export function EmptyExamButton({ onConfirm }: { onConfirm: () => void }) {
         <Dialog
           title={t("exam.emptyTitle")}
           lines={[
-            ...(papers.length > 0
-              ? [t("count.paper", { count: papers.length })]
-              : []),
-            ...(continuous.length > 0 ? [t("list.continuous")] : []),
+            ...contentsOf(
+              translator,
+              { ...profile, children: [] },
+              profile.type,
+            ),
             t("delete.final"),
           ]}
           confirmLabel={t("action.delete")}

@@ -3,7 +3,14 @@ import { branchLevel, countContents } from "@/gradebook";
 import type { Translator } from "@/i18n";
 import type { GradeNode, ProfileType } from "@/types/gradebook";
 
-const KINDS = ["period", "unit", "subject", "assessment", "paper"] as const;
+const KINDS = [
+  "period",
+  "unit",
+  "subject",
+  "assessment",
+  "paper",
+  "continuous",
+] as const;
 
 /** "2 semesters", "5 units" and so on, for each kind that a node holds. */
 export function contentsOf(
@@ -14,7 +21,7 @@ export function contentsOf(
   const counts = countContents(node);
   return KINDS.filter((kind) => counts[kind] > 0).map((kind) => {
     const noun =
-      kind === "assessment" || kind === "paper"
+      kind === "assessment" || kind === "paper" || kind === "continuous"
         ? kind
         : branchLevel(kind, type);
     return t(`count.${noun}`, { count: counts[kind] });
