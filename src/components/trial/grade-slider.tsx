@@ -29,6 +29,7 @@ export function GradeSlider({ grade, maxScore, onChange }: GradeSliderProps) {
               grade === null ? t("slider.none") : outOf(number(grade), maxScore)
             }
             stop={grade === null ? Math.round(last / 2) : stopAt(grade)}
+            isSet={grade !== null}
             last={last}
             onChange={(stop) => onChange(gradeAt(stop))}
           />

@@ -13,6 +13,8 @@ export interface SliderProps {
   /** Whole numbers, from 0 to `last`. */
   stop: number;
   last: number;
+  /** Until it is set it is grey, and a tap that leaves the thumb in place sets it. */
+  isSet: boolean;
   onChange: (stop: number) => void;
 }
 
@@ -31,10 +33,12 @@ export function Slider({
   valueText,
   stop,
   last,
+  isSet,
   onChange,
 }: SliderProps) {
   const { isRtl } = useTranslator();
   const { imagined, outline } = usePalette();
+  const colour = isSet ? imagined : outline;
   const isMirrored = isMirroredByPhone();
   return (
     // The library's own speaks of stops and percentages, so this view stands in for it.
@@ -57,9 +61,10 @@ export function Slider({
           value={stop}
           inverted={isRtl !== isMirrored}
           onValueChange={onChange}
-          minimumTrackTintColor={imagined}
+          onSlidingComplete={isSet ? undefined : onChange}
+          minimumTrackTintColor={colour}
           maximumTrackTintColor={outline}
-          thumbTintColor={imagined}
+          thumbTintColor={colour}
           style={THUMB_HIGH}
         />
       </Directed>

@@ -7,9 +7,10 @@ export function Slider({
   valueText,
   stop,
   last,
+  isSet,
   onChange,
 }: SliderProps) {
-  const { imagined } = usePalette();
+  const { imagined, outline } = usePalette();
   return (
     <input
       type="range"
@@ -18,7 +19,13 @@ export function Slider({
       max={last}
       value={stop}
       onChange={({ target }) => onChange(target.valueAsNumber)}
-      style={{ width: "100%", height: 44, margin: 0, accentColor: imagined }}
+      onClick={isSet ? undefined : () => onChange(stop)}
+      style={{
+        width: "100%",
+        height: 44,
+        margin: 0,
+        accentColor: isSet ? imagined : outline,
+      }}
     />
   );
 }
