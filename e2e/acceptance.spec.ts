@@ -1,3 +1,4 @@
+import { containing } from "./support/student";
 import { expect, test } from "./support/test";
 
 async function enterUnitExample(student) {
@@ -54,7 +55,7 @@ test("3. compensation off", async ({ student }) => {
   await student.expectCard(
     "11.80",
     "Failed",
-    "Compensation is off and Maths is under 10.",
+    "Compensation within a unit is off. Maths is under 10.",
   );
 });
 
@@ -92,7 +93,9 @@ test("6. percent validation", async ({ student, page }) => {
 test("7. needed average", async ({ student }) => {
   await enterHalfGradedSubject(student, "6");
   await student.tab("Priorities");
-  await expect(student.row("Maths")).toContainText("You need 14.00");
+  await expect(student.row("Maths")).toContainText(
+    containing("You need 14.00 / 20 on Final."),
+  );
   await expect(student.row("Maths")).toContainText("Focus");
 });
 

@@ -88,6 +88,22 @@ for (const gap of [100, 300]) {
       await expect(field).toBeFocused();
     });
 
+    test('on "Save and add another" add one', async ({ student, page }) => {
+      await student.launch([universityYear(names)]);
+      await student.open(names.first, names.languages, names.spanish);
+      await student.press("add.assessment");
+      await student.fill({ "field.realGrade": "12" });
+      const spot = await centreOf(student.button("Save and add another"));
+      const name = student.field("field.name");
+      await doubleTap(page, spot, gap, () =>
+        expect(name).toHaveValue("Assessment 3"),
+      );
+      await expect(name).toHaveValue("Assessment 3");
+      expect((await student.stored()).match(/Assessment \d/g)).toEqual([
+        "Assessment 2",
+      ]);
+    });
+
     test("on the calendar's arrow turn two months", async ({
       student,
       page,

@@ -12,6 +12,7 @@ import {
   schoolYear,
   universityYear,
 } from "../scripts/years/showcase";
+import { containing } from "./support/student";
 import { expect, test } from "./support/test";
 
 const confirm = (page, name) =>
@@ -51,8 +52,8 @@ test("a unit is edited, reordered, and deleted after a question with its counts"
   await student.press("action.reorder");
   await student.press("action.moveUp", { name: "Tongues" });
   await expect(page.getByRole("button", { name: /ECTS/ })).toHaveText([
-    /^Tongues/,
-    /^Sciences/,
+    containing("Tongues"),
+    containing("Sciences"),
   ]);
 
   await student.open(names.sciences);
@@ -269,12 +270,14 @@ test("typing replaces a pre-filled value, and loses no key", async ({
   await expect(student.row("Summer")).toContainText("Weight 2.5");
 });
 
-test("a pass mark typed before its scale is saved as typed", async ({
+test("a pass mark typed before its scale follows that scale, and one typed after it stays", async ({
   student,
 }) => {
   await student.launch([universityYear(names)]);
   await student.tab("Rules");
   await student.fill({ "rules.threshold": "18", "rules.scale": "30" });
+  await expect(student.field("rules.threshold")).toHaveValue("27");
+  await student.fill({ "rules.threshold": "18" });
   await student.saveRules();
   await expect(student.field("rules.threshold")).toHaveValue("18");
 });

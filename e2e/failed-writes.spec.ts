@@ -19,7 +19,7 @@ async function edit(student, name, values?) {
 async function openSchool(student) {
   await student.press("profile.switch");
   await student.choose(names.schoolYear);
-  await student.press("exam.title");
+  await student.openExam();
 }
 
 const openPhysics = (student) =>
@@ -51,7 +51,7 @@ const WRITES = {
   ],
   "one imagined grade's removal": [
     openPhysics,
-    (student) => student.press("mark.clearImagined", { name: names.exam }),
+    (student) => student.press("grade.clearImagined", { name: names.exam }),
   ],
   "a paper": [
     async (student) => {

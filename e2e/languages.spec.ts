@@ -1,8 +1,10 @@
+import { DIPLOMAS } from "@/constants/diplomas";
 import { LANGUAGES, LANGUAGE_PACKS } from "@/i18n";
+import { year } from "../scripts/years/builders";
 import { ENGLISH_NAMES } from "../scripts/years/showcase";
 import { inspect } from "./support/inspect";
 import { expect, test } from "./support/test";
-import { tour } from "./support/tour";
+import { TOURS, tourLowerIsBetter } from "./support/tour";
 
 // 60 characters each, in no language, so that any English word on the screen is the app's.
 const LONG_NAMES = Object.fromEntries(
@@ -31,19 +33,50 @@ const ENGLISH_DATES = [
 
 test.use({ viewport: { width: 320, height: 640 } });
 
-for (const language of LANGUAGES) {
-  test(`every screen holds in ${language}, at 320 px and with 60-character names`, async ({
+// A diploma, its papers and the Spanish bands keep their own language, so their words are no leak of English.
+const OWN_NAMES = [
+  ...DIPLOMAS.flatMap(({ name, papers, continuous }) => [
+    name,
+    ...[...papers, ...continuous].map(([item]) => item),
+  ]),
+  ...Object.entries(LANGUAGE_PACKS.es.messages)
+    .filter(([key]) => key.startsWith("band.spain."))
+    .map(([, band]) => band),
+].sort((a, b) => b.length - a.length);
+
+const withoutOwnNames = (text) =>
+  OWN_NAMES.reduce((rest, name) => rest.replaceAll(name, " "), text);
+
+function wordingFaults(texts, language) {
+  const own = new Set(vocabulary(language));
+  const english = new Set(
+    language === "en" ? [] : [...vocabulary("en"), ...ENGLISH_DATES],
+  );
+  const hasDecimalComma = ["fr", "es", "it", "de"].includes(language);
+  const faults = [];
+  for (const text of texts) {
+    if (/[a-z]{2}\.[a-zA-Z]{2}|[{}]|undefined|NaN/.test(text))
+      faults.push(`raw: ${text}`);
+    // The version is the one number with two points.
+    const numbers = text.replace(/\d+\.\d+\.\d+/, "");
+    if ((hasDecimalComma ? /\d\.\d/ : /\d,\d|[٠-٩]/).test(numbers))
+      faults.push(`misspelled number: ${text}`);
+    if (
+      wordsIn(withoutOwnNames(text)).some(
+        (word) => english.has(word) && !own.has(word),
+      )
+    )
+      faults.push(`English: ${text}`);
+  }
+  return faults;
+}
+
+function walk(what, tour, language) {
+  test(`every screen of ${what} holds in ${language}, at 320 px and with 60-character names`, async ({
     student,
     page,
   }) => {
     test.slow();
-    const own = new Set(vocabulary(language));
-    const english = new Set(
-      language === "en" ? [] : [...vocabulary("en"), ...ENGLISH_DATES],
-    );
-    const hasDecimalComma = ["fr", "es", "it", "de"].includes(language);
-    const found = [];
-
     await tour(student, language, LONG_NAMES, async (screen) => {
       await page.evaluate(() =>
         Promise.allSettled(
@@ -52,17 +85,45 @@ for (const language of LANGUAGES) {
       );
       const { faults, texts } = await page.evaluate(inspect);
       expect(texts.length).toBeGreaterThan(2);
-      for (const text of texts) {
-        if (/[a-z]{2}\.[a-zA-Z]{2}|[{}]|undefined|NaN/.test(text))
-          faults.push(`raw: ${text}`);
-        if ((hasDecimalComma ? /\d\.\d/ : /\d,\d|[٠-٩]/).test(text))
-          faults.push(`misspelled number: ${text}`);
-        if (wordsIn(text).some((word) => english.has(word) && !own.has(word)))
-          faults.push(`English: ${text}`);
-      }
-      found.push(...faults.map((fault) => `${screen}: ${fault}`));
+      expect
+        .soft([...faults, ...wordingFaults(texts, language)], screen)
+        .toEqual([]);
     });
-    expect(found).toEqual([]);
+  });
+}
+
+for (const [what, tour] of Object.entries(TOURS)) {
+  for (const language of LANGUAGES) walk(what, tour, language);
+}
+
+for (const language of ["de", "ar"])
+  walk("a year where lower is better", tourLowerIsBetter, language);
+
+for (const language of LANGUAGES) {
+  test(`a diploma, its papers and the Spanish bands keep their own names in ${language}`, async ({
+    student,
+    page,
+  }) => {
+    await student.launch(
+      [year("Y", [], { type: "secondary", rules: { examModeEnabled: true } })],
+      language,
+    );
+    await student.openExam();
+    for (const name of [
+      "Baccalauréat général",
+      "Brevet",
+      "Baccalauréat marocain",
+    ]) {
+      await expect(student.row(name)).toBeVisible();
+    }
+    await student.open("PAU, nota de acceso");
+    await expect(student.row("Lengua extranjera")).toBeVisible();
+    await expect(page.getByRole("listitem")).toContainText([
+      "Suficiente",
+      "Bien",
+      "Notable",
+      "Sobresaliente",
+    ]);
   });
 }
 

@@ -7,6 +7,7 @@ import {
   unit,
   year,
 } from "../scripts/years/builders";
+import { containing } from "./support/student";
 import { expect, test } from "./support/test";
 
 const withSubjects = (...subjects) => [
@@ -42,7 +43,7 @@ test("an ungraded subject is not a zero", async ({ student }) => {
     "14.00",
     "Passed",
     "so far",
-    "You need 6.00 on what is left.",
+    "You need 6.00 / 20 on average on what is left.",
   );
   await expect(student.row("Subject 2")).toContainText("Incomplete");
 });
@@ -102,7 +103,7 @@ test("9.2 and 17.2 at 40 / 60 earn band 14", async ({ student }) => {
       papers: [paper("Essay", null)],
     }),
   ]);
-  await student.press("exam.title");
+  await student.openExam();
   await expect(student.page.getByRole("listitem")).toHaveText([
     /Needs 10.54/,
     /Needs 13.87/,
@@ -130,7 +131,7 @@ test("an imagined grade reaches the year at once, shows the real one, and clears
   await expect(student.row("S1")).toContainText("Simulated");
 
   await student.open("S1", "Sciences", "Maths");
-  await student.press("mark.clearImagined", { name: "Assessment 1" });
+  await student.press("grade.clearImagined", { name: "Assessment 1" });
   await expect(student.card).not.toContainText("Simulated");
   await student.expectCard("8.00");
 });
@@ -148,9 +149,15 @@ test("the banner adds the missing weight as an assessment still to come", async 
   page,
 }) => {
   await enterGrades(student, "percent", ["7", "40"]);
-  await student.expectCard("Failed", "so far");
-  await student.button("Add the missing 60% as an assessment to come").click();
-  await student.expectCard("You need 12.00 on what is left.");
+  await student.expectCard(
+    "Failed",
+    "so far",
+    "You need 12.00 / 20 on average on what is left.",
+  );
+  await student.tap(
+    student.button("Add the missing 60% as an assessment to come"),
+  );
+  await student.expectCard("You need 12.00 / 20 on Assessment 2.");
   await expect(page.getByRole("alert")).toBeHidden();
 });
 
@@ -193,12 +200,12 @@ test("a year with one semester offers the next, and then says what it needs", as
   await student.expectCard(
     "Failed",
     "so far",
-    "You need 11.00 on what is left.",
+    "You need 11.00 / 20 on average on what is left.",
   );
   await student.tab("Priorities");
   await student.expectCard(
-    "To pass the year",
-    "You need 11.00 on what is left.",
+    "The year",
+    "You need 11.00 / 20 on average on what is left.",
   );
 });
 
@@ -218,7 +225,7 @@ test("a band under the pass mark says why it is not earned", async ({
 }) => {
   const rules = { examModeEnabled: true, passThreshold: 12 };
   await student.launch([year("Bac", [], { type: "secondary", rules })]);
-  await student.press("exam.title");
+  await student.openExam();
   await expect(
     student.text("No band is earned under the pass mark of 12."),
   ).toBeVisible();

@@ -1,27 +1,10 @@
 import glyphs from "@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json";
 import { ENGLISH_NAMES, universityYear } from "../scripts/years/showcase";
+import { expectLeftToRight, positionsOf } from "./support/drawn-order";
 import { expect, test } from "./support/test";
 
 const glyph = (icon) => String.fromCodePoint(glyphs[icon]);
 const names = { ...ENGLISH_NAMES, maths: "Maths 2 (TD)", test: "استجواب 1" };
-
-/** Where each piece of an element's text is drawn, from the left. */
-function positionsOf(locator, pieces) {
-  return locator.evaluate((element, wanted) => {
-    const node = element.firstChild;
-    return wanted.map((piece) => {
-      const range = document.createRange();
-      range.setStart(node, node.data.indexOf(piece));
-      range.setEnd(node, node.data.indexOf(piece) + piece.length);
-      return range.getBoundingClientRect().x;
-    });
-  }, pieces);
-}
-
-async function expectLeftToRight(locator, ...pieces) {
-  const positions = await positionsOf(locator, pieces);
-  expect(positions).toEqual([...positions].sort((a, b) => a - b));
-}
 
 for (const language of ["ar", "fr"]) {
   const isRtl = language === "ar";

@@ -1,4 +1,5 @@
 import { expect, type Locator, type Page } from "@playwright/test";
+import type { Scale } from "@/engine";
 import { translatorFor } from "@/i18n";
 import { seed } from "../../scripts/browser/built-app";
 import { tap } from "../../scripts/browser/tap";
@@ -19,13 +20,15 @@ export const exactly = (text: string) =>
 /** Uses the app as a student would: by what its controls are, and what they are called. */
 export class Student {
   language = "en";
+  /** Where lower is better, some controls have other names. */
+  scale?: Scale;
 
   constructor(
     readonly page: Page,
     readonly url: string,
   ) {}
 
-  t = (key, params?) => translatorFor(this.language).t(key, params);
+  t = (key, params?) => translatorFor(this.language, this.scale).t(key, params);
 
   /** In place of `click`, which is quick enough to pass for a double tap. */
   tap = tap;
@@ -50,6 +53,30 @@ export class Student {
     return this.page
       .getByText(typeof text === "string" ? exactly(text) : text)
       .filter({ visible: true });
+  }
+
+  /** The ladder's rung for a level, such as "semester". */
+  rung(level: string) {
+    return this.rungs.filter({
+      has: this.page.getByText(exactly(this.t(`level.${level}`))),
+    });
+  }
+
+  get ladder() {
+    return this.page.getByRole("group", { name: this.t("ladder.label") });
+  }
+
+  get rungs() {
+    return this.ladder.getByRole("button");
+  }
+
+  get slider() {
+    return this.page.getByRole("slider", { name: this.t("slider.label") });
+  }
+
+  /** Exam Mode's button, which also carries the exam's result. */
+  openExam() {
+    return this.open(this.t("exam.title"));
   }
 
   /** The button that shows this name. */
@@ -78,7 +105,7 @@ export class Student {
   }
 
   choose(name: string) {
-    return tap(this.page.getByRole("radio", { name }));
+    return tap(this.page.getByRole("radio", { name: containing(name) }));
   }
 
   flip(key: string, params?) {

@@ -1,4 +1,5 @@
 // A believable January for the screenshots and for the walk through every screen.
+import { SYSTEMS } from "@/constants/systems";
 import type { Profile } from "@/types/gradebook";
 import { assessment, paper, period, subject, unit, year } from "./builders";
 
@@ -67,4 +68,29 @@ export function schoolYear(names: Names): Profile {
       paper(names.spanish, null, { weight: 8, maxScore: 50 }),
     ],
   });
+}
+
+/** From 1, the best, to 5. */
+export function germanYear(names: Names): Profile {
+  const { scale, rules } = SYSTEMS.university.find(
+    ({ id }) => id === "germanyFive",
+  )!;
+  const maxScore = scale;
+  const maths = subject(
+    names.maths,
+    [
+      assessment(names.test, 4.5, { weight: 40, maxScore }),
+      assessment(names.exam, null, { weight: 60, maxScore }),
+    ],
+    { weightMode: "percent" },
+  );
+  const physics = subject(names.physics, [
+    assessment(names.lab, 2.3, { maxScore, imaginedGrade: 1.3 }),
+    assessment(names.exam, null, { maxScore, minimum: 3 }),
+  ]);
+  return year(
+    names.year,
+    [period(names.first, [unit(names.sciences, [maths, physics])])],
+    { scale, rules },
+  );
 }

@@ -1,0 +1,122 @@
+// A target above the pass, and an assessment's own minimum.
+import {
+  assessment,
+  period,
+  subject,
+  unit,
+  year,
+} from "../scripts/years/builders";
+import { containing } from "./support/student";
+import { expect, test } from "./support/test";
+
+const withMaths = (assessments, fields?) => [
+  year("L2", [
+    period("S1", [unit("Sciences", [subject("Maths", assessments, fields)])]),
+  ]),
+];
+
+async function setTarget(student, button, target) {
+  await student.press(button);
+  await student.saveSheet({ "rules.target": target });
+}
+
+test("a target set from the Year card adds a line to every card, and changes no status", async ({
+  student,
+}) => {
+  const line = "For your target of 12: 12.92 / 20 on average on what is left.";
+  await student.launch(
+    withMaths([assessment("Quiz", 11.08), assessment("Exam", null)]),
+  );
+  await setTarget(student, "target.set", "12");
+  await student.expectCard("11.08", "Passed", line);
+  for (const name of ["S1", "Sciences", "Maths"]) {
+    await student.open(name);
+    await student.expectCard("11.08", "Passed", line);
+  }
+  await student.expectCard("You need 8.92 / 20 on Exam.");
+  await student.tab("Rules");
+  await expect(student.field("rules.target")).toHaveValue("12");
+  await expect(student.button("Save")).toBeDisabled();
+});
+
+test("Priorities follows the target, until that is cleared", async ({
+  student,
+}) => {
+  await student.launch(
+    withMaths([
+      assessment("Quiz", 16, { weight: 2 }),
+      assessment("Exam", null),
+    ]),
+  );
+  await setTarget(student, "target.set", "17");
+  await student.tab("Priorities");
+  const maths = student.row("Maths");
+  await expect(maths).toContainText("Focus");
+  await expect(maths).toContainText(
+    containing("For your target of 17: 19.00 / 20 on average"),
+  );
+
+  await student.tab("Year");
+  await setTarget(student, "target.change", "");
+  await expect(student.card).not.toContainText("For your target");
+  await student.tab("Priorities");
+  await expect(maths).toContainText(/Relax.*Secured/);
+});
+
+test("a target under the pass mark or over the scale is refused", async ({
+  student,
+  page,
+}) => {
+  await student.launch(withMaths([assessment("Quiz", 11)]));
+  await student.press("target.set");
+  for (const [target, message] of [
+    ["9", "It cannot be under the pass mark of 10."],
+    ["21", "It cannot be above the scale of 20."],
+  ]) {
+    await student.fill({ "rules.target": target });
+    await student.press("action.save");
+    await expect(page.getByRole("alert")).toHaveText(message);
+  }
+  await student.saveSheet({ "rules.target": "12" });
+  await student.expectCard("Passed", "Your target of 12 is not reached.");
+});
+
+test("an exam with a minimum of 8 needs 8.00, and under it blocks every level by name", async ({
+  student,
+}) => {
+  await student.launch(
+    withMaths(
+      [
+        assessment("Coursework", 15, { weight: 85 }),
+        assessment("Exam", null, { weight: 15 }),
+      ],
+      { weightMode: "percent" },
+    ),
+  );
+  await student.open("S1", "Sciences", "Maths");
+  await student.expectCard("Secured, whatever you score on what is left.");
+  await student.open("Exam");
+  await expect(student.rung("course")).toContainText("passes with any mark");
+  await student.press("field.addMinimum");
+  await student.fill({ "field.minimum": "8" });
+  await expect(student.rungs).toContainText(Array(4).fill("passes from 8.00"));
+  await student.saveSheet();
+  await student.expectCard(
+    "You need 8.00 / 20 on Exam.",
+    "Exam must reach its minimum of 8 / 20.",
+  );
+  await expect(student.row("Exam")).toContainText("Minimum 8");
+
+  await student.open("Exam");
+  await student.saveSheet({ "field.realGrade": "7.99" });
+  await student.expectCard(
+    "13.95",
+    "Blocked by floor",
+    "Exam is under its minimum of 8 / 20.",
+  );
+  await student.tab("Year");
+  await student.expectCard("Year average", "Blocked by floor");
+  await expect(student.card).toContainText(
+    containing("Maths › Exam is under its minimum"),
+  );
+});

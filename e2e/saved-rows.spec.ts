@@ -1,0 +1,72 @@
+// What the list shows just after an editor has saved or deleted.
+import { makeYear } from "../scripts/years/generated";
+import { containing } from "./support/student";
+import { expect, test } from "./support/test";
+
+async function openSubject(student, assessments) {
+  await student.launch([makeYear([1, 1, 1, assessments], 1)]);
+  await student.open("Semester 1", "Unit 1", "Subject 1");
+}
+
+test.use({ viewport: { width: 375, height: 667 } });
+
+for (const count of [4, 12, 49]) {
+  test(`an assessment added after ${count} others scrolls into view`, async ({
+    student,
+  }) => {
+    await openSubject(student, count);
+    await student.add("assessment", {
+      "field.name": "Resit",
+      "field.realGrade": "12",
+      "field.weight.subject": "1",
+    });
+    await expect(student.row("Resit")).toBeInViewport({ ratio: 0.99 });
+  });
+}
+
+test("so does a subject, and the last of several added in a row", async ({
+  student,
+}) => {
+  await student.launch([makeYear([1, 1, 20, 1], 1)]);
+  await student.open("Semester 1", "Unit 1");
+  await student.press("add.course");
+  await student.press("action.saveAndAdd");
+  await expect(student.field("field.name")).toHaveValue("Subject 22");
+  await student.saveSheet();
+  await expect(student.row("Subject 22")).toBeInViewport({ ratio: 0.99 });
+});
+
+test("two quick deletions through the editor keep both Undos", async ({
+  student,
+  page,
+}) => {
+  const names = ["Assessment 1", "Assessment 2"];
+  await page.clock.install();
+  await page.emulateMedia({ reducedMotion: "reduce" });
+  await openSubject(student, 3);
+  const before = await student.stored();
+  // The page's clock stands still, so a busy machine cannot run an Undo out.
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 2000);
+  const tap = async (target) => {
+    await student.tap(target);
+    await page.clock.runFor(400);
+  };
+
+  for (const name of names) {
+    await tap(student.row(name));
+    await tap(student.button("Delete"));
+    await expect(student.row(name)).toBeHidden();
+  }
+  await expect(student.button("Undo")).toHaveCount(2);
+  for (const name of names) {
+    await tap(
+      page
+        .getByRole("status")
+        .filter({ hasText: containing(name) })
+        .getByRole("button"),
+    );
+    await expect(student.row(name)).toBeVisible();
+  }
+  await page.clock.runFor(10_000);
+  expect(await student.stored()).toBe(before);
+});
