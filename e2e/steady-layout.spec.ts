@@ -1,6 +1,7 @@
 import { assessment, period, subject, year } from "../scripts/years/builders";
 import {
   ENGLISH_NAMES as names,
+  schoolYear,
   universityYear,
 } from "../scripts/years/showcase";
 import { expect, test } from "./support/test";
@@ -147,4 +148,25 @@ test("a long one-word title keeps its buttons", async ({ student, page }) => {
   await expect(student.button(student.t("action.close"))).toBeInViewport({
     ratio: 1,
   });
+});
+
+test("two fields side by side stay level when one label wraps", async ({
+  student,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await student.launch([schoolYear(names)]);
+  await student.tab("Rules");
+  const topOf = async (key) => (await student.field(key).boundingBox()).y;
+  const heightOf = async (key) =>
+    (await student.text(student.t(key)).boundingBox()).height;
+  expect(await heightOf("rules.ccWeight")).toBeGreaterThan(
+    await heightOf("rules.finalWeight"),
+  );
+  await expect
+    .poll(
+      async () =>
+        (await topOf("rules.ccWeight")) - (await topOf("rules.finalWeight")),
+    )
+    .toBe(0);
 });

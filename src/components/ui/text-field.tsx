@@ -17,6 +17,7 @@ import { usePalette } from "@/hooks/use-palette";
 import { useTranslator } from "@/hooks/use-translator";
 import { forgetTap } from "@/stores/tap-store";
 import { AppText } from "./app-text";
+import { FieldLabel } from "./field-pair";
 import { RevealContext } from "./form-scroll";
 import { selectAll } from "./select-all";
 import { CanFocusContext } from "./overlay";
@@ -77,9 +78,7 @@ export function TextField({
   const idleBorder = isFocused ? "border-ink" : "border-line";
   return (
     <View ref={box} collapsable={false} className="gap-1">
-      <AppText variant="label" colour="muted">
-        {label}
-      </AppText>
+      <FieldLabel text={label} />
       <TapGuard onTap={() => input.current?.focus()}>
         <TextInput
           ref={input}
