@@ -173,7 +173,7 @@ test.describe("a sentence names", () => {
     student,
   }) => {
     await student.launch([
-      licence([halfGraded("Maths", 4), halfGraded("Physics", 15)], {
+      licence([halfGraded("Maths", 4), halfGraded("Physics", 17)], {
         compensateInUnit: false,
       }),
     ]);
@@ -183,7 +183,7 @@ test.describe("a sentence names", () => {
       "Maths must reach 10.",
     );
     await student.open("Physics");
-    await student.expectCard("You need 5.00 / 20 on Exam.");
+    await student.expectCard("You need 3.00 / 20 on Exam.");
     await expect(student.card).not.toContainText("16.00");
   });
 

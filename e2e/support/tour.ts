@@ -13,13 +13,9 @@ const confirm = (student) =>
     student.page.getByRole("alertdialog").getByRole("button").first(),
   );
 
-async function discard(student) {
-  await student.press("action.close");
-  await student.press("action.discard");
-}
-
 async function expectErrors(student, count) {
-  await expect(student.page.getByRole("alert")).toHaveCount(count);
+  const form = (await student.sheet.isVisible()) ? student.sheet : student.page;
+  await expect(form.getByRole("alert")).toHaveCount(count);
 }
 
 async function chooseLanguageOfOtherDirection(student) {
@@ -45,7 +41,7 @@ async function tourCopy(student, button, look) {
   await look(button);
   await student.tap(student.sheet.getByRole("switch"));
   await look(`${button}-copy`);
-  await discard(student);
+  await student.press("action.close");
 }
 
 async function tourLadder(student, names, look) {
@@ -137,7 +133,8 @@ async function tourSettings(student, names, look) {
   await look("new-profile");
   await student.tap(student.sheet.getByRole("switch"));
   await look("new-profile-copy");
-  await discard(student);
+  await student.press("action.close");
+  await student.press("action.discard");
   await student.press("action.edit", { name: names.year });
   await student.press("action.delete");
   await look("delete");
@@ -333,7 +330,7 @@ export async function tourLowerIsBetter(student, language, names, look) {
   await student.open(names.exam);
   await student.fill({ "field.imaginedGrade": "4" });
   await look("ladder");
-  await student.fill({ "field.realGrade": "6", "field.minimum": "5" });
+  await student.fill({ "field.realGrade": "6", "field.minimum": "7" });
   await student.press("action.save");
   await expectErrors(student, 2);
   await look("editor-errors");
