@@ -73,6 +73,37 @@ for (const language of ["en", "fr", "de", "ar"]) {
   }
 }
 
+for (const language of ["en", "fr", "de", "ar"]) {
+  test(`in ${language}, three assessments still show when the card also tells of compensation and the year`, async ({
+    student,
+    page,
+  }) => {
+    const maths = subject(
+      "Maths",
+      ASSESSMENTS.map((name, index) => assessment(name, [6, 9, null][index])),
+    );
+    const physics = subject("Physics", [
+      assessment("Lab", null, { imaginedGrade: 17 }),
+    ]);
+    await page.setViewportSize({ width: 375, height: 667 });
+    await student.launch(
+      [
+        year("L2", [
+          period("S1", [unit("Sciences", [maths, physics])]),
+          period("S2", []),
+        ]),
+      ],
+      language,
+    );
+    await student.open("S1", "Sciences", "Maths");
+    await student.expectCard(
+      student.t("note.coveredBySecured", { name: "Sciences" }),
+      student.t("result.simulated"),
+    );
+    await expectInView(student, ASSESSMENTS);
+  });
+}
+
 test("away from Year, the toggle shows only with an imagined grade", async ({
   student,
   page,

@@ -165,6 +165,21 @@ test("a new assessment says what the next test needs, out of its own maximum", a
   await expect(student.ladder).not.toContainText(/\d|Passed/);
 });
 
+test("a mistyped grade blanks the results, and moves no field", async ({
+  student,
+}) => {
+  await openMaths(student);
+  await student.open("Exam");
+  const field = student.field("field.imaginedGrade");
+  await student.tap(field);
+  const place = await field.boundingBox();
+  await field.fill("25");
+  await expect(student.rung("course")).toHaveText(
+    /^Subject—\spasses from 12.20$/,
+  );
+  expect(await field.boundingBox()).toEqual(place);
+});
+
 test("a graded assessment says what its resit needs, and keeps its real grade", async ({
   student,
 }) => {

@@ -115,7 +115,6 @@ async function tourRules(student, look) {
   await expectErrors(student, 1);
   await look("rescale-error");
   await student.press("action.discard");
-  await student.press("rules.moreWeights");
   await student.fill({ "rules.scale": "100", "rules.floor": "35" });
   await look("rules-unsaved");
   await student.saveRules();
@@ -204,7 +203,7 @@ async function tourSchool(student, language, names, look) {
   await student.press("exam.empty");
   await look("empty-exam");
   await confirm(student);
-  await expect(student.text(student.t("diploma.offer"))).toBeVisible();
+  await expect(student.text(student.t("diploma.offer"))).toBeInViewport();
   await look("diplomas");
   await student.open("Baccalauréat général");
   await look("bac");

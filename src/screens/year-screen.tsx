@@ -1,3 +1,4 @@
+import { View } from "react-native";
 import { ExamSummary } from "@/components/exam";
 import { LoadProblems } from "@/components/feedback";
 import { NodeCard } from "@/components/results";
@@ -22,8 +23,10 @@ export function YearScreen() {
         <>
           <LoadProblems />
           <NodeCard result={year} path={YEAR_PATH}>
-            <NextPeriod />
-            <TargetButton />
+            <View className="flex-row flex-wrap items-center gap-x-4">
+              <NextPeriod />
+              <TargetButton />
+            </View>
           </NodeCard>
           <ExamSummary />
         </>

@@ -61,6 +61,7 @@ export function NodeCard({ result, path, children }: NodeCardProps) {
       {needed.lines.length > 0 && !isBlank && (
         <View className="mt-1 border-t border-line pt-2">
           <NeededLines
+            isCompact={result.node.kind === "subject"}
             lines={needed.lines}
             simulated={needed.simulated && !standing.simulated}
           />

@@ -7,6 +7,9 @@ import { useTranslator } from "@/hooks/use-translator";
 import { bandLabel, type Translator } from "@/i18n";
 import type { Rung } from "./use-ladder";
 
+// Keeps the status's room while a grade is mistyped, so that its field does not move.
+const BLANK_LINE = "\u00a0";
+
 interface LadderProps {
   rungs: Rung[];
   /** What the grade being tried is out of. */
@@ -36,6 +39,7 @@ function RungButton({
   const translator = useTranslator();
   const { t, scale } = translator;
   const status = statusLabel(translator, standing);
+  const verdict = band ? `${status} · ${bandLabel(translator, band)}` : status;
   return (
     <Tappable
       role="button"
@@ -52,9 +56,9 @@ function RungButton({
           {translator.average(isUnknown ? null : average)}
         </AppText>
       </View>
-      {!isUnknown && (
+      {(!isUnknown || least) && (
         <AppText variant="tag" colour={TONE_BY_STATUS[standing.status]}>
-          {band ? `${status} · ${bandLabel(translator, band)}` : status}
+          {isUnknown ? BLANK_LINE : verdict}
         </AppText>
       )}
       {least && (

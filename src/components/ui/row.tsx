@@ -31,7 +31,7 @@ export function Row({
       <Tappable
         role="button"
         onPress={onPress}
-        className={`min-w-0 flex-1 py-2 ps-4 active:opacity-60 ${actions ? "" : "pe-4"}`}
+        className={`min-w-0 flex-1 py-1.5 ps-4 active:opacity-60 ${actions ? "" : "pe-4"}`}
       >
         <View className="flex-row items-center gap-2">
           <AppText variant="strong" className="min-w-0 flex-1">
