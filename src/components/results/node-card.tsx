@@ -48,6 +48,7 @@ export function NodeCard({ result, path, children }: NodeCardProps) {
   const ancestors = ancestorsOf(evaluation, path);
   const needed = cardOutlook(translator, result, ancestors, evaluation);
   const isBlank = result === year && year.children.length === 0;
+  const isCompact = result.node.kind === "subject";
   return (
     <ResultCard
       standing={standing}
@@ -59,9 +60,9 @@ export function NodeCard({ result, path, children }: NodeCardProps) {
       ]}
     >
       {needed.lines.length > 0 && !isBlank && (
-        <View className="mt-1 border-t border-line pt-2">
+        <View className={isCompact ? "" : "mt-1 border-t border-line pt-2"}>
           <NeededLines
-            isCompact={result.node.kind === "subject"}
+            isCompact={isCompact}
             lines={needed.lines}
             simulated={needed.simulated && !standing.simulated}
           />

@@ -10,7 +10,7 @@ export function Slider({
   isSet,
   onChange,
 }: SliderProps) {
-  const { imagined, outline } = usePalette();
+  const { imagined } = usePalette();
   return (
     <input
       type="range"
@@ -24,7 +24,8 @@ export function Slider({
         width: "100%",
         height: 44,
         margin: 0,
-        accentColor: isSet ? imagined : outline,
+        accentColor: imagined,
+        filter: isSet ? undefined : "grayscale(1)",
       }}
     />
   );

@@ -107,7 +107,13 @@ export function TextField({
         />
       </TapGuard>
       {error !== undefined && (
-        <AppText role="alert" aria-live="polite" variant="small" colour="fail">
+        <AppText
+          role="alert"
+          aria-live="polite"
+          variant="small"
+          colour="fail"
+          className="pe-2"
+        >
           {error}
         </AppText>
       )}
