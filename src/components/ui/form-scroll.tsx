@@ -3,6 +3,7 @@ import { ScrollView, View } from "react-native";
 import { Icon } from "./icon";
 
 const MARGIN = 8;
+const LABEL_AND_BOX = 80;
 /** The body's own padding is not "more". */
 const END_PADDING = 16;
 
@@ -46,7 +47,9 @@ export function FormScroll({ showsMore = false, children }: FormScrollProps) {
     field.measureLayout(content.current, (_x, y, _width, height) => {
       const { top, height: visible } = frame.current;
       const lowestTop = y + height + MARGIN - visible;
-      const next = Math.min(Math.max(fromTop ? 0 : top, lowestTop), y - MARGIN);
+      // With no room for both, the label gives way to the box.
+      const highestTop = Math.max(y - MARGIN, y + LABEL_AND_BOX - visible);
+      const next = Math.min(Math.max(fromTop ? 0 : top, lowestTop), highestTop);
       if (visible > 0 && next !== top) {
         scroll.current?.scrollTo({ y: next, animated: false });
       }
