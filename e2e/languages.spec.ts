@@ -118,12 +118,13 @@ for (const language of LANGUAGES) {
     }
     await student.open("PAU, nota de acceso");
     await expect(student.row("Lengua extranjera")).toBeVisible();
-    await expect(page.getByRole("listitem")).toContainText([
-      "Suficiente",
-      "Bien",
-      "Notable",
-      "Sobresaliente",
-    ]);
+    const spanish = ["Suficiente", "Bien", "Notable", "Sobresaliente"];
+    // In another script, a Spanish word would say nothing.
+    await expect(page.getByRole("listitem")).toContainText(
+      ["zh", "ar"].includes(language)
+        ? [10, 12, 14, 18].map((place) => student.t(`band.spain.${place}`))
+        : spanish,
+    );
   });
 }
 

@@ -28,7 +28,7 @@ function evaluateChildren(
   nodes: readonly Branch[],
   inherited: number,
   context: Context,
-  previous: Children = NONE,
+  previous: Children,
 ): Children {
   return nodes.map((node, index) => {
     const threshold =
@@ -48,7 +48,7 @@ function evaluateChildren(
       node.children,
       threshold,
       context,
-      earlier?.children,
+      earlier?.children ?? NONE,
     );
     return evaluateGroup(node, threshold, context, children, NONE);
   });

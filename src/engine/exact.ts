@@ -16,7 +16,7 @@ interface Big {
   readonly n: bigint;
   readonly d: bigint;
   /** It comes of a fraction that was rounded at the cap, so no reducing can shorten it. */
-  readonly isRounded?: boolean;
+  readonly isRounded: boolean;
 }
 
 const SAFE = Number.MAX_SAFE_INTEGER;
@@ -67,7 +67,7 @@ export function exact(typed: number): Exact {
 export function toBig(value: Exact): Big {
   return value.big
     ? value
-    : { big: true, n: BigInt(value.n), d: BigInt(value.d) };
+    : { big: true, n: BigInt(value.n), d: BigInt(value.d), isRounded: false };
 }
 
 /** Null if the lowest terms are too long to be found quickly. */
@@ -80,13 +80,18 @@ function shortLowestTerms(n: bigint, d: bigint): Big | null {
     common = rest;
     rest = next;
   }
-  const lowest: Big = { big: true, n: n / common, d: d / common };
+  const lowest: Big = {
+    big: true,
+    n: n / common,
+    d: d / common,
+    isRounded: false,
+  };
   return lowest.d <= DENOMINATOR_CAP ? lowest : null;
 }
 
 /** The result of `x` and `y`. BigInt division is slow on Hermes, so it is reduced only at the cap. */
 function bigRatio(n: bigint, d: bigint, x: Big, y: Big): Big {
-  const isRounded = x.isRounded === true || y.isRounded === true;
+  const isRounded = x.isRounded || y.isRounded;
   if (d <= DENOMINATOR_CAP) return { big: true, n, d, isRounded };
   return (
     (isRounded ? null : shortLowestTerms(n, d)) ?? {
@@ -96,12 +101,6 @@ function bigRatio(n: bigint, d: bigint, x: Big, y: Big): Big {
       isRounded: true,
     }
   );
-}
-
-function addBig(a: Exact, b: Exact): Big {
-  const x = toBig(a);
-  const y = toBig(b);
-  return bigRatio(x.n * y.d + y.n * x.d, x.d * y.d, x, y);
 }
 
 export function subtract(a: Exact, b: Exact): Exact {
@@ -137,7 +136,9 @@ export function multiply(a: Exact, b: Exact): Exact {
 export function divide(a: Exact, b: Exact): Exact {
   return multiply(
     a,
-    b.big ? { ...b, n: b.d, d: b.n } : { big: false, n: b.d, d: b.n },
+    b.big
+      ? { big: true, n: b.d, d: b.n, isRounded: b.isRounded }
+      : { big: false, n: b.d, d: b.n },
   );
 }
 
@@ -161,15 +162,20 @@ export function compare(a: Exact, b: Exact): number {
 export interface Sum {
   n: number;
   d: number;
-  spilled: Exact | null;
+  spilled: Big | null;
 }
 
 export function emptySum(): Sum {
   return { n: 0, d: 1, spilled: null };
 }
 
-function spill(sum: Sum, value: Exact): void {
-  sum.spilled = sum.spilled === null ? value : addBig(sum.spilled, value);
+/** `total + weight × value` in one step, since on Hermes each BigInt made is a large part of an edit. */
+function plusWeighted(total: Big | null, weight: number, value: Exact): Big {
+  const x = value.big ? value : toBig(value);
+  const n = weight === 1 ? x.n : BigInt(weight) * x.n;
+  return total === null
+    ? { big: true, n, d: x.d, isRounded: x.isRounded }
+    : bigRatio(total.n * x.d + n * total.d, total.d * x.d, total, x);
 }
 
 function addSafeTerm(sum: Sum, n: number, d: number): void {
@@ -180,7 +186,11 @@ function addSafeTerm(sum: Sum, n: number, d: number): void {
     sum.n = nextN;
     sum.d = nextD;
   } else {
-    spill(sum, { big: false, n: sum.n, d: sum.d });
+    sum.spilled = plusWeighted(sum.spilled, 1, {
+      big: false,
+      n: sum.n,
+      d: sum.d,
+    });
     sum.n = n;
     sum.d = d;
   }
@@ -191,7 +201,7 @@ export function addWeighted(sum: Sum, weight: number, value: Exact): void {
   if (!value.big && weight * value.n <= SAFE) {
     addSafeTerm(sum, weight * value.n, value.d);
   } else {
-    spill(sum, multiply({ big: false, n: weight, d: 1 }, value));
+    sum.spilled = plusWeighted(sum.spilled, weight, value);
   }
 }
 
@@ -212,7 +222,7 @@ export function addPart(
 
 export function totalOf({ n, d, spilled }: Sum): Exact {
   if (spilled === null) return { big: false, n, d };
-  return n === 0 ? spilled : addBig(spilled, { big: false, n, d });
+  return n === 0 ? spilled : plusWeighted(spilled, 1, { big: false, n, d });
 }
 
 /** Divides by a positive integer. */

@@ -72,12 +72,12 @@ export function sidesOf(evaluation: Evaluation): Sides {
     continuous: {
       weight: byCoefficient ? totalWeight(continuous) : rules.ccWeightPct,
       tally: hasOwnList(profile)
-        ? tallyItems(continuous, scale, showImagined)
+        ? tallyItems(continuous, scale, showImagined, 0)
         : held(year.tally),
     },
     final: {
       weight: byCoefficient ? totalWeight(papers) : rules.finalWeightPct,
-      tally: tallyItems(papers, scale, showImagined),
+      tally: tallyItems(papers, scale, showImagined, 0),
     },
   };
 }

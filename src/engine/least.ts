@@ -75,7 +75,7 @@ export function leastExamGrade(
   const items = gradedAndTried(profile[list], triedId, showImagined);
   const soFar = {
     ...sides,
-    [own]: { ...sides[own], tally: tallyItems(items, scale, showImagined) },
+    [own]: { ...sides[own], tally: tallyItems(items, scale, showImagined, 0) },
     [other]: { ...sides[other], tally: held(sides[other].tally) },
   };
   return judgeSides(soFar, evaluation).bands[0] ?? null;

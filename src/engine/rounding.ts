@@ -69,6 +69,7 @@ export function missFigure(average: Exact, limit: Exact, scale: Scale): Figure {
       big: true,
       n: scaled(grade, decimals, "halfUp"),
       d: BigInt(10 ** decimals),
+      isRounded: false,
     };
     if (compare(toGrade(scale, shown), limit) < 0) {
       return round(grade, "halfUp", decimals);

@@ -33,8 +33,8 @@ export function toGrade({ max, lowerIsBetter }: Scale, points: Exact): Exact {
 }
 
 /** The points of the best grade, on an item out of `maxScore`. */
-export function bestPoints(scale: Scale, maxScore = scale.max): number {
-  return scale.lowerIsBetter ? turn(scale, 1) : maxScore;
+export function bestPoints(scale: Scale, maxScore?: number): number {
+  return scale.lowerIsBetter ? turn(scale, 1) : (maxScore ?? scale.max);
 }
 
 /** The two ends of an item out of `maxScore`, as they are typed. */

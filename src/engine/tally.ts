@@ -58,7 +58,7 @@ export function tallyItems(
   items: readonly GradedItem[],
   scale: Scale,
   showImagined: boolean,
-  missingWeight = 0,
+  missingWeight: number,
 ): Tally {
   if (items.length === 0) return ALL_AHEAD;
   const { lowerIsBetter } = scale;
@@ -83,7 +83,7 @@ export function tallyItems(
       continue;
     }
     gradedWeight += weight;
-    simulated ||= isSimulated(item, showImagined);
+    if (item.imaginedGrade !== null) simulated = showImagined;
     if (lowerIsBetter) addPart(points, weight, turn(scale, grade), best);
     else addPart(points, weight, grade, item.maxScore);
   }

@@ -31,12 +31,6 @@ export function useRevealAdded<Item>(keys: (string | null)[]) {
     reveal(keys.indexOf(added[0] ?? null));
   }, [keys]);
 
-  // What an emptied list offers is at its top.
-  const isEmpty = keys.length === 0;
-  useEffect(() => {
-    if (isEmpty) ref.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [isEmpty]);
-
   useEffect(() => {
     const { current } = scroll;
     return () => clearTimeout(current.timer);

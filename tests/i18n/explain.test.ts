@@ -491,7 +491,7 @@ describe("the exam", () => {
       lines: [
         "To pass: 18.00 / 20 on average on what is left.",
         "That is 45.00 / 50 on Oral.",
-        "That is if your continuous average holds.",
+        "All this is if your continuous average holds.",
       ],
     });
   });

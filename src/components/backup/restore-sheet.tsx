@@ -11,6 +11,9 @@ import {
 import { useSnapshotStore } from "@/stores/snapshot-store";
 import type { Profile } from "@/types/gradebook";
 
+/** Keeps a count with its noun. */
+const unbroken = (fact: string) => fact.replace(/(\d) /, "$1\u00a0");
+
 function BackedUpProfile({
   profile,
   hasFailed,
@@ -31,7 +34,7 @@ function BackedUpProfile({
   return (
     <View role="listitem" className="items-start border-b border-line pb-2">
       <AppText variant="strong">{name(profile.name)}</AppText>
-      <Note text={facts.join(" · ")} />
+      <Note text={facts.map(unbroken).join(" · ")} />
       {hasFailed && (
         <Badge
           label={t(isBack ? "restore.isBack" : "restore.isNotBack")}

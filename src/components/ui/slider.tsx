@@ -21,7 +21,7 @@ export interface SliderProps {
 const ACTIONS = [{ name: "increment" }, { name: "decrement" }];
 const THUMB_HIGH = { height: 44 };
 
-/** Android mirrors it by the flags that it had at launch, and iOS by the phone's language. */
+/** Android mirrors it by its launch flags, then by its layout, so `Directed` makes those agree. iOS goes by the phone's language. */
 function isMirroredByPhone(): boolean {
   return Platform.OS === "android"
     ? I18nManager.isRTL
