@@ -1,4 +1,6 @@
 import { useRef, useState } from "react";
+import useLatestCallback from "use-latest-callback";
+import { shallow } from "zustand/shallow";
 import type { Form } from "@/gradebook";
 import { describeProblem } from "@/i18n";
 import { useTranslator } from "./use-translator";
@@ -31,6 +33,20 @@ export interface FieldState<Value> {
   onEnter?: () => void;
 }
 
+type Handlers = Pick<FieldState<unknown>, "onChange" | "onEnter">;
+
+/** Gives a field the same object while nothing in it changes, so that typing redraws one field only. */
+function steadyFields<Key>(handlersOf: (key: Key) => Handlers) {
+  const latest = new Map<Key, FieldState<unknown>>();
+  return (key: Key, state: Omit<FieldState<unknown>, keyof Handlers>) => {
+    const before = latest.get(key);
+    const now = { ...(before ?? handlersOf(key)), ...state };
+    if (before && shallow(before, now)) return before;
+    latest.set(key, now);
+    return now;
+  };
+}
+
 /** Holds what is typed, untouched, and derives every message from it. */
 export function useForm<Draft extends object, Value extends object>({
   initial,
@@ -52,8 +68,9 @@ export function useForm<Draft extends object, Value extends object>({
   const form = read(draft);
   const shown = !form.ok && (eager || wasRefused) ? form.problems : [];
 
-  const change = (fields: Partial<Draft>) =>
-    setChanges((earlier) => ({ ...earlier, ...fields }));
+  const change = useLatestCallback((fields: Partial<Draft>) =>
+    setChanges((earlier) => ({ ...earlier, ...fields })),
+  );
   const focusOn = (field: PropertyKey) =>
     setFocus(({ count }) => ({ count: count + 1, field }));
 
@@ -79,35 +96,40 @@ export function useForm<Draft extends object, Value extends object>({
     return true;
   }
 
-  async function submit(): Promise<void> {
+  const submit = useLatestCallback(async () => {
     if (await saveWith(save)) onSaved?.();
-  }
+  });
 
   /** Saves, and stays open on its first field. */
-  async function submitAndRestart(onRestart: () => void): Promise<void> {
+  const submitAndRestart = useLatestCallback(async (onRestart: () => void) => {
     if (!(await saveWith(save))) return;
     onRestart();
     focusOn(order[0] ?? "");
-  }
+  });
 
-  function field<Key extends keyof Draft>(key: Key): FieldState<Draft[Key]> {
+  const fieldAfter = (key: keyof Draft) =>
+    order.includes(key) ? order[order.indexOf(key) + 1] : undefined;
+  const enter = useLatestCallback((key: keyof Draft) => {
+    const next = fieldAfter(key);
+    if (next !== undefined) focusOn(next);
+    else if (order.includes(key)) void submit();
+  });
+
+  const [steady] = useState(() =>
+    steadyFields((key: keyof Draft) => ({
+      onChange: (value) => change({ [key]: value } as Partial<Draft>),
+      onEnter: () => enter(key),
+    })),
+  );
+
+  function field<Key extends keyof Draft>(key: Key) {
     const problem = shown.find(([name]) => name === key)?.[1];
-    const position = order.indexOf(key);
-    const next = position < 0 ? undefined : order[position + 1];
-    return {
+    return steady(key, {
       value: draft[key],
-      onChange: (value) =>
-        setChanges((earlier) => ({ ...earlier, [key]: value })),
       error: problem && describeProblem(translator, problem),
       focusRequest: focus.field === key ? focus.count : 0,
-      hasNext: next !== undefined,
-      onEnter:
-        position < 0
-          ? undefined
-          : next
-            ? () => focusOn(next)
-            : () => void submit(),
-    };
+      hasNext: fieldAfter(key) !== undefined,
+    }) as FieldState<Draft[Key]>;
   }
 
   return {

@@ -1,3 +1,4 @@
+import useLatestCallback from "use-latest-callback";
 import { GradeSlider, Ladder, useLadder } from "@/components/trial";
 import {
   FieldPair,
@@ -5,7 +6,6 @@ import {
   FormTop,
   Note,
   TextField,
-  Tucked,
   type Removal,
 } from "@/components/ui";
 import {
@@ -21,7 +21,7 @@ import { useForm } from "@/hooks/use-form";
 import { useEditProfile } from "@/hooks/use-profile";
 import { useTranslator } from "@/hooks/use-translator";
 import type { Assessment, GradedItem } from "@/types/gradebook";
-import { DateField } from "./date-field";
+import { ItemDetails } from "./item-details";
 
 interface ItemEditorProps {
   kind: "assessment" | "paper" | "continuous";
@@ -50,7 +50,6 @@ export function ItemEditor({
   const maxScore = item?.maxScore ?? scale.max;
   const spell = (grade?: number | null) =>
     unambiguous(number(grade ?? null), maxScore);
-  const hasMaximum = !scale.lowerIsBetter;
 
   const order: (keyof ItemDraft)[] = [
     "realGrade",
@@ -68,7 +67,7 @@ export function ItemEditor({
       minimum: spell(item?.minimum),
       date: item?.date ?? null,
     },
-    order: hasMaximum ? [...order, "maxScore"] : order,
+    order: scale.lowerIsBetter ? order : [...order, "maxScore"],
     read: (draft) => readItemDraft(draft, scale),
     save: (fields, typed) =>
       editProfile(putItem(place, { id, ...fields }, typed)),
@@ -76,8 +75,9 @@ export function ItemEditor({
   });
   const { draft } = form;
   const ladder = useLadder(place, id, draft);
-  const tryGrade = (grade: number) =>
-    form.change({ imaginedGrade: unambiguous(number(grade), ladder.maxScore) });
+  const tryGrade = useLatestCallback((grade: number) =>
+    form.change({ imaginedGrade: unambiguous(number(grade), ladder.maxScore) }),
+  );
   const hasImagined = draft.imaginedGrade.trim() !== "";
   const hasReal = draft.realGrade.trim() !== "";
 
@@ -116,35 +116,15 @@ export function ItemEditor({
           onChange={tryGrade}
         />
       </FormTop>
-      <TextField label={t("field.name")} {...form.field("name")} />
-      <FieldPair>
-        <TextField
-          isNumber
-          label={t(isPercent ? "field.weight.percent" : "field.weight.subject")}
-          {...form.field("weight")}
-        />
-        {hasMaximum && (
-          <TextField
-            isNumber
-            label={t("field.maxScore")}
-            {...form.field("maxScore")}
-          />
-        )}
-      </FieldPair>
-      {kind === "assessment" && (
-        <>
-          <DateField {...form.field("date")} />
-          <Tucked label={t("field.addMinimum")} isInUse={draft.minimum !== ""}>
-            <TextField
-              isNumber
-              label={t("field.minimum")}
-              placeholder={t("field.optional")}
-              hint={t("field.minimumHint")}
-              {...form.field("minimum")}
-            />
-          </Tucked>
-        </>
-      )}
+      <ItemDetails
+        isAssessment={kind === "assessment"}
+        isPercent={isPercent}
+        name={form.field("name")}
+        weight={form.field("weight")}
+        maxScore={form.field("maxScore")}
+        date={form.field("date")}
+        minimum={form.field("minimum")}
+      />
       {hasImagined && !showImagined && <Note text={t("grade.imaginedIsOff")} />}
       {hasImagined && showImagined && hasReal && (
         <Note text={t("grade.imaginedReplaces")} />

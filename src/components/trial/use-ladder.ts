@@ -1,4 +1,4 @@
-import { useMemo } from "react";
+import { useDeferredValue, useMemo } from "react";
 import { examStanding, standingOf, type Standing } from "@/components/results";
 import {
   branchesAlong,
@@ -48,13 +48,13 @@ function levelsOf(evaluation: Evaluation, place: Place) {
 
 /** They go through the whole year, so a step of the slider must not compute them again. */
 function useLeastGrades(
+  evaluation: Evaluation,
   place: Place,
   id: string,
   weight: number | null,
   maxScore: number,
   minimum: number | null,
 ) {
-  const evaluation = useEvaluation();
   return useMemo(() => {
     if (weight === null) return [];
     const item = {
@@ -71,7 +71,8 @@ function useLeastGrades(
 
 /** Every level's result under the values in an item's form, and its least grade. */
 export function useLadder(place: Place, id: string, draft: ItemDraft) {
-  const evaluation = useEvaluation();
+  // Deferred, so that Save closes the sheet without working the ladder out once more.
+  const evaluation = useDeferredValue(useEvaluation());
   const { scale } = evaluation;
   // No result hangs on the name, or a least grade on the grades.
   const named = { ...draft, name: id };
@@ -83,6 +84,7 @@ export function useLadder(place: Place, id: string, draft: ItemDraft) {
   const typedMax = readMaxScore(draft.maxScore);
   const maxScore = typedMax.ok ? typedMax.value : scale.max;
   const least = useLeastGrades(
+    evaluation,
     place,
     id,
     shape.ok ? shape.value.weight : null,

@@ -32,7 +32,7 @@ interface FormSheetProps {
 export function FormSheet({
   title,
   note,
-  form,
+  form: { isDirty, submit, submitAndRestart },
   session: { id, justAdded, addAnother, close: onClose },
   removal,
   children,
@@ -73,7 +73,7 @@ export function FormSheet({
         .filter(Boolean)
         .join(" · ")}
       question={question}
-      onClose={form.isDirty ? () => ask("discard") : onClose}
+      onClose={isDirty ? () => ask("discard") : onClose}
       footer={
         <>
           {removal && (
@@ -92,13 +92,13 @@ export function FormSheet({
               key={id}
               variant="compact"
               label={t("action.saveAndAdd")}
-              onPress={() => form.submitAndRestart(addAnother)}
+              onPress={() => submitAndRestart(addAnother)}
               className="flex-1"
             />
           )}
           <Button
             label={t("action.save")}
-            onPress={form.submit}
+            onPress={submit}
             className={addAnother ? "min-w-[40%]" : "grow-[3]"}
           />
         </>

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { createContext, use, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -23,14 +23,19 @@ interface SheetProps {
   children: ReactNode;
 }
 
-export function Sheet({
+const BodyContext = createContext<ReactNode>(null);
+
+function Body() {
+  return use(BodyContext);
+}
+
+function Frame({
   title,
   note,
   onClose,
   footer,
   question,
-  children,
-}: SheetProps) {
+}: Omit<SheetProps, "children">) {
   const { t } = useTranslator();
   const insets = useSafeAreaInsets();
   return (
@@ -74,7 +79,9 @@ export function Sheet({
                 onPress={onClose}
               />
             </View>
-            <FormScroll>{children}</FormScroll>
+            <FormScroll>
+              <Body />
+            </FormScroll>
             <View className="flex-row flex-wrap gap-2 border-t border-line px-4 py-2">
               {footer}
             </View>
@@ -83,5 +90,27 @@ export function Sheet({
       </View>
       {question && <QuestionLayer {...question} />}
     </Overlay>
+  );
+}
+
+/** The body goes round the frame, so that a key or a slider's step does not redraw the modal. */
+export function Sheet({
+  title,
+  note,
+  onClose,
+  footer,
+  question,
+  children,
+}: SheetProps) {
+  return (
+    <BodyContext value={children}>
+      <Frame
+        title={title}
+        note={note}
+        onClose={onClose}
+        footer={footer}
+        question={question}
+      />
+    </BodyContext>
   );
 }
