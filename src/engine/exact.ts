@@ -26,6 +26,7 @@ const MILLION = 1_000_000;
 const DENOMINATOR_CAP = 1n << 16_384n;
 // Enough for Euclid to find lowest terms of 700 bits, which whole maxima and weights stay under.
 const EUCLID_STEPS = 400;
+const SAMPLE_BITS = 2_048n;
 const HUNDRED_DECIMALS = BigInt("1" + "0".repeat(100));
 
 export const ZERO: Exact = { big: false, n: 0, d: 1 };
@@ -70,23 +71,26 @@ export function toBig(value: Exact): Big {
     : { big: true, n: BigInt(value.n), d: BigInt(value.d), isRounded: false };
 }
 
-/** Null if the lowest terms are too long to be found quickly. */
-function shortLowestTerms(n: bigint, d: bigint): Big | null {
-  let common = d;
-  let rest = n < 0n ? -n : n;
-  for (let step = 0; rest !== 0n; step++) {
-    if (step === EUCLID_STEPS) return null;
+/** Euclid's algorithm, cut short. If `rest` is 0, `common` is the greatest common divisor. */
+function euclid(common: bigint, rest: bigint) {
+  for (let step = 0; step < EUCLID_STEPS && rest !== 0n; step++) {
     const next = common % rest;
     common = rest;
     rest = next;
   }
-  const lowest: Big = {
-    big: true,
-    n: n / common,
-    d: d / common,
-    isRounded: false,
-  };
-  return lowest.d <= DENOMINATOR_CAP ? lowest : null;
+  return { common, rest };
+}
+
+/** Null if the lowest terms are too long to be found quickly. */
+function shortLowestTerms(n: bigint, d: bigint): Big | null {
+  const size = n < 0n ? -n : n;
+  // Its first bits tell at a tenth of the cost: only a short fraction's remainders collapse.
+  const sample = euclid(1n << SAMPLE_BITS, (size << SAMPLE_BITS) / d);
+  if (sample.rest >> (SAMPLE_BITS / 2n) !== 0n) return null;
+  const { common, rest } = euclid(d, size);
+  return rest === 0n && d / common <= DENOMINATOR_CAP
+    ? { big: true, n: n / common, d: d / common, isRounded: false }
+    : null;
 }
 
 /** The result of `x` and `y`. BigInt division is slow on Hermes, so it is reduced only at the cap. */
