@@ -374,3 +374,26 @@ test.describe("at 375 × 667 with the keyboard up", () => {
     });
   }
 });
+
+test("an imagined grade over a failing real one is said to count, within view", async ({
+  student,
+  page,
+}) => {
+  await page.setViewportSize({ width: 375, height: 667 });
+  await openMaths(student, licence({ imaginedGrade: 15 }));
+  await student.open("Exam");
+  await student.fill({ "field.realGrade": "3" });
+  await expect(student.sheet.getByRole("status")).toHaveText("Simulated");
+  await expect(
+    student.text(student.t("grade.imaginedReplaces")),
+  ).toBeInViewport({ ratio: 1 });
+});
+
+test("a rung that just fails does not show the pass mark", async ({
+  student,
+}) => {
+  await openMaths(student);
+  await student.open("Exam");
+  await student.fill({ "field.imaginedGrade": "12.19" });
+  await expectLadder(student, ["9.995", "Failed"]);
+});

@@ -286,3 +286,39 @@ test.describe("what is typed", () => {
     await expect(student.row("Physics")).toContainText("12.00");
   });
 });
+
+test("a finished row whose figure would pass says what blocks it", async ({
+  student,
+}) => {
+  const subjects = [
+    subject("Maths", [assessment("Exam", 4)]),
+    subject("Art", [assessment("Exam", 20)]),
+  ];
+  await student.launch([
+    year("L2", [period("S1", [unit("Sciences", subjects)])], {
+      rules: { floorGrade: 8 },
+    }),
+  ]);
+  await student.tab("Priorities");
+  await expect(student.row("Sciences").first()).toContainText(
+    containing("Maths (4.00) is under the floor of 8."),
+  );
+});
+
+test("two quizzes at 5 % are offered the missing weight as well as their proportions", async ({
+  student,
+}) => {
+  const quizzes = [12, 14].map((grade) =>
+    assessment("Quiz", grade, { weight: 5 }),
+  );
+  const maths = subject("Maths", quizzes, { weightMode: "percent" });
+  await student.launch([
+    year("L2", [period("S1", [unit("Sciences", [maths])])]),
+  ]);
+  await student.open("S1", "Sciences", "Maths");
+  await expect(
+    student.button("Use their proportions: 50% · 50%"),
+  ).toBeVisible();
+  await student.press("mode.addMissing", { missing: "90%" });
+  await expect(student.row("Assessment 3")).toContainText("90%");
+});

@@ -280,3 +280,27 @@ test.describe("a new profile", () => {
     });
   });
 });
+
+test("a 7 that was converted to 3.50 is put right by choosing the system again", async ({
+  student,
+}) => {
+  const rules = { passThreshold: 5, bands: "spain" };
+  await student.launch([withGrade("Curso", 7, { scale: 10, rules })]);
+  await student.expectCard("3.50", "Failed");
+  await student.tab("Rules");
+  await chooseSystem(student, "spain");
+  await student.choose("My grades were already out of 10");
+  await student.saveRules();
+  await student.tab("Year");
+  await student.expectCard("7.00", "Passed");
+});
+
+test("a scale that runs the other way says that it starts the thresholds afresh", async ({
+  student,
+}) => {
+  await student.launch([withGrade("Law", 4, { rules: { target: 14 } })]);
+  await student.tab("Rules");
+  await chooseSystem(student, "germanyFive");
+  await expect(student.field("rules.target")).toHaveValue("");
+  await expect(student.text(student.t("rules.rescaledAnew"))).toBeVisible();
+});

@@ -2,7 +2,7 @@
 import { offsets } from "./evaluate";
 import { isPositive, type Exact } from "./exact";
 import { lacksPeriods } from "./lookup";
-import { boundFor, compareNeeded, forecastOf } from "./needed";
+import { boundFor, compareNeeded, forecastOf, targetForecast } from "./needed";
 import type { Evaluation, Forecast, NodeResult, YearlySubject } from "./result";
 import { neededFigure, type Figure } from "./rounding";
 import type { Scale } from "./scale";
@@ -17,6 +17,8 @@ export interface Demand<Level> extends Forecast {
 export interface Caveats {
   /** The level above that needs more of these grades than the node does. */
   above: Demand<NodeResult> | null;
+  /** The level above that needs its grades for the target, when it reads as having reached that. */
+  aboveForTarget: Demand<NodeResult> | null;
   /** Its yearly average, where that must pass and asks for more. */
   yearly: Demand<YearlySubject> | null;
   /** What makes up for it, when its own pass is missed or not secured. */
@@ -75,10 +77,32 @@ function demandAbove(
   }
   // Whatever reads as safe says which level still needs it the most.
   if (result.outlook !== "secured" && !isCovered) return null;
+  return highestOpen(demands);
+}
+
+function highestOpen(demands: Caveats["above"][]): Caveats["above"] {
   const open = demands.flatMap((demand) =>
     demand?.outlook === "open" ? demand : [],
   );
   return open.sort((a, b) => compareNeeded(a.needed, b.needed)).pop() ?? null;
+}
+
+function demandForTarget(
+  result: NodeResult,
+  ancestors: NodeResult[],
+  evaluation: Evaluation,
+): Caveats["above"] {
+  const { profile, scale } = evaluation;
+  const { target } = profile.rules;
+  const own = targetForecast(result, evaluation);
+  if (target === null || own?.outlook !== "secured") return null;
+  return highestOpen(
+    ancestors.map((level) => {
+      const { node, tally } = level;
+      const need = boundFor("target", node, tally, target, scale);
+      return { level, ...forecastOf({ tally, need }, scale) };
+    }),
+  );
 }
 
 function coverOf(
@@ -119,6 +143,7 @@ export function caveatsOf(
   const cover = coverOf(result, ancestors, subject, evaluation);
   return {
     above: demandAbove(result, ancestors, cover !== null, evaluation),
+    aboveForTarget: demandForTarget(result, ancestors, evaluation),
     yearly:
       overYear && asksMore(overYear.needed, forecastOf(result, scale), scale)
         ? overYear

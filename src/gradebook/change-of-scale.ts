@@ -1,6 +1,6 @@
 // All that a change of scale does: to thresholds, to units' own, and to maxima.
 import { effectiveGrade, rescale, scaleOf, type Scale } from "@/engine";
-import type { GradedItem, Grading, Profile } from "@/types/gradebook";
+import type { GradedItem, Grading, Period, Profile } from "@/types/gradebook";
 import { isGrade, type Problem } from "./fields";
 import type { ProfileEdit } from "./profile-edits";
 import {
@@ -68,14 +68,37 @@ export function canConvert(from: Scale, to: Scale): boolean {
   return !from.lowerIsBetter && !to.lowerIsBetter;
 }
 
+/**
+ * The maximum that grades were typed under by mistake. That is the old scale,
+ * unless an earlier conversion has left them all out of another.
+ */
+export function mistakenMaximum(
+  profile: Profile,
+  to: Scale,
+): number | undefined {
+  const counts = new Map<number, number>();
+  for (const item of itemsIn(profile)) {
+    const { maxScore } = item;
+    if (isBlank(item) || maxScore === to.max) continue;
+    counts.set(maxScore, (counts.get(maxScore) ?? 0) + 1);
+  }
+  if (counts.has(profile.scale)) return profile.scale;
+  return [...counts].sort(([, a], [, b]) => b - a)[0]?.[0];
+}
+
 /** Which items take the new scale as their maximum, with their numbers as typed. */
 function takesNewScale(profile: Profile, to: Scale, keepsNumbers: boolean) {
   const from = scaleOf(profile);
-  if (isSameScale(from, to)) return null;
-  if (!canConvert(from, to)) return () => true;
-  if (!keepsNumbers && hasGrades(profile)) return null;
-  return (item: GradedItem) =>
-    item.maxScore === from.max && (keepsNumbers || isBlank(item));
+  const isRescaled = !isSameScale(from, to);
+  if (!canConvert(from, to)) return isRescaled ? () => true : null;
+  if (keepsNumbers) {
+    const maxima = [from.max, mistakenMaximum(profile, to)];
+    return ({ maxScore }: GradedItem) =>
+      maxScore !== to.max && maxima.includes(maxScore);
+  }
+  return isRescaled && !hasGrades(profile)
+    ? (item: GradedItem) => item.maxScore === from.max && isBlank(item)
+    : null;
 }
 
 /** The first number that would not fit the new scale, by name. */
@@ -86,11 +109,14 @@ export function misfit(
 ): Problem | null {
   const isMoved = takesNewScale(profile, to, keepsNumbers);
   if (!isMoved) return null;
+  const periods: Period[] = profile.children;
   const lists = [
-    ...subjectsIn(profile).map(({ name, assessments }) => ({
-      above: [name],
-      items: assessments,
-    })),
+    ...periods.flatMap((period) =>
+      subjectsIn(period).map(({ name, assessments }) => ({
+        above: periods.length > 1 ? [period.name, name] : [name],
+        items: assessments,
+      })),
+    ),
     { above: [], items: [...profile.continuous, ...profile.papers] },
   ];
   const fits = isGrade(to);
@@ -114,7 +140,7 @@ export function setGrading(
     const [from, to] = [scaleOf(profile), scaleOf(grading)];
     const rules = patched(profile.rules, grading.rules);
     const regraded = patched(profile, { scale: grading.scale, rules });
-    if (isSameScale(from, to)) return regraded;
+    if (isSameScale(from, to) && !keepsNumbers) return regraded;
 
     const followed = changeAll(regraded, (node) =>
       node.kind === "unit"

@@ -3,6 +3,7 @@ export {
   canConvert,
   hasGrades,
   isSameScale,
+  mistakenMaximum,
   setGrading,
   unitThresholds,
 } from "./change-of-scale";

@@ -14,8 +14,8 @@ const HUNDRED = toMillionths(100);
 /** Two decimals where they come close enough to 100, and else more. */
 const PRECISIONS = [0.01, 0.001, 0.0001, 0.00001, 0.000001].map(toMillionths);
 
-/** Weights this small were typed as coefficients, and are no part of a hundred. */
-const LIKE_COEFFICIENTS = { each: 10, total: 30 };
+/** Weights this small may be coefficients, and no part of a hundred. Under `surely`, they are. */
+const LIKE_COEFFICIENTS = { surely: 5, each: 10, total: 30 };
 
 /**
  * Percentages in exactly the same proportions, so that no average moves: 1 and 2
@@ -39,7 +39,9 @@ export interface PercentWarning {
   total: number;
   /** What counts as still to come. */
   missing: number;
-  /** Offered in place of the missing weight, where the weights are not percentages. */
+  /** Whether to offer that as an assessment. */
+  invitesMissing: boolean;
+  /** Offered where the weights may not be percentages. */
   proportions: number[] | null;
 }
 
@@ -51,9 +53,14 @@ export function percentWarning(subject: Subject): PercentWarning | null {
   const areCoefficients =
     total < LIKE_COEFFICIENTS.total &&
     assessments.every(({ weight }) => weight < LIKE_COEFFICIENTS.each);
+  const missing = missingPercent(subject);
+  const areSurely =
+    areCoefficients &&
+    assessments.every(({ weight }) => weight < LIKE_COEFFICIENTS.surely);
   return {
     total,
-    missing: missingPercent(subject),
+    missing,
+    invitesMissing: missing > 0 && !areSurely,
     proportions: areCoefficients ? proportionsAsPercent(assessments) : null,
   };
 }

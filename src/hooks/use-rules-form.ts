@@ -43,12 +43,10 @@ export function useRulesForm() {
   const profile = useProfile();
   const editProfile = useEditProfile();
   const { number } = useTranslator();
+  const typed = useTypedRules(profile.id);
   const form = useForm({
     initial: rulesDraftOf(profile, number),
-    kept: [
-      useTypedRules(profile.id),
-      (update) => changeTypedRules(profile.id, update),
-    ],
+    kept: [typed, (update) => changeTypedRules(profile.id, update)],
     eager: true,
     read: (draft) => readRulesDraft(draft, profile),
     save: (fields) => editProfile(setRules(fields)),
@@ -76,13 +74,19 @@ export function useRulesForm() {
 
   function chooseSystem(chosen: System): void {
     // Choosing it again must not undo the student's own changes to its rules.
-    if (chosen !== system) changeScale(systemChanges(chosen, number));
+    changeScale(
+      chosen === system
+        ? { scale: form.draft.scale }
+        : systemChanges(chosen, number),
+    );
   }
 
   return {
     ...form,
     scale,
     system,
+    /** A scale or a system has been chosen, even if it is the saved one. */
+    isScaleChosen: "scale" in typed,
     /** The profile under these rules. Null while they have a problem. */
     drafted,
     isDirty: drafted !== profile,

@@ -50,7 +50,8 @@ export function finalFloorNote(
   { rules: { finalFloor: limit } }: Profile,
 ): string[] {
   const setsNeed = bands.some(
-    ({ isSetByFloor, verdict }) => isSetByFloor && verdict === "open",
+    ({ isSetByFloor, verdict }) =>
+      isSetByFloor && (verdict === "open" || verdict === "unreachable"),
   );
   return setsNeed && limit !== null
     ? [t("exam.mustReachFloor", { limit })]
@@ -77,9 +78,9 @@ export function examOutlook(
         ? t("exam.pass.open", { needed })
         : t("exam.nextBand", { label: bandLabel(translator, open), needed }),
       ...bandOnLast(translator, open, exam),
-      ...finalFloorNote(translator, exam, profile),
     );
   }
-  if (exam.holdsTerms && lines.length > 0) lines.push(t("exam.assumesHeld"));
+  lines.push(...finalFloorNote(translator, exam, profile));
+  if (exam.holdsTerms) lines.push(t("exam.assumesHeld"));
   return lines;
 }

@@ -1,6 +1,7 @@
 // Puts what a node still needs into words.
 import {
   lacksPeriods,
+  misses,
   routeTo,
   targetForecast,
   type Evaluation,
@@ -8,6 +9,7 @@ import {
   type NodeResult,
 } from "@/engine";
 import type { Profile } from "@/types/gradebook";
+import { justUnder } from "./explain-status";
 import { minimumParams, pathTo, periodNames, switchedOff } from "./naming";
 import type { Translator } from "./translator";
 
@@ -109,7 +111,13 @@ export function targetNeed(
   if (!forecast || target === null) return [];
   const { outlook, isMet } = forecast;
   if (outlook === "final") {
-    return [t(isMet ? "target.reached" : "target.missed", { target })];
+    if (isMet) return [t("target.reached", { target })];
+    const { average } = result.tally;
+    if (average && !misses(average, target, evaluation.scale)) {
+      return [t("target.needsPass", { target })];
+    }
+    const near = justUnder(translator, average, target);
+    return [t("target.missed", { target }), ...(near ? [near] : [])];
   }
   if (outlook === "open") {
     const needed = translator.needed(forecast.needed) ?? "";

@@ -64,6 +64,15 @@ function yearlyNote(
     : t("note.yearlyOutOfReach");
 }
 
+function targetNote(
+  { t, needed }: Translator,
+  demand: Caveats["aboveForTarget"],
+): string[] {
+  if (!demand) return [];
+  const { name } = demand.level.node;
+  return [t("note.aboveTarget", { name, needed: needed(demand.needed) ?? "" })];
+}
+
 function coverNote({ t }: Translator, cover: NonNullable<Caveats["cover"]>) {
   if ("key" in cover) return t("note.coveredByYearly");
   const params = { name: cover.node.name };
@@ -77,7 +86,7 @@ function explain(
   result: NodeResult,
   ancestors: NodeResult[],
   evaluation: Evaluation,
-  { above, yearly, cover }: Caveats,
+  { above, aboveForTarget, yearly, cover }: Caveats,
 ) {
   // "Whatever you score" gives way to a note that something else still needs those scores.
   const isReplaced =
@@ -92,10 +101,17 @@ function explain(
     pass: isReplaced ? [] : passNeed(translator, result),
     reason: needReason(translator, result, evaluation.profile),
     notes: notes.filter((note) => note !== null),
-    target: targetNeed(translator, result, evaluation),
-    simulated: [result, above?.level, yearly?.level, cover].some(
-      (level) => level?.tally.simulated,
-    ),
+    target: [
+      ...targetNeed(translator, result, evaluation),
+      ...targetNote(translator, aboveForTarget),
+    ],
+    simulated: [
+      result,
+      above?.level,
+      aboveForTarget?.level,
+      yearly?.level,
+      cover,
+    ].some((level) => level?.tally.simulated),
   };
 }
 
@@ -137,6 +153,11 @@ export function priorityOutlook(
     isSaid ? { ...caveats, above: null } : caveats,
   );
   const aim = result.outlook === "final" ? [] : target;
-  const own = aim.length > 0 && result.outlook === "secured" ? [] : pass;
+  // The year keeps its line, which may be the one to name its periods.
+  const isQuiet =
+    aim.length > 0 &&
+    result.outlook === "secured" &&
+    result !== evaluation.year;
+  const own = isQuiet ? [] : pass;
   return { lines: [...aim, ...own, ...reason, ...notes], simulated };
 }

@@ -2,7 +2,7 @@ export { calendarWords, spellDay, spellMonth, today } from "./dates";
 export * from "./explain-exam";
 export { periodsSoFar } from "./explain-needed";
 export * from "./explain-outlook";
-export { justUnder, whyStatus } from "./explain-status";
+export { averageAgainst, justUnder, whyStatus } from "./explain-status";
 export { LANGUAGES, LANGUAGE_PACKS, firstSupported } from "./languages";
 export { describeProblem } from "./problems";
 export { translatorFor, type Translator } from "./translator";

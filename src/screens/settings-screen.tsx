@@ -1,4 +1,3 @@
-import Constants from "expo-constants";
 import { useState } from "react";
 import { BackupSection, UnreadProfiles } from "@/components/backup";
 import {
@@ -17,6 +16,7 @@ import {
 } from "@/components/ui";
 import { useTranslator } from "@/hooks/use-translator";
 import type { Profile } from "@/types/gradebook";
+import { version } from "../../package.json";
 
 export function SettingsScreen() {
   const { t } = useTranslator();
@@ -42,7 +42,7 @@ export function SettingsScreen() {
         <BackupSection />
         <AppText centred variant="caption" colour="muted">
           {t("settings.version", {
-            version: Constants.expoConfig?.version ?? "",
+            version,
           })}
         </AppText>
       </FormScroll>

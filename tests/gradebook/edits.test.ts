@@ -156,7 +156,10 @@ describe("a % subject whose weights do not total 100", () => {
   test.each([
     [[33.33, 33.33, 33.33], { total: 99.99, missing: 0, proportions: null }],
     [[33, 33, 33], { total: 99, missing: 0, proportions: null }],
-    [[30, 10], { total: 40, missing: 60, proportions: null }],
+    [
+      [30, 10],
+      { total: 40, missing: 60, invitesMissing: true, proportions: null },
+    ],
     [[60, 60], { total: 120, missing: 0, proportions: null }],
     [[1, 2], { total: 3, missing: 97, proportions: [33.33, 66.66] }],
     [[1, 1.5, 2.5], { total: 5, missing: 95, proportions: [20, 30, 50] }],
@@ -164,9 +167,15 @@ describe("a % subject whose weights do not total 100", () => {
       [1.111, 2.5],
       { total: 3.611, missing: 96.389, proportions: [30.6636, 69] },
     ],
+    [
+      [5, 5],
+      { total: 10, missing: 90, invitesMissing: true, proportions: [50, 50] },
+    ],
     [[40, 60], null],
   ])("with %j is offered %j", (weights, warning) => {
-    expect(percentWarning(inPercent(weights))).toEqual(warning);
+    expect(percentWarning(inPercent(weights))).toEqual(
+      warning && { invitesMissing: false, ...warning },
+    );
   });
 
   test("takes its proportions with no average moved, and nothing missing", () => {

@@ -325,3 +325,42 @@ describe("where lower is better", () => {
     });
   });
 });
+
+describe("grades that an earlier conversion left out of 20", () => {
+  const stranded = (grade) =>
+    school(
+      [assessment("Test", grade), assessment("Next", null, { maxScore: 10 })],
+      {
+        scale: 10,
+        rules: { passThreshold: 5 },
+      },
+    );
+
+  test("take the scale that the profile already has", () => {
+    const form = rulesForm(stranded(7)).choose("spain");
+    expect(resultOf(form.save())).toEqual(["3.50", "failed"]);
+    expect(resultOf(form.set({ keepsNumbers: true }).save())).toEqual([
+      "7.00",
+      "passed",
+    ]);
+  });
+
+  test("take a third scale, with what is still to come", () => {
+    const saved = rulesForm(stranded(19))
+      .set({ scale: "30", keepsNumbers: true })
+      .save();
+    expect(maxima(saved)).toEqual([30, 30]);
+    expect(resultOf(saved)).toEqual(["19.00", "passed"]);
+  });
+});
+
+test("a grade that does not fit is named with its term, where there are several", () => {
+  const terms = [7, 14].map((grade, index) =>
+    period(`T${index + 1}`, [subject("English", [assessment("Oral", grade)])]),
+  );
+  const form = rulesForm(year("Y", terms, { type: "secondary" })).set({
+    scale: "10",
+    keepsNumbers: true,
+  });
+  expect(form.problems().keepsNumbers.names).toEqual(["T2", "English", "Oral"]);
+});

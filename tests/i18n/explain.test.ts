@@ -531,3 +531,70 @@ describe("the exam", () => {
     );
   });
 });
+
+describe("a target never misleads", () => {
+  const lines = (grades, rules = {}) =>
+    about("Sciences", withUnit(grades, { target: 12, ...rules })).card;
+
+  test("a subject that has reached it says what the levels above still need of it", () => {
+    const maths = subject("Maths", [
+      assessment("Quiz", 16, { weight: 4 }),
+      assessment("Exam", null),
+    ]);
+    const profile = withUnit([maths, graded("Art", 8.5)], { target: 12 });
+    expect(about("Maths", profile).row).toEqual([
+      "For your target of 12: secured.",
+      "For your target, the average of Sciences still needs 13.50 / 20 on what is left.",
+    ]);
+  });
+
+  test("a miss that shows as 12.00 says by how little", () => {
+    expect(lines([graded("Maths", 11.996)])).toEqual([
+      "Your target of 12 is not reached.",
+      "Just under 12 (11.996).",
+    ]);
+  });
+
+  test("an average past it that does not pass says so", () => {
+    expect(
+      lines([graded("Maths", 7.5), graded("Art", 20)], { floorGrade: 8 }),
+    ).toEqual([
+      "The average reaches your target of 12, but that takes a pass too.",
+    ]);
+  });
+
+  test("a year that lacks periods still names them", () => {
+    const profile = withUnit([graded("Maths", 16, 16, null)], { target: 14 });
+    expect(about("Y", profile).row).toContain("Nothing more is needed for S1.");
+  });
+});
+
+describe("the exam's summary", () => {
+  const summary = (profile) =>
+    readable(
+      examOutlook(
+        translatorFor("en"),
+        evaluateExam(evaluate(profile, true)),
+        profile,
+      ),
+    );
+  const sat = (terms, grade, rules = {}) =>
+    school(
+      terms,
+      { examModeEnabled: true, ...rules },
+      { papers: [paper("Essay", grade)] },
+    );
+
+  test("is not settled while terms are to come", () => {
+    expect(summary(sat([[graded("Maths", 8)]], 11))).toEqual([
+      "All this is if your continuous average holds.",
+    ]);
+  });
+
+  test("names the floor that puts the pass out of reach", () => {
+    expect(summary(sat([], 3, { finalFloor: 4 }))).toEqual([
+      "The pass is out of reach.",
+      "The final exam must reach its floor of 4.",
+    ]);
+  });
+});

@@ -7,16 +7,6 @@ jest.mock(
   "react-native-safe-area-context",
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
 );
-// A build embeds the app's config, and Jest has no build.
-jest.mock("expo-constants", () => {
-  const real = jest.requireActual("expo-constants");
-  const expoConfig = jest.requireActual("../../app.config").default;
-  return {
-    ...real,
-    __esModule: true,
-    default: { ...real.default, expoConfig },
-  };
-});
 jest.mock("expo", () => ({
   ...jest.requireActual("expo"),
   reloadAppAsync: jest.fn(),

@@ -84,7 +84,12 @@ export function ItemEditor({
   return (
     <FormSheet
       title={t(item ? `edit.${kind}` : `new.${kind}`)}
-      note={ladder.isProvisional ? t("ladder.soFar") : undefined}
+      note={[
+        ladder.isProvisional && t("ladder.soFar"),
+        ladder.isSimulated && t("result.simulated"),
+      ]
+        .filter(Boolean)
+        .join(" · ")}
       form={form}
       session={session}
       removal={removal}
@@ -115,6 +120,12 @@ export function ItemEditor({
           maxScore={ladder.maxScore}
           onChange={tryGrade}
         />
+        {hasImagined && !showImagined && (
+          <Note text={t("grade.imaginedIsOff")} />
+        )}
+        {hasImagined && showImagined && hasReal && (
+          <Note text={t("grade.imaginedReplaces")} />
+        )}
       </FormTop>
       <ItemDetails
         isAssessment={kind === "assessment"}
@@ -125,10 +136,6 @@ export function ItemEditor({
         date={form.field("date")}
         minimum={form.field("minimum")}
       />
-      {hasImagined && !showImagined && <Note text={t("grade.imaginedIsOff")} />}
-      {hasImagined && showImagined && hasReal && (
-        <Note text={t("grade.imaginedReplaces")} />
-      )}
     </FormSheet>
   );
 }

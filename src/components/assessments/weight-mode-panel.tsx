@@ -1,4 +1,4 @@
-import { Banner, Segmented } from "@/components/ui";
+import { Banner, Button, Segmented } from "@/components/ui";
 import {
   percentWarning,
   setWeightMode,
@@ -25,24 +25,10 @@ export function WeightModePanel({
   const editProfile = useEditProfile();
   const warning = percentWarning(subject);
 
-  const mend = (label: string, edit: () => ProfileEdit) => ({
-    label,
-    onPress() {
-      // The weights must be worked out on the rows that the student sees.
-      void writePendingDeletions();
-      void editProfile(edit());
-    },
-  });
-
-  let action;
-  if (warning?.proportions) {
-    const shares = warning.proportions.map(percent).join(" · ");
-    action = mend(t("mode.useProportions", { shares }), () =>
-      weighInProportion(path),
-    );
-  } else if (warning?.missing) {
-    const missing = percent(warning.missing);
-    action = mend(t("mode.addMissing", { missing }), addMissing);
+  function mend(edit: ProfileEdit): void {
+    // The weights must be worked out on the rows that the student sees.
+    void writePendingDeletions();
+    void editProfile(edit);
   }
 
   return (
@@ -63,8 +49,26 @@ export function WeightModePanel({
             total: thePercent(warning.total),
             full: thePercent(100),
           })}
-          action={action}
-        />
+        >
+          {warning.proportions && (
+            <Button
+              variant="compact"
+              label={t("mode.useProportions", {
+                shares: warning.proportions.map(percent).join(" · "),
+              })}
+              onPress={() => mend(weighInProportion(path))}
+            />
+          )}
+          {warning.invitesMissing && (
+            <Button
+              variant="compact"
+              label={t("mode.addMissing", {
+                missing: percent(warning.missing),
+              })}
+              onPress={() => mend(addMissing())}
+            />
+          )}
+        </Banner>
       )}
     </>
   );

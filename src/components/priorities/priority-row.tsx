@@ -1,6 +1,7 @@
 import { NeededLines, StatusLine, standingOf } from "@/components/results";
 import { AppText, Badge, Note, Row, type Tone } from "@/components/ui";
 import {
+  isPass,
   missingPercent,
   type Evaluation,
   type Priority,
@@ -9,7 +10,7 @@ import {
 import { branchLevel } from "@/gradebook";
 import { useOpenNode } from "@/hooks/use-open-node";
 import { useTranslator } from "@/hooks/use-translator";
-import { justUnder, priorityOutlook } from "@/i18n";
+import { justUnder, priorityOutlook, whyStatus } from "@/i18n";
 
 const TONE_BY_TAG: Record<Tag, Tone> = {
   focus: "fail",
@@ -33,7 +34,12 @@ export function PriorityRow({
   const { node, tally, outlook, threshold } = result;
   const noun = branchLevel(node.kind === "unit" ? "unit" : "subject", type);
   const isFinal = outlook === "final";
-  const near = isFinal && justUnder(translator, tally.average, threshold);
+  // A figure that seems to pass, beside a status that does not, needs its reason.
+  const isOverruled =
+    !isPass(result.status) && result.reason.rule !== "underThreshold";
+  const why = isOverruled
+    ? whyStatus(translator, result, evaluation.profile).join(" ")
+    : justUnder(translator, tally.average, threshold);
   const missing = node.kind === "subject" ? missingPercent(node) : 0;
   const needed = priorityOutlook(translator, result, ancestors, evaluation);
 
@@ -54,7 +60,7 @@ export function PriorityRow({
           <AppText variant="label">{average(tally.average)}</AppText>
         </StatusLine>
       )}
-      {near && <Note text={near} />}
+      {isFinal && why && <Note text={why} />}
       <NeededLines
         lines={needed.lines}
         simulated={needed.simulated && !(isFinal && tally.simulated)}

@@ -5,6 +5,7 @@ import {
   canConvert,
   hasGrades,
   isSameScale,
+  mistakenMaximum,
   unitThresholds,
 } from "@/gradebook";
 import { useProfile } from "@/hooks/use-profile";
@@ -44,6 +45,12 @@ export function ScaleRules({ form }: { form: RulesForm }) {
   const profile = useProfile();
   const { scale } = form;
   const isRescaled = !isSameScale(scaleOf(profile), scale);
+  // A grade that was converted by mistake can be put right without leaving the scale.
+  const asksAboutGrades =
+    hasGrades(profile) &&
+    (isRescaled ||
+      (form.isScaleChosen && mistakenMaximum(profile, scale) !== undefined));
+  const isTurned = scale.lowerIsBetter !== profile.rules.lowerIsBetter;
   const units = isRescaled ? unitThresholds(profile, scale) : [];
   return (
     <>
@@ -59,9 +66,9 @@ export function ScaleRules({ form }: { form: RulesForm }) {
         {...form.field("scale")}
         onChange={form.typeScale}
       />
-      {isRescaled && hasGrades(profile) && <GradesOnNewScale form={form} />}
+      {asksAboutGrades && <GradesOnNewScale form={form} />}
       {isRescaled && (
-        <Banner message={t("rules.rescaled")}>
+        <Banner message={t(isTurned ? "rules.rescaledAnew" : "rules.rescaled")}>
           {units.map(({ id, name, before, after }) => (
             <Note
               key={id}

@@ -4,7 +4,7 @@ import { AppText, Tappable } from "@/components/ui";
 import { neededFigure, type Forecast } from "@/engine";
 import { gradeToTry } from "@/gradebook";
 import { useTranslator } from "@/hooks/use-translator";
-import { bandLabel, type Translator } from "@/i18n";
+import { averageAgainst, bandLabel, type Translator } from "@/i18n";
 import type { Rung } from "./use-ladder";
 
 // Keeps the status's room while a grade is mistyped, so that its field does not move.
@@ -32,7 +32,7 @@ function describeLeast(
 }
 
 function RungButton({
-  rung: { standing, average, band, least, isUnknown },
+  rung: { standing, average, threshold, band, least, isUnknown },
   maxScore,
   onTry,
 }: Omit<LadderProps, "rungs"> & { rung: Rung }) {
@@ -52,8 +52,13 @@ function RungButton({
         <AppText variant="caption" colour="muted">
           {t(`level.${standing.level}`)}
         </AppText>
-        <AppText variant="label">
-          {translator.average(isUnknown ? null : average)}
+        <AppText
+          variant="label"
+          colour={standing.simulated ? "imagined" : "ink"}
+        >
+          {isUnknown || !average
+            ? translator.average(null)
+            : averageAgainst(translator, average, threshold)}
         </AppText>
       </View>
       {(!isUnknown || least) && (

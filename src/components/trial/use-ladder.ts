@@ -4,6 +4,7 @@ import {
   branchesAlong,
   effectiveGrade,
   evaluateExam,
+  isSimulated,
   leastExamGrade,
   leastGrades,
   type BandResult,
@@ -25,6 +26,7 @@ import { honoursOf } from "@/i18n";
 export interface Rung {
   standing: Standing;
   average: Exact | null;
+  threshold: number;
   band?: BandResult | null;
   least?: Forecast | null;
   /** The form has a number that cannot be read, so the rung has no result. */
@@ -36,13 +38,22 @@ function levelsOf(evaluation: Evaluation, place: Place) {
   if (typeof place === "string") {
     const exam = evaluateExam(evaluation);
     const { average } = exam.overall;
-    return [{ standing: examStanding(exam), average, band: honoursOf(exam) }];
+    const threshold = evaluation.profile.rules.passThreshold;
+    return [
+      {
+        standing: examStanding(exam),
+        average,
+        threshold,
+        band: honoursOf(exam),
+      },
+    ];
   }
   return [evaluation.year, ...branchesAlong(evaluation, place)]
     .reverse()
     .map((result) => ({
       standing: standingOf(result, evaluation.profile.type),
       average: result.tally.average,
+      threshold: result.threshold,
     }));
 }
 
@@ -94,8 +105,14 @@ export function useLadder(place: Place, id: string, draft: ItemDraft) {
 
   const item = whole.ok ? { id, ...whole.value } : null;
   const tried = item ? tryItem(evaluation, place, item) : evaluation;
+  // Under "Real only" too, since the grade being tried counts there.
+  const isImagined = item !== null && isSimulated(item, true);
   const rungs = levelsOf(tried, place).map((level, index): Rung => ({
     ...level,
+    standing: {
+      ...level.standing,
+      simulated: level.standing.simulated || isImagined,
+    },
     least: least[index],
     isUnknown: !item,
   }));
@@ -103,6 +120,7 @@ export function useLadder(place: Place, id: string, draft: ItemDraft) {
     rungs,
     maxScore,
     grade: item && effectiveGrade(item, true),
+    isSimulated: rungs.some(({ standing }) => standing.simulated),
     isProvisional: rungs.some(({ standing }) => standing.provisional),
   };
 }

@@ -38,11 +38,15 @@ export function FormScroll({ showsMore = false, children }: FormScrollProps) {
 
   function measured(changes: Partial<typeof frame.current>): void {
     const { top, height, content } = Object.assign(frame.current, changes);
-    if (showsMore) setHasMore(content - END_PADDING > top + height + 1);
+    // While a field has the focus, the keyboard leaves no room to spare.
+    const isTyping = revealed.current[0] !== null;
+    if (showsMore)
+      setHasMore(!isTyping && content - END_PADDING > top + height + 1);
   }
 
   function reveal(field: View | null, fromTop = false): void {
     revealed.current = [field, fromTop];
+    measured({});
     if (!field || !content.current) return;
     field.measureLayout(content.current, (_x, y, _width, height) => {
       const { top, height: visible } = frame.current;

@@ -56,7 +56,7 @@ function Frame({
             tabIndex={-1}
             onPress={onClose}
             className="grow"
-            style={{ minHeight: insets.top + 16 }}
+            style={{ minHeight: insets.top + 4 }}
           />
           {/* Above the sheet, where it moves no field while there is room. */}
           <ToastHost />
@@ -82,7 +82,7 @@ function Frame({
             <FormScroll>
               <Body />
             </FormScroll>
-            <View className="flex-row flex-wrap gap-2 border-t border-line px-4 py-2">
+            <View className="flex-row flex-wrap gap-2 border-t border-line px-4 py-1.5">
               {footer}
             </View>
           </View>
