@@ -20,7 +20,7 @@ import {
   type Tally,
 } from "@/engine";
 import { round } from "@/engine/rounding";
-import { assessmentId, toProfile } from "./case-profile";
+import { toProfile } from "./case-profile";
 import { yearCase, type YearCase } from "./case-schema";
 
 const shown = ({ average }: Tally, scale: Scale) =>
@@ -87,7 +87,7 @@ function describeLeast(
   const path = route.map((result) => result.node.id);
   const ids = [year.node.id, ...path].reverse();
   return Object.fromEntries(
-    leastGrades(evaluation, path, assessmentId(subject, index)).map(
+    leastGrades(evaluation, path, tried.id).map(
       ({ outlook, needed }, level) => [
         ids[level],
         outlook === "unreachable"

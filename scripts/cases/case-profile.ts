@@ -17,9 +17,6 @@ import type {
 
 const named = (id: string) => ({ id, name: id });
 
-export const assessmentId = (subject: string, index: number) =>
-  `${subject}a${index + 1}`;
-
 function toSubject(subject: CaseSubject): Subject {
   return {
     kind: "subject",
@@ -28,7 +25,7 @@ function toSubject(subject: CaseSubject): Subject {
     weight: subject.coefficient,
     weightMode: subject.weightMode,
     assessments: subject.assessments.map((assessment, index) => ({
-      ...named(assessmentId(subject.id, index)),
+      ...named(`${subject.id}a${index + 1}`),
       ...assessment,
       date: null,
     })),

@@ -2,10 +2,15 @@
 import { offsets } from "./evaluate";
 import { isPositive, type Exact } from "./exact";
 import { lacksPeriods } from "./lookup";
-import { boundFor, compareNeeded, forecastOf, targetForecast } from "./needed";
+import {
+  compareNeeded,
+  forecastOf,
+  needToReach,
+  targetForecast,
+} from "./needed";
 import type { Evaluation, Forecast, NodeResult, YearlySubject } from "./result";
 import { neededFigure, type Figure } from "./rounding";
-import type { Scale } from "./scale";
+import { toPoints, type Scale } from "./scale";
 import { isPass } from "./status";
 import { subjectKey } from "./yearly";
 
@@ -44,17 +49,26 @@ function asksMore(needed: Exact | null, own: Forecast, scale: Scale): boolean {
   );
 }
 
+function averageDemand(
+  level: NodeResult,
+  limit: number,
+  scale: Scale,
+): Demand<NodeResult> {
+  const { tally } = level;
+  const need = needToReach(tally, toPoints(scale, limit));
+  return { level, ...forecastOf({ tally, need }, scale) };
+}
+
 /** Only a level's own average hangs on all its grades. Its other conditions are another node's to show. */
 function demandOf(
   level: NodeResult,
   { profile, scale }: Evaluation,
 ): Demand<NodeResult> | null {
-  const { node, tally, threshold, need, children } = level;
+  const { node, threshold, need, children } = level;
   const isOwn = need?.node === node;
   const isOffset = children.every((child) => offsets(child.node.kind, profile));
   if (!need?.needed || !(isOwn || isOffset)) return null;
-  const own = boundFor("threshold", node, tally, threshold, scale);
-  return { level, ...forecastOf({ tally, need: own }, scale) };
+  return averageDemand(level, threshold, scale);
 }
 
 function demandAbove(
@@ -97,11 +111,7 @@ function demandForTarget(
   const own = targetForecast(result, evaluation);
   if (target === null || own?.outlook !== "secured") return null;
   return highestOpen(
-    ancestors.map((level) => {
-      const { node, tally } = level;
-      const need = boundFor("target", node, tally, target, scale);
-      return { level, ...forecastOf({ tally, need }, scale) };
-    }),
+    ancestors.map((level) => averageDemand(level, target, scale)),
   );
 }
 

@@ -1,5 +1,6 @@
 export { BAND_SETS } from "./bands";
 export { caveatsOf, type Caveats } from "./caveats";
+export { withoutDirectionControls } from "./direction-controls";
 export { evaluate } from "./evaluate";
 export {
   compare,
@@ -55,4 +56,3 @@ export {
 export { isPass, misses } from "./status";
 export { effectiveGrade, isProvisional, isSimulated } from "./tally";
 export { creditsOf } from "./units";
-export { withoutDirectionControls } from "./yearly";

@@ -1,17 +1,11 @@
 // A pupil's subjects over the whole year.
 import type { GradeNode } from "@/types/gradebook";
+import { withoutDirectionControls } from "./direction-controls";
 import { boundFor } from "./needed";
 import type { NodeResult, Weighed, YearlySubject } from "./result";
 import { STATUS_BY_RULE, judgeAverage } from "./status";
 import type { Context } from "./subject";
 import { ALL_AHEAD, tallyParts } from "./tally";
-
-// Arabic keyboards and pasted text leave these unseen in a name.
-const DIRECTION_CONTROLS = /[\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
-
-export function withoutDirectionControls(text: string): string {
-  return text.replace(DIRECTION_CONTROLS, "");
-}
 
 /** Subjects with the same key are one subject. */
 export function subjectKey({ name }: GradeNode): string {

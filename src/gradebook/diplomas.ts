@@ -2,8 +2,7 @@ import type { Diploma } from "@/constants/diplomas";
 import { scaleOf, type Scale } from "@/engine";
 import type { Grading, Profile } from "@/types/gradebook";
 import { followScale, isBlank, setGrading } from "./change-of-scale";
-import { blankItem, type ProfileEdit } from "./profile-edits";
-import { changeRules } from "./rules-form";
+import { blankItem, changeRules, type ProfileEdit } from "./profile-edits";
 import { systemOf } from "./systems";
 import { itemsIn } from "./tree";
 

@@ -6,6 +6,7 @@ import type {
   GradedItem,
   NodePath,
   Profile,
+  RuleSet,
   Subject,
   Unit,
   WeightMode,
@@ -181,6 +182,12 @@ export function putExamItem(
 
 export function removeExamItem(list: ExamList, id: string): ProfileEdit {
   return (profile) => patched(profile, { [list]: without(profile[list], id) });
+}
+
+/** For rules that leave the scale as it is. */
+export function changeRules(changes: Partial<RuleSet>): ProfileEdit {
+  return (profile) =>
+    patched(profile, { rules: patched(profile.rules, changes) });
 }
 
 export function rename(name: string): ProfileEdit {

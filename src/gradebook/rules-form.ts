@@ -160,10 +160,3 @@ export function readTarget(
 function isTarget(scale: Scale, pass: number | null): Check[] {
   return [isGrade(scale), noWorseThan(scale, pass, "underThreshold")];
 }
-
-export function changeRules(changes: Partial<RuleSet>): ProfileEdit {
-  return (profile) =>
-    setGrading({ ...profile, rules: { ...profile.rules, ...changes } })(
-      profile,
-    );
-}

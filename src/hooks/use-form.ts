@@ -134,7 +134,8 @@ export function useForm<Draft extends object, Value extends object>({
 
   return {
     draft,
-    isValid: form.ok,
+    /** Null while a field has a problem. */
+    value: form.ok ? form.value : null,
     isDirty: (Object.keys(changes) as (keyof Draft)[]).some(
       (key) => draft[key] !== initial[key],
     ),

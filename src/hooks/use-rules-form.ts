@@ -10,7 +10,6 @@ import {
   systemOf,
   takeDiploma,
   thresholdText,
-  underDraft,
 } from "@/gradebook";
 import { translatorFor, type Translator } from "@/i18n";
 import { newId } from "@/services/new-id";
@@ -57,7 +56,7 @@ export function useRulesForm() {
   });
   const scale = draftScale(form.draft);
   const system = systemOf(profile.type, scale, form.draft.bands);
-  const drafted = underDraft(profile, form.draft);
+  const drafted = form.value && setRules(form.value)(profile);
 
   function threshold(key: keyof Thresholds): FieldState<string> {
     const field = form.field(key);

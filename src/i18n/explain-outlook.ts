@@ -115,13 +115,13 @@ function explain(
   };
 }
 
-/** For a card, which has given the reason for its status, and does not repeat it. */
+/** For a card: the reason for its status, and what is ahead without repeating that. */
 export function cardOutlook(
   translator: Translator,
   result: NodeResult,
   ancestors: NodeResult[],
   evaluation: Evaluation,
-): Needed {
+): Needed & { why: string } {
   const { pass, reason, notes, target, simulated } = explain(
     translator,
     result,
@@ -131,7 +131,11 @@ export function cardOutlook(
   );
   const said = whyStatus(translator, result, evaluation.profile);
   const unsaid = reason.filter((line) => !said.includes(line));
-  return { lines: [...pass, ...unsaid, ...notes, ...target], simulated };
+  return {
+    why: said.join(" "),
+    lines: [...pass, ...unsaid, ...notes, ...target],
+    simulated,
+  };
 }
 
 /** For Priorities, which follows the target, and shows the pass too unless that is secured. */

@@ -1,4 +1,5 @@
 export { calendarWords, spellDay, spellMonth, today } from "./dates";
+export { dotted } from "./dotted";
 export * from "./explain-exam";
 export { periodsSoFar } from "./explain-needed";
 export * from "./explain-outlook";

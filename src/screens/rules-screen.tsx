@@ -68,7 +68,7 @@ function RulesEditor({ navigation }: RulesScreenProps) {
           )}
           {isDirty && misfit === undefined && (
             <AppText role="status" variant="label" colour="warn">
-              {t(form.isValid ? "rules.unsaved" : "rules.invalid")}
+              {t(form.value ? "rules.unsaved" : "rules.invalid")}
             </AppText>
           )}
           {isDirty && form.drafted && <DraftResult profile={form.drafted} />}
@@ -83,7 +83,7 @@ function RulesEditor({ navigation }: RulesScreenProps) {
             )}
             <Button
               label={t("action.save")}
-              disabled={!isDirty || !form.isValid}
+              disabled={!isDirty || !form.value}
               onPress={form.submit}
               className="grow-[3]"
             />

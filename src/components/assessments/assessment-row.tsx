@@ -1,6 +1,6 @@
 import { useRef } from "react";
 import { useTranslator } from "@/hooks/use-translator";
-import { spellDay } from "@/i18n";
+import { dotted, spellDay } from "@/i18n";
 import type { Assessment, WeightMode } from "@/types/gradebook";
 import { ItemRow } from "./item-row";
 import { SwipeToDelete } from "./swipe-to-delete";
@@ -40,7 +40,7 @@ export function AssessmentRow({
     >
       <ItemRow
         item={assessment}
-        detail={details.filter(Boolean).join(" · ")}
+        detail={dotted(details)}
         onPress={() => {
           if (!isDragging.current) onEdit(assessment);
         }}

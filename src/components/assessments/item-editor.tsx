@@ -20,6 +20,7 @@ import { useShowImagined } from "@/hooks/use-evaluation";
 import { useForm } from "@/hooks/use-form";
 import { useEditProfile } from "@/hooks/use-profile";
 import { useTranslator } from "@/hooks/use-translator";
+import { dotted } from "@/i18n";
 import type { Assessment, GradedItem } from "@/types/gradebook";
 import { ItemDetails } from "./item-details";
 
@@ -84,12 +85,10 @@ export function ItemEditor({
   return (
     <FormSheet
       title={t(item ? `edit.${kind}` : `new.${kind}`)}
-      note={[
+      note={dotted([
         ladder.isProvisional && t("ladder.soFar"),
         ladder.isSimulated && t("result.simulated"),
-      ]
-        .filter(Boolean)
-        .join(" · ")}
+      ])}
       form={form}
       session={session}
       removal={removal}

@@ -7,6 +7,7 @@ import {
 } from "@/gradebook";
 import { useEditProfile } from "@/hooks/use-profile";
 import { useTranslator } from "@/hooks/use-translator";
+import { dotted } from "@/i18n";
 import { writePendingDeletions } from "@/stores/undo-store";
 import type { NodePath, Subject, WeightMode } from "@/types/gradebook";
 
@@ -54,7 +55,7 @@ export function WeightModePanel({
             <Button
               variant="compact"
               label={t("mode.useProportions", {
-                shares: warning.proportions.map(percent).join(" · "),
+                shares: dotted(warning.proportions.map(percent)),
               })}
               onPress={() => mend(weighInProportion(path))}
             />

@@ -3,6 +3,7 @@ import { contentsOf } from "@/components/tree";
 import { AppText, Badge, Banner, Button, Note, Sheet } from "@/components/ui";
 import { hasGrades } from "@/gradebook";
 import { useTranslator } from "@/hooks/use-translator";
+import { dotted } from "@/i18n";
 import {
   closeBackup,
   restoreBackup,
@@ -34,7 +35,7 @@ function BackedUpProfile({
   return (
     <View role="listitem" className="items-start border-b border-line pb-2">
       <AppText variant="strong">{name(profile.name)}</AppText>
-      <Note text={facts.map(unbroken).join(" · ")} />
+      <Note text={dotted(facts.map(unbroken))} />
       {hasFailed && (
         <Badge
           label={t(isBack ? "restore.isBack" : "restore.isNotBack")}

@@ -9,7 +9,7 @@ import {
 } from "@/engine";
 import { useEvaluation, useRealEvaluation } from "@/hooks/use-evaluation";
 import { useTranslator } from "@/hooks/use-translator";
-import { cardOutlook, whyStatus, type Translator } from "@/i18n";
+import { cardOutlook, type Translator } from "@/i18n";
 import type { NodePath } from "@/types/gradebook";
 import { NeededLines } from "./needed-lines";
 import { ResultCard } from "./result-card";
@@ -55,7 +55,7 @@ export function NodeCard({ result, path, children }: NodeCardProps) {
       average={result.tally.average}
       realAverage={(real && resultAt(real, path)?.tally.average) ?? null}
       notes={[
-        whyStatus(translator, result, profile).join(" "),
+        needed.why,
         ...creditsLine(translator, result, evaluation, standing.provisional),
       ]}
     >

@@ -3,7 +3,7 @@ import { IconButton, Note, Row } from "@/components/ui";
 import type { NodeResult } from "@/engine";
 import { useOpenNode } from "@/hooks/use-open-node";
 import { useTranslator } from "@/hooks/use-translator";
-import { justUnder, type Translator } from "@/i18n";
+import { dotted, justUnder, type Translator } from "@/i18n";
 import type { Branch, NodePath, ProfileType } from "@/types/gradebook";
 
 interface BranchRowProps {
@@ -20,10 +20,12 @@ interface BranchRowProps {
 }
 
 function describeWeight({ t }: Translator, branch: Branch): string {
-  const own = t(`weight.${branch.kind}`, { weight: branch.weight });
-  return branch.kind === "unit" && branch.coefficient !== null
-    ? `${own} · ${t("weight.subject", { weight: branch.coefficient })}`
-    : own;
+  return dotted([
+    t(`weight.${branch.kind}`, { weight: branch.weight }),
+    branch.kind === "unit" &&
+      branch.coefficient !== null &&
+      t("weight.subject", { weight: branch.coefficient }),
+  ]);
 }
 
 export function BranchRow({

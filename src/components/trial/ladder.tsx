@@ -4,7 +4,7 @@ import { AppText, Tappable } from "@/components/ui";
 import { neededFigure, type Forecast } from "@/engine";
 import { gradeToTry } from "@/gradebook";
 import { useTranslator } from "@/hooks/use-translator";
-import { averageAgainst, bandLabel, type Translator } from "@/i18n";
+import { averageAgainst, bandLabel, dotted, type Translator } from "@/i18n";
 import type { Rung } from "./use-ladder";
 
 // Keeps the status's room while a grade is mistyped, so that its field does not move.
@@ -39,7 +39,7 @@ function RungButton({
   const translator = useTranslator();
   const { t, scale } = translator;
   const status = statusLabel(translator, standing);
-  const verdict = band ? `${status} · ${bandLabel(translator, band)}` : status;
+  const verdict = dotted([status, band && bandLabel(translator, band)]);
   return (
     <Tappable
       role="button"

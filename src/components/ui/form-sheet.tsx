@@ -2,6 +2,7 @@ import { useState, type ReactNode } from "react";
 import { Keyboard } from "react-native";
 import type { EditorSession } from "@/hooks/use-editor";
 import { useTranslator } from "@/hooks/use-translator";
+import { dotted } from "@/i18n";
 import { Button } from "./button";
 import type { Question } from "./dialog";
 import { Sheet } from "./sheet";
@@ -69,9 +70,10 @@ export function FormSheet({
   return (
     <Sheet
       title={title}
-      note={[justAdded && t("action.added", { name: justAdded.name }), note]
-        .filter(Boolean)
-        .join(" · ")}
+      note={dotted([
+        justAdded && t("action.added", { name: justAdded.name }),
+        note,
+      ])}
       question={question}
       onClose={isDirty ? () => ask("discard") : onClose}
       footer={
