@@ -2,33 +2,41 @@
 import { parse } from "valibot";
 import {
   averageFigure,
+  compareNeeds,
   creditsOf,
   evaluate,
   evaluateExam,
   exact,
-  forecastOf,
   hasExam,
+  isInReach,
   leastGrades,
   neededFigure,
   rankPriorities,
+  reprieveOf,
   routeTo,
-  targetForecast,
+  stakesOf,
+  targetOf,
   type Evaluation,
-  type Forecast,
   type NodeResult,
+  type Priority,
   type Scale,
   type Tally,
+  type Verdict,
 } from "@/engine";
 import { round } from "@/engine/rounding";
+import type { Period } from "@/types/gradebook";
 import { toProfile } from "./case-profile";
 import { yearCase, type YearCase } from "./case-schema";
 
 const shown = ({ average }: Tally, scale: Scale) =>
   average && averageFigure(average, scale);
 
-const described = ({ outlook, needed }: Forecast, scale: Scale) => ({
+const described = (
+  { outlook, pass }: Pick<Verdict, "outlook" | "pass">,
+  scale: Scale,
+) => ({
   outlook,
-  needed: neededFigure(needed, scale),
+  needed: outlook === "final" ? null : neededFigure(pass.need, scale),
 });
 
 function flatten(result: NodeResult): NodeResult[] {
@@ -37,69 +45,87 @@ function flatten(result: NodeResult): NodeResult[] {
 
 function describeResult(result: NodeResult, evaluation: Evaluation) {
   const { scale } = evaluation;
-  const target = targetForecast(result, evaluation);
+  const target = targetOf(result, evaluation);
   return {
     average: shown(result.tally, scale),
     status: result.status,
     simulated: result.tally.simulated,
-    ...described(forecastOf(result, scale), scale),
+    ...described(result, scale),
     ...(target && { target: described(target, scale) }),
   };
 }
 
+function describeStakes(ahead: Priority[], evaluation: Evaluation) {
+  const { withTarget } = stakesOf(evaluation);
+  return Object.fromEntries(
+    ahead.flatMap(({ result }) => {
+      const stake = withTarget.get(result.tally);
+      const { outlook, pass } = targetOf(result, evaluation) ?? result;
+      return stake &&
+        (outlook === "unreachable" || compareNeeds(stake.need, pass.need) > 0)
+        ? [[result.node.id, neededFigure(stake.need, evaluation.scale)]]
+        : [];
+    }),
+  );
+}
+
 function describeCredits(evaluation: Evaluation) {
-  const { year } = evaluation;
-  const figures = (semesters: readonly NodeResult[]) => {
+  const { id, children } = evaluation.profile;
+  const figures = (semesters: readonly Period[]) => {
     const { earned, entered } = creditsOf(semesters, evaluation);
     return [earned, entered].map((credits) => round(exact(credits), "halfUp"));
   };
   return Object.fromEntries([
-    [year.node.id, figures(year.children)],
-    ...year.children.map((period) => [period.node.id, figures([period])]),
+    [id, figures(children)],
+    ...children.map((period) => [period.id, figures([period])]),
   ]) as Record<string, string[]>;
 }
 
 function describeExam(evaluation: Evaluation) {
-  const { scale } = evaluation;
+  const { scale, profile } = evaluation;
   const exam = evaluateExam(evaluation);
   return {
     continuous: shown(exam.continuous.tally, scale),
     final: shown(exam.final.tally, scale),
-    overall: shown(exam.overall, scale),
+    overall: shown(exam.tally, scale),
     status: exam.status,
     band: exam.honours?.place ?? null,
-    simulated: exam.overall.simulated,
+    simulated: exam.tally.simulated,
     bands: Object.fromEntries(
       exam.bands.map((band) => [band.place, described(band, scale)]),
     ),
+    ...(profile.rules.resitFrom !== null && {
+      reprieve: reprieveOf(exam, evaluation) !== null,
+    }),
   };
 }
 
 function describeLeast(
   evaluation: Evaluation,
-  { subject, index }: NonNullable<YearCase["tryOut"]>,
+  { subject, index, resit }: NonNullable<YearCase["tryOut"]>,
 ) {
   const { year, scale } = evaluation;
   const route = routeTo(year, ({ node }) => node.id === subject);
   const node = route[route.length - 1]?.node;
-  const tried = node?.kind === "subject" ? node.assessments[index] : undefined;
-  if (!tried) throw new Error("tryOut names no assessment");
+  if (node?.kind !== "subject") throw new Error("tryOut names no subject");
+  const score = index === null ? node.resit : node.assessments[index];
+  const tried =
+    resit && index !== null ? node.assessments[index]?.resit : score;
+  if (!score || !tried) throw new Error("tryOut names no sitting");
   const path = route.map((result) => result.node.id);
-  const ids = [year.node.id, ...path].reverse();
+  const least = leastGrades(evaluation, path, tried);
   return Object.fromEntries(
-    leastGrades(evaluation, path, tried.id).map(
-      ({ outlook, needed }, level) => [
-        ids[level],
-        outlook === "unreachable"
-          ? "none"
-          : (neededFigure(needed, scale, tried.maxScore) ?? "any"),
-      ],
-    ),
-  ) as Record<string, string>;
+    [year.node.id, ...path].reverse().map((id, level) => {
+      const need = least[level] ?? "none";
+      const grade = neededFigure(need, scale, score.maxScore) ?? "any";
+      return [id, isInReach(need, scale) ? grade : "none"];
+    }),
+  );
 }
 
 export function describeEvaluation(evaluation: Evaluation) {
   const { profile, scale, year, yearly } = evaluation;
+  const { creditsToMoveUp, resitUpTo } = profile.rules;
   const { ahead, finished } = rankPriorities(evaluation);
   return {
     results: Object.fromEntries(
@@ -112,6 +138,10 @@ export function describeEvaluation(evaluation: Evaluation) {
       result.node.id,
       tag,
     ]),
+    stakes: describeStakes(ahead, evaluation),
+    ...((creditsToMoveUp ?? resitUpTo) !== null && {
+      reprieve: reprieveOf(year, evaluation) !== null,
+    }),
     ...(profile.type === "university"
       ? { credits: describeCredits(evaluation) }
       : {

@@ -17,13 +17,16 @@ import type {
 
 const named = (id: string) => ({ id, name: id });
 
-function toSubject(subject: CaseSubject): Subject {
+function toSubject(subject: CaseSubject, scale: number): Subject {
   return {
     kind: "subject",
     id: subject.id,
     name: subject.name ?? subject.id,
     weight: subject.coefficient,
     weightMode: subject.weightMode,
+    excluded: subject.excluded,
+    credits: subject.credits,
+    resit: subject.resit && { ...subject.resit, maxScore: scale },
     assessments: subject.assessments.map((assessment, index) => ({
       ...named(`${subject.id}a${index + 1}`),
       ...assessment,
@@ -32,8 +35,8 @@ function toSubject(subject: CaseSubject): Subject {
   };
 }
 
-function toUnit({ id, ects, subjects, ...own }: CaseUnit): Unit {
-  const children = subjects.map(toSubject);
+function toUnit({ id, ects, subjects, ...own }: CaseUnit, scale: number): Unit {
+  const children = subjects.map((subject) => toSubject(subject, scale));
   return { kind: "unit", ...named(id), weight: ects, ...own, children };
 }
 
@@ -45,6 +48,8 @@ function toPeriods<Child extends Unit | Subject>(
     kind: "period",
     ...named(period.id),
     weight: period.weight,
+    excluded: period.excluded,
+    isOver: !period.running,
     children: childrenOf(period),
   }));
 }
@@ -60,12 +65,21 @@ function toItems(list: string, items: CaseExamItem[]): GradedItem[] {
 export function toProfile(year: YearCase): Profile {
   const { type, scale, periods, lowerIsBetter } = year;
   const bands = lowerIsBetter ? "none" : (year.bands ?? DEFAULT_RULES.bands);
+  const usualPeriods =
+    year.rules.usualPeriods ?? (type === "university" ? 2 : 3);
   const shared = {
     kind: "year" as const,
     ...named("year"),
+    system: "twenty" as const,
     scale,
     createdAt: "",
-    rules: { ...DEFAULT_RULES, ...year.rules, lowerIsBetter, bands },
+    rules: {
+      ...DEFAULT_RULES,
+      ...year.rules,
+      lowerIsBetter,
+      bands,
+      usualPeriods,
+    },
     papers: toItems("paper", year.finalExam),
     continuous: toItems("continuous", year.continuous),
   };
@@ -73,13 +87,15 @@ export function toProfile(year: YearCase): Profile {
     ? {
         ...shared,
         type,
-        children: toPeriods(periods, ({ units = [] }) => units.map(toUnit)),
+        children: toPeriods(periods, ({ units = [] }) =>
+          units.map((unit) => toUnit(unit, scale)),
+        ),
       }
     : {
         ...shared,
         type,
         children: toPeriods(periods, ({ subjects = [] }) =>
-          subjects.map(toSubject),
+          subjects.map((subject) => toSubject(subject, scale)),
         ),
       };
 }

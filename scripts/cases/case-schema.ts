@@ -7,11 +7,17 @@ const positive = v.pipe(v.number(), v.minValue(0.000001));
 const optionalAmount = v.nullish(amount, null);
 const flag = v.nullish(v.boolean(), false);
 
-const grades = {
-  maxScore: positive,
-  realGrade: optionalAmount,
-  imaginedGrade: optionalAmount,
-};
+/** The app leaves these out where they are unset. */
+function unset<Output>(schema: v.GenericSchema<unknown, Output>) {
+  return v.pipe(
+    v.nullish(schema, null),
+    v.transform((value) => value ?? undefined),
+  );
+}
+
+const sitting = { realGrade: optionalAmount, imaginedGrade: optionalAmount };
+const resit = unset(v.object(sitting));
+const grades = { ...sitting, maxScore: positive, resit, excluded: flag };
 
 const subject = v.object({
   id: v.string(),
@@ -19,14 +25,19 @@ const subject = v.object({
   coefficient: positive,
   weightMode: v.picklist(["percent", "coef"]),
   assessments: v.array(
-    v.object({ ...grades, weight: positive, minimum: optionalAmount }),
+    v.object({ ...grades, weight: positive, minimum: unset(amount) }),
   ),
+  resit,
+  excluded: flag,
+  credits: unset(positive),
 });
 
 const unit = v.object({
   id: v.string(),
   ects: positive,
-  coefficient: v.nullish(positive, null),
+  coefficient: unset(positive),
+  excluded: flag,
+  validated: flag,
   passThreshold: optionalAmount,
   subjects: v.array(subject),
 });
@@ -34,6 +45,8 @@ const unit = v.object({
 const period = v.object({
   id: v.string(),
   weight: positive,
+  excluded: flag,
+  running: flag,
   units: v.optional(v.array(unit)),
   subjects: v.optional(v.array(subject)),
 });
@@ -54,6 +67,14 @@ export const yearCase = v.object({
     floorGrade: optionalAmount,
     target: optionalAmount,
     finalFloor: optionalAmount,
+    resitFrom: optionalAmount,
+    allowedFails: optionalAmount,
+    resitUpTo: optionalAmount,
+    creditsToMoveUp: optionalAmount,
+    usualPeriods: optionalAmount,
+    resitKeepsLatest: flag,
+    resitCapped: flag,
+    continuousByYearly: flag,
     weighByUnits: flag,
     sharesByCoefficient: flag,
     compensateInUnit: v.boolean(),
@@ -66,7 +87,10 @@ export const yearCase = v.object({
   periods: v.array(period),
   finalExam: examItems,
   continuous: examItems,
-  tryOut: v.nullish(v.object({ subject: v.string(), index: amount }), null),
+  tryOut: v.nullish(
+    v.object({ subject: v.string(), index: optionalAmount, resit: flag }),
+    null,
+  ),
 });
 
 export type CaseSubject = v.InferOutput<typeof subject>;

@@ -23,7 +23,6 @@ export function assessment(
     maxScore: 20,
     imaginedGrade: null,
     date: null,
-    minimum: null,
   };
   return { ...named(name), realGrade, ...defaults, ...fields };
 }
@@ -61,7 +60,7 @@ export function unit(
   children: Subject[],
   fields: Partial<Unit> = {},
 ): Unit {
-  const defaults = { weight: 6, coefficient: null, passThreshold: null };
+  const defaults = { weight: 6, passThreshold: null };
   return { kind: "unit", ...named(name), children, ...defaults, ...fields };
 }
 
@@ -85,6 +84,7 @@ export function year(
     kind: "year",
     ...named(name),
     type: "university",
+    system: "twenty",
     scale: 20,
     createdAt: new Date(Date.UTC(2026, 8, 1, 0, 0, lastId)).toISOString(),
     rules: { ...DEFAULT_RULES, usualPeriods, ...rules },

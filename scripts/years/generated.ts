@@ -70,7 +70,6 @@ export function makeYear(shape: Shape, seed: number, decimals = 0): Profile {
       realGrade: random() < 0.2 ? null : grade(),
       imaginedGrade: random() < 0.1 ? grade() : null,
       date: "2027-01-06",
-      minimum: null,
     };
   }
 
@@ -86,7 +85,6 @@ export function makeYear(shape: Shape, seed: number, decimals = 0): Profile {
     kind: "unit",
     ...named,
     weight: number(CREDITS, 100),
-    coefficient: null,
     passThreshold: null,
     children: several(subjects, "Subject", subject),
   });
@@ -95,6 +93,7 @@ export function makeYear(shape: Shape, seed: number, decimals = 0): Profile {
     id: `year${seed}`,
     name: "Year",
     type: "university",
+    system: "twenty",
     scale: 20,
     createdAt: "2027-01-06T00:00:00.000Z",
     rules: { ...DEFAULT_RULES, floorGrade: 6 },

@@ -91,6 +91,6 @@ export function germanYear(names: Names): Profile {
   return year(
     names.year,
     [period(names.first, [unit(names.sciences, [maths, physics])])],
-    { scale, rules },
+    { system: "germanyFive", scale, rules },
   );
 }

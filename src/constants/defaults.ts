@@ -6,10 +6,13 @@ export const DEFAULT_RULES: RuleSet = {
   ...SYSTEMS.university[0].rules,
   target: null,
   finalFloor: null,
+  resitFrom: null,
+  resitKeepsLatest: false,
   examModeEnabled: false,
   ccWeightPct: 40,
   finalWeightPct: 60,
   sharesByCoefficient: false,
+  continuousByYearly: false,
 };
 
 export const DEFAULT_WEIGHT = {
@@ -24,3 +27,4 @@ export const DEFAULT_WEIGHT = {
 export const UNDO_WINDOW_MS = 5_000;
 export const CONFIRMATION_MS = 2_500;
 export const WARNING_MS = 7_000;
+export const OFFER_MS = 12_000;

@@ -1,36 +1,30 @@
-// Diplomas only fill in ordinary rules and lists, in their own language. docs/results.md has their sources.
-import type { RuleSet } from "@/types/gradebook";
+// Diplomas only fill in ordinary rules and lists, in their own language. docs/systems.md has their sources.
+import type { DiplomaId, RuleSet, SystemId } from "@/types/gradebook";
 
 type Item = [name: string, coefficient: number];
 
 export interface Diploma {
-  id: "bacGeneral" | "brevet" | "bacMorocco" | "pau";
+  id: DiplomaId;
   name: string;
   session: number;
-  scale: number;
-  passThreshold: number;
-  rules: Pick<
-    RuleSet,
-    | "ccWeightPct"
-    | "finalWeightPct"
-    | "sharesByCoefficient"
-    | "finalFloor"
-    | "bands"
-    | "usualPeriods"
-  >;
+  /** It is offered only in this system, so it changes no scale. */
+  system: SystemId;
+  rules: Partial<RuleSet>;
   continuous: Item[];
   papers: Item[];
+  /** The coefficient of an option, for each year that it is taken. */
+  optionWeight?: number;
 }
 
-const OUT_OF_TWENTY = { scale: 20, passThreshold: 10 };
-
-const FRENCH_RULES = {
+const OUT_OF_TWENTY = {
+  passThreshold: 10,
   ccWeightPct: 40,
   finalWeightPct: 60,
   sharesByCoefficient: false,
+  continuousByYearly: false,
   finalFloor: null,
+  resitFrom: null,
   bands: "twenty",
-  usualPeriods: 3,
 } as const;
 
 const BAC_CORE: Item[] = [
@@ -49,8 +43,9 @@ export const DIPLOMAS: Diploma[] = [
     id: "bacGeneral",
     name: "Baccalauréat général",
     session: 2027,
-    ...OUT_OF_TWENTY,
-    rules: { ...FRENCH_RULES, sharesByCoefficient: true },
+    system: "twenty",
+    rules: { ...OUT_OF_TWENTY, sharesByCoefficient: true, resitFrom: 8 },
+    optionWeight: 2,
     continuous: [
       ...bacYear("première", ["Spécialité arrêtée", 8]),
       ...bacYear("terminale", ["EPS", 6]),
@@ -69,8 +64,8 @@ export const DIPLOMAS: Diploma[] = [
     id: "brevet",
     name: "Brevet",
     session: 2026,
-    ...OUT_OF_TWENTY,
-    rules: FRENCH_RULES,
+    system: "twenty",
+    rules: { ...OUT_OF_TWENTY, continuousByYearly: true },
     continuous: [],
     papers: [
       ["Français", 2],
@@ -85,9 +80,9 @@ export const DIPLOMAS: Diploma[] = [
     id: "bacMorocco",
     name: "Baccalauréat marocain",
     session: 2027,
-    ...OUT_OF_TWENTY,
+    system: "twenty",
     rules: {
-      ...FRENCH_RULES,
+      ...OUT_OF_TWENTY,
       ccWeightPct: 25,
       finalWeightPct: 75,
       bands: "morocco",
@@ -103,15 +98,16 @@ export const DIPLOMAS: Diploma[] = [
     id: "pau",
     name: "PAU, nota de acceso",
     session: 2027,
-    scale: 10,
-    passThreshold: 5,
+    system: "spain",
     rules: {
+      passThreshold: 5,
       ccWeightPct: 60,
       finalWeightPct: 40,
       sharesByCoefficient: false,
+      continuousByYearly: false,
       finalFloor: 4,
-      bands: "spain",
-      usualPeriods: 3,
+      resitFrom: null,
+      allowedFails: null,
     },
     continuous: [["Media de Bachillerato", 1]],
     papers: [

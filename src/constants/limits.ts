@@ -15,6 +15,8 @@ export const MAX_SCORE = 10_000;
 export const MIN_SCALE = 1;
 export const MIN_SCALE_LOWER_IS_BETTER = 2;
 export const MAX_SCALE = 1_000;
+export const MAX_FAILED_SUBJECTS = 5;
+export const MAX_CREDITS_TO_MOVE_UP = 600;
 
 /** Android writes a value over about 2 MB, and then cannot read it back. */
 export const MAX_PROFILE_BYTES = 1_500_000;

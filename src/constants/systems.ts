@@ -1,16 +1,6 @@
-// Grading systems are only starting values for ordinary rules. docs/results.md has their sources.
-import type { ProfileType, RuleSet } from "@/types/gradebook";
+// Grading systems are only starting values for ordinary rules. docs/systems.md has their sources.
+import type { ProfileType, RuleSet, SystemId } from "@/types/gradebook";
 import type { Language } from "@/types/snapshot";
-
-export type SystemId =
-  | "twenty"
-  | "spain"
-  | "italyThirty"
-  | "italyTen"
-  | "germanyFive"
-  | "germanySix"
-  | "germanyPoints"
-  | "hundred";
 
 export type SystemRules = Pick<
   RuleSet,
@@ -23,12 +13,20 @@ export type SystemRules = Pick<
   | "compensateUnits"
   | "compensatePeriods"
   | "weighByUnits"
+  | "resitCapped"
+  | "allowedFails"
+  | "resitUpTo"
+  | "creditsToMoveUp"
 >;
 
 export interface System {
   id: SystemId;
-  /** It is listed first in this language, and preselected if the phone is in this region too. */
-  home?: { language: Language; region: string };
+  /** It is listed first in these languages, and preselected if the phone is in this region too. */
+  home?: { languages: readonly Language[]; region: string };
+  /** The forms then show a unit's coefficient and a subject's credits. */
+  hasCreditsApart?: boolean;
+  /** Its reports round each subject to a whole grade, so its thresholds end in a half. */
+  roundsReports?: boolean;
   scale: number;
   rules: SystemRules;
 }
@@ -42,6 +40,10 @@ const ALL_ON = {
   compensateUnits: true,
   compensatePeriods: true,
   weighByUnits: false,
+  resitCapped: false,
+  allowedFails: null,
+  resitUpTo: null,
+  creditsToMoveUp: null,
 } as const;
 
 const EACH_ALONE = {
@@ -54,10 +56,11 @@ const EACH_ALONE = {
 
 const SUBJECTS_ALONE = { ...ALL_ON, compensateInUnit: false };
 
-const SPAIN = { language: "es", region: "ES" } as const;
-const ITALY = { language: "it", region: "IT" } as const;
-const GERMANY = { language: "de", region: "DE" } as const;
-const CHINA = { language: "zh", region: "CN" } as const;
+const ALGERIA = { languages: ["ar", "fr"], region: "DZ" } as const;
+const SPAIN = { languages: ["es"], region: "ES" } as const;
+const ITALY = { languages: ["it"], region: "IT" } as const;
+const GERMANY = { languages: ["de"], region: "DE" } as const;
+const CHINA = { languages: ["zh"], region: "CN" } as const;
 
 /** The first of each type is the default. */
 export const SYSTEMS: Record<ProfileType, [System, ...System[]]> = {
@@ -66,6 +69,18 @@ export const SYSTEMS: Record<ProfileType, [System, ...System[]]> = {
       id: "twenty",
       scale: 20,
       rules: { ...ALL_ON, passThreshold: 10, bands: "twenty" },
+    },
+    {
+      id: "algeria",
+      home: ALGERIA,
+      hasCreditsApart: true,
+      scale: 20,
+      rules: {
+        ...ALL_ON,
+        passThreshold: 10,
+        bands: "twenty",
+        creditsToMoveUp: 30,
+      },
     },
     {
       id: "spain",
@@ -94,7 +109,12 @@ export const SYSTEMS: Record<ProfileType, [System, ...System[]]> = {
       id: "hundred",
       home: CHINA,
       scale: 100,
-      rules: { ...EACH_ALONE, passThreshold: 60, bands: "hundred" },
+      rules: {
+        ...EACH_ALONE,
+        passThreshold: 60,
+        bands: "hundred",
+        resitCapped: true,
+      },
     },
   ],
   secondary: [
@@ -112,30 +132,39 @@ export const SYSTEMS: Record<ProfileType, [System, ...System[]]> = {
         passThreshold: 5,
         bands: "spain",
         usualPeriods: 3,
+        allowedFails: 2,
       },
     },
     {
       id: "italyTen",
       home: ITALY,
       scale: 10,
-      rules: { ...SUBJECTS_ALONE, passThreshold: 6 },
+      rules: { ...SUBJECTS_ALONE, passThreshold: 6, resitUpTo: 3 },
     },
     {
       id: "germanySix",
       home: GERMANY,
+      roundsReports: true,
       scale: 6,
       rules: {
-        ...ALL_ON,
-        passThreshold: 4,
+        ...SUBJECTS_ALONE,
+        passThreshold: 4.49,
         lowerIsBetter: true,
-        floorGrade: 5.5,
+        floorGrade: 5.49,
+        allowedFails: 1,
       },
     },
     {
       id: "germanyPoints",
       home: GERMANY,
+      roundsReports: true,
       scale: 15,
-      rules: { ...ALL_ON, passThreshold: 5 },
+      rules: {
+        ...SUBJECTS_ALONE,
+        passThreshold: 4.5,
+        floorGrade: 0.5,
+        allowedFails: 2,
+      },
     },
     {
       id: "hundred",

@@ -1,137 +1,119 @@
-import type { Branch, Group, Profile } from "@/types/gradebook";
-import { boundFor, higherNeed, outlookOf } from "./needed";
-import type {
-  Bound,
-  Evaluation,
-  Minimum,
-  NodeResult,
-  Shortfall,
-  StatusReason,
-  YearlySubject,
-} from "./result";
+import type { Branch, Profile, Sitting, Subject } from "@/types/gradebook";
+import { evaluateGroup, evaluateYear } from "./group";
+import { missingPercent } from "./percent";
+import type { Context, Evaluation, NodeResult } from "./result";
 import { scaleOf } from "./scale";
-import { STATUS_BY_RULE, judgeAverage, judgeChildren } from "./status";
-import { NONE, evaluateSubject, type Context } from "./subject";
-import { tallyParts } from "./tally";
-import { tallyByUnits } from "./units";
-import { yearlySubjects } from "./yearly";
+import { evaluateSubject } from "./subject";
+import { NONE } from "./tally";
+import { runningTerms } from "./terms";
+import { decidingTerm, yearlySubjects } from "./yearly";
 
-type Children = readonly NodeResult<Branch>[];
+type Results = readonly NodeResult<Branch>[];
 
-/** Whether siblings of this kind offset each other. */
-export function offsets(kind: Branch["kind"], { rules }: Profile): boolean {
-  if (kind === "subject") return rules.compensateInUnit;
-  return kind === "unit" ? rules.compensateUnits : rules.compensatePeriods;
+/** In a term that is over, a subject in which nothing counts will get no grade. */
+function hasOnlyExcluded(subject: Subject): boolean {
+  const { assessments, resit } = subject;
+  return (
+    assessments.length > 0 &&
+    assessments.every(({ excluded }) => excluded) &&
+    !resit &&
+    missingPercent(subject) === 0
+  );
 }
 
-function evaluateChildren(
+/** Null if it does not count. */
+function evaluateBranch(
+  node: Branch,
+  threshold: number,
+  isRunning: boolean,
+  context: Context,
+  previous: Results,
+): NodeResult<Branch> | null {
+  if (node.excluded) return null;
+  if (node.kind === "subject") {
+    const isClosed = context.profile.type === "secondary" && !isRunning;
+    return isClosed && hasOnlyExcluded(node)
+      ? null
+      : evaluateSubject(node, threshold, isRunning, context);
+  }
+  const children = evaluateAll(
+    node.children,
+    threshold,
+    isRunning,
+    context,
+    previous,
+  );
+  return children.length === 0 && node.children.length > 0 && !isRunning
+    ? null
+    : evaluateGroup(node, children, threshold, isRunning, context);
+}
+
+const staysOut = ({ tally, children, node }: NodeResult<Branch>) =>
+  tally.average === null &&
+  children.length === 0 &&
+  (tally.leftCount === 0 || node.kind === "period");
+
+function evaluateAll(
   nodes: readonly Branch[],
   inherited: number,
+  running: boolean | boolean[],
   context: Context,
-  previous: Children,
-): Children {
-  return nodes.map((node, index) => {
+  previous: Results,
+): Results {
+  const results: NodeResult<Branch>[] = [];
+  for (let index = 0; index < nodes.length; index++) {
+    const node = nodes[index]!;
     const threshold =
       node.kind === "unit" ? (node.passThreshold ?? inherited) : inherited;
-    const inPlace = previous[index];
+    const isRunning =
+      typeof running === "boolean" ? running : running[index] === true;
+    const inPlace = previous[results.length];
     const earlier =
       inPlace === undefined || inPlace.node.id === node.id
         ? inPlace
         : previous.find((result) => result.node.id === node.id);
-    if (earlier?.node === node && earlier.threshold === threshold) {
-      return earlier;
-    }
-    if (node.kind === "subject") {
-      return evaluateSubject(node, threshold, context);
-    }
-    const children = evaluateChildren(
-      node.children,
-      threshold,
-      context,
-      earlier?.children ?? NONE,
-    );
-    return evaluateGroup(node, threshold, context, children, NONE);
-  });
+    const result =
+      earlier?.node === node &&
+      earlier.threshold === threshold &&
+      earlier.isOpenEnded === isRunning
+        ? earlier
+        : evaluateBranch(
+            node,
+            threshold,
+            isRunning,
+            context,
+            earlier?.children ?? NONE,
+          );
+    if (result && !(context.tried && staysOut(result))) results.push(result);
+  }
+  return results;
 }
 
-function weightOf(node: Group): number {
-  if (node.kind === "year") return 1;
-  return node.kind === "unit" ? (node.coefficient ?? node.weight) : node.weight;
-}
-
-/** `mustPass` are the yearly subjects that have to pass on their own. */
-function evaluateGroup<Node extends Group>(
-  node: Node,
-  threshold: number,
-  { profile, scale }: Context,
-  children: Children,
-  mustPass: YearlySubject[],
-): NodeResult<Node> {
-  const floor = profile.rules.floorGrade;
-  const offset = !children[0] || offsets(children[0].node.kind, profile);
-  const tally =
-    node.kind === "year" &&
-    profile.type === "university" &&
-    profile.rules.weighByUnits
-      ? tallyByUnits(children)
-      : tallyParts(children);
-
-  let underFloor: Shortfall[] = NONE;
-  let underMinimum: Minimum | null = null;
-  let floorBound: Bound | null = null;
-  let childBound: Bound | null = null;
-  for (let index = 0; index < children.length; index++) {
-    const child = children[index]!;
-    if (child.underFloor.length > 0) {
-      underFloor = underFloor.concat(child.underFloor);
-    }
-    underMinimum ??= child.underMinimum;
-    if (child.floorBound) floorBound = higherNeed(floorBound, child.floorBound);
-    if (!offset) childBound = higherNeed(childBound, child.need);
-  }
-
-  let underYearly: Shortfall[] = NONE;
-  for (let index = 0; index < mustPass.length; index++) {
-    const subject = mustPass[index]!;
-    const { average } = subject.tally;
-    childBound = higherNeed(childBound, subject.need);
-    if (average !== null && subject.status === "failed") {
-      const shortfall = { node: subject.node, average, limit: threshold };
-      underYearly = [...underYearly, shortfall];
-    }
-  }
-
-  let reason: StatusReason = judgeAverage(tally.average, threshold, scale);
-  if (underFloor.length > 0) {
-    reason = { rule: "underFloor", causes: underFloor };
-  } else if (underMinimum) {
-    reason = { rule: "underMinimum", cause: underMinimum };
-  } else if (reason.rule === "reached") {
-    reason =
-      underYearly.length > 0
-        ? { rule: "underYearly", causes: underYearly }
-        : judgeChildren(children, offset);
-  }
-
-  const own = boundFor("threshold", node, tally, threshold, scale);
-  const need = higherNeed(higherNeed(own, floorBound), childBound);
-  return {
-    node,
-    weight: weightOf(node),
-    children,
-    threshold,
-    tally,
-    status: STATUS_BY_RULE[reason.rule],
-    reason,
-    outlook: outlookOf(tally, need, scale),
-    need,
-    underFloor,
-    underMinimum,
-    floorBound:
-      floor !== null && children.length === 0
-        ? boundFor("floor", node, tally, floor, scale)
-        : floorBound,
-  };
+function evaluateIn(
+  context: Context,
+  previous: Results,
+  knownResitTerm?: string | null,
+): Evaluation {
+  const { profile, showImagined, scale, tried } = context;
+  const { passThreshold } = profile.rules;
+  const periods = evaluateAll(
+    profile.children,
+    passThreshold,
+    runningTerms(profile),
+    context,
+    previous,
+  );
+  const deciding = decidingTerm(profile, periods);
+  const ownResitTerm =
+    deciding && !deciding.isOpenEnded ? deciding.node.id : null;
+  // While a grade is tried, an ungraded last term stays out, and is the last all the same.
+  const resitTermId = tried ? (knownResitTerm ?? null) : ownResitTerm;
+  const yearly =
+    profile.type === "secondary"
+      ? yearlySubjects(periods, resitTermId, context)
+      : NONE;
+  const year = evaluateYear(periods, yearly, context);
+  return { profile, showImagined, scale, tried, year, yearly, resitTermId };
 }
 
 /** Given an earlier evaluation, reuses the result of every subtree that is still the same object. */
@@ -146,25 +128,19 @@ export function evaluate(
     previous.profile.scale === profile.scale &&
     previous.profile.type === profile.type;
   if (reusable && previous.profile === profile) return previous;
-
-  const scale = scaleOf(profile);
-  const context = { profile, showImagined, scale };
-  const { passThreshold, compensateInUnit } = profile.rules;
-  const periods = evaluateChildren(
-    profile.children,
-    passThreshold,
-    context,
-    reusable ? previous.year.children : NONE,
-  );
-  const yearly =
-    profile.type === "secondary" ? yearlySubjects(periods, context) : NONE;
-  const mustPass = compensateInUnit ? NONE : yearly;
-  const year = evaluateGroup(
+  const context = {
     profile,
-    passThreshold,
-    context,
-    periods,
-    mustPass,
-  );
-  return { profile, showImagined, scale, year, yearly };
+    showImagined,
+    scale: scaleOf(profile),
+    tried: null,
+  };
+  return evaluateIn(context, reusable ? previous.year.children : NONE);
+}
+
+/** The year so far, with one sitting left and nothing else. What a level then needs is its least grade. */
+export function evaluateTrying(
+  { profile, showImagined, scale, resitTermId }: Evaluation,
+  tried: Sitting,
+): Evaluation {
+  return evaluateIn({ profile, showImagined, scale, tried }, NONE, resitTermId);
 }

@@ -1,154 +1,131 @@
-import type { Profile } from "@/types/gradebook";
+import type { GradedItem, Profile } from "@/types/gradebook";
 import { bandsOf, type Band } from "./bands";
-import { ZERO, compare } from "./exact";
-import { lacksPeriods } from "./lookup";
-import { forecastOf, higherNeed, needToReach } from "./needed";
+import { allOf, reach, type AllOf } from "./conditions";
+import { outlookOf, type Outlook } from "./need";
 import { totalWeight } from "./percent";
-import type { Evaluation, Forecast, Status, Tally, Weighed } from "./result";
-import { toPoints } from "./scale";
-import { STATUS_BY_RULE, judgeAverage, misses } from "./status";
-import { ALL_AHEAD, isProvisional, tallyItems, tallyParts } from "./tally";
+import { tallyItems } from "./resits";
+import type { Evaluation, Verdict } from "./result";
+import {
+  allAhead,
+  fixedAt,
+  tallyParts,
+  type Tally,
+  type Weighed,
+} from "./tally";
+import { verdictOf } from "./verdict";
 
-export interface BandResult extends Band, Forecast {
-  verdict: "open" | "secured" | "unreachable" | "reached" | "missed";
+export interface BandResult extends Band {
+  pass: AllOf;
+  outlook: Outlook;
   isReached: boolean;
-  /** Whether the floor on the final exam, and not the band, sets what is needed. */
-  isSetByFloor: boolean;
 }
 
-export interface Sides {
+export interface ExamResult extends Verdict {
   continuous: Weighed;
   final: Weighed;
-}
-
-interface Verdict {
-  overall: Tally;
-  status: Status;
+  bands: BandResult[];
   /** The highest band reached. None unless the exam is passed. */
   honours: BandResult | null;
-  bands: BandResult[];
+  /** The terms' average is taken to hold, and what is needed rests on that. */
+  holdsTerms: boolean;
 }
 
-export interface ExamResult extends Sides, Verdict {
-  provisional: boolean;
-  /** What the bands' needed averages are to be scored on. */
-  scoredOn: "nothing" | "papers" | "continuous" | "both";
-  /** The terms' average is taken to hold, and some figure rests on that. */
-  holdsTerms: boolean;
-  /** That average can still move, so no band is settled. */
-  areTermsOpen: boolean;
-}
+const EXAM = { kind: "exam", name: "" } as const;
+
+const counted = (items: GradedItem[]) =>
+  items.filter(({ excluded }) => !excluded);
 
 export function hasExam({ type, rules }: Profile): boolean {
   return type === "secondary" && rules.examModeEnabled;
 }
 
 export function hasOwnList({ continuous }: Profile): boolean {
-  return continuous.length > 0;
+  return counted(continuous).length > 0;
 }
 
 export function sharesByCoefficient(profile: Profile): boolean {
   return profile.rules.sharesByCoefficient && hasOwnList(profile);
 }
 
-/** A tally as it stands. It is left only while it has no average. */
-export function held(tally: Tally): Tally {
-  return tally.average === null
-    ? ALL_AHEAD
-    : {
-        ...tally,
-        earned: tally.average,
-        share: ZERO,
-        leftCount: 0,
-        onlyLeft: null,
-      };
+export function termsCountInExam(profile: Profile): boolean {
+  return (
+    hasExam(profile) && !hasOwnList(profile) && profile.rules.ccWeightPct > 0
+  );
 }
 
-export function sidesOf(evaluation: Evaluation): Sides {
-  const { profile, scale, showImagined, year } = evaluation;
-  const { rules, papers, continuous } = profile;
+export function papersResat({ papers }: Profile): GradedItem[] {
+  return counted(papers).filter(({ resit }) => resit);
+}
+
+function continuousTally(evaluation: Evaluation): Tally {
+  const { profile, year, yearly } = evaluation;
+  if (hasOwnList(profile)) return tallyItems(profile.continuous, evaluation);
+  return profile.rules.continuousByYearly
+    ? tallyParts(yearly.map(({ tally }) => ({ weight: 1, tally })))
+    : year.tally;
+}
+
+/** While papers are left, the terms are held as they stand, unless `mayHold` is false. */
+export function evaluateExam(
+  evaluation: Evaluation,
+  mayHold = true,
+): ExamResult {
+  const { profile, scale, year } = evaluation;
+  const { passThreshold, finalFloor, ccWeightPct, finalWeightPct } =
+    profile.rules;
   const byCoefficient = sharesByCoefficient(profile);
-  return {
-    continuous: {
-      weight: byCoefficient ? totalWeight(continuous) : rules.ccWeightPct,
-      tally: hasOwnList(profile)
-        ? tallyItems(continuous, scale, showImagined, 0)
-        : held(year.tally),
-    },
-    final: {
-      weight: byCoefficient ? totalWeight(papers) : rules.finalWeightPct,
-      tally: tallyItems(papers, scale, showImagined, 0),
-    },
+  const final = {
+    weight: byCoefficient
+      ? totalWeight(counted(profile.papers))
+      : finalWeightPct,
+    tally: tallyItems(profile.papers, evaluation),
   };
-}
+  const usesTerms = !hasOwnList(profile) && ccWeightPct > 0;
+  const isHeld =
+    mayHold && usesTerms && final.weight > 0 && final.tally.leftCount > 0;
+  const terms = continuousTally(evaluation);
+  const held = terms.average
+    ? fixedAt(terms.average, terms.simulated)
+    : allAhead();
+  const continuous = {
+    weight: byCoefficient
+      ? totalWeight(counted(profile.continuous))
+      : ccWeightPct,
+    tally: isHeld ? held : terms,
+  };
 
-export function judgeSides(
-  { continuous, final }: Sides,
-  { profile, scale }: Evaluation,
-): Verdict {
-  const { passThreshold, finalFloor } = profile.rules;
-  const counted = [continuous, final].filter(({ weight }) => weight > 0);
-  const mean = tallyParts(counted);
-  const isWhole = counted.every(({ tally }) => tally.average !== null);
+  const sides = [continuous, final].filter(({ weight }) => weight > 0);
+  const mean = tallyParts(sides);
+  const isWhole = sides.every(({ tally }) => tally.average !== null);
   const overall = isWhole ? mean : { ...mean, average: null };
-  const { average } = overall;
-
-  const floor = final.weight > 0 ? finalFloor : null;
-  const floorNeed =
-    floor === null ? null : needToReach(final.tally, toPoints(scale, floor));
-  const isBlocked =
-    average !== null &&
-    floor !== null &&
-    final.tally.average !== null &&
-    misses(final.tally.average, floor, scale);
-  const status = isBlocked
-    ? "blockedByFloor"
-    : STATUS_BY_RULE[judgeAverage(average, passThreshold, scale).rule];
-
-  const bands = bandsOf(profile).map((band): BandResult => {
-    const need = higherNeed(needToReach(overall, band.start), floorNeed);
-    const { outlook, needed } = forecastOf({ tally: overall, need }, scale);
-    const isReached =
-      status === "passed" &&
-      average !== null &&
-      compare(average, band.start) >= 0;
-    const ending = isReached ? "reached" : "missed";
-    return {
-      ...band,
-      outlook,
-      needed,
-      verdict: outlook === "final" ? ending : outlook,
-      isReached,
-      isSetByFloor: need !== null && need === floorNeed,
-    };
-  });
-  const honours = bands.filter(({ isReached }) => isReached).pop() ?? null;
-  return { overall, status, honours, bands };
-}
-
-function whatIsLeft({ continuous, final }: Sides): ExamResult["scoredOn"] {
-  const isLeft = ({ weight, tally }: Weighed) =>
-    weight > 0 && isProvisional(tally);
-  if (isLeft(continuous)) return isLeft(final) ? "both" : "continuous";
-  return isLeft(final) ? "papers" : "nothing";
-}
-
-export function evaluateExam(evaluation: Evaluation): ExamResult {
-  const { profile, year } = evaluation;
-  const sides = sidesOf(evaluation);
-  const scoredOn = whatIsLeft(sides);
-  const usesTerms =
-    sides.continuous.weight > 0 &&
-    !hasOwnList(profile) &&
-    year.tally.average !== null;
-  const areTermsLeft = usesTerms && isProvisional(year.tally);
-  const areTermsOpen = areTermsLeft || (usesTerms && lacksPeriods(profile));
+  const floors =
+    final.weight > 0 && finalFloor !== null
+      ? [reach("finalFloor", EXAM, final.tally, finalFloor, scale)]
+      : [];
+  const bands = bandsOf(profile)
+    .slice(0, papersResat(profile).length > 0 ? 1 : undefined)
+    .map((band): BandResult => {
+      const own = reach(
+        "threshold",
+        EXAM,
+        overall,
+        band.from,
+        scale,
+        band.start,
+      );
+      const pass = allOf("pass", EXAM, overall, [own, ...floors]);
+      const isReached = isWhole && !pass.isMissed;
+      return { ...band, pass, outlook: outlookOf(pass, scale), isReached };
+    });
+  const holdsTerms = isHeld && terms.average !== null;
+  const isOpenEnded =
+    usesTerms && (year.isOpenEnded || (holdsTerms && terms.leftCount > 0));
   return {
-    ...sides,
-    ...judgeSides(sides, evaluation),
-    provisional: scoredOn !== "nothing" || areTermsLeft,
-    scoredOn,
-    holdsTerms: areTermsOpen || (usesTerms && scoredOn !== "nothing"),
-    areTermsOpen,
+    ...verdictOf(bands[0]!.pass, passThreshold, isOpenEnded, scale),
+    continuous,
+    final,
+    bands,
+    honours: bands.filter(({ isReached }) => isReached).pop() ?? null,
+    holdsTerms,
   };
 }

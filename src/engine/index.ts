@@ -1,15 +1,8 @@
-export { BAND_SETS } from "./bands";
-export { caveatsOf, type Caveats } from "./caveats";
+export { BAND_SETS, bandsOf } from "./bands";
+export { creditsOf } from "./credits";
 export { withoutDirectionControls } from "./direction-controls";
 export { evaluate } from "./evaluate";
-export {
-  compare,
-  exact,
-  fromMillionths,
-  gcd,
-  toMillionths,
-  type Exact,
-} from "./exact";
+export { exact, fromMillionths, gcd, toMillionths, type Exact } from "./exact";
 export {
   evaluateExam,
   hasExam,
@@ -18,15 +11,11 @@ export {
   type BandResult,
   type ExamResult,
 } from "./exam";
-export { leastExamGrade, leastGrades } from "./least";
-export {
-  ancestorsOf,
-  branchesAlong,
-  lacksPeriods,
-  resultAt,
-  routeTo,
-} from "./lookup";
-export { forecastOf, targetForecast } from "./needed";
+export { effectiveGrade, isSimulated } from "./items";
+export { isResitDue, leastGrades, verdictsAt } from "./least";
+export { levelsAbove, targetOf } from "./levels";
+export { ancestorsOf, branchesAlong, resultAt, routeTo } from "./lookup";
+export { compareNeeds, isInReach, type Need } from "./need";
 export {
   WHOLE_FROM_PERCENT,
   missingPercent,
@@ -34,11 +23,12 @@ export {
   totalWeight,
 } from "./percent";
 export { rankPriorities, type Priority, type Tag } from "./priorities";
+export * from "./remarks";
+export { reprieveOf } from "./reprieve";
 export type * from "./result";
 export {
   averageFigure,
-  missFigure,
-  nearMiss,
+  figureAgainst,
   neededFigure,
   rescale,
   shownGain,
@@ -53,6 +43,8 @@ export {
   turn,
   type Scale,
 } from "./scale";
-export { isPass, misses } from "./status";
-export { effectiveGrade, isProvisional, isSimulated } from "./tally";
-export { creditsOf } from "./units";
+export { stakesOf } from "./stakes";
+export type { Tally } from "./tally";
+export { hasRealGrade, runningTerms, usualWeight } from "./terms";
+export { decidingTerm } from "./yearly";
+export { isPass, lacksPeriods } from "./verdict";

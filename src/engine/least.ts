@@ -1,82 +1,55 @@
-// The least grade on one item with which a level passes. With that item ungraded and
-// all else that is left taken away, this is the level's needed average.
-import type {
-  ExamList,
-  GradeNode,
-  GradedItem,
-  NodePath,
-} from "@/types/gradebook";
-import { evaluate } from "./evaluate";
-import { held, judgeSides, sidesOf } from "./exam";
-import { branchesAlong } from "./lookup";
-import { forecastOf } from "./needed";
-import type { Evaluation, Forecast, NodeResult } from "./result";
-import { effectiveGrade, tallyItems } from "./tally";
+// The least grade on one sitting with which each level passes, on the grades so far.
+import type { Place, Sitting } from "@/types/gradebook";
+import { evaluateTrying } from "./evaluate";
+import { evaluateExam, termsCountInExam, type ExamResult } from "./exam";
+import { yearlyAbove } from "./levels";
+import { isFail } from "./verdict";
+import { branchesAlong, resultAt } from "./lookup";
+import type { Need } from "./need";
+import type { Evaluation, Verdict } from "./result";
 
-function gradedAndTried<Item extends GradedItem>(
-  items: Item[],
-  triedId: string | null,
-  showImagined: boolean,
-): Item[] {
-  return items.flatMap((item) => {
-    if (item.id === triedId) {
-      return { ...item, realGrade: null, imaginedGrade: null };
-    }
-    return effectiveGrade(item, showImagined) === null ? [] : item;
-  });
+/** What a grade at `place` counts in, from the nearest level up. Undefined where a level does not count. */
+export function verdictsAt(
+  evaluation: Evaluation,
+  place: Place,
+): (Verdict | ExamResult | undefined)[] {
+  const exam = () => evaluateExam(evaluation, !evaluation.tried);
+  if (typeof place === "string") return [exam()];
+  const along = branchesAlong(evaluation, place);
+  return [
+    ...place.map((_, depth) => along[depth]).reverse(),
+    evaluation.year,
+    ...(termsCountInExam(evaluation.profile) ? [exam()] : []),
+  ];
 }
 
-/** From the subject at `path` up to the year. "Secured" is any grade, and "unreachable" none. */
+/** A resit is offered once a result that it would count in is failed or blocked. */
+export function isResitDue(evaluation: Evaluation, place: Place): boolean {
+  const own = typeof place !== "string" && resultAt(evaluation, place);
+  const yearly = own ? yearlyAbove(own, evaluation) : undefined;
+  const verdicts = verdictsAt(evaluation, place);
+  return (
+    verdicts[0] !== undefined &&
+    [...verdicts, yearly].some((verdict) => verdict && isFail(verdict.status))
+  );
+}
+
+function canMove({ continuous, final }: ExamResult, place: Place): boolean {
+  const [own, other] =
+    place === "papers" ? [final, continuous] : [continuous, final];
+  return own.weight > 0 && (other.weight === 0 || other.tally.average !== null);
+}
+
+/** For each of `verdictsAt`. Null where that sitting cannot give the level a result, or move it. */
 export function leastGrades(
   evaluation: Evaluation,
-  path: NodePath,
-  triedId: string,
-): Forecast[] {
-  const { showImagined, scale } = evaluation;
-  const along = new Set<NodeResult>(branchesAlong(evaluation, path));
-
-  function pruned<Node extends GradeNode>(result: NodeResult<Node>): Node {
-    const { node, children, tally } = result;
-    const holdsTried = node.kind === "year" || along.has(result);
-    if (tally.leftCount === 0 && !holdsTried) return node;
-    if (node.kind === "subject") {
-      const id = holdsTried ? triedId : null;
-      const assessments = gradedAndTried(node.assessments, id, showImagined);
-      return { ...node, weightMode: "coef", assessments };
-    }
-    const kept = children.filter(
-      (child) => child.tally.average !== null || along.has(child),
-    );
-    return { ...node, children: kept.map(pruned) };
-  }
-
-  const soFar = evaluate(pruned(evaluation.year), showImagined, evaluation);
-  return [soFar.year, ...branchesAlong(soFar, path)]
-    .map((result) => forecastOf(result, scale))
-    .reverse();
-}
-
-/** The same for an item of the exam. Null if it cannot give the exam a result, or move it. */
-export function leastExamGrade(
-  evaluation: Evaluation,
-  list: ExamList,
-  triedId: string,
-): Forecast | null {
-  const { profile, scale, showImagined } = evaluation;
-  const sides = sidesOf(evaluation);
-  const [own, other] =
-    list === "papers"
-      ? (["final", "continuous"] as const)
-      : (["continuous", "final"] as const);
-  const isOtherMissing =
-    sides[other].weight > 0 && sides[other].tally.average === null;
-  if (sides[own].weight === 0 || isOtherMissing) return null;
-
-  const items = gradedAndTried(profile[list], triedId, showImagined);
-  const soFar = {
-    ...sides,
-    [own]: { ...sides[own], tally: tallyItems(items, scale, showImagined, 0) },
-    [other]: { ...sides[other], tally: held(sides[other].tally) },
-  };
-  return judgeSides(soFar, evaluation).bands[0] ?? null;
+  place: Place,
+  tried: Sitting,
+): (Need | null)[] {
+  const verdicts = verdictsAt(evaluateTrying(evaluation, tried), place);
+  return verdicts.map((verdict) =>
+    !verdict || !verdicts[0] || ("bands" in verdict && !canMove(verdict, place))
+      ? null
+      : verdict.pass.need,
+  );
 }

@@ -1,4 +1,4 @@
-import type { Branch, NodePath, Profile } from "@/types/gradebook";
+import type { Branch, NodePath } from "@/types/gradebook";
 import type { Evaluation, NodeResult } from "./result";
 
 /** The results from a period down to the node at `path`, as far as they exist. */
@@ -42,9 +42,4 @@ export function routeTo(
     if (below.length > 0 || isWanted(child)) return [child, ...below];
   }
   return [];
-}
-
-/** A year with fewer periods than is usual is neither secured nor lost, whatever they hold. */
-export function lacksPeriods({ children, rules }: Profile): boolean {
-  return children.length < rules.usualPeriods;
 }

@@ -1,11 +1,30 @@
 import type { Branch, NodePath } from "@/types/gradebook";
-import { add, exact, over, type Exact } from "./exact";
-import { compareNeeded, forecastOf, targetForecast } from "./needed";
-import type { Evaluation, Forecast, NodeResult } from "./result";
+import { survivesEasing } from "./easing";
+import { add, exact, over } from "./exact";
+import { subjectsMustPass } from "./group";
+import { levelsAbove, targetOf, yearlyAbove } from "./levels";
+import {
+  compareNeeds,
+  higherNeed,
+  isInReach,
+  isSecured,
+  type Need,
+} from "./need";
+import type { Evaluation, NodeResult, Verdict } from "./result";
 import { bestPoints, turn, type Scale } from "./scale";
-import { isPass } from "./status";
+import { stakesOf, type Stake } from "./stakes";
+import { isPass, isSettled } from "./verdict";
 
 export type Tag = "focus" | "watch" | "relax";
+
+export interface Rank {
+  tag: Tag;
+  figure: Need;
+  stake: Stake | null;
+  isPassInDanger: boolean;
+  /** The level above that keeps it from Relax, though its figure asks for nothing. */
+  heldBy: Verdict | null;
+}
 
 export interface Priority {
   result: NodeResult<Branch>;
@@ -16,43 +35,67 @@ export interface Priority {
 }
 
 export interface Priorities {
-  /** Something is left: the highest needed average first. */
+  /** Something is left: the highest figure first. */
   ahead: Priority[];
-  /** Nothing is left: those not passed first. */
+  /** Nothing is left: Focus first. */
   finished: Priority[];
 }
 
-/** `aim` is in points. Focus starts a tenth of the scale past it. */
-function tagFor({ outlook, needed }: Forecast, aim: number, scale: Scale): Tag {
-  if (outlook === "secured") return "relax";
-  const focusFrom = add(exact(aim), over(exact(bestPoints(scale)), 10));
-  return outlook === "unreachable" || compareNeeded(needed, focusFrom) >= 0
-    ? "focus"
-    : "watch";
+/** Out of reach, or a tenth of the scale past `mark`, which is in points. */
+function isHigh(need: Need, mark: number, scale: Scale): boolean {
+  const from = add(exact(mark), over(exact(bestPoints(scale)), 10));
+  return !isInReach(need, scale) || compareNeeds(need, from) >= 0;
 }
 
-interface Rank {
-  tag: Tag;
-  needed: Exact | null;
-  /** With a target, a pass in danger still comes first. */
-  isPassAtRisk: boolean;
+/** The nearest level above that is settled, and so makes up for it. */
+export function coverOf(
+  ancestors: NodeResult[],
+  { profile }: Evaluation,
+): NodeResult | undefined {
+  const able = subjectsMustPass(profile) ? ancestors.slice(0, 1) : ancestors;
+  return able.filter(isSettled).pop();
 }
 
-function rankOf(result: NodeResult, evaluation: Evaluation): Rank {
-  const { scale, profile } = evaluation;
-  const pass = forecastOf(result, scale);
+/** For a subject or a unit with something left. */
+export function rankOf(
+  result: NodeResult,
+  ancestors: NodeResult[],
+  evaluation: Evaluation,
+): Rank {
+  const { scale, year } = evaluation;
+  const isTermRunning = year.children.some(({ isOpenEnded }) => isOpenEnded);
+  const { forPass, withTarget } = stakesOf(evaluation);
+  const stake = withTarget.get(result.tally) ?? null;
+  const yearly = yearlyAbove(result, evaluation);
+  const lostYear =
+    isTermRunning && yearly?.outlook === "unreachable"
+      ? yearly.pass.need
+      : "any";
+  const passFigure = [
+    forPass.get(result.tally)?.need ?? "any",
+    lostYear,
+  ].reduce(higherNeed, result.pass.need);
+  const aim = targetOf(result, evaluation) ?? result;
+  const figure = [stake?.need ?? "any", passFigure].reduce(
+    higherNeed,
+    aim.pass.need,
+  );
+
   const threshold = turn(scale, result.threshold);
-  const tag = tagFor(pass, threshold, scale);
-  const target = targetForecast(result, evaluation);
-  if (!target) return { tag, needed: pass.needed, isPassAtRisk: false };
+  const mark = Math.max(threshold, turn(scale, aim.threshold));
+  const isPassInDanger = isHigh(passFigure, threshold, scale);
+  const rank = { figure, stake, isPassInDanger, heldBy: null };
+  if (isPassInDanger || isHigh(figure, mark, scale))
+    return { ...rank, tag: "focus" };
+  if (!isSecured(figure)) return { ...rank, tag: "watch" };
 
-  const aim = turn(scale, profile.rules.target ?? result.threshold);
-  const isPassAtRisk = tag === "focus";
-  return {
-    tag: isPassAtRisk ? tag : tagFor(target, Math.max(aim, threshold), scale),
-    needed: target.needed,
-    isPassAtRisk,
-  };
+  const heldBy = levelsAbove(result, ancestors, evaluation).find((level) =>
+    level.outlook === "open"
+      ? isHigh(level.pass.need, turn(scale, level.threshold), scale) ||
+        !survivesEasing(evaluation)(level)
+      : isTermRunning && level.outlook === "unreachable",
+  );
+  return heldBy ? { ...rank, tag: "watch", heldBy } : { ...rank, tag: "relax" };
 }
 
 export function rankPriorities(evaluation: Evaluation): Priorities {
@@ -61,24 +104,27 @@ export function rankPriorities(evaluation: Evaluation): Priorities {
   const passed: Priority[] = [];
 
   function collect(ancestors: NodeResult[], parentPath: NodePath): void {
+    const isCovered = coverOf(ancestors, evaluation) !== undefined;
     for (const result of ancestors[ancestors.length - 1]!.children) {
       const path = [...parentPath, result.node.id];
       if (result.node.kind !== "period") {
         const row = { result, ancestors, path };
         if (result.outlook !== "final") {
-          ahead.push({ ...row, ...rankOf(result, evaluation) });
-        } else if (isPass(result.status)) passed.push({ ...row, tag: "relax" });
-        else missed.push({ ...row, tag: "focus" });
+          ahead.push({ ...row, ...rankOf(result, ancestors, evaluation) });
+        } else if (isCovered || isPass(result.status)) {
+          passed.push({ ...row, tag: "relax" });
+        } else missed.push({ ...row, tag: "focus" });
       }
       if (result.children.length > 0) collect([...ancestors, result], path);
     }
   }
   collect([evaluation.year], []);
 
+  const hasTarget = evaluation.profile.rules.target !== null;
   ahead.sort(
     (a, b) =>
-      Number(b.isPassAtRisk) - Number(a.isPassAtRisk) ||
-      compareNeeded(b.needed, a.needed),
+      (hasTarget && Number(b.isPassInDanger) - Number(a.isPassInDanger)) ||
+      compareNeeds(b.figure, a.figure),
   );
   return { ahead, finished: missed.concat(passed) };
 }

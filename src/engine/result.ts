@@ -1,12 +1,8 @@
-import type {
-  Assessment,
-  Branch,
-  GradeNode,
-  GradedItem,
-  Profile,
-} from "@/types/gradebook";
-import type { Exact } from "./exact";
+import type { Branch, GradeNode, Profile, Sitting } from "@/types/gradebook";
+import type { AllOf, Condition } from "./conditions";
+import type { Outlook } from "./need";
 import type { Scale } from "./scale";
+import type { Tally, Weighed } from "./tally";
 
 export type Status =
   | "passed"
@@ -15,100 +11,49 @@ export type Status =
   | "blockedByFloor"
   | "incomplete";
 
-export type Outlook = "final" | "secured" | "open" | "unreachable";
-
-/** What it takes on all that is left. */
-export interface Forecast {
-  outlook: Outlook;
-  /** In points. Null when nothing is left, or when no grade would do. */
-  needed: Exact | null;
-}
-
-/** A node that misses the threshold it must reach. */
-export interface Shortfall {
-  node: GradeNode;
-  average: Exact;
-  limit: number;
-}
-
-/** An assessment's own minimum, and the subject that holds it. */
-export interface Minimum {
-  node: GradeNode;
-  item: Assessment;
-  limit: number;
-}
-
-/** Which rule decided a status, and which nodes it is about. */
-export type StatusReason =
-  | { rule: "noGrades" | "reached" | "underThreshold" }
-  | { rule: "underMinimum"; cause: Minimum }
-  | {
-      rule: "underFloor" | "underYearly" | "offset" | "notOffset";
-      causes: Shortfall[];
-    };
-
-/** One condition of a pass: `node` must reach `limit`, which takes `needed` on all that is left. */
-export type Bound = {
-  /** Null when the condition is missed, with nothing left to move it. */
-  needed: Exact | null;
-} & (
-  | {
-      rule: "threshold" | "floor" | "yearly" | "target";
-      node: GradeNode;
-      limit: number;
-    }
-  | ({ rule: "minimum" } & Minimum)
-);
-
-/** A weighted mean as it stands, and as it ends with x on all that is left: `earned + share × x`. */
-export interface Tally {
-  average: Exact | null;
-  earned: Exact;
-  share: Exact;
-  simulated: boolean;
-  /** Ungraded items, empty nodes and missing percentages below. */
-  leftCount: number;
-  /** The item that is left, when it is the only thing left. */
-  onlyLeft: GradedItem | null;
-}
-
-export interface Weighed {
-  weight: number;
+/** What is passed or failed: a node, a subject over the year, the exam. */
+export interface Verdict {
+  /** Its list of conditions, and what they need together. */
+  pass: AllOf;
   tally: Tally;
-}
-
-export interface NodeResult<
-  Node extends GradeNode = GradeNode,
-> extends Weighed {
-  node: Node;
-  children: readonly NodeResult<Branch>[];
   threshold: number;
   status: Status;
-  reason: StatusReason;
   outlook: Outlook;
-  /** The highest bound: the needed average, and its reason. Null for a final pass. */
-  need: Bound | null;
-  /** What nothing offsets goes up to every level above: what misses it, and its highest bound. */
-  underFloor: Shortfall[];
-  underMinimum: Minimum | null;
-  floorBound: Bound | null;
+  /** More may follow than is entered: it is in or above a running term, or lacks periods. */
+  isOpenEnded: boolean;
+}
+
+export interface NodeResult<Node extends GradeNode = GradeNode>
+  extends Verdict, Weighed {
+  node: Node;
+  /** Those that count. */
+  children: readonly NodeResult<Branch>[];
+  /** What nothing offsets, and so goes up to the levels above. */
+  floors: Condition | null;
+  minimums: Condition | null;
 }
 
 /** A pupil's subject over the whole year. */
-export interface YearlySubject {
+export interface YearlySubject extends Verdict {
   key: string;
-  /** The subject, in the first term that has it. */
-  node: GradeNode;
-  tally: Tally;
-  status: Status;
-  need: Bound | null;
+  name: string;
+  /** The terms that have it, in order. */
+  terms: { term: NodeResult<Branch>; subject: NodeResult<Branch> }[];
+  hasSatResit: boolean;
 }
 
-export interface Evaluation {
+export interface Context {
   profile: Profile;
   showImagined: boolean;
   scale: Scale;
+  /** With one, it alone is left, and all else that is ungraded stays out. */
+  tried: Sitting | null;
+}
+
+export interface Evaluation extends Context {
   year: NodeResult<Profile>;
   /** Empty at university. */
   yearly: YearlySubject[];
+  /** The term in which a subject's resit is also that of its yearly average. */
+  resitTermId: string | null;
 }

@@ -8,7 +8,8 @@ import {
   toBig,
   type Exact,
 } from "./exact";
-import { bestPoints, toGrade, type Scale } from "./scale";
+import { isInReach, type Need } from "./need";
+import { toGrade, type Scale } from "./scale";
 
 /** A rounded number with a point, such as "11.80". Languages only respell it. */
 export type Figure = `${number}`;
@@ -47,18 +48,18 @@ export function averageFigure(average: Exact, scale: Scale): Figure {
  * the figure shown is enough. Null where there is no such grade to show.
  */
 export function neededFigure(
-  needed: Exact | null,
+  needed: Need,
   scale: Scale,
   maxScore = scale.max,
 ): Figure | null {
-  if (needed === null || !isPositive(needed)) return null;
-  const isInReach = compare(needed, exact(bestPoints(scale))) <= 0;
+  if (typeof needed !== "object" || !isPositive(needed)) return null;
+  const isReachable = isInReach(needed, scale);
   if (scale.lowerIsBetter) {
-    return isInReach ? round(toGrade(scale, needed), "down") : null;
+    return isReachable ? round(toGrade(scale, needed), "down") : null;
   }
   const grade = divide(multiply(needed, exact(maxScore)), exact(scale.max));
   const figure = round(grade, "up");
-  return isInReach && Number(figure) > maxScore ? `${maxScore}` : figure;
+  return isReachable && Number(figure) > maxScore ? `${maxScore}` : figure;
 }
 
 /** An average that misses `limit`, in points, with enough decimals to show that it does. */
@@ -78,14 +79,24 @@ export function missFigure(average: Exact, limit: Exact, scale: Scale): Figure {
   return round(grade, scale.lowerIsBetter ? "up" : "down", MOST_DECIMALS);
 }
 
+/** An average beside its limit, in points: with enough decimals to show a miss. */
+export function figureAgainst(
+  average: Exact,
+  limit: Exact,
+  scale: Scale,
+): Figure {
+  return compare(average, limit) < 0
+    ? missFigure(average, limit, scale)
+    : averageFigure(average, scale);
+}
+
 /** The longer figure of an average that misses `limit` but is shown as reaching it. */
 export function nearMiss(
   average: Exact,
   limit: Exact,
   scale: Scale,
 ): Figure | null {
-  if (compare(average, limit) >= 0) return null;
-  const figure = missFigure(average, limit, scale);
+  const figure = figureAgainst(average, limit, scale);
   return figure === averageFigure(average, scale) ? null : figure;
 }
 

@@ -1,9 +1,12 @@
 // The engine's edges. Inside it every value is in points: the distance from the worst grade.
-import type { Grading } from "@/types/gradebook";
+import type { RuleSet } from "@/types/gradebook";
 import {
+  divide,
   exact,
+  multiply,
   fromMillionths,
   subtract,
+  reduced,
   toMillionths,
   type Exact,
 } from "./exact";
@@ -13,7 +16,13 @@ export interface Scale {
   lowerIsBetter: boolean;
 }
 
-export function scaleOf({ scale, rules }: Grading): Scale {
+export function scaleOf({
+  scale,
+  rules,
+}: {
+  scale: number;
+  rules: Pick<RuleSet, "lowerIsBetter">;
+}): Scale {
   return { max: scale, lowerIsBetter: rules.lowerIsBetter };
 }
 
@@ -26,6 +35,20 @@ export function turn({ max, lowerIsBetter }: Scale, typed: number): number {
 
 export function toPoints(scale: Scale, typed: number): Exact {
   return exact(turn(scale, typed));
+}
+
+/** A grade out of `maxScore`, in the points of the scale. */
+export function scoredPoints(
+  scale: Scale,
+  grade: number,
+  maxScore: number,
+): Exact {
+  return reduced(
+    divide(
+      multiply(toPoints(scale, grade), exact(bestPoints(scale))),
+      exact(bestPoints(scale, maxScore)),
+    ),
+  );
 }
 
 export function toGrade({ max, lowerIsBetter }: Scale, points: Exact): Exact {

@@ -1,80 +1,177 @@
-import type { Subject } from "@/types/gradebook";
-import { divide, exact, multiply } from "./exact";
-import { boundFor, higherNeed, outlookOf } from "./needed";
-import { missingPercent } from "./percent";
 import type {
-  Bound,
-  Evaluation,
-  Minimum,
-  NodeResult,
-  StatusReason,
-} from "./result";
-import { bestPoints, isWorse, toPoints, type Scale } from "./scale";
-import { STATUS_BY_RULE, judgeAverage, misses } from "./status";
-import { effectiveGrade, tallyItems } from "./tally";
+  Assessment,
+  Branch,
+  GradeNode,
+  Subject,
+  Unit,
+} from "@/types/gradebook";
+import { allOf, reach, type AllOf, type Condition } from "./conditions";
+import { ZERO } from "./exact";
+import { tallyFirstSittings, type Rest } from "./items";
+import { outlookOf } from "./need";
+import { missingPercent } from "./percent";
+import {
+  capped,
+  retaken,
+  tallyItem,
+  tallySitting,
+  tallySittings,
+  tallyWholeResit,
+} from "./resits";
+import type { Context, NodeResult } from "./result";
+import { scoredPoints } from "./scale";
+import { NONE, allAhead, fixedAt, type Left, type Tally } from "./tally";
+import { nextTestWeight } from "./terms";
+import { statusOf } from "./verdict";
 
-export type Context = Pick<Evaluation, "profile" | "showImagined" | "scale">;
-
-export const NONE: never[] = [];
-
-function minimumOnScale({ item, limit }: Minimum, scale: Scale) {
-  return divide(
-    multiply(toPoints(scale, limit), exact(bestPoints(scale))),
-    exact(bestPoints(scale, item.maxScore)),
-  );
+export function resultOf<Node extends GradeNode>(
+  node: Node,
+  children: readonly NodeResult<Branch>[],
+  threshold: number,
+  isOpenEnded: boolean,
+  pass: AllOf,
+  floors: Condition | null,
+  minimums: Condition | null,
+  { scale }: Context,
+): NodeResult<Node> {
+  const own: GradeNode = node;
+  return {
+    node,
+    weight:
+      own.kind === "year"
+        ? 1
+        : (own.kind === "unit" && own.coefficient) || own.weight,
+    children,
+    pass,
+    tally: pass.tally,
+    threshold,
+    status: statusOf(pass),
+    outlook: outlookOf(pass, scale),
+    isOpenEnded,
+    floors,
+    minimums,
+  };
 }
 
-/** The highest bound among the assessments' own minimums. */
-function minimumBound(node: Subject, { scale, showImagined }: Context) {
-  const { assessments } = node;
-  let highest: Extract<Bound, Minimum> | null = null;
+export function floorOn(
+  node: GradeNode,
+  tally: Tally,
+  { profile, scale }: Context,
+): Condition | null {
+  const { floorGrade } = profile.rules;
+  return floorGrade === null
+    ? null
+    : reach("floor", node, tally, floorGrade, scale);
+}
+
+/** A subject or unit with nothing under it: its overall grade, and its resit. */
+export function tallyWhole(
+  { overall, resit }: Subject | Unit,
+  threshold: number,
+  context: Context,
+): Tally {
+  const left: Left | null = overall
+    ? { kind: "overall", name: null, maxScore: overall.maxScore }
+    : null;
+  const first =
+    (overall && left && tallySitting(overall, left, context, !!resit)) ??
+    (resit ? fixedAt(ZERO) : allAhead(null, context.tried ? 0 : 1));
+  if (!resit) return first;
+  const lifted = retaken(first, tallyWholeResit(resit, context), context);
+  return capped(lifted, first, threshold, context);
+}
+
+function restOf(
+  subject: Subject,
+  isRunning: boolean,
+  { scale, showImagined, tried }: Context,
+): Rest | null {
+  // Under a resit what is missing has the worst grade, so it does not stay out.
+  if (tried && !subject.resit) return null;
+  const missing = missingPercent(subject);
+  if (missing > 0) return { weight: missing, sitting: null };
+  const weight = isRunning ? nextTestWeight(subject, showImagined) : 0;
+  if (weight === 0) return null;
+  return {
+    weight,
+    sitting: { kind: "nextTest", name: null, maxScore: scale.max },
+  };
+}
+
+function tallySubject(
+  subject: Subject,
+  threshold: number,
+  isRunning: boolean,
+  context: Context,
+): Tally {
+  const { assessments, resit } = subject;
+  if (assessments.length === 0) return tallyWhole(subject, threshold, context);
+  const rest = restOf(subject, isRunning, context);
+  const plain = !resit && tallyFirstSittings(assessments, context, rest);
+  if (plain) return plain;
+  const { first, counted } = tallySittings(assessments, context, rest, !!resit);
+  const lifted = retaken(counted, tallyWholeResit(resit, context), context);
+  return capped(lifted, first, threshold, context);
+}
+
+function minimumOn(
+  subject: Subject,
+  item: Assessment,
+  minimum: number,
+  context: Context,
+): Condition[] {
+  const { scale } = context;
+  const own = !item.excluded && tallyItem(item, context, !!subject.resit);
+  if (!own) return NONE;
+  const grade = retaken(
+    own.counted,
+    tallyWholeResit(subject.resit, context),
+    context,
+  );
+  const points = scoredPoints(scale, minimum, item.maxScore);
+  return [reach("minimum", subject, grade, minimum, scale, points, item)];
+}
+
+function minimumsOf(
+  subject: Subject,
+  tally: Tally,
+  context: Context,
+): Condition | null {
+  const { assessments } = subject;
+  let members: Condition[] = NONE;
   for (let index = 0; index < assessments.length; index++) {
     const item = assessments[index]!;
-    if (item.minimum === null) continue;
-    const grade = effectiveGrade(item, showImagined);
-    if (grade !== null && !isWorse(scale, grade, item.minimum)) continue;
-    const minimum = { node, item, limit: item.minimum };
-    const needed = grade === null ? minimumOnScale(minimum, scale) : null;
-    highest = higherNeed(highest, { rule: "minimum", ...minimum, needed });
+    if (item.minimum === undefined) continue;
+    members = members.concat(minimumOn(subject, item, item.minimum, context));
   }
-  return highest;
+  return members.length > 0 ? allOf("minimums", subject, tally, members) : null;
 }
 
 export function evaluateSubject(
-  node: Subject,
+  subject: Subject,
   threshold: number,
+  isRunning: boolean,
   context: Context,
 ): NodeResult<Subject> {
-  const { profile, scale, showImagined } = context;
-  const floor = profile.rules.floorGrade;
-  const missing = missingPercent(node);
-  const tally = tallyItems(node.assessments, scale, showImagined, missing);
-  const { average } = tally;
-  const minimum = minimumBound(node, context);
-  const underMinimum = minimum?.needed === null ? minimum : null;
-  const reason: StatusReason = underMinimum
-    ? { rule: "underMinimum", cause: underMinimum }
-    : judgeAverage(average, threshold, scale);
-  const own = boundFor("threshold", node, tally, threshold, scale);
-  const need = higherNeed(own, minimum);
-  return {
-    node,
-    weight: node.weight,
-    children: NONE,
-    threshold,
+  const tally = tallySubject(subject, threshold, isRunning, context);
+  const own = reach("threshold", subject, tally, threshold, context.scale);
+  const minimums = minimumsOf(subject, tally, context);
+  const pass = allOf(
+    "pass",
+    subject,
     tally,
-    status: STATUS_BY_RULE[reason.rule],
-    reason,
-    outlook: outlookOf(tally, need, scale),
-    need,
-    underFloor:
-      floor !== null && average !== null && misses(average, floor, scale)
-        ? [{ node, average, limit: floor }]
-        : NONE,
-    underMinimum,
-    floorBound:
-      floor === null
-        ? minimum
-        : higherNeed(boundFor("floor", node, tally, floor, scale), minimum),
-  };
+    minimums ? [own, minimums] : [own],
+  );
+  // Its own floor blocks the levels above it, and not itself.
+  const floor = floorOn(subject, tally, context);
+  return resultOf(
+    subject,
+    NONE,
+    threshold,
+    isRunning,
+    pass,
+    floor,
+    minimums,
+    context,
+  );
 }

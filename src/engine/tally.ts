@@ -1,48 +1,79 @@
-import type { GradedItem } from "@/types/gradebook";
+// An average as it stands, and as it can end.
+import { STRAIGHT, type Bend, type Curve } from "./curve";
 import {
   ONE,
   ZERO,
-  addPart,
   addWeighted,
+  compare,
   emptySum,
-  exact,
   multiply,
   over,
   ratio,
   reduced,
-  totalOf,
   toMillionths,
+  totalOf,
+  type Exact,
 } from "./exact";
-import type { Tally, Weighed } from "./result";
-import { bestPoints, turn, type Scale } from "./scale";
 
-/** A node with no children is left as a whole. */
-export const ALL_AHEAD: Tally = {
-  average: null,
-  earned: ZERO,
-  share: ONE,
-  simulated: false,
-  leftCount: 1,
-  onlyLeft: null,
-};
-
-/** The grade that counts. Zero is a grade, and null is none. */
-export function effectiveGrade(
-  item: GradedItem,
-  showImagined: boolean,
-): number | null {
-  return showImagined ? (item.imaginedGrade ?? item.realGrade) : item.realGrade;
+/** One sitting that is still to come. */
+export interface Left {
+  kind: "item" | "overall" | "resit" | "nextTest";
+  /** None where it is of its subject or unit as a whole. */
+  name: string | null;
+  maxScore: number;
 }
 
-export function isSimulated(item: GradedItem, showImagined: boolean): boolean {
-  return showImagined && item.imaginedGrade !== null;
+export interface Tally extends Curve {
+  average: Exact | null;
+  simulated: boolean;
+  /** Ungraded sittings, empty nodes and missing percentages below. */
+  leftCount: number;
+  /** What is left, when it is one sitting. */
+  onlyLeft: Left | null;
+  /** What it is the mean of. None for a list of items. */
+  parts: readonly Weighed[];
+  /** Where it is no plain mean: works it out again, given a stand-in for what each of its parts brings. */
+  remix?: (standIn: (brought: Tally, part: Tally) => Tally) => Tally;
+}
+
+export interface Weighed {
+  weight: number;
+  tally: Tally;
+}
+
+export const NONE: never[] = [];
+
+export function allAhead(onlyLeft: Left | null = null, leftCount = 1): Tally {
+  return {
+    average: null,
+    earned: ZERO,
+    share: ONE,
+    bends: STRAIGHT,
+    simulated: false,
+    leftCount,
+    onlyLeft,
+    parts: NONE,
+  };
+}
+
+export function fixedAt(points: Exact, simulated = false): Tally {
+  return {
+    average: points,
+    earned: points,
+    share: ZERO,
+    bends: STRAIGHT,
+    simulated,
+    leftCount: 0,
+    onlyLeft: null,
+    parts: NONE,
+  };
 }
 
 /**
  * A factor that makes every weight an integer. Scaling all the weights changes
  * no mean, and the lowest factor keeps the sums out of BigInt.
  */
-function integerFactor(items: readonly { weight: number }[]): number {
+export function integerFactor(items: readonly { weight: number }[]): number {
   let factor = 1;
   for (let index = 0; index < items.length; index++) {
     const { weight } = items[index]!;
@@ -53,59 +84,26 @@ function integerFactor(items: readonly { weight: number }[]): number {
   return factor;
 }
 
-/** `missingWeight` is left too, as if it were one more ungraded item. */
-export function tallyItems(
-  items: readonly GradedItem[],
-  scale: Scale,
-  showImagined: boolean,
-  missingWeight: number,
-): Tally {
-  if (items.length === 0) return ALL_AHEAD;
-  const { lowerIsBetter } = scale;
-  const best = bestPoints(scale);
-  const factor = integerFactor(items);
-  const points = emptySum();
-  let gradedWeight = 0;
-  let leftWeight = Math.round(missingWeight * factor);
-  let leftCount = missingWeight > 0 ? 1 : 0;
-  let lastLeft: GradedItem | null = null;
-  let simulated = false;
-
-  for (let index = 0; index < items.length; index++) {
-    const item = items[index]!;
-    const product = item.weight * factor;
-    const weight = product % 1 === 0 ? product : Math.round(product);
-    const grade = effectiveGrade(item, showImagined);
-    if (grade === null) {
-      leftWeight += weight;
-      leftCount++;
-      lastLeft = item;
-      continue;
-    }
-    gradedWeight += weight;
-    if (item.imaginedGrade !== null) simulated = showImagined;
-    if (lowerIsBetter) addPart(points, weight, turn(scale, grade), best);
-    else addPart(points, weight, grade, item.maxScore);
-  }
-
-  const onlyLeft = leftCount === 1 ? lastLeft : null;
-  if (gradedWeight === 0) return { ...ALL_AHEAD, leftCount, onlyLeft };
-  const totalWeight = gradedWeight + leftWeight;
-  const total = reduced(multiply(totalOf(points), exact(best)));
-  const average = over(total, gradedWeight);
-  return {
-    average,
-    earned: leftCount === 0 ? average : over(total, totalWeight),
-    share: leftCount === 0 ? ZERO : ratio(leftWeight, totalWeight),
-    simulated,
-    leftCount,
-    onlyLeft,
-  };
+function bendsOf(
+  parts: readonly Weighed[],
+  factor: number,
+  total: number,
+): Bend[] {
+  return parts
+    .flatMap(({ weight, tally }) =>
+      tally.bends.map(({ at, turn }) => ({
+        at,
+        turn: reduced(
+          multiply(turn, ratio(Math.round(weight * factor), total)),
+        ),
+      })),
+    )
+    .sort((a, b) => compare(a.at, b.at));
 }
 
 /** The weighted mean of other tallies: a node's children, a subject's terms, an exam's sides. */
 export function tallyParts(parts: readonly Weighed[]): Tally {
-  if (parts.length === 0) return ALL_AHEAD;
+  if (parts.length === 0) return allAhead();
   const factor = integerFactor(parts);
   const averages = emptySum();
   const earned = emptySum();
@@ -113,8 +111,9 @@ export function tallyParts(parts: readonly Weighed[]): Tally {
   let gradedWeight = 0;
   let totalWeight = 0;
   let leftCount = 0;
-  let lastLeft: GradedItem | null = null;
+  let lastLeft: Left | null = null;
   let simulated = false;
+  let isBent = false;
 
   for (let index = 0; index < parts.length; index++) {
     const part = parts[index]!;
@@ -131,6 +130,7 @@ export function tallyParts(parts: readonly Weighed[]): Tally {
       addWeighted(shares, weight, tally.share);
       leftCount += tally.leftCount;
       lastLeft = tally.onlyLeft;
+      isBent ||= tally.bends.length > 0;
     }
   }
 
@@ -138,13 +138,10 @@ export function tallyParts(parts: readonly Weighed[]): Tally {
     average: gradedWeight === 0 ? null : over(totalOf(averages), gradedWeight),
     earned: over(totalOf(earned), totalWeight),
     share: over(totalOf(shares), totalWeight),
+    bends: isBent ? bendsOf(parts, factor, totalWeight) : STRAIGHT,
     simulated,
     leftCount,
     onlyLeft: leftCount === 1 ? lastLeft : null,
+    parts,
   };
-}
-
-/** A result is provisional while anything is left below it. */
-export function isProvisional({ leftCount }: Tally): boolean {
-  return leftCount > 0;
 }

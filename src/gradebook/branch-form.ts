@@ -1,65 +1,109 @@
-import { scaleOf } from "@/engine";
-import type { Branch, GradedItem, Profile } from "@/types/gradebook";
+import { scaleOf, type Scale } from "@/engine";
+import type { Branch, GradedItem, Profile, Sitting } from "@/types/gradebook";
 import {
   RANGE,
-  isGrade,
+  invalid,
   isPassThreshold,
   noWorseThan,
+  optionalGrade,
   optionalNumber,
+  orUnset,
   readForm,
   readName,
   requiredNumber,
+  valid,
   type Field,
   type Form,
 } from "./fields";
 import type { BranchFields } from "./profile-edits";
 
-/** The field for the grade of a new branch's assessment, by its position. */
+/** The field for the grade of a copied assessment, by its position. */
 export type GradeKey = `grade${number}`;
 export const gradeKey = (index: number): GradeKey => `grade${index}`;
 
-export interface BranchDraft extends Record<GradeKey, string> {
+/** `realGrade` and `imaginedGrade` are its overall grade. */
+export interface BranchDraft extends Record<GradeKey | keyof Sitting, string> {
   name: string;
   weight: string;
   coefficient: string;
+  credits: string;
   passThreshold: string;
-  /** For a new unit or subject that is known only by its grade. */
-  overallGrade: string;
+  excluded: boolean;
+  validated: boolean;
   isCopy: boolean;
 }
 
-export interface BranchValues
-  extends BranchFields, Record<GradeKey, number | null> {
-  overallGrade?: number | null;
+export type BranchValues = BranchFields &
+  Sitting &
+  Record<GradeKey, number | null>;
+
+export function readOwnThreshold(
+  text: string,
+  scale: Scale,
+  floor: number | null,
+) {
+  return optionalGrade(text, scale, undefined, [
+    isPassThreshold(scale),
+    noWorseThan(scale, floor, "underFloor"),
+  ]);
 }
 
-/** `copied` are the assessments that a new subject takes from another. */
+/**
+ * `copied` are the assessments that a subject can take from another. A grade that
+ * the switch for that would drop is refused, so that it stays in the form.
+ */
 export function readBranchDraft(
   draft: BranchDraft,
   kind: Branch["kind"],
   profile: Profile,
+  overallMax: number,
   copied: readonly GradedItem[] = [],
 ): Form<BranchValues> {
   const scale = scaleOf(profile);
+  const grade = (text: string, maxScore: number, isCopied: boolean) =>
+    isCopied === draft.isCopy || text.trim() === ""
+      ? optionalGrade(text, scale, maxScore)
+      : invalid({ code: isCopied ? "gradeWithoutCopy" : "overallWithCopy" });
   const grades: Record<GradeKey, Field<number | null>> = Object.fromEntries(
     copied.map(({ maxScore }, index) => [
       gradeKey(index),
-      optionalNumber(draft[gradeKey(index)] ?? "", [isGrade(scale, maxScore)]),
+      grade(draft[gradeKey(index)] ?? "", maxScore, true),
     ]),
   );
   return readForm<BranchValues>({
     name: readName(draft.name),
     weight: requiredNumber(draft.weight, RANGE.weight),
-    ...(!draft.isCopy && {
-      overallGrade: optionalNumber(draft.overallGrade, [isGrade(scale)]),
-    }),
-    ...(kind === "unit" && {
-      passThreshold: optionalNumber(draft.passThreshold, [
-        isPassThreshold(scale),
-        noWorseThan(scale, profile.rules.floorGrade, "underFloor"),
-      ]),
-      coefficient: optionalNumber(draft.coefficient, RANGE.weight),
-    }),
+    realGrade: grade(draft.realGrade, overallMax, false),
+    imaginedGrade: grade(draft.imaginedGrade, overallMax, false),
     ...grades,
+    ...(kind === "unit" && {
+      coefficient: orUnset(optionalNumber(draft.coefficient, RANGE.weight)),
+      passThreshold: readOwnThreshold(
+        draft.passThreshold,
+        scale,
+        profile.rules.floorGrade,
+      ),
+      validated: valid(draft.validated || undefined),
+    }),
+    ...(kind === "subject" && {
+      credits: orUnset(optionalNumber(draft.credits, RANGE.credits)),
+    }),
+    excluded: valid(draft.excluded || undefined),
   });
+}
+
+/** A form's values, parted into the node's own fields and its overall grade. */
+export function splitBranchValues<Values extends Partial<BranchValues>>(
+  values: Values,
+) {
+  const entries = Object.entries(values);
+  const picked = (keys: RegExp) =>
+    Object.fromEntries(entries.filter(([key]) => keys.test(key)));
+  return {
+    fields: picked(/^(?!grade\d|\w+Grade$)/) as Omit<
+      Values,
+      GradeKey | keyof Sitting
+    >,
+    overall: picked(/Grade$/) as Partial<Sitting>,
+  };
 }

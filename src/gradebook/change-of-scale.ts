@@ -1,66 +1,40 @@
-// All that a change of scale does: to thresholds, to units' own, and to maxima.
-import { effectiveGrade, rescale, scaleOf, type Scale } from "@/engine";
-import type { GradedItem, Grading, Period, Profile } from "@/types/gradebook";
-import { isGrade, type Problem } from "./fields";
-import type { ProfileEdit } from "./profile-edits";
+// All that a change of scale or of system does: to the rules, to units' own pass marks, and to maxima.
+import { MIN_SCALE_LOWER_IS_BETTER } from "@/constants/limits";
+import type { System } from "@/constants/systems";
+import { isWorse, rescale, scaleOf, type Scale } from "@/engine";
+import type { Profile, RuleSet, Score, Thresholds } from "@/types/gradebook";
+import { presetRules } from "./diplomas";
 import {
-  changeAll,
-  changeItems,
-  descendants,
-  itemsIn,
-  patched,
-  subjectsIn,
-} from "./tree";
+  RANGE,
+  atLeast,
+  invalid,
+  isGrade,
+  isPassThreshold,
+  requiredNumber,
+  valid,
+} from "./fields";
+import { checked, type Plan } from "./plan";
+import { ownThresholds } from "./rules-form";
+import { entriesIn, hasGrades, type Entry } from "./sittings";
+import { systemOf } from "./systems";
+import { changeAll, changeScores, patched } from "./tree";
 
-export function isSameScale(a: Scale, b: Scale): boolean {
-  return a.max === b.max && a.lowerIsBetter === b.lowerIsBetter;
-}
+/** A ready-made system, or her own system on another scale. */
+export type ScaleChoice = System | number;
 
-/** A threshold on another scale. Null where one runs the other way, and it means nothing there. */
-export function followScale(
-  threshold: number | null,
-  from: Scale,
-  to: Scale,
-): number | null {
-  if (threshold === null || from.lowerIsBetter !== to.lowerIsBetter)
-    return null;
-  return to.lowerIsBetter ? threshold : rescale(threshold, from.max, to.max);
-}
-
-export interface UnitThreshold {
-  id: string;
-  name: string;
-  before: number;
-  after: number | null;
-}
-
-/** The units' own thresholds, as they are and as they would be on another scale. */
-export function unitThresholds(profile: Profile, to: Scale): UnitThreshold[] {
-  return descendants(profile).flatMap((node) => {
-    if (node.kind !== "unit" || node.passThreshold === null) return [];
-    const { id, name, passThreshold: before } = node;
-    return {
-      id,
-      name,
-      before,
-      after: followScale(before, scaleOf(profile), to),
-    };
-  });
-}
-
-function numbersOf(item: GradedItem & { minimum?: number | null }): number[] {
-  return [item.realGrade, item.imaginedGrade, item.minimum].filter(
-    (value) => typeof value === "number",
+export function scaleChosen(choice: ScaleChoice, { rules }: Profile): Scale {
+  return scaleOf(
+    typeof choice === "number" ? { scale: choice, rules } : choice,
   );
 }
 
-/** It has no grade and no minimum, so its maximum can change at no cost. */
-export function isBlank(item: GradedItem): boolean {
-  return numbersOf(item).length === 0;
+export function readScale(text: string, lowerIsBetter: boolean) {
+  const least = lowerIsBetter ? [atLeast(MIN_SCALE_LOWER_IS_BETTER)] : [];
+  return requiredNumber(text, [...least, ...RANGE.scale], true);
 }
 
-export function hasGrades(profile: Profile): boolean {
-  return itemsIn(profile).some((item) => effectiveGrade(item, true) !== null);
+export function isSameScale(a: Scale, b: Scale): boolean {
+  return a.max === b.max && a.lowerIsBetter === b.lowerIsBetter;
 }
 
 /** Grades cannot be converted to or from a scale where lower is better. */
@@ -68,90 +42,98 @@ export function canConvert(from: Scale, to: Scale): boolean {
   return !from.lowerIsBetter && !to.lowerIsBetter;
 }
 
-/**
- * The maximum that grades were typed under by mistake. That is the old scale,
- * unless an earlier conversion has left them all out of another.
- */
-export function mistakenMaximum(
-  profile: Profile,
-  to: Scale,
-): number | undefined {
-  const counts = new Map<number, number>();
-  for (const item of itemsIn(profile)) {
-    const { maxScore } = item;
-    if (isBlank(item) || maxScore === to.max) continue;
-    counts.set(maxScore, (counts.get(maxScore) ?? 0) + 1);
-  }
-  if (counts.has(profile.scale)) return profile.scale;
-  return [...counts].sort(([, a], [, b]) => b - a)[0]?.[0];
+/** Null where one scale runs the other way, and the threshold means nothing there. */
+function follow(threshold: number | null, from: Scale, to: Scale) {
+  if (threshold === null || from.lowerIsBetter !== to.lowerIsBetter)
+    return null;
+  return to.lowerIsBetter ? threshold : rescale(threshold, from.max, to.max);
 }
 
-/** Which items take the new scale as their maximum, with their numbers as typed. */
-function takesNewScale(profile: Profile, to: Scale, keepsNumbers: boolean) {
-  const from = scaleOf(profile);
-  const isRescaled = !isSameScale(from, to);
-  if (!canConvert(from, to)) return isRescaled ? () => true : null;
-  if (keepsNumbers) {
-    const maxima = [from.max, mistakenMaximum(profile, to)];
-    return ({ maxScore }: GradedItem) =>
-      maxScore !== to.max && maxima.includes(maxScore);
-  }
-  return isRescaled && !hasGrades(profile)
-    ? (item: GradedItem) => item.maxScore === from.max && isBlank(item)
-    : null;
-}
-
-/** The first number that would not fit the new scale, by name. */
-export function misfit(
+function withThresholds(
   profile: Profile,
+  system: System | null,
   to: Scale,
   keepsNumbers: boolean,
-): Problem | null {
-  const isMoved = takesNewScale(profile, to, keepsNumbers);
-  if (!isMoved) return null;
-  const periods: Period[] = profile.children;
-  const lists = [
-    ...periods.flatMap((period) =>
-      subjectsIn(period).map(({ name, assessments }) => ({
-        above: periods.length > 1 ? [period.name, name] : [name],
-        items: assessments,
-      })),
-    ),
-    { above: [], items: [...profile.continuous, ...profile.papers] },
-  ];
-  const fits = isGrade(to);
-  for (const { above, items } of lists) {
-    for (const item of items.filter(isMoved)) {
-      const grade = numbersOf(item).find((value) => fits(value) !== null);
-      if (grade === undefined) continue;
-      const names = [...above, item.name];
-      return { code: "misfit", names, grade, limit: to.max };
-    }
+): Profile {
+  const from = scaleOf(profile);
+  const preset = presetRules(profile);
+  const isPass = (value: number) => isPassThreshold(to)(value) === null;
+
+  function carry(key: keyof Thresholds, fits: (value: number) => boolean) {
+    const value = profile.rules[key];
+    const isHers =
+      value !== null &&
+      value !== follow(preset[key], scaleOf(systemOf(profile)), from);
+    if (isHers && keepsNumbers && !isGrade(to)(value) && fits(value))
+      return value;
+    const set = (system?.rules as Partial<RuleSet> | undefined)?.[key];
+    // A system with no floor takes away the last system's, and leaves her own.
+    return set === undefined || (set === null && isHers)
+      ? follow(value, from, to)
+      : set;
   }
-  return null;
+
+  const moved = changeAll(profile, (node) =>
+    node.kind === "unit" &&
+    !(keepsNumbers && node.passThreshold && isPass(node.passThreshold))
+      ? patched(node, { passThreshold: follow(node.passThreshold, from, to) })
+      : node,
+  );
+  const pass = carry("passThreshold", isPass) ?? preset.passThreshold;
+  const passes = [pass, ...ownThresholds(moved).map(({ limit }) => limit)];
+  const rules = {
+    ...profile.rules,
+    ...system?.rules,
+    passThreshold: pass,
+    floorGrade: carry(
+      "floorGrade",
+      (floor) => !passes.some((each) => isWorse(to, each, floor)),
+    ),
+    target: carry("target", (target) => !isWorse(to, target, pass)),
+    finalFloor: carry("finalFloor", () => true),
+    resitFrom: carry("resitFrom", () => true),
+  };
+  const chosen = system && { system: system.id, diploma: undefined };
+  return { ...moved, ...chosen, scale: to.max, rules };
 }
 
-/** The rules in `grading` are on its scale already. All else follows that scale here. */
-export function setGrading(
-  grading: Grading,
-  keepsNumbers = false,
-): ProfileEdit {
-  return (profile) => {
-    const [from, to] = [scaleOf(profile), scaleOf(grading)];
-    const rules = patched(profile.rules, grading.rules);
-    const regraded = patched(profile, { scale: grading.scale, rules });
-    if (isSameScale(from, to) && !keepsNumbers) return regraded;
+const numbersOf = ({ sitting, item }: Entry) =>
+  [sitting.realGrade, sitting.imaginedGrade, item?.minimum].filter(
+    (value) => typeof value === "number",
+  );
 
-    const followed = changeAll(regraded, (node) =>
-      node.kind === "unit"
-        ? patched(node, {
-            passThreshold: followScale(node.passThreshold, from, to),
-          })
-        : node,
-    );
-    const isMoved = takesNewScale(profile, to, keepsNumbers);
-    return changeItems(followed, (item) =>
-      isMoved?.(item) ? { ...item, maxScore: to.max } : item,
+/** `keepsNumbers` is "My grades were already out of the new scale". */
+export function changeScale(choice: ScaleChoice, keepsNumbers: boolean): Plan {
+  return (profile) => {
+    const system = typeof choice === "number" ? null : choice;
+    const [from, to] = [scaleOf(profile), scaleChosen(choice, profile)];
+    const staysOnScale = isSameScale(from, to);
+    if (staysOnScale && (!system || system.id === profile.system))
+      return valid(profile);
+
+    const movesAll = !staysOnScale && !canConvert(from, to);
+    const keeps = movesAll || (keepsNumbers && !staysOnScale);
+    // With no grade to convert, what is still blank is to be graded on the new scale.
+    const movesBlanks = !hasGrades(profile);
+    const moves = (score: Score & { minimum?: number }) =>
+      movesAll ||
+      (score.maxScore === from.max &&
+        (keeps || (movesBlanks && score.minimum === undefined)));
+
+    for (const entry of entriesIn(profile)) {
+      const isMoved = moves({
+        ...entry.sitting,
+        ...entry.item,
+        maxScore: entry.maxScore,
+      });
+      const grade = isMoved && numbersOf(entry).find(isGrade(to));
+      if (typeof grade === "number")
+        return invalid({ code: "misfit", entry, grade, limit: to.max });
+    }
+    return checked(
+      changeScores(withThresholds(profile, system, to, keeps), (score) =>
+        moves(score) ? { ...score, maxScore: to.max } : score,
+      ),
     );
   };
 }

@@ -1,75 +1,87 @@
-import type { Diploma } from "@/constants/diplomas";
-import { scaleOf, type Scale } from "@/engine";
-import type { Grading, Profile } from "@/types/gradebook";
-import { followScale, isBlank, setGrading } from "./change-of-scale";
-import { blankItem, changeRules, type ProfileEdit } from "./profile-edits";
-import { systemOf } from "./systems";
-import { itemsIn } from "./tree";
+import { DIPLOMAS, type Diploma } from "@/constants/diplomas";
+import { rescale } from "@/engine";
+import type { Profile, RuleSet } from "@/types/gradebook";
+import { blankItem } from "./item-edits";
+import { changedRules, checked, type Plan } from "./plan";
+import { gradingOf, systemInUse, systemOf } from "./systems";
 
-/** A diploma replaces no list, and cannot convert grades where lower is better. */
-export function canTakeDiploma(profile: Profile): boolean {
-  return (
-    profile.type === "secondary" &&
-    profile.papers.length + profile.continuous.length === 0 &&
-    (!profile.rules.lowerIsBetter || itemsIn(profile).every(isBlank))
-  );
+export function diplomaOf({ diploma }: Profile): Diploma | undefined {
+  return DIPLOMAS.find(({ id }) => id === diploma);
 }
 
-/** A system's pass mark gives way to the diploma's: 5 out of 15 is no pass in the bac. */
-function passUnder(diploma: Diploma, profile: Profile, to: Scale): number {
-  const { passThreshold, bands } = profile.rules;
-  const from = scaleOf(profile);
-  const isStudentsOwn =
-    systemOf(profile.type, from, bands)?.rules.passThreshold !== passThreshold;
-  return (
-    (isStudentsOwn && followScale(passThreshold, from, to)) ||
-    diploma.passThreshold
-  );
-}
-
-export function gradingUnder(diploma: Diploma, profile: Profile): Grading {
-  const { rules } = profile;
-  const to = { max: diploma.scale, lowerIsBetter: false };
-  const follow = (threshold: number | null) =>
-    followScale(threshold, scaleOf(profile), to);
-  const passThreshold = passUnder(diploma, profile, to);
-  const floor = follow(rules.floorGrade);
-  const target = follow(rules.target);
+/** The rules as her system and her diploma gave them, on that system's scale. */
+export function presetRules(profile: Profile): RuleSet {
   return {
-    scale: diploma.scale,
-    rules: {
-      ...rules,
-      ...diploma.rules,
-      examModeEnabled: true,
-      lowerIsBetter: false,
-      passThreshold,
-      floorGrade: floor && Math.min(floor, passThreshold),
-      target: target && Math.max(target, passThreshold),
-    },
+    ...gradingOf(systemOf(profile)).rules,
+    ...diplomaOf(profile)?.rules,
   };
 }
 
-export function takeDiploma(
-  diploma: Diploma,
-  newId: () => string,
-): ProfileEdit {
-  const items = (list: Diploma["papers"]) =>
-    list.map(([name, weight]) =>
-      blankItem(newId(), name, weight, diploma.scale),
-    );
-  return (profile) =>
-    canTakeDiploma(profile)
-      ? {
-          ...setGrading(gradingUnder(diploma, profile))(profile),
-          continuous: items(diploma.continuous),
-          papers: items(diploma.papers),
-        }
-      : profile;
+/** Only those of her own system, while the exam has no paper. */
+export function diplomasFor(profile: Profile): Diploma[] {
+  const isOpen = profile.type === "secondary" && profile.papers.length === 0;
+  return DIPLOMAS.filter(
+    ({ system }) => isOpen && system === systemInUse(profile)?.id,
+  );
 }
 
-/** Empties both lists, and drops the rules that only a diploma sets. */
-export const emptyExam: ProfileEdit = (profile) => ({
-  ...changeRules({ sharesByCoefficient: false, finalFloor: null })(profile),
-  continuous: [],
-  papers: [],
-});
+/** Her rules, with those that her diploma set given back to her system. */
+function withoutDiploma(profile: Profile): RuleSet {
+  const { scale, rules } = gradingOf(systemOf(profile));
+  const own = {
+    ...rules,
+    passThreshold: rescale(rules.passThreshold, scale, profile.scale),
+  };
+  const keys = Object.keys(
+    diplomaOf(profile)?.rules ?? {},
+  ) as (keyof RuleSet)[];
+  const restored = {
+    ...profile.rules,
+    ...Object.fromEntries(keys.map((key) => [key, own[key]])),
+  };
+  // The two exclude each other, and she chose this one.
+  return restored.resitUpTo === null
+    ? restored
+    : { ...restored, allowedFails: null };
+}
+
+export function takeDiploma(diploma: Diploma, newId: () => string): Plan {
+  return (profile) => {
+    if (!diplomasFor(profile).includes(diploma)) return checked(profile);
+    const items = (list: Diploma["papers"]) =>
+      list.map(([name, weight]) =>
+        blankItem(newId(), name, weight, profile.scale),
+      );
+    return checked({
+      ...profile,
+      diploma: diploma.id,
+      rules: {
+        ...withoutDiploma(profile),
+        ...diploma.rules,
+        examModeEnabled: true,
+      },
+      continuous: items(diploma.continuous),
+      papers: items(diploma.papers),
+    });
+  };
+}
+
+/** The rules that she set herself, and that `after` no longer has. */
+export function ownRulesReplaced(
+  before: Profile,
+  after: Profile,
+): (keyof RuleSet)[] {
+  const hers = changedRules(presetRules(before), before.rules);
+  return changedRules(before.rules, after.rules).filter((rule) =>
+    hers.includes(rule),
+  );
+}
+
+export const emptyExam: Plan = (profile) =>
+  checked({
+    ...profile,
+    diploma: undefined,
+    rules: withoutDiploma(profile),
+    continuous: [],
+    papers: [],
+  });

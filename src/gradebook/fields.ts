@@ -1,4 +1,7 @@
 import {
+  MAX_COUNT,
+  MAX_CREDITS_TO_MOVE_UP,
+  MAX_FAILED_SUBJECTS,
   MAX_NAME_LENGTH,
   MAX_SCALE,
   MAX_SCORE,
@@ -6,8 +9,11 @@ import {
   MIN_SCALE,
 } from "@/constants/limits";
 import { isWorse, type Scale } from "@/engine";
+import type { RuleSet } from "@/types/gradebook";
+import type { Entry } from "./sittings";
 import {
   asThousands,
+  asWritten,
   readNumber,
   type Checked,
   type NumberProblem,
@@ -22,17 +28,30 @@ type LimitCode =
   | "outsideScale"
   | "worstGrade"
   | "underFloor"
+  | "underResit"
   | "underThreshold"
   | "overThreshold";
 
 export type Problem =
   | NumberProblem
-  | { code: "nameRequired" | "numberRequired" | "zero" }
+  | {
+      code:
+        | "nameRequired"
+        | "numberRequired"
+        | "zero"
+        | "zeroWeight"
+        | "notWhole"
+        | "notBoth"
+        | "overallWithCopy"
+        | "gradeWithoutCopy";
+    }
+  | { code: "notation"; example: number; limit: number }
+  | { code: "ruleMisfit"; rule: keyof RuleSet }
   | { code: LimitCode; limit: number }
   | { code: "thousands"; small: number; large: number }
   | { code: "overUnitThreshold"; name: string; limit: number }
   | { code: "unitThresholdLost"; name: string }
-  | { code: "misfit"; names: string[]; grade: number; limit: number }
+  | { code: "misfit"; entry: Entry; grade: number; limit: number }
   | { code: "percentSum"; total: number };
 
 export type Field<Value> = Checked<Value, Problem>;
@@ -53,8 +72,8 @@ export function atMost(limit: number, code: LimitCode = "tooHigh"): Check {
   return (value) => (value > limit ? { code, limit } : null);
 }
 
-export function atLeast(limit: number): Check {
-  return (value) => (value < limit ? { code: "tooLow", limit } : null);
+export function atLeast(limit: number, code: LimitCode = "tooLow"): Check {
+  return (value) => (value < limit ? { code, limit } : null);
 }
 
 export function noWorseThan(
@@ -87,9 +106,17 @@ export function isPassThreshold(scale: Scale): Check {
   return (value) => isGrade(scale)(value) ?? notWorst(value);
 }
 
+const counts: Check = (value) => (value > 0 ? null : { code: "zeroWeight" });
+const isWhole: Check = (value) =>
+  value % 1 === 0 ? null : { code: "notWhole" };
+
 /** The ranges that hold for typed and for stored numbers alike. */
 export const RANGE = {
-  weight: [aboveZero, atMost(MAX_WEIGHT)],
+  weight: [counts, atMost(MAX_WEIGHT)],
+  credits: [aboveZero, atMost(MAX_WEIGHT)],
+  creditsToMoveUp: [aboveZero, atMost(MAX_CREDITS_TO_MOVE_UP)],
+  failedSubjects: [isWhole, atLeast(1), atMost(MAX_FAILED_SUBJECTS)],
+  periods: [isWhole, atLeast(1), atMost(MAX_COUNT.period)],
   maxScore: [aboveZero, atMost(MAX_SCORE)],
   scale: [atLeast(MIN_SCALE), atMost(MAX_SCALE)],
   percent: [atMost(100)],
@@ -118,16 +145,51 @@ export function optionalNumber(
   return problem ? invalid(problem) : read;
 }
 
+export function required(read: Field<number | null>): Field<number> {
+  if (!read.ok) return read;
+  return read.value === null
+    ? invalid({ code: "numberRequired" })
+    : valid(read.value);
+}
+
 export function requiredNumber(
   text: string,
   checks: Check[],
   isSize = false,
 ): Field<number> {
-  const read = optionalNumber(text, checks, isSize);
-  if (!read.ok) return read;
-  return read.value === null
-    ? invalid({ code: "numberRequired" })
-    : valid(read.value);
+  return required(optionalNumber(text, checks, isSize));
+}
+
+/** For a value that is left out, and not null, when it is unset. */
+export function orUnset(read: Field<number | null>): Field<number | undefined> {
+  return read.ok ? valid(read.value ?? undefined) : read;
+}
+
+/** What a plus or a minus is commonly worth. It is only ever shown as an example. */
+const LEANING = { lowerIsBetter: -0.3, higherIsBetter: 0.25 };
+
+/** A grade. One that is written as at school, such as 14/20 or 2+, gets an example of what to type. */
+export function optionalGrade(
+  text: string,
+  scale: Scale,
+  maxScore?: number,
+  checks: Check[] = [],
+): Field<number | null> {
+  const fits = isGrade(scale, maxScore);
+  const written = asWritten(text);
+  if (!written) return optionalNumber(text, [fits, ...checks]);
+  const { lowerIsBetter } = scale;
+  const { value, outOf, leaning } = written;
+  const limit = maxScore ?? scale.max;
+  const lean =
+    leaning * LEANING[lowerIsBetter ? "lowerIsBetter" : "higherIsBetter"];
+  const meant =
+    outOf && !lowerIsBetter ? (value * limit) / outOf : value + lean;
+  const example = Math.min(
+    Math.max(Number(meant.toFixed(2)), lowerIsBetter ? 1 : 0),
+    limit,
+  );
+  return invalid({ code: "notation", example, limit });
 }
 
 // Spaces, controls, the blank Braille cell and Unicode's default ignorables.

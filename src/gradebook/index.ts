@@ -1,13 +1,8 @@
 export * from "./branch-form";
-export {
-  canConvert,
-  hasGrades,
-  isSameScale,
-  mistakenMaximum,
-  setGrading,
-  unitThresholds,
-} from "./change-of-scale";
+export * from "./change-of-scale";
+export * from "./copies";
 export * from "./diplomas";
+export * from "./end-of-term";
 export {
   RANGE,
   aboveZero,
@@ -16,29 +11,46 @@ export {
   isPassThreshold,
   readForm,
   readName,
+  valid,
   type Check,
   type Form,
   type Problem,
 } from "./fields";
+export * from "./item-edits";
 export * from "./item-form";
+export * from "./level-changes";
 export * from "./names";
-export * from "./new-branch";
 export * from "./percent-weights";
-export * from "./profile-edits";
+export * from "./plan";
+export {
+  changeRules,
+  emptyBranch,
+  inOrder,
+  moveBranch,
+  putBranch,
+  removeBranch,
+  rename,
+  setWeightMode,
+  type ProfileEdit,
+} from "./profile-edits";
 export * from "./refusal";
-export * from "./rules-draft";
 export * from "./rules-form";
+export * from "./sitting-edits";
+export * from "./sitting-form";
+export * from "./sittings";
 export * from "./snapshot-edits";
 export * from "./systems";
+export * from "./to-grade";
 export {
   branchLevel,
   childKind,
   countContents,
-  countImagined,
   descendants,
   hasImagined,
+  isBare,
   itemsIn,
   levelOf,
+  nodesAlong,
 } from "./tree";
 export * from "./trial";
 export { readNumber, unambiguous } from "./typed-number";

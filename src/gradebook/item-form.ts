@@ -1,50 +1,67 @@
 import type { Scale } from "@/engine";
-import type { Assessment } from "@/types/gradebook";
+import type { Assessment, Score } from "@/types/gradebook";
 import {
   RANGE,
-  isGrade,
-  optionalNumber,
+  atLeast,
+  optionalGrade,
+  orUnset,
   readForm,
   readName,
   requiredNumber,
   valid,
   type Form,
 } from "./fields";
+import { BLANK } from "./sittings";
 import { readNumber } from "./typed-number";
 
+export type ScoreDraft = Record<keyof Score, string>;
+
 /** An assessment as it is typed. An exam item leaves `minimum` and `date` empty. */
-export interface ItemDraft {
-  realGrade: string;
-  imaginedGrade: string;
+export interface ItemDraft extends ScoreDraft {
   name: string;
   weight: string;
-  maxScore: string;
   minimum: string;
   date: string | null;
+  excluded: boolean;
 }
 
-export type ItemFields = Omit<Assessment, "id">;
+export type ItemFields = Omit<Assessment, "id" | "resit">;
 
-export function readMaxScore(text: string) {
-  return requiredNumber(text, RANGE.maxScore, true);
+function readGrade(text: string, maxScoreText: string, scale: Scale) {
+  const maxScore = requiredNumber(maxScoreText, RANGE.maxScore, true);
+  return maxScore.ok
+    ? optionalGrade(text, scale, maxScore.value)
+    : readNumber(text);
+}
+
+/** Each field by itself, so that the slider works while another has a problem. */
+export function scoreFields(draft: ScoreDraft, scale: Scale) {
+  return {
+    realGrade: readGrade(draft.realGrade, draft.maxScore, scale),
+    imaginedGrade: readGrade(draft.imaginedGrade, draft.maxScore, scale),
+    maxScore: requiredNumber(draft.maxScore, RANGE.maxScore, true),
+  };
 }
 
 export function readItemDraft(
   draft: ItemDraft,
   scale: Scale,
+  resit = BLANK,
 ): Form<ItemFields> {
-  const maxScore = readMaxScore(draft.maxScore);
-  const grade = (text: string) =>
-    maxScore.ok
-      ? optionalNumber(text, [isGrade(scale, maxScore.value)])
-      : readNumber(text);
-  return readForm({
-    realGrade: grade(draft.realGrade),
-    imaginedGrade: grade(draft.imaginedGrade),
+  const { realGrade, imaginedGrade } = scoreFields(draft, scale);
+  const held = Math.max(resit.realGrade ?? 0, resit.imaginedGrade ?? 0);
+  return readForm<ItemFields>({
+    realGrade,
+    imaginedGrade,
     name: readName(draft.name),
     weight: requiredNumber(draft.weight, RANGE.weight),
-    maxScore,
-    minimum: grade(draft.minimum),
+    maxScore: requiredNumber(
+      draft.maxScore,
+      [...RANGE.maxScore, atLeast(held, "underResit")],
+      true,
+    ),
+    minimum: orUnset(readGrade(draft.minimum, draft.maxScore, scale)),
     date: valid(draft.date),
+    excluded: valid(draft.excluded || undefined),
   });
 }

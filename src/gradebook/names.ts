@@ -17,8 +17,9 @@ function firstFree(
 export function suggestedName(
   siblings: Named,
   numbered: (position: number) => string,
+  from = siblings.length + 1,
 ): string {
-  return firstFree(siblings, siblings.length + 1, numbered);
+  return firstFree(siblings, from, numbered);
 }
 
 /** `name` itself, or "name (2)" if it is in use. */

@@ -1,9 +1,5 @@
-import { missingPercent } from "@/engine";
 import type {
-  Assessment,
   Branch,
-  ExamList,
-  GradedItem,
   NodePath,
   Profile,
   RuleSet,
@@ -11,26 +7,24 @@ import type {
   Unit,
   WeightMode,
 } from "@/types/gradebook";
-import { proportionsAsPercent } from "./percent-weights";
 import { Refusal, isFull, type Countable } from "./refusal";
-import {
-  changeAt,
-  changeItems,
-  mapShared,
-  patched,
-  withChildren,
-} from "./tree";
+import { changeAt, mapShared, patched, withChildren } from "./tree";
 
 export type ProfileEdit = (profile: Profile) => Profile;
 
-export type BranchFields = Pick<Branch, "name" | "weight"> &
-  Partial<Pick<Unit, "coefficient" | "passThreshold">>;
+export type BranchFields = Pick<Branch, "name" | "weight" | "excluded"> &
+  Partial<Pick<Unit, "coefficient" | "passThreshold" | "validated">> &
+  Pick<Subject, "credits">;
+
+export function inOrder(...edits: ProfileEdit[]): ProfileEdit {
+  return (profile) => edits.reduce((edited, edit) => edit(edited), profile);
+}
 
 /**
  * Adds an item, or changes the one with its id, so that saving twice adds one.
  * An editor passes only what was typed as `changes`, so it undoes no other write.
  */
-function put<Item extends { id: string }>(
+export function put<Item extends { id: string }>(
   items: Item[],
   added: Item,
   kind: Countable,
@@ -45,7 +39,10 @@ function put<Item extends { id: string }>(
   return [...items, added];
 }
 
-function without<Item extends { id: string }>(items: Item[], id: string) {
+export function without<Item extends { id: string }>(
+  items: Item[],
+  id: string,
+) {
   const kept = items.filter((item) => item.id !== id);
   return kept.length === items.length ? items : kept;
 }
@@ -55,34 +52,42 @@ function editChildren(
   change: (children: Branch[]) => Branch[],
 ): ProfileEdit {
   return (profile) =>
-    changeAt(profile, path, (node) =>
-      node.kind === "subject"
-        ? node
-        : withChildren(node, change(node.children)),
-    );
+    changeAt(profile, path, (node) => {
+      if (node.kind === "subject") return node;
+      const group = withChildren(node, change(node.children));
+      // A first subject takes the place of the unit's own grades.
+      return group.kind === "unit" && group.children.length > 0
+        ? patched(group, { overall: undefined, resit: undefined })
+        : group;
+    });
 }
 
-function editSubject(
+export function editSubject(
   path: NodePath,
   change: (subject: Subject, profile: Profile) => Partial<Subject>,
 ): ProfileEdit {
   return (profile) =>
-    changeAt(profile, path, (node) =>
-      node.kind === "subject" ? patched(node, change(node, profile)) : node,
-    );
+    changeAt(profile, path, (node) => {
+      if (node.kind !== "subject") return node;
+      const subject = patched(node, change(node, profile));
+      // A first assessment takes the place of the overall grade.
+      return subject.assessments.length > 0
+        ? patched(subject, { overall: undefined })
+        : subject;
+    });
 }
 
-export function blankItem(
+export function emptyBranch(
+  kind: Branch["kind"],
   id: string,
-  name: string,
-  weight: number,
-  maxScore: number,
-): GradedItem {
-  return { id, name, weight, maxScore, realGrade: null, imaginedGrade: null };
-}
-
-export function asAssessment(item: GradedItem): Assessment {
-  return { date: null, minimum: null, ...item };
+  fields: BranchFields,
+): Branch {
+  if (kind === "subject") {
+    return { kind, id, ...fields, weightMode: "coef", assessments: [] };
+  }
+  return kind === "unit"
+    ? { kind, id, passThreshold: null, ...fields, children: [] }
+    : { kind, id, ...fields, children: [] };
 }
 
 export function putBranch(
@@ -122,68 +127,6 @@ export function setWeightMode(
   return editSubject(subject, () => ({ weightMode }));
 }
 
-export function putAssessment(
-  subject: NodePath,
-  assessment: Assessment,
-  changes: Partial<Assessment> = assessment,
-): ProfileEdit {
-  return editSubject(subject, ({ assessments }) => ({
-    assessments: put(assessments, assessment, "assessment", changes),
-  }));
-}
-
-/** Adds what is missing from 100 % as an assessment still to come. With nothing missing, adds none. */
-export function addMissingPercent(
-  path: NodePath,
-  id: string,
-  name: string,
-): ProfileEdit {
-  return editSubject(path, (subject, { scale }) => {
-    const weight = missingPercent(subject);
-    if (weight === 0) return {};
-    const toCome = asAssessment(blankItem(id, name, weight, scale));
-    return { assessments: put(subject.assessments, toCome, "assessment", {}) };
-  });
-}
-
-export function weighInProportion(path: NodePath): ProfileEdit {
-  return editSubject(path, ({ assessments }) => {
-    const weights = proportionsAsPercent(assessments);
-    if (!weights) return {};
-    return {
-      assessments: assessments.map((assessment, index) =>
-        patched(assessment, { weight: weights[index] }),
-      ),
-    };
-  });
-}
-
-export function removeAssessment(subject: NodePath, id: string): ProfileEdit {
-  return editSubject(subject, ({ assessments }) => ({
-    assessments: without(assessments, id),
-  }));
-}
-
-export const EXAM_ITEM_KIND = {
-  papers: "paper",
-  continuous: "continuous",
-} as const satisfies Record<ExamList, Countable>;
-
-export function putExamItem(
-  list: ExamList,
-  item: GradedItem,
-  changes: Partial<GradedItem> = item,
-): ProfileEdit {
-  return (profile) =>
-    patched(profile, {
-      [list]: put(profile[list], item, EXAM_ITEM_KIND[list], changes),
-    });
-}
-
-export function removeExamItem(list: ExamList, id: string): ProfileEdit {
-  return (profile) => patched(profile, { [list]: without(profile[list], id) });
-}
-
 /** For rules that leave the scale as it is. */
 export function changeRules(changes: Partial<RuleSet>): ProfileEdit {
   return (profile) =>
@@ -192,14 +135,4 @@ export function changeRules(changes: Partial<RuleSet>): ProfileEdit {
 
 export function rename(name: string): ProfileEdit {
   return (profile) => patched(profile, { name });
-}
-
-/** Clears the imagined grade of one item, or with no id, of them all. */
-export function clearImagined(id?: string): ProfileEdit {
-  return (profile) =>
-    changeItems(profile, (item) =>
-      item.imaginedGrade !== null && (id === undefined || item.id === id)
-        ? { ...item, imaginedGrade: null }
-        : item,
-    );
 }

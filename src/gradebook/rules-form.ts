@@ -1,45 +1,53 @@
-import {
-  hasOwnList,
-  isWorse,
-  scaleOf,
-  totalWeight,
-  type Scale,
-} from "@/engine";
-import type { Profile, RuleSet, Thresholds } from "@/types/gradebook";
-import {
-  followScale,
-  hasGrades,
-  misfit,
-  setGrading,
-  unitThresholds,
-} from "./change-of-scale";
+// The rules as they are typed. They are on the profile's scale, which is changed in a step of its own.
+import { hasOwnList, isWorse, scaleOf, totalWeight } from "@/engine";
+import type { Profile, RuleSet } from "@/types/gradebook";
+import { readOwnThreshold } from "./branch-form";
 import {
   RANGE,
-  invalid,
-  isGrade,
   isPassThreshold,
   noWorseThan,
+  optionalGrade,
   optionalNumber,
   readForm,
+  required,
   requiredNumber,
   valid,
   type Check,
+  type Field,
   type Form,
+  type Problem,
 } from "./fields";
-import type { ProfileEdit } from "./profile-edits";
-import {
-  draftScale,
-  readScale,
-  thresholdText,
-  type RulesDraft,
-} from "./rules-draft";
+import { changeRules } from "./profile-edits";
+import { descendants } from "./tree";
 
-export type RulesFields = RuleSet & { scale: number; keepsNumbers: boolean };
+export type RulesDraft = {
+  [Key in keyof RuleSet]: number extends RuleSet[Key] ? string : RuleSet[Key];
+};
+
+export function rulesDraftOf(
+  { rules }: Profile,
+  spell = (value: number | null) => String(value ?? ""),
+): RulesDraft {
+  return Object.fromEntries(
+    Object.entries(rules).map(([key, value]: [string, unknown]) => [
+      key,
+      value === null || typeof value === "number" ? spell(value) : value,
+    ]),
+  ) as RulesDraft;
+}
 
 /** The two percentages are out of sight unless they count. */
 export function showsShares(draft: RulesDraft, profile: Profile): boolean {
   return (
     draft.examModeEnabled && !(draft.sharesByCoefficient && hasOwnList(profile))
+  );
+}
+
+export function ownThresholds(profile: Profile) {
+  return descendants(profile).flatMap((node) =>
+    node.kind === "unit" && node.passThreshold !== null
+      ? { id: node.id, name: node.name, limit: node.passThreshold }
+      : [],
   );
 }
 
@@ -50,90 +58,75 @@ function readShares(draft: RulesDraft) {
     const total = totalWeight([{ weight: ccWeightPct.value }, { weight }]);
     return total === 100 ? null : { code: "percentSum", total };
   };
-  return {
-    ccWeightPct,
-    finalWeightPct: requiredNumber(draft.finalWeightPct, [
-      ...RANGE.percent,
-      addsUp,
-    ]),
-  };
+  const finalWeightPct = requiredNumber(draft.finalWeightPct, [
+    ...RANGE.percent,
+    addsUp,
+  ]);
+  return { ccWeightPct, finalWeightPct };
+}
+
+export function readTarget(
+  text: string,
+  profile: Profile,
+  pass: number | null,
+) {
+  const scale = scaleOf(profile);
+  return optionalGrade(text, scale, undefined, [
+    noWorseThan(scale, pass, "underThreshold"),
+  ]);
 }
 
 export function readRulesDraft(
   draft: RulesDraft,
   profile: Profile,
-): Form<RulesFields> {
-  const { rules } = profile;
-  const scale = draftScale(draft);
-  const text = (key: keyof Thresholds) => thresholdText(draft[key], scale);
-  const units = unitThresholds(profile, scale);
-  const lost = units.find(
-    ({ after }) => after !== null && isPassThreshold(scale)(after) !== null,
+): Form<RuleSet> {
+  const scale = scaleOf(profile);
+  const grade = (text: string, ...checks: Check[]) =>
+    optionalGrade(text, scale, undefined, checks);
+  const passThreshold = required(
+    grade(draft.passThreshold, isPassThreshold(scale)),
   );
-  const unfit = misfit(profile, scale, draft.keepsNumbers);
-  const passThreshold = requiredNumber(text("passThreshold"), [
-    isPassThreshold(scale),
-  ]);
   const pass = passThreshold.ok ? passThreshold.value : null;
   const withinThresholds: Check = (floor) => {
     if (pass !== null && isWorse(scale, pass, floor)) {
       return { code: "overThreshold", limit: pass };
     }
-    for (const { name, after: limit } of units) {
-      if (limit === null || !isWorse(scale, limit, floor)) continue;
-      return { code: "overUnitThreshold", name, limit };
-    }
-    return null;
+    const unit = ownThresholds(profile).find(({ limit }) =>
+      isWorse(scale, limit, floor),
+    );
+    return unit
+      ? { code: "overUnitThreshold", name: unit.name, limit: unit.limit }
+      : null;
   };
+  const isAlone: Check = () =>
+    draft.allowedFails.trim() === "" ? null : { code: "notBoth" };
+  const switches = Object.entries(draft).map(([key, value]) => [
+    key,
+    valid(value),
+  ]);
 
-  // A field that is out of sight keeps its saved value, and never blocks a save.
-  return readForm({
-    scale: lost
-      ? invalid({ code: "unitThresholdLost", name: lost.name })
-      : readScale(draft),
-    keepsNumbers: valid(draft.keepsNumbers),
-    // With no grades, the choice of what becomes of them is not offered.
-    ...(unfit && {
-      [hasGrades(profile) ? "keepsNumbers" : "scale"]: invalid(unfit),
+  return readForm<RuleSet>({
+    ...(Object.fromEntries(switches) as {
+      [Key in keyof RuleSet]: Field<RuleSet[Key]>;
     }),
     passThreshold,
-    floorGrade: optionalNumber(text("floorGrade"), [
-      isGrade(scale),
-      withinThresholds,
+    floorGrade: grade(draft.floorGrade, withinThresholds),
+    target: readTarget(draft.target, profile, pass),
+    finalFloor: grade(draft.finalFloor),
+    resitFrom: grade(draft.resitFrom),
+    usualPeriods: requiredNumber(draft.usualPeriods, RANGE.periods),
+    allowedFails: optionalNumber(draft.allowedFails, RANGE.failedSubjects),
+    resitUpTo: optionalNumber(draft.resitUpTo, [
+      ...RANGE.failedSubjects,
+      isAlone,
     ]),
-    target: optionalNumber(text("target"), isTarget(scale, pass)),
-    finalFloor: draft.examModeEnabled
-      ? optionalNumber(text("finalFloor"), [isGrade(scale)])
-      : valid(hiddenFinalFloor(profile, scale)),
-    ...(showsShares(draft, profile)
-      ? readShares(draft)
-      : {
-          ccWeightPct: valid(rules.ccWeightPct),
-          finalWeightPct: valid(rules.finalWeightPct),
-        }),
-    lowerIsBetter: valid(draft.lowerIsBetter),
-    bands: valid(draft.bands),
-    usualPeriods: valid(draft.usualPeriods),
-    compensateInUnit: valid(draft.compensateInUnit),
-    compensateUnits: valid(draft.compensateUnits),
-    compensatePeriods: valid(draft.compensatePeriods),
-    weighByUnits: valid(draft.weighByUnits),
-    examModeEnabled: valid(draft.examModeEnabled),
-    sharesByCoefficient: valid(draft.sharesByCoefficient),
+    creditsToMoveUp: optionalNumber(
+      draft.creditsToMoveUp,
+      RANGE.creditsToMoveUp,
+    ),
+    // Out of sight they keep their saved values, and never block a save.
+    ...readShares(showsShares(draft, profile) ? draft : rulesDraftOf(profile)),
   });
-}
-
-function hiddenFinalFloor(profile: Profile, scale: Scale): number | null {
-  const floor = followScale(profile.rules.finalFloor, scaleOf(profile), scale);
-  return floor !== null && isGrade(scale)(floor) === null ? floor : null;
-}
-
-export function setRules({
-  scale,
-  keepsNumbers,
-  ...rules
-}: RulesFields): ProfileEdit {
-  return setGrading({ scale, rules }, keepsNumbers);
 }
 
 /** The profile under a draft: itself if nothing differs, and null if the draft has a problem. */
@@ -142,21 +135,16 @@ export function underDraft(
   draft: RulesDraft,
 ): Profile | null {
   const form = readRulesDraft(draft, profile);
-  return form.ok ? setRules(form.value)(profile) : null;
+  return form.ok ? changeRules(form.value)(profile) : null;
 }
 
-export function readTarget(
-  draft: { target: string },
-  profile: Profile,
-): Form<Pick<RuleSet, "target">> {
-  return readForm({
-    target: optionalNumber(
-      draft.target,
-      isTarget(scaleOf(profile), profile.rules.passThreshold),
-    ),
-  });
-}
-
-function isTarget(scale: Scale, pass: number | null): Check[] {
-  return [isGrade(scale), noWorseThan(scale, pass, "underThreshold")];
+/** The first of a profile's rules that its form would refuse. */
+export function ruleMisfit(profile: Profile): Problem | null {
+  const form = readRulesDraft(rulesDraftOf(profile), profile);
+  if (!form.ok)
+    return { code: "ruleMisfit", rule: form.problems[0]![0] as keyof RuleSet };
+  const unit = ownThresholds(profile).find(
+    ({ limit }) => !readOwnThreshold(String(limit), scaleOf(profile), null).ok,
+  );
+  return unit ? { code: "unitThresholdLost", name: unit.name } : null;
 }

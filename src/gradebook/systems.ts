@@ -1,12 +1,11 @@
 import { DEFAULT_RULES } from "@/constants/defaults";
 import { SYSTEMS, type System } from "@/constants/systems";
-import type { Scale } from "@/engine";
-import type { BandSet, Grading, ProfileType } from "@/types/gradebook";
+import type { Grading, Profile, ProfileType } from "@/types/gradebook";
 import type { Language } from "@/types/snapshot";
 
 /** The language's own come first. */
 export function systemsFor(type: ProfileType, language: Language): System[] {
-  const isOwn = ({ home }: System) => home?.language === language;
+  const isOwn = ({ home }: System) => home?.languages.includes(language);
   const all = SYSTEMS[type];
   return [...all.filter(isOwn), ...all.filter((system) => !isOwn(system))];
 }
@@ -19,7 +18,8 @@ export function preselectedSystem(
 ): System {
   return (
     SYSTEMS[type].find(
-      ({ home }) => home?.language === language && home.region === region,
+      ({ home }) =>
+        home?.region === region && home.languages.includes(language),
     ) ?? SYSTEMS[type][0]
   );
 }
@@ -32,20 +32,17 @@ export function systemAs(chosen: System, type: ProfileType): System {
     : (all.find(({ home }) => home === chosen.home) ?? all[0]);
 }
 
-/** A profile stores no system. It is in the one whose scale and bands it has, if any. */
-export function systemOf(
-  type: ProfileType,
-  { max, lowerIsBetter }: Scale,
-  bands: BandSet,
-): System | undefined {
-  return SYSTEMS[type].find(
-    ({ scale, rules }) =>
-      scale === max &&
-      rules.lowerIsBetter === lowerIsBetter &&
-      rules.bands === bands,
-  );
+/** The one that she chose. Its scale is hers unless she has typed another. */
+export function systemOf({ type, system }: Profile): System {
+  return SYSTEMS[type].find(({ id }) => id === system) ?? SYSTEMS[type][0];
 }
 
-export function gradingOf({ scale, rules }: System): Grading {
-  return { scale, rules: { ...DEFAULT_RULES, ...rules } };
+/** None while she is on a scale of her own. */
+export function systemInUse(profile: Profile): System | undefined {
+  const system = systemOf(profile);
+  return system.scale === profile.scale ? system : undefined;
+}
+
+export function gradingOf({ id, scale, rules }: System): Grading {
+  return { system: id, scale, rules: { ...DEFAULT_RULES, ...rules } };
 }

@@ -8,6 +8,8 @@ import type {
   NodePath,
   Profile,
   ProfileType,
+  Score,
+  Sitting,
   Subject,
 } from "@/types/gradebook";
 
@@ -66,16 +68,44 @@ export function countContents(node: GradeNode) {
   };
 }
 
-const isImagined = ({ imaginedGrade }: GradedItem) => imaginedGrade !== null;
-
-export function countImagined(profile: Profile): number {
-  return itemsIn(profile).filter(isImagined).length;
+/** The nodes from a period down to the one at `path`, as far as they exist. */
+export function nodesAlong(profile: Profile, path: NodePath): Branch[] {
+  const along: Branch[] = [];
+  for (const id of path) {
+    const parent: GradeNode = along[along.length - 1] ?? profile;
+    const children: Branch[] = parent.kind === "subject" ? [] : parent.children;
+    const next = children.find((child) => child.id === id);
+    if (!next) break;
+    along.push(next);
+  }
+  return along;
 }
 
+/** A subject with no assessment, or a unit with no subject. It can have an overall grade. */
+export function isBare(node: GradeNode): boolean {
+  if (node.kind === "subject") return node.assessments.length === 0;
+  return node.kind === "unit" && node.children.length === 0;
+}
+
+const isImagined = (sitting?: Sitting & { resit?: Sitting }): boolean =>
+  sitting !== undefined &&
+  (sitting.imaginedGrade !== null || isImagined(sitting.resit));
+
 export function hasImagined(node: GradeNode): boolean {
-  if (node.kind === "subject") return node.assessments.some(isImagined);
-  const own = node.kind === "year" ? [...node.papers, ...node.continuous] : [];
-  return own.some(isImagined) || node.children.some(hasImagined);
+  if (node.kind === "period") return node.children.some(hasImagined);
+  if (node.kind === "year") {
+    return (
+      [...node.papers, ...node.continuous].some(isImagined) ||
+      node.children.some(hasImagined)
+    );
+  }
+  return (
+    isImagined(node.overall) ||
+    isImagined(node.resit) ||
+    (node.kind === "unit"
+      ? node.children.some(hasImagined)
+      : node.assessments.some(isImagined))
+  );
 }
 
 /** Maps a list, and gives the same list back if no item changed. */
@@ -151,4 +181,19 @@ export function changeItems<Node extends GradeNode>(
       continuous: mapShared(each.continuous, change),
     });
   });
+}
+
+/** Changes all that has a maximum of its own: items, overall grades, and the resits of a whole subject or unit. */
+export function changeScores<Node extends GradeNode>(
+  node: Node,
+  change: <Kind extends Score>(score: Kind) => Kind,
+): Node {
+  return changeAll(changeItems(node, change), (each) =>
+    each.kind === "subject" || each.kind === "unit"
+      ? patched(each, {
+          overall: each.overall && change(each.overall),
+          resit: each.resit && change(each.resit),
+        })
+      : each,
+  );
 }

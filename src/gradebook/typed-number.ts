@@ -44,6 +44,24 @@ export function readNumber(
   return problem ? { ok: false, problem } : { ok: true, value: Number(text) };
 }
 
+const FRACTIONS: Record<string, number> = { "½": 0.5, "¼": 0.25, "¾": 0.75 };
+
+/** The parts of a grade as schools write it: 14/20, 6½, 2+ or 2-. Null for any other text. */
+export function asWritten(typed: string) {
+  const [, digits, outOf, sign] =
+    /^(\d+(?:\.\d+)?)\s*(?:[/\uff0f]\s*(\d+(?:\.\d+)?)|([-+\u2212½¼¾]))$/.exec(
+      inWesternDigits(typed),
+    ) ?? [];
+  if (digits === undefined) return null;
+  const part = FRACTIONS[sign ?? ""];
+  return {
+    value: Number(digits) + (part ?? 0),
+    outOf: outOf === undefined ? null : Number(outOf),
+    /** 1 for a little better, and -1 for a little worse. */
+    leaning: sign === undefined || part ? 0 : sign === "+" ? 1 : -1,
+  };
+}
+
 /** What "1,000" is if its separator groups thousands. Null where it cannot. */
 export function asThousands(typed: string): number | null {
   const text = inWesternDigits(typed);

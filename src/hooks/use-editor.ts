@@ -15,45 +15,60 @@ export interface EditorSession<Item> {
   addAnother?: () => void;
 }
 
-interface Target<Item> {
+export interface Target<Item> {
   id: string;
   opened?: Item;
   previousId?: string;
 }
 
-/** Which item of a list is open in its sheet. */
-export function useEditor<Item extends { id: string }>(
+/** Null, with a toast, if the list is full. */
+export function newTarget(
+  items: readonly unknown[],
+  kind: Countable,
+): { id: string } | null {
+  if (isFull(items, kind)) {
+    showNotice({ kind: "refused", reason: kind });
+    return null;
+  }
+  // A row that waits for Undo is still stored, and would count towards the limit.
+  void writePendingDeletions();
+  return { id: newId() };
+}
+
+export function sessionOf<Item extends { id: string }>(
   items: readonly Item[],
   kind: Countable,
-) {
-  const [target, setTarget] = useState<Target<Item> | null>(null);
-  const close = () => setTarget(null);
+  target: Target<Item>,
+  setTarget: (next: Target<Item> | null) => void,
+): EditorSession<Item> {
   const find = (id?: string) => items.find((item) => item.id === id);
-
-  function add(): void {
-    if (isFull(items, kind))
-      return showNotice({ kind: "refused", reason: kind });
-    // A row that waits for Undo is still stored, and would count towards the limit.
-    void writePendingDeletions();
-    setTarget({ id: newId() });
-  }
-
-  const others = items.filter(({ id }) => id !== target?.id);
-  const session: EditorSession<Item> | null = target && {
+  const others = items.filter(({ id }) => id !== target.id);
+  return {
     id: target.id,
     // As it is now, since a write may land after the sheet has opened.
     item: target.opened && (find(target.id) ?? target.opened),
     justAdded: find(target.previousId),
-    close,
+    close: () => setTarget(null),
     addAnother:
       target.opened || isFull([...others, target], kind)
         ? undefined
         : () => setTarget({ id: newId(), previousId: target.id }),
   };
+}
 
+/** Which period, unit or subject of a list is open in its sheet. */
+export function useEditor<Item extends { id: string }>(
+  items: readonly Item[],
+  kind: Countable,
+) {
+  const [target, setTarget] = useState<Target<Item> | null>(null);
   return {
-    session,
-    add,
-    edit: (item: Item) => setTarget({ id: item.id, opened: item }),
+    session: target && sessionOf(items, kind, target, setTarget),
+    add: () => setTarget(newTarget(items, kind)),
+    edit(item: Item): void {
+      // An overall grade can be saved only once the last assessment is gone for good.
+      void writePendingDeletions();
+      setTarget({ id: item.id, opened: item });
+    },
   };
 }

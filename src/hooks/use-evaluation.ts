@@ -1,6 +1,7 @@
 import { createContext, use } from "react";
 import { evaluate, type Evaluation } from "@/engine";
-
+import { activeProfile } from "@/gradebook";
+import { useSnapshotStore } from "@/stores/snapshot-store";
 import type { Profile } from "@/types/gradebook";
 import { useProfile } from "./use-profile";
 
@@ -27,4 +28,11 @@ export function useEvaluation(): Evaluation {
 export function useRealEvaluation(isSimulated: boolean): Evaluation | null {
   const profile = useProfile();
   return isSimulated ? evaluateShared(profile, false) : null;
+}
+
+/** As it is saved at this moment, for an event that cannot wait for the next render. */
+export function savedEvaluation(): Evaluation | undefined {
+  const { saved } = useSnapshotStore.getState();
+  const profile = activeProfile(saved);
+  return profile && evaluateShared(profile, saved.settings.showImagined);
 }

@@ -16,8 +16,8 @@ interface FormOptions<Draft, Value> {
   onSaved?: () => void;
   /** The text fields in view, in the order that the Next key takes them. The last one saves. */
   order?: (keyof Draft)[];
-  /** Shows problems while typing, without waiting for Save. */
-  eager?: boolean;
+  /** Which fields show their problem while typing, without waiting for Save. */
+  eager?: (field: string) => boolean;
   /** Where the typed values are kept, if they are to outlive the form. */
   kept?: [Partial<Draft>, (update: Update<Draft>) => void];
 }
@@ -54,7 +54,7 @@ export function useForm<Draft extends object, Value extends object>({
   save,
   onSaved,
   order = [],
-  eager = false,
+  eager = () => false,
   kept,
 }: FormOptions<Draft, Value>) {
   const translator = useTranslator();
@@ -66,7 +66,9 @@ export function useForm<Draft extends object, Value extends object>({
 
   const draft: Draft = { ...initial, ...changes };
   const form = read(draft);
-  const shown = !form.ok && (eager || wasRefused) ? form.problems : [];
+  const shown = form.ok
+    ? []
+    : form.problems.filter(([key]) => wasRefused || eager(key));
 
   const change = useLatestCallback((fields: Partial<Draft>) =>
     setChanges((earlier) => ({ ...earlier, ...fields })),
@@ -75,7 +77,7 @@ export function useForm<Draft extends object, Value extends object>({
     setFocus(({ count }) => ({ count: count + 1, field }));
 
   /** Resolves to whether it was saved. */
-  async function saveWith(write: typeof save): Promise<boolean> {
+  async function trySave(): Promise<boolean> {
     if (!form.ok) {
       setRefused(true);
       focusOn(form.problems[0]?.[0] ?? "");
@@ -84,7 +86,7 @@ export function useForm<Draft extends object, Value extends object>({
     if (isSaving.current) return false;
     const typed = Object.entries(form.value).filter(([key]) => key in changes);
     isSaving.current = true;
-    const isSaved = await write(
+    const isSaved = await save(
       form.value,
       Object.fromEntries(typed) as Partial<Value>,
     );
@@ -97,12 +99,12 @@ export function useForm<Draft extends object, Value extends object>({
   }
 
   const submit = useLatestCallback(async () => {
-    if (await saveWith(save)) onSaved?.();
+    if (await trySave()) onSaved?.();
   });
 
   /** Saves, and stays open on its first field. */
   const submitAndRestart = useLatestCallback(async (onRestart: () => void) => {
-    if (!(await saveWith(save))) return;
+    if (!(await trySave())) return;
     onRestart();
     focusOn(order[0] ?? "");
   });
@@ -139,11 +141,12 @@ export function useForm<Draft extends object, Value extends object>({
     isDirty: (Object.keys(changes) as (keyof Draft)[]).some(
       (key) => draft[key] !== initial[key],
     ),
+    /** The fields that have been typed in. */
+    changes,
     field,
     change,
     submit,
     submitAndRestart,
-    saveWith,
     discard: () => setChanges(() => ({})),
   };
 }

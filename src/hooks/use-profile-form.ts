@@ -50,7 +50,7 @@ export function useProfileForm(existing?: Profile, onSaved?: () => void) {
     current?.type === type ? current : undefined;
 
   function create(name: string, draft: ProfileDraft) {
-    const { scale, rules } =
+    const { system, scale, rules } =
       (draft.keepsRules && modelIn(draft)) || gradingOf(systemIn(draft));
     const createdAt = new Date().toISOString();
     return createProfile({
@@ -58,6 +58,7 @@ export function useProfileForm(existing?: Profile, onSaved?: () => void) {
       name,
       type: draft.type,
       createdAt,
+      system,
       scale,
       rules,
     });

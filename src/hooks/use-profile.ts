@@ -1,12 +1,13 @@
 import { createContext, use, useMemo } from "react";
 import { activeProfile, inProfile, type ProfileEdit } from "@/gradebook";
+import { commitWithOffer, type Done } from "@/stores/offer-store";
 import { commit, useSnapshotStore } from "@/stores/snapshot-store";
 import { useUndoStore } from "@/stores/undo-store";
 import type { Profile } from "@/types/gradebook";
 
 export const ProfileContext = createContext<Profile | null>(null);
 
-/** The active profile as the student sees it: without the assessments that wait for Undo. */
+/** The active profile as the student sees it: without the rows that wait for Undo. */
 export function useVisibleProfile(): Profile | undefined {
   const saved = useSnapshotStore((state) => state.saved);
   const hidden = useUndoStore((state) => state.hidden);
@@ -22,7 +23,12 @@ export function useProfile(): Profile {
   return profile;
 }
 
-export function useEditProfile(): (edit: ProfileEdit) => Promise<boolean> {
+/** An edit that replaces typed values says what it has done, and can then be undone. */
+export function useEditProfile(): (
+  edit: ProfileEdit,
+  done?: Done,
+) => Promise<boolean> {
   const { id } = useProfile();
-  return (edit) => commit(inProfile(id, edit));
+  return (edit, done) =>
+    done ? commitWithOffer(id, edit, done) : commit(inProfile(id, edit));
 }

@@ -1,9 +1,7 @@
 export { calendarWords, spellDay, spellMonth, today } from "./dates";
 export { dotted } from "./dotted";
-export * from "./explain-exam";
-export { periodsSoFar } from "./explain-needed";
-export * from "./explain-outlook";
-export { averageAgainst, justUnder, whyStatus } from "./explain-status";
+export * from "./labels";
 export { LANGUAGES, LANGUAGE_PACKS, firstSupported } from "./languages";
 export { describeProblem } from "./problems";
+export * from "./remarks";
 export { translatorFor, type Translator } from "./translator";

@@ -9,8 +9,8 @@ import itMessages from "./locales/it.json";
 import zhMessages from "./locales/zh.json";
 
 type DictionaryKey = keyof typeof enMessages;
-/** A key that ends in ":lower" stands in for its own where lower is better. */
-export type MessageKey = Exclude<DictionaryKey, `${string}:lower`>;
+/** A key with a variant after a colon stands in for its own: ":lower" where lower is better, or one that is asked for. */
+export type MessageKey = Exclude<DictionaryKey, `${string}:${string}`>;
 type PluralForm = "zero" | "one" | "two" | "few" | "many" | "other";
 type Message = string | Partial<Record<PluralForm, string>>;
 

@@ -1,10 +1,12 @@
 import { unambiguous, type Problem } from "@/gradebook";
+import { entryPath, ruleLabel } from "./labels";
 import type { Translator } from "./translator";
 
 export function describeProblem(
-  { t, number, thePercent }: Translator,
+  translator: Translator,
   problem: Problem,
 ): string {
+  const { t, number, thePercent } = translator;
   switch (problem.code) {
     case "character":
       return t("error.character", { character: problem.character });
@@ -15,9 +17,18 @@ export function describeProblem(
         large: problem.large,
         small: unambiguous(number(problem.small)),
       });
+    case "notation":
+      return t("error.notation", {
+        limit: problem.limit,
+        example: problem.example,
+      });
+    case "ruleMisfit":
+      return t("error.ruleMisfit", {
+        rule: ruleLabel(translator, problem.rule),
+      });
     case "misfit":
       return t("error.misfit", {
-        name: problem.names,
+        name: entryPath(translator, problem.entry),
         grade: problem.grade,
         limit: problem.limit,
       });

@@ -1,7 +1,6 @@
 import { MAX_DECIMALS } from "@/constants/limits";
 import {
   averageFigure,
-  neededFigure,
   withoutDirectionControls,
   type Exact,
   type Figure,
@@ -18,16 +17,17 @@ export interface Translator {
   isRtl: boolean;
   /** The scale that its grades are on, and that its sentences speak of. */
   scale: Scale;
-  /** A `count` parameter picks the plural form. */
-  t: (key: MessageKey, params?: Params) => string;
+  /** A `count` parameter picks the plural form. The first of `variants` that the language has is used. */
+  t: (key: MessageKey, params?: Params, variants?: string[]) => string;
   /** A message to be stored as a name or put in a field, free of direction marks. */
   plain: (key: MessageKey, params?: Params) => string;
   /** A typed number at full precision, which reads back as the same number. Null is "". */
   number: (value: number | null) => string;
   figure: (figure: Figure) => string;
   average: (average: Exact | null) => string;
-  /** A needed average with what it is out of. Null where it has no figure. */
-  needed: (needed: Exact | null, maxScore?: number) => string | null;
+  /** A grade to score, with its maximum where that is not the scale. */
+  needed: (grade: Figure, maxScore: number) => string;
+  list: (parts: string[]) => string;
   signed: (figure: Figure) => string;
   percent: (value: number) => string;
   /** The same inside a sentence, with its article where the language has one. */
@@ -86,12 +86,15 @@ function createTranslator(language: Language, scale: Scale): Translator {
     key: MessageKey,
     params: Params,
     wrap: (text: string | string[], param: string) => string,
+    variants: string[] = [],
   ): string {
     const { messages, pluralForm } = own.messages[key]
       ? own
       : LANGUAGE_PACKS.en;
-    const message =
-      (scale.lowerIsBetter && messages[`${key}:lower`]) || messages[key] || key;
+    const variant = (
+      scale.lowerIsBetter ? ["lower", ...variants] : variants
+    ).find((each) => messages[`${key}:${each}`]);
+    const message = messages[variant ? `${key}:${variant}` : key] ?? key;
     const template =
       typeof message === "string"
         ? message
@@ -123,16 +126,21 @@ function createTranslator(language: Language, scale: Scale): Translator {
     language,
     isRtl,
     scale,
-    t: (key, params = {}) => fill(key, params, inSentence),
+    t: (key, params = {}, variants) => fill(key, params, inSentence, variants),
     plain,
     number,
     figure,
     average: (average) =>
       average ? figure(averageFigure(average, scale)) : NO_AVERAGE,
-    needed(needed, maxScore = scale.max) {
-      const rounded = neededFigure(needed, scale, maxScore);
-      return rounded && outOf(figure(rounded), maxScore);
+    needed(grade, maxScore) {
+      if (scale.lowerIsBetter)
+        return plain("format.orBetter", { grade: figure(grade) });
+      return maxScore === scale.max
+        ? figure(grade)
+        : outOf(figure(grade), maxScore);
     },
+    list: (parts) =>
+      parts.reduce((first, second) => plain("format.list", { first, second })),
     signed: (gap) =>
       leftToRight(
         gap.startsWith("-")

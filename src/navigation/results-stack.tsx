@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ComponentType } from "react";
 import { useProfile } from "@/hooks/use-profile";
+import { AddGradeScreen } from "@/screens/add-grade-screen";
 import { DetailScreen } from "@/screens/detail-screen";
 import { ExamScreen } from "@/screens/exam-screen";
 import { PrioritiesScreen } from "@/screens/priorities-screen";
@@ -23,6 +24,7 @@ function ResultsStack({ start }: { start: ComponentType }) {
         <Stack.Screen name="Period" component={DetailScreen} />
         <Stack.Screen name="Unit" component={DetailScreen} />
         <Stack.Screen name="Subject" component={DetailScreen} />
+        <Stack.Screen name="AddGrade" component={AddGradeScreen} />
         <Stack.Screen name="Exam" component={ExamScreen} />
       </Stack.Group>
     </Stack.Navigator>

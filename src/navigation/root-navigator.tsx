@@ -1,9 +1,15 @@
-import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { useEffect } from "react";
 import { usePalette } from "@/hooks/use-palette";
 import { useTranslator } from "@/hooks/use-translator";
 import { WelcomeScreen } from "@/screens/welcome-screen";
 import { useSnapshotStore } from "@/stores/snapshot-store";
+import { useToastStore } from "@/stores/toast-store";
 import { writePendingDeletions } from "@/stores/undo-store";
 import type { RootRoutes } from "@/types/navigation";
 import { Tabs } from "./tabs";
@@ -14,8 +20,16 @@ export function RootNavigator() {
   const { isRtl } = useTranslator();
   const { page } = usePalette();
   const hasProfile = useSnapshotStore(({ saved }) => saved.profiles.length > 0);
+  const navigation = useNavigationContainerRef<RootRoutes>();
+  const isJustRestored = useToastStore(
+    ({ notice }) => notice?.kind === "restored",
+  );
+  useEffect(() => {
+    if (isJustRestored) navigation.navigate("Tabs", { screen: "Year" });
+  }, [isJustRestored, navigation]);
   return (
     <NavigationContainer
+      ref={navigation}
       direction={isRtl ? "rtl" : "ltr"}
       documentTitle={{ enabled: false }}
       theme={{

@@ -1,8 +1,9 @@
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import { SubjectView } from "@/components/assessments";
 import { NodeCard } from "@/components/results";
-import { EditBranchButton, GroupView } from "@/components/tree";
-import { branchesAlong } from "@/engine";
+import { EditBranchButton, EndOfTerm, GroupView } from "@/components/tree";
+import { resultAt } from "@/engine";
+import { nodesAlong } from "@/gradebook";
 import { useEvaluation } from "@/hooks/use-evaluation";
 import { useLeaveWhenGone } from "@/hooks/use-leave-when-gone";
 import type { ResultsRoutes } from "@/types/navigation";
@@ -14,25 +15,43 @@ export function DetailScreen({
 }: NativeStackScreenProps<ResultsRoutes, "Period" | "Unit" | "Subject">) {
   const { path } = route.params;
   const evaluation = useEvaluation();
-  const along = branchesAlong(evaluation, path);
-  const result = along[path.length - 1];
-  useLeaveWhenGone(!result);
-  if (!result) return null;
+  const along = nodesAlong(evaluation.profile, path);
+  const node = along[path.length - 1];
+  useLeaveWhenGone(!node);
+  if (!node) return null;
 
-  const { node } = result;
-  const groups = along
-    .map((each) => each.node)
-    .filter((each) => each.kind !== "subject");
-  const parent = groups[path.length - 2] ?? evaluation.profile;
+  const groups = along.filter((each) => each.kind !== "subject");
+  const editing = {
+    branch: node,
+    parent: groups[path.length - 2] ?? evaluation.profile,
+    path,
+  };
+  const isRunning = resultAt(evaluation, path)?.isOpenEnded === true;
   const shared = {
     path,
     onBack: navigation.goBack,
-    action: <EditBranchButton branch={node} parent={parent} path={path} />,
-    card: <NodeCard result={result} path={path} />,
+    action: <EditBranchButton {...editing} />,
   };
   return node.kind === "subject" ? (
-    <SubjectView subject={node} {...shared} />
+    <SubjectView
+      subject={node}
+      shortcut={<EditBranchButton offersCopy {...editing} />}
+      {...shared}
+    />
   ) : (
-    <GroupView group={node} result={result} {...shared} />
+    <GroupView
+      card={
+        <NodeCard node={node} path={path}>
+          {node.kind === "period" && (
+            <EndOfTerm
+              term={node}
+              isRunning={isRunning && node.children.length > 0}
+            />
+          )}
+        </NodeCard>
+      }
+      group={node}
+      {...shared}
+    />
   );
 }

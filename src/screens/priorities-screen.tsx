@@ -10,20 +10,29 @@ import { hasExam, rankPriorities, type Priority } from "@/engine";
 import { useEvaluation } from "@/hooks/use-evaluation";
 import { useTranslator } from "@/hooks/use-translator";
 
-const section = (heading: ListHeadingProps, rows: Priority[]) =>
-  rows.length > 0 ? [heading, ...rows] : [];
+/** A unit with one subject is that subject's row. */
+function section(heading: ListHeadingProps, priorities: Priority[]) {
+  const rows = priorities.filter(({ result }) => result.children.length !== 1);
+  return rows.length > 0 ? [heading, ...rows] : [];
+}
 
 export function PrioritiesScreen() {
   const { t } = useTranslator();
   const evaluation = useEvaluation();
   const { ahead, finished } = rankPriorities(evaluation);
-  const isExam = hasExam(evaluation.profile);
+  const isTermRunning = evaluation.year.children.some(
+    ({ isOpenEnded }) => isOpenEnded,
+  );
   const items = [
     ...section({ title: t("priorities.ahead") }, ahead),
     ...section(
       {
-        title: t(isExam ? "priorities.finishedInTerms" : "priorities.finished"),
-        note: t("note.addToCome"),
+        title: t(
+          isTermRunning || hasExam(evaluation.profile)
+            ? "priorities.entered"
+            : "priorities.finished",
+        ),
+        note: t("priorities.addToCome"),
       },
       finished,
     ),
@@ -46,11 +55,14 @@ export function PrioritiesScreen() {
             <PriorityRow priority={item} evaluation={evaluation} />
           )
         }
-        empty={
-          <EmptyState
-            title={t("priorities.empty")}
-            hint={t("priorities.emptyHint")}
-          />
+        closing={
+          items.length === 0 &&
+          !hasExam(evaluation.profile) && (
+            <EmptyState
+              title={t("priorities.empty")}
+              hint={t("priorities.emptyHint")}
+            />
+          )
         }
       />
     </Screen>

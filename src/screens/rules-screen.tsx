@@ -5,7 +5,8 @@ import {
   CompensationRules,
   DraftResult,
   ExamRules,
-  ScaleRules,
+  MoreRules,
+  ScaleButton,
   ThresholdRules,
 } from "@/components/rules";
 import {
@@ -17,34 +18,27 @@ import {
   Section,
 } from "@/components/ui";
 import { useProfile } from "@/hooks/use-profile";
-import { useDraftTranslator, useRulesForm } from "@/hooks/use-rules-form";
-import { TranslatorContext, useTranslator } from "@/hooks/use-translator";
+import { useRulesForm } from "@/hooks/use-rules-form";
+import { useTranslator } from "@/hooks/use-translator";
+import { withdrawOffer } from "@/stores/offer-store";
 import { clearNotice, showNotice } from "@/stores/toast-store";
 import type { TabRoutes } from "@/types/navigation";
 
-type RulesScreenProps = BottomTabScreenProps<TabRoutes, "Rules">;
-
-export function RulesScreen(props: RulesScreenProps) {
-  return (
-    <TranslatorContext value={useDraftTranslator()}>
-      <RulesEditor {...props} />
-    </TranslatorContext>
-  );
-}
-
-function RulesEditor({ navigation }: RulesScreenProps) {
+export function RulesScreen({
+  navigation,
+}: BottomTabScreenProps<TabRoutes, "Rules">) {
   const { id, name, type } = useProfile();
   const { t } = useTranslator();
   const form = useRulesForm();
   const { isDirty, discard } = form;
-  const misfit = form.field("keepsNumbers").error;
 
   // The other tabs go on showing the saved rules, so they must say that these are not.
   useEffect(() => {
     navigation.setOptions({ tabBarBadge: isDirty ? "!" : undefined });
     if (!isDirty) return;
-    // "Rules saved" must not stay up over a new change.
+    // "Rules saved" must not stay up over a new change, and an Undo would take its scale away.
     clearNotice();
+    withdrawOffer();
     return navigation.addListener("blur", () =>
       showNotice({ kind: "rulesUnsaved" }),
     );
@@ -60,13 +54,7 @@ function RulesEditor({ navigation }: RulesScreenProps) {
       title={t("tab.Rules")}
       footer={
         <>
-          {/* Here, since the choice that it refuses is often at the fold. */}
-          {misfit !== undefined && (
-            <AppText role="alert" variant="small" colour="fail">
-              {misfit}
-            </AppText>
-          )}
-          {isDirty && misfit === undefined && (
+          {isDirty && (
             <AppText role="status" variant="label" colour="warn">
               {t(form.value ? "rules.unsaved" : "rules.invalid")}
             </AppText>
@@ -95,10 +83,11 @@ function RulesEditor({ navigation }: RulesScreenProps) {
         <Note text={t("rules.for", { name })} />
         {type === "secondary" && <ExamRules form={form} />}
         <Section title={t("rules.grades")}>
-          <ScaleRules form={form} />
+          <ScaleButton isBlocked={isDirty} />
           <ThresholdRules form={form} />
         </Section>
         <CompensationRules form={form} />
+        <MoreRules form={form} />
       </FormScroll>
     </Screen>
   );

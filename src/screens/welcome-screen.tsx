@@ -1,5 +1,6 @@
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { UnreadProfiles } from "@/components/backup";
 import { LoadProblems } from "@/components/feedback";
 import { LanguagePicker, ProfileFields } from "@/components/settings";
 import {
@@ -38,6 +39,7 @@ export function WelcomeScreen() {
           label={t("backup.restore")}
           onPress={() => void openBackup()}
         />
+        <UnreadProfiles />
       </FormScroll>
     </Screen>
   );

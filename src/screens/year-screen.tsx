@@ -1,33 +1,48 @@
-import { View } from "react-native";
+import { useNavigation, type NavigationProp } from "@react-navigation/native";
 import { ExamSummary } from "@/components/exam";
 import { LoadProblems } from "@/components/feedback";
 import { NodeCard } from "@/components/results";
 import { TargetButton } from "@/components/rules";
 import { ProfileSwitcher } from "@/components/settings";
-import { GroupView, NextPeriod } from "@/components/tree";
+import { GroupView } from "@/components/tree";
+import { Button } from "@/components/ui";
+import { hasExam } from "@/engine";
+import { hasAnythingToGrade } from "@/gradebook";
 import { useEvaluation } from "@/hooks/use-evaluation";
+import { useTranslator } from "@/hooks/use-translator";
+import type { ResultsRoutes } from "@/types/navigation";
 
 const YEAR_PATH: string[] = [];
 
 export function YearScreen() {
-  const { profile, year, yearly } = useEvaluation();
+  const { t } = useTranslator();
+  const navigation = useNavigation<NavigationProp<ResultsRoutes>>();
+  const evaluation = useEvaluation();
+  const { profile } = evaluation;
+  const isOnlyDiploma = hasExam(profile) && profile.children.length === 0;
   return (
     <GroupView
       key={profile.id}
       group={profile}
-      result={year}
       path={YEAR_PATH}
-      yearly={yearly}
       action={<ProfileSwitcher />}
+      mainAction={
+        hasAnythingToGrade(evaluation) && (
+          <Button
+            icon="add"
+            label={t("add.grade")}
+            onPress={() => navigation.navigate("AddGrade")}
+          />
+        )
+      }
       card={
         <>
           <LoadProblems />
-          <NodeCard result={year} path={YEAR_PATH}>
-            <View className="flex-row flex-wrap items-center gap-x-4">
-              <NextPeriod />
+          {!isOnlyDiploma && (
+            <NodeCard node={profile} path={YEAR_PATH}>
               <TargetButton />
-            </View>
-          </NodeCard>
+            </NodeCard>
+          )}
           <ExamSummary />
         </>
       }

@@ -1,6 +1,7 @@
 // A backup is a list of stored profiles, each exactly as storage holds it.
 import * as v from "valibot";
-import { MAX_BACKUP_PROFILES } from "@/constants/limits";
+import { MAX_BACKUP_BYTES, MAX_BACKUP_PROFILES } from "@/constants/limits";
+import { descendants, itemsIn, ruleMisfit } from "@/gradebook";
 import type { Profile } from "@/types/gradebook";
 import { parseJson, profileFormat, type ReadFault } from "./stored-format";
 
@@ -25,8 +26,24 @@ export function backupOfTexts(storedProfiles: string[]): string {
   );
 }
 
-export function backupOf(profiles: Profile[]): string {
-  return backupOfTexts(profiles.map(profileFormat.encode));
+/** Null if the file would be too large to restore. */
+export function backupOf(profiles: Profile[]): string | null {
+  if (profiles.length > MAX_BACKUP_PROFILES) return null;
+  const text = backupOfTexts(profiles.map(profileFormat.encode));
+  return text.length > MAX_BACKUP_BYTES ? null : text;
+}
+
+/** Whether the forms could have made it. Version 1.0.0 took a name of invisible characters. */
+export function isRestorable(profile: Profile): boolean {
+  const named = [profile, ...descendants(profile), ...itemsIn(profile)];
+  return named.every(({ name }) => name.trim() !== "") && !ruleMisfit(profile);
+}
+
+function openProfile(stored: unknown): Profile | ReadFault {
+  const opened = profileFormat.open(stored);
+  return typeof opened === "string" || isRestorable(opened)
+    ? opened
+    : "unreadable";
 }
 
 const ours = v.looseObject({ format: v.literal(FORMAT) });
@@ -44,7 +61,7 @@ export function readBackup(text: string): Backup | BackupFault {
   if (version !== VERSION || !Array.isArray(file.profiles)) return "unreadable";
   if (file.profiles.length > MAX_BACKUP_PROFILES) return "tooLarge";
 
-  const opened = file.profiles.map(profileFormat.open);
+  const opened = file.profiles.map(openProfile);
   const profiles = opened.filter((each) => typeof each === "object");
   const leftOut = opened.filter((each) => typeof each === "string");
   return profiles.length > 0 ? { profiles, leftOut } : (leftOut[0] ?? "empty");

@@ -1,11 +1,13 @@
 // What a stored profile must be, on the way in and on the way out.
 import { parseISO } from "date-fns/parseISO";
 import * as v from "valibot";
+import { DIPLOMAS } from "@/constants/diplomas";
 import {
   MAX_COUNT,
   MAX_SCORE,
   MIN_SCALE_LOWER_IS_BETTER,
 } from "@/constants/limits";
+import { SYSTEMS } from "@/constants/systems";
 import {
   BAND_SETS,
   fromMillionths,
@@ -16,12 +18,18 @@ import {
   RANGE,
   aboveZero,
   fitsAsName,
+  isBare,
   isGrade,
   isPassThreshold,
   type Check,
   type Countable,
 } from "@/gradebook";
-import type { Assessment, GradedItem, Profile } from "@/types/gradebook";
+import type {
+  Assessment,
+  Profile,
+  ProfileType,
+  Score,
+} from "@/types/gradebook";
 
 /** A number that could have been typed, and that the engine can therefore take. */
 function typedNumber(checks: Check[] = []) {
@@ -35,23 +43,30 @@ function typedNumber(checks: Check[] = []) {
   );
 }
 
-/** Snapshots never change, so a save checks only the nodes that its edit made. */
+/** Snapshots never change, so a save checks only the nodes that its edit made. Throws on one that is wrong. */
 function listOf<Item extends object>(
   kind: Countable,
-  schema: v.GenericSchema<Item>,
+  schema: v.GenericSchema<unknown, Item>,
 ) {
   const checked = new WeakSet<object>();
-  const item = v.custom<Item>((input) => {
-    if (checked.has(input as object)) return true;
-    const isValid = v.is(schema, input);
-    if (isValid) checked.add(input);
-    return isValid;
-  });
-  return v.pipe(v.array(item), v.maxLength(MAX_COUNT[kind]));
+  function read(input: unknown): Item {
+    if (checked.has(input as Item)) return input as Item;
+    const output = v.parse(schema, input);
+    checked.add(input as Item).add(output);
+    return output;
+  }
+  return v.pipe(
+    v.custom<Item[]>(
+      (input) => Array.isArray(input) && input.length <= MAX_COUNT[kind],
+    ),
+    v.transform((items) => items.map(read)),
+  );
 }
 
 const named = { id: v.string(), name: v.pipe(v.string(), v.check(fitsAsName)) };
 const weight = typedNumber(RANGE.weight);
+const flag = v.optional(v.boolean());
+const listed = { ...named, weight, excluded: flag };
 
 const day = v.pipe(
   v.string(),
@@ -60,51 +75,81 @@ const day = v.pipe(
   v.check((text) => Number(text.slice(-2)) <= 28 || !isNaN(+parseISO(text))),
 );
 
-function fitsItsMaximum(item: GradedItem & Partial<Assessment>): boolean {
-  const { realGrade, imaginedGrade, minimum, maxScore } = item;
-  return Math.max(realGrade ?? 0, imaginedGrade ?? 0, minimum ?? 0) <= maxScore;
+function fitsItsMaximum(score: Score & Partial<Assessment>): boolean {
+  const { realGrade, imaginedGrade, minimum, resit, maxScore } = score;
+  return [
+    realGrade,
+    imaginedGrade,
+    minimum,
+    resit?.realGrade,
+    resit?.imaginedGrade,
+  ].every((grade) => (grade ?? 0) <= maxScore);
 }
 
 /** `worst` is the scale where lower is better, and else null. */
-function profileSchema(worst: number | null): v.GenericSchema<Profile> {
+function profileSchema(
+  worst: number | null,
+): v.GenericSchema<unknown, Profile> {
   const scale = worst === null ? null : { max: worst, lowerIsBetter: true };
   const grade = v.nullable(typedNumber(scale ? [isGrade(scale)] : []));
   const pass = typedNumber([scale ? isPassThreshold(scale) : aboveZero]);
 
-  const item = {
-    ...named,
-    weight,
+  const sitting = { realGrade: grade, imaginedGrade: grade };
+  const score = {
     maxScore: scale ? v.literal(scale.max) : typedNumber(RANGE.maxScore),
-    realGrade: grade,
-    imaginedGrade: grade,
+    ...sitting,
   };
-  const examItem = v.pipe(v.object(item), v.check(fitsItsMaximum));
+  const item = { ...listed, ...score, resit: v.optional(v.object(sitting)) };
+  const examItem = v.pipe(
+    v.object(item),
+    v.check((each) => fitsItsMaximum(each)),
+  );
   const assessment = v.pipe(
-    v.object({ ...item, date: v.nullable(day), minimum: grade }),
-    v.check<Assessment>(fitsItsMaximum),
+    v.object({
+      ...item,
+      date: v.nullable(day),
+      minimum: v.optional(grade.wrapped),
+    }),
+    v.check((each) => fitsItsMaximum(each)),
+  );
+  const whole = v.optional(
+    v.pipe(
+      v.object(score),
+      v.check((each) => fitsItsMaximum(each)),
+    ),
   );
   const subjects = listOf(
     "subject",
-    v.object({
-      kind: v.literal("subject"),
-      ...named,
-      weight,
-      weightMode: v.picklist(["percent", "coef"]),
-      assessments: listOf("assessment", assessment),
-    }),
+    v.pipe(
+      v.object({
+        kind: v.literal("subject"),
+        ...listed,
+        weightMode: v.picklist(["percent", "coef"]),
+        credits: v.optional(typedNumber(RANGE.credits)),
+        overall: whole,
+        resit: whole,
+        assessments: listOf("assessment", assessment),
+      }),
+      v.check((subject) => !subject.overall || isBare(subject)),
+    ),
   );
   const units = listOf(
     "unit",
-    v.object({
-      kind: v.literal("unit"),
-      ...named,
-      weight,
-      coefficient: v.nullable(weight),
-      passThreshold: v.nullable(pass),
-      children: subjects,
-    }),
+    v.pipe(
+      v.object({
+        kind: v.literal("unit"),
+        ...listed,
+        coefficient: v.optional(weight),
+        passThreshold: v.nullable(pass),
+        validated: flag,
+        overall: whole,
+        resit: whole,
+        children: subjects,
+      }),
+      v.check((unit) => !(unit.overall ?? unit.resit) || isBare(unit)),
+    ),
   );
-  const period = { kind: v.literal("period"), ...named, weight };
+  const period = { kind: v.literal("period"), ...listed, isOver: flag };
 
   const rules = v.pipe(
     v.object({
@@ -112,22 +157,24 @@ function profileSchema(worst: number | null): v.GenericSchema<Profile> {
       floorGrade: grade,
       target: grade,
       finalFloor: grade,
+      resitFrom: grade,
       lowerIsBetter: v.boolean(),
       bands: v.picklist(scale ? (["none"] as const) : BAND_SETS),
-      usualPeriods: v.pipe(
-        v.number(),
-        v.integer(),
-        v.minValue(1),
-        v.maxValue(MAX_COUNT.period),
-      ),
+      usualPeriods: typedNumber(RANGE.periods),
       compensateInUnit: v.boolean(),
       compensateUnits: v.boolean(),
       compensatePeriods: v.boolean(),
       weighByUnits: v.boolean(),
+      resitKeepsLatest: v.boolean(),
+      resitCapped: v.boolean(),
+      allowedFails: v.nullable(typedNumber(RANGE.failedSubjects)),
+      resitUpTo: v.nullable(typedNumber(RANGE.failedSubjects)),
+      creditsToMoveUp: v.nullable(typedNumber(RANGE.creditsToMoveUp)),
       examModeEnabled: v.boolean(),
       ccWeightPct: typedNumber(RANGE.percent),
       finalWeightPct: typedNumber(RANGE.percent),
       sharesByCoefficient: v.boolean(),
+      continuousByYearly: v.boolean(),
     }),
     v.check(
       ({ ccWeightPct, finalWeightPct }) =>
@@ -142,19 +189,28 @@ function profileSchema(worst: number | null): v.GenericSchema<Profile> {
       v.minValue(scale ? MIN_SCALE_LOWER_IS_BETTER : 0),
     ),
     createdAt: v.string(),
+    diploma: v.optional(v.picklist(DIPLOMAS.map(({ id }) => id))),
     rules,
     papers: listOf("paper", examItem),
     continuous: listOf("continuous", examItem),
   };
+  const systemFor = (type: ProfileType) =>
+    v.picklist(
+      SYSTEMS[type]
+        .filter(({ rules }) => rules.lowerIsBetter === (scale !== null))
+        .map(({ id }) => id),
+    );
   return v.variant("type", [
     v.object({
       ...year,
       type: v.literal("university"),
+      system: systemFor("university"),
       children: listOf("period", v.object({ ...period, children: units })),
     }),
     v.object({
       ...year,
       type: v.literal("secondary"),
+      system: systemFor("secondary"),
       children: listOf("period", v.object({ ...period, children: subjects })),
     }),
   ]);
@@ -166,11 +222,12 @@ const lowerIsBetter = v.object({
 });
 
 // Kept, since each remembers what it has checked.
-const schemas = new Map<number | null, v.GenericSchema<Profile>>();
+const schemas = new Map<number | null, v.GenericSchema<unknown, Profile>>();
 
-export function isProfile(data: unknown): data is Profile {
+/** The profile without any key that it should not have. Throws if it is not one. */
+export function parseProfile(data: unknown): Profile {
   const worst = v.is(lowerIsBetter, data) ? data.scale : null;
   const schema = schemas.get(worst) ?? profileSchema(worst);
   schemas.set(worst, schema);
-  return v.is(schema, data);
+  return v.parse(schema, data);
 }

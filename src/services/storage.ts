@@ -56,17 +56,14 @@ function byKey({ settings, profiles }: Snapshot): Map<string, Stored> {
 const encode = (value: Stored) =>
   "kind" in value ? profileFormat.encode(value) : settingsFormat.encode(value);
 
-const utf8Length = (text: string) => new TextEncoder().encode(text).length;
+/** What is empty and the rules do not count, so no removal and no migration takes a profile past the limit. */
+const UNCOUNTED = /"rules":\{[^}]*\}|":null/g;
 
-function refuseIfTooLarge(text: string, before: Stored | undefined): void {
+function refuseIfTooLarge(text: string): void {
   // A UTF-16 unit takes at most 3 bytes, so most profiles need no counting.
   if (text.length * 3 <= MAX_PROFILE_BYTES) return;
-  if (utf8Length(text) <= MAX_PROFILE_BYTES) return;
-  // Removing always works, and that includes a grade of 8 that becomes "null".
-  const content = (json: string) => utf8Length(json.replace(/":null/g, '":'));
-  if (!before || content(text) > content(encode(before))) {
-    throw new Refusal("size");
-  }
+  const counted = new TextEncoder().encode(text.replace(UNCOUNTED, ""));
+  if (counted.length > MAX_PROFILE_BYTES) throw new Refusal("size");
 }
 
 export function createStorage(
@@ -136,7 +133,7 @@ export function createStorage(
       const value = values.get(key);
       if (!value) continue;
       const text = encode(value);
-      refuseIfTooLarge(text, saved.get(key));
+      refuseIfTooLarge(text);
       texts.set(key, text);
     }
     for (const key of keys) await write(key, texts.get(key));

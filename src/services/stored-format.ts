@@ -10,7 +10,7 @@ import {
   SETTINGS_MIGRATIONS,
   type Migration,
 } from "./migrations";
-import { isProfile } from "./profile-schema";
+import { parseProfile } from "./profile-schema";
 
 export type ReadFault = UnreadProfile["cause"];
 
@@ -28,13 +28,17 @@ export interface Format<Data> {
 
 function format<Data>(
   migrations: Migration[],
-  isValid: (data: unknown) => data is Data,
+  parse: (data: unknown) => Data,
   mend: (data: Data) => Data = (data) => data,
 ): Format<Data> {
   const current = migrations.length + 1;
   return {
     encode(data) {
-      if (!isValid(data)) throw new Refusal("invalid");
+      try {
+        parse(data);
+      } catch {
+        throw new Refusal("invalid");
+      }
       return JSON.stringify({ version: current, data });
     },
     open(stored) {
@@ -44,7 +48,7 @@ function format<Data>(
         const migrated = migrations
           .slice(version - 1)
           .reduce((older, migrate) => migrate(older), data);
-        return isValid(migrated) ? mend(migrated) : "unreadable";
+        return mend(parse(migrated));
       } catch {
         return "unreadable";
       }
@@ -64,7 +68,7 @@ function withDistinctIds(profile: Profile): Profile {
 
 export const profileFormat = format(
   PROFILE_MIGRATIONS,
-  isProfile,
+  parseProfile,
   withDistinctIds,
 );
 
@@ -76,9 +80,8 @@ const settingsSchema: v.GenericSchema<AppSettings> = v.object({
   reportedUnread: v.array(v.string()),
 });
 
-export const settingsFormat = format(
-  SETTINGS_MIGRATIONS,
-  (data): data is AppSettings => v.is(settingsSchema, data),
+export const settingsFormat = format(SETTINGS_MIGRATIONS, (data) =>
+  v.parse(settingsSchema, data),
 );
 
 /** Undefined if it is not JSON. */

@@ -7,12 +7,13 @@ import {
   inCreationOrder,
   switchProfile,
   unusedName,
-  withoutGrades,
+  withoutResults,
 } from "@/gradebook";
 import { today } from "@/i18n";
 import {
   backupOf,
   backupOfTexts,
+  isRestorable,
   readBackup,
   type Backup,
   type BackupFault,
@@ -47,22 +48,36 @@ const savedProfiles = () => useSnapshotStore.getState().saved.profiles;
 
 async function share(
   label: string,
-  text: () => string | Promise<string>,
+  write: () => string | null | Promise<string>,
+  afterwards?: Notice,
 ): Promise<void> {
   try {
-    await shareFile(`grade-simulation-${label}-${today()}.json`, await text());
+    const text = await write();
+    if (text === null) return showNotice({ kind: "backupTooLarge" });
+    await shareFile(`grade-simulation-${label}-${today()}.json`, text);
+    // Only now, since the phone's own sheet would hide it.
+    if (afterwards) showNotice(afterwards);
   } catch {
     showNotice({ kind: "fileFailed" });
   }
 }
 
 export function saveBackup(): Promise<void> {
-  return share("backup", () => backupOf(savedProfiles()));
+  const profiles = savedProfiles().filter(isRestorable);
+  const names = [
+    ...useSnapshotStore.getState().unread,
+    ...savedProfiles().filter((profile) => !profiles.includes(profile)),
+  ].map(({ name }) => name);
+  return share(
+    "backup",
+    () => backupOf(profiles),
+    names.length > 0 ? { kind: "leftOut", names } : undefined,
+  );
 }
 
 /** For a classmate, so the student's own target stays behind too. */
 export function saveWithoutGrades(profile: Profile): Promise<void> {
-  const curriculum = changeRules({ target: null })(withoutGrades(profile));
+  const curriculum = changeRules({ target: null })(withoutResults(profile));
   return share("no-grades", () => backupOf([curriculum]));
 }
 
@@ -120,12 +135,10 @@ async function keepProfileInView(): Promise<void> {
   if (shown) await commit(switchProfile(shown.id));
 }
 
-/** On a new phone, the student wants the latest year. */
-async function showNewestIfAlone(restored: Profile[]): Promise<void> {
+/** Of several years, the student wants the latest. */
+async function showNewest(restored: Profile[]): Promise<void> {
   const newest = inCreationOrder(restored).at(-1);
-  if (newest && savedProfiles().length === restored.length) {
-    await commit(switchProfile(newest.id));
-  }
+  if (newest) await commit(switchProfile(newest.id));
 }
 
 /** After a failure, a second call adds only the profiles that are not back yet. */
@@ -134,7 +147,7 @@ export async function restoreBackup(backup: Backup): Promise<void> {
   useBackupStore.setState({ isRestoring: true });
   await keepProfileInView();
   const failure = await addEach(backup.profiles);
-  if (!failure) await showNewestIfAlone(backup.profiles);
+  if (!failure) await showNewest(backup.profiles);
   useBackupStore.setState({
     // Even if the sheet was closed meanwhile, since it says which came back.
     opened: failure ? backup : null,

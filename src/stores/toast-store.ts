@@ -1,6 +1,6 @@
 import { create } from "zustand";
 import { CONFIRMATION_MS, WARNING_MS } from "@/constants/defaults";
-import type { RefusalReason } from "@/gradebook";
+import type { LevelChange, RefusalReason } from "@/gradebook";
 import type { BackupFault } from "@/services/backup";
 
 export type Notice =
@@ -10,11 +10,13 @@ export type Notice =
         | "fileFailed"
         | "rulesSaved"
         | "rulesUnsaved"
-        | "imaginedCleared";
+        | "backupTooLarge";
     }
   | { kind: "refused"; reason: RefusalReason }
   | { kind: "backupRefused"; fault: BackupFault }
-  | { kind: "restored"; count: number };
+  | { kind: "restored"; count: number }
+  | { kind: "leftOut"; names: (string | null)[] }
+  | { kind: "graded"; changes: LevelChange[] };
 
 interface ToastState {
   notice: Notice | null;
@@ -27,11 +29,7 @@ export const useToastStore = create<ToastState>(() => ({
   hosts: [],
 }));
 
-const CONFIRMATIONS: Notice["kind"][] = [
-  "rulesSaved",
-  "imaginedCleared",
-  "restored",
-];
+const CONFIRMATIONS: Notice["kind"][] = ["rulesSaved", "restored"];
 
 let timer: ReturnType<typeof setTimeout> | undefined;
 

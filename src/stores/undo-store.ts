@@ -1,10 +1,9 @@
 import { create } from "zustand";
 import { UNDO_WINDOW_MS } from "@/constants/defaults";
-import { inProfile, removeAssessment, type Edit } from "@/gradebook";
-import type { Assessment, NodePath } from "@/types/gradebook";
+import type { Edit } from "@/gradebook";
 import { commit } from "./snapshot-store";
 
-/** An assessment that is hidden but still in the saved snapshot, where Undo finds it in its place. */
+/** A row that is hidden but still in the saved snapshot, where Undo finds it in its place. */
 export interface Deletion {
   id: string;
   name: string;
@@ -53,18 +52,18 @@ async function writeDeletion(deletion: Deletion): Promise<void> {
   stopHiding(deletion);
 }
 
-export function deleteWithUndo(
-  profileId: string,
-  subject: NodePath,
-  { id, name }: Pick<Assessment, "id" | "name">,
-): void {
+export function deleteWithUndo({
+  id,
+  name,
+  edit,
+}: Pick<Deletion, "id" | "name" | "edit">): void {
   const { hidden, undoable } = useUndoStore.getState();
   if (hidden.some((deletion) => deletion.id === id)) return;
   const deletion: Deletion = {
     id,
     name,
     slot: lowestFreeSlot(undoable),
-    edit: inProfile(profileId, removeAssessment(subject, id)),
+    edit,
     timer: setTimeout(() => void writeDeletion(deletion), UNDO_WINDOW_MS),
   };
   useUndoStore.setState({

@@ -8,6 +8,7 @@ export type ResultsRoutes = {
   Unit: { path: NodePath };
   Subject: { path: NodePath };
   Exam: undefined;
+  AddGrade: undefined;
 };
 
 export type TabRoutes = {
@@ -19,5 +20,5 @@ export type TabRoutes = {
 
 export type RootRoutes = {
   Welcome: undefined;
-  Tabs: undefined;
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
 };

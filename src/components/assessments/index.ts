@@ -1,3 +1,5 @@
-export { ItemEditor } from "./item-editor";
-export { ItemRow } from "./item-row";
+export { ReplacesOverall, gradesReplaced } from "./replaces-overall";
+export { ResitOffer } from "./resit-offer";
+export { scoreDraft } from "./score-draft";
 export { SubjectView } from "./subject-view";
+export { useEntries } from "./use-entries";

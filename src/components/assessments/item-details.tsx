@@ -1,4 +1,4 @@
-import { FieldPair, TextField, Tucked } from "@/components/ui";
+import { FieldPair, SwitchRow, TextField, Tucked } from "@/components/ui";
 import type { FieldState } from "@/hooks/use-form";
 import { useTranslator } from "@/hooks/use-translator";
 import { DateField } from "./date-field";
@@ -8,6 +8,7 @@ interface ItemDetailsProps extends Record<
   FieldState<string>
 > {
   date: FieldState<string | null>;
+  excluded: FieldState<boolean>;
   isAssessment: boolean;
   isPercent: boolean;
 }
@@ -19,6 +20,7 @@ export function ItemDetails({
   maxScore,
   date,
   minimum,
+  excluded,
   isAssessment,
   isPercent,
 }: ItemDetailsProps) {
@@ -50,6 +52,7 @@ export function ItemDetails({
           </Tucked>
         </>
       )}
+      <SwitchRow isQuiet label={t("field.excluded")} {...excluded} />
     </>
   );
 }

@@ -1,56 +1,108 @@
-import useLatestCallback from "use-latest-callback";
-import { GradeSlider, Ladder, useLadder } from "@/components/trial";
+import { useMemo } from "react";
+import { GradeTrial, isGradeField } from "@/components/trial";
+import { FormSheet, Note, type Removal } from "@/components/ui";
+import { DEFAULT_WEIGHT } from "@/constants/defaults";
 import {
-  FieldPair,
-  FormSheet,
-  FormTop,
-  Note,
-  TextField,
-  type Removal,
-} from "@/components/ui";
-import {
+  diplomaOf,
+  holderAt,
+  itemsAt,
+  kindAt,
   putItem,
   readItemDraft,
+  removeItem,
+  suggestedName,
+  suggestedWeight,
   unambiguous,
+  type AnyItem,
   type ItemDraft,
-  type Place,
 } from "@/gradebook";
 import type { EditorSession } from "@/hooks/use-editor";
 import { useShowImagined } from "@/hooks/use-evaluation";
 import { useForm } from "@/hooks/use-form";
-import { useEditProfile } from "@/hooks/use-profile";
+import { useEditProfile, useProfile } from "@/hooks/use-profile";
 import { useTranslator } from "@/hooks/use-translator";
-import { dotted } from "@/i18n";
-import type { Assessment, GradedItem } from "@/types/gradebook";
+import type { Place } from "@/types/gradebook";
+import { deleteSitting, hasUndo } from "./delete-sitting";
 import { ItemDetails } from "./item-details";
+import { ReplacesOverall, gradesReplaced } from "./replaces-overall";
+import { scoreDraft } from "./score-draft";
 
 interface ItemEditorProps {
-  kind: "assessment" | "paper" | "continuous";
   place: Place;
-  session: EditorSession<GradedItem & Partial<Assessment>>;
-  /** What a new one starts from. */
-  suggested: { name: string; weight: number | null };
-  isPercent?: boolean;
-  removal?: Removal;
+  session: EditorSession<AnyItem>;
+  isOption: boolean;
+  focusesGrade: boolean;
+  onSaved: () => void;
+}
+
+/** What a new item starts from. */
+function useSuggestion(place: Place, isOption: boolean) {
+  const profile = useProfile();
+  const showImagined = useShowImagined();
+  const { plain } = useTranslator();
+  const kind = kindAt(place);
+  const holder = holderAt(profile, place);
+  const items = itemsAt(profile, place);
+  if (isOption) {
+    return {
+      name: suggestedName(
+        items,
+        (position) => plain("default.option", { position }),
+        1,
+      ),
+      weight: diplomaOf(profile)?.optionWeight ?? null,
+    };
+  }
+  return {
+    name: suggestedName(items, (position) =>
+      plain(`default.${kind}`, { position }),
+    ),
+    weight:
+      holder?.kind === "subject"
+        ? suggestedWeight(holder, profile.type, showImagined)
+        : DEFAULT_WEIGHT[kind],
+  };
+}
+
+/** The item as the form has it, but for its grades. No result hangs on its name or its date. */
+function useShape(
+  place: Place,
+  id: string,
+  { weight, maxScore, minimum, excluded }: ItemDraft,
+) {
+  const { scale } = useTranslator();
+  return useMemo(() => {
+    const blank = { realGrade: "", imaginedGrade: "", name: id, date: null };
+    const form = readItemDraft(
+      { ...blank, weight, maxScore, minimum, excluded },
+      scale,
+    );
+    return form.ok ? putItem(place, { id, ...form.value }) : null;
+  }, [excluded, id, maxScore, minimum, place, scale, weight]);
 }
 
 /** The Assessment Editor. An item of the exam is the same, without a date or a minimum. */
 export function ItemEditor({
-  kind,
   place,
   session,
-  suggested,
-  isPercent = false,
-  removal,
+  isOption,
+  focusesGrade,
+  onSaved,
 }: ItemEditorProps) {
+  const profile = useProfile();
   const editProfile = useEditProfile();
-  const showImagined = useShowImagined();
-  const { t, number, scale } = useTranslator();
-  const { id, item } = session;
+  const translator = useTranslator();
+  const { t, number, scale } = translator;
+  const { id, item, close } = session;
+  const kind = kindAt(place);
+  const holder = holderAt(profile, place);
+  const suggested = useSuggestion(place, isOption);
   const { name, weight } = item ?? suggested;
   const maxScore = item?.maxScore ?? scale.max;
-  const spell = (grade?: number | null) =>
-    unambiguous(number(grade ?? null), maxScore);
+  const slot = useMemo(
+    () => ({ place, itemId: id, isResit: false }),
+    [id, place],
+  );
 
   const order: (keyof ItemDraft)[] = [
     "realGrade",
@@ -60,80 +112,77 @@ export function ItemEditor({
   ];
   const form = useForm({
     initial: {
-      realGrade: spell(item?.realGrade),
-      imaginedGrade: spell(item?.imaginedGrade),
+      ...scoreDraft(translator, item, maxScore),
       name,
       weight: number(weight),
-      maxScore: unambiguous(number(maxScore)),
-      minimum: spell(item?.minimum),
+      minimum: unambiguous(number(item?.minimum ?? null), maxScore),
       date: item?.date ?? null,
+      excluded: item?.excluded === true,
     },
     order: scale.lowerIsBetter ? order : [...order, "maxScore"],
-    read: (draft) => readItemDraft(draft, scale),
+    eager: isGradeField,
+    read: (draft) => readItemDraft(draft, scale, item?.resit),
     save: (fields, typed) =>
-      editProfile(putItem(place, { id, ...fields }, typed)),
-    onSaved: session.close,
+      editProfile(
+        putItem(place, { id, ...fields }, typed),
+        gradesReplaced(holder) ? "overall" : undefined,
+      ),
+    onSaved,
   });
-  const { draft } = form;
-  const ladder = useLadder(place, id, draft);
-  const tryGrade = useLatestCallback((grade: number) =>
-    form.change({ imaginedGrade: unambiguous(number(grade), ladder.maxScore) }),
-  );
-  const hasImagined = draft.imaginedGrade.trim() !== "";
-  const hasReal = draft.realGrade.trim() !== "";
+  const shape = useShape(place, id, form.draft);
+
+  async function remove(): Promise<void> {
+    if (await editProfile(removeItem(place, id))) close();
+  }
+
+  function removalOf({ name }: AnyItem): Removal {
+    if (!hasUndo(slot)) {
+      const confirmation = {
+        title: t("delete.title", { name }),
+        lines: [t("delete.final")],
+      };
+      return { onRemove: remove, confirmation };
+    }
+    return {
+      onRemove() {
+        close();
+        deleteSitting(profile.id, slot, name);
+      },
+    };
+  }
 
   return (
     <FormSheet
+      isTall
       title={t(item ? `edit.${kind}` : `new.${kind}`)}
-      note={dotted([
-        ladder.isProvisional && t("ladder.soFar"),
-        ladder.isSimulated && t("result.simulated"),
-      ])}
+      // From "Add a grade", no screen behind says which subject this is.
+      note={focusesGrade ? holder && translator.name(holder.name) : undefined}
       form={form}
       session={session}
-      removal={removal}
+      removal={item && removalOf(item)}
     >
-      <FormTop>
-        <Ladder
-          rungs={ladder.rungs}
-          maxScore={ladder.maxScore}
-          onTry={tryGrade}
-        />
-        <FieldPair>
-          <TextField
-            isNumber
-            label={t("field.realGrade")}
-            placeholder={t("field.optional")}
-            autoFocus={!item}
-            {...form.field("realGrade")}
-          />
-          <TextField
-            isNumber
-            label={t("field.imaginedGrade")}
-            placeholder={t("field.optional")}
-            {...form.field("imaginedGrade")}
-          />
-        </FieldPair>
-        <GradeSlider
-          grade={ladder.grade}
-          maxScore={ladder.maxScore}
-          onChange={tryGrade}
-        />
-        {hasImagined && !showImagined && (
-          <Note text={t("grade.imaginedIsOff")} />
-        )}
-        {hasImagined && showImagined && hasReal && (
-          <Note text={t("grade.imaginedReplaces")} />
-        )}
-      </FormTop>
+      {!item && <ReplacesOverall node={holder} />}
+      <GradeTrial
+        slot={slot}
+        shape={shape}
+        form={form}
+        focusesGrade={focusesGrade || !item}
+      />
+      {(item?.resit ?? holder?.resit) && form.draft.realGrade === "" && (
+        <Note text={t("resit.blankIsWorst")} />
+      )}
+      {isOption && <Note text={t("field.optionHint")} />}
       <ItemDetails
         isAssessment={kind === "assessment"}
-        isPercent={isPercent}
+        isPercent={
+          holder?.kind === "subject" && holder.weightMode === "percent"
+        }
         name={form.field("name")}
         weight={form.field("weight")}
         maxScore={form.field("maxScore")}
         date={form.field("date")}
         minimum={form.field("minimum")}
+        excluded={form.field("excluded")}
       />
     </FormSheet>
   );

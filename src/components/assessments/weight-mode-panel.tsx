@@ -1,76 +1,91 @@
 import { Banner, Button, Segmented } from "@/components/ui";
 import {
+  addMissingPercent,
   percentWarning,
   setWeightMode,
+  suggestedName,
   weighInProportion,
   type ProfileEdit,
 } from "@/gradebook";
 import { useEditProfile } from "@/hooks/use-profile";
 import { useTranslator } from "@/hooks/use-translator";
 import { dotted } from "@/i18n";
+import { newId } from "@/services/new-id";
 import { writePendingDeletions } from "@/stores/undo-store";
 import type { NodePath, Subject, WeightMode } from "@/types/gradebook";
 
-interface WeightModePanelProps {
+interface WeightModeProps {
   subject: Subject;
   path: NodePath;
-  addMissing: () => ProfileEdit;
 }
 
-export function WeightModePanel({
-  subject,
-  path,
-  addMissing,
-}: WeightModePanelProps) {
-  const { t, percent, thePercent } = useTranslator();
+export function WeightModeSwitch({ subject, path }: WeightModeProps) {
+  const { t } = useTranslator();
+  const editProfile = useEditProfile();
+  return (
+    <Segmented<WeightMode>
+      label={t("mode.label")}
+      value={subject.weightMode}
+      onChange={(mode) => void editProfile(setWeightMode(path, mode))}
+      options={[
+        { value: "coef", label: t("mode.coef") },
+        { value: "percent", label: t("mode.percent") },
+      ]}
+    />
+  );
+}
+
+export function PercentWarning({ subject, path }: WeightModeProps) {
+  const { t, plain, percent, thePercent } = useTranslator();
   const editProfile = useEditProfile();
   const warning = percentWarning(subject);
+  if (!warning) return null;
+  const { total, missing, remedy, invitesMissing } = warning;
 
-  function mend(edit: ProfileEdit): void {
+  function mend(edit: ProfileEdit, done?: "weights"): void {
     // The weights must be worked out on the rows that the student sees.
     void writePendingDeletions();
-    void editProfile(edit);
+    void editProfile(edit, done);
+  }
+
+  function addMissing(): void {
+    const name = suggestedName(subject.assessments, (position) =>
+      plain("default.assessment", { position }),
+    );
+    mend(addMissingPercent(path, newId(), name));
   }
 
   return (
-    <>
-      <Segmented<WeightMode>
-        label={t("mode.label")}
-        value={subject.weightMode}
-        onChange={(mode) => void editProfile(setWeightMode(path, mode))}
-        options={[
-          { value: "coef", label: t("mode.coef") },
-          { value: "percent", label: t("mode.percent") },
-        ]}
-      />
-      {warning && (
-        <Banner
-          isWarning
-          message={t(warning.missing ? "mode.warningToCome" : "mode.warning", {
-            total: thePercent(warning.total),
-            full: thePercent(100),
-          })}
-        >
-          {warning.proportions && (
-            <Button
-              variant="compact"
-              label={t("mode.useProportions", {
-                shares: dotted(warning.proportions.map(percent)),
-              })}
-              onPress={() => mend(weighInProportion(path))}
-            />
-          )}
-          {warning.invitesMissing && (
-            <Button
-              variant="compact"
-              label={t("mode.addMissing", {
-                missing: percent(warning.missing),
-              })}
-              onPress={() => mend(addMissing())}
-            />
-          )}
-        </Banner>
+    <Banner
+      isWarning
+      message={t(missing ? "mode.warningToCome" : "mode.warning", {
+        total: thePercent(total),
+        full: thePercent(100),
+      })}
+    >
+      {remedy === "coefficients" && (
+        <Button
+          variant="compact"
+          label={t("mode.useCoefficients")}
+          onPress={() => mend(setWeightMode(path, "coef"))}
+        />
       )}
-    </>
+      {Array.isArray(remedy) && (
+        <Button
+          variant="compact"
+          label={t("mode.useProportions", {
+            shares: dotted(remedy.map(percent)),
+          })}
+          onPress={() => mend(weighInProportion(path), "weights")}
+        />
+      )}
+      {invitesMissing && (
+        <Button
+          variant="compact"
+          label={t("mode.addMissing", { missing: percent(missing) })}
+          onPress={addMissing}
+        />
+      )}
+    </Banner>
   );
 }

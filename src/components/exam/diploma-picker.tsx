@@ -1,49 +1,85 @@
+import { useState } from "react";
 import { View } from "react-native";
-import { AppText, Note, Tappable } from "@/components/ui";
-import { DIPLOMAS, type Diploma } from "@/constants/diplomas";
-import { canTakeDiploma, gradingUnder } from "@/gradebook";
+import { contentsOf } from "@/components/tree";
+import { AppText, Dialog, Note, Tappable } from "@/components/ui";
+import type { Diploma } from "@/constants/diplomas";
+import {
+  carryOut,
+  diplomasFor,
+  ownRulesReplaced,
+  takeDiploma,
+} from "@/gradebook";
+import { useEditProfile, useProfile } from "@/hooks/use-profile";
 import { useTranslator } from "@/hooks/use-translator";
-import type { Profile } from "@/types/gradebook";
+import { describeProblem, describeRuleChange } from "@/i18n";
+import { newId } from "@/services/new-id";
 
-interface DiplomaPickerProps {
-  profile: Profile;
-  onPick: (diploma: Diploma) => void;
-}
+/** Shown while the exam has no paper. It asks first if a diploma would replace what she set. */
+export function DiplomaPicker({ onTaken }: { onTaken: () => void }) {
+  const translator = useTranslator();
+  const { t, name } = translator;
+  const profile = useProfile();
+  const editProfile = useEditProfile();
+  const [asking, setAsking] = useState<{
+    diploma: Diploma;
+    lines: string[];
+  } | null>(null);
+  const [refusal, setRefusal] = useState<string | null>(null);
+  const diplomas = diplomasFor(profile);
+  if (diplomas.length === 0) return null;
 
-/** Shown while the exam is empty. */
-export function DiplomaPicker({ profile, onPick }: DiplomaPickerProps) {
-  const { t, name } = useTranslator();
-  if (!canTakeDiploma(profile)) return null;
+  async function take(diploma: Diploma): Promise<void> {
+    if (!(await editProfile(carryOut(takeDiploma(diploma, newId)), "diploma")))
+      return;
+    setAsking(null);
+    onTaken();
+  }
+
+  function pick(diploma: Diploma): void {
+    const after = takeDiploma(diploma, newId)(profile);
+    setRefusal(after.ok ? null : describeProblem(translator, after.problem));
+    if (!after.ok) return;
+    const lines = [
+      ...ownRulesReplaced(profile, after.value).map((rule) =>
+        describeRuleChange(translator, rule, profile, after.value),
+      ),
+      ...contentsOf(translator, { ...profile, children: [] }, profile.type),
+    ];
+    if (lines.length > 0) setAsking({ diploma, lines });
+    else void take(diploma);
+  }
+
   return (
     <View className="gap-2 pt-2">
       <Note text={t("diploma.offer")} />
-      {DIPLOMAS.map((diploma) => {
-        const { scale, rules } = gradingUnder(diploma, profile);
-        const hints = [
-          t(`diploma.${diploma.id}`, { session: diploma.session }),
-        ];
-        if (
-          scale !== profile.scale ||
-          rules.passThreshold !== profile.rules.passThreshold
-        ) {
-          hints.push(
-            t("diploma.movesScale", { scale, limit: rules.passThreshold }),
-          );
-        }
-        return (
-          <Tappable
-            key={diploma.id}
-            role="button"
-            onPress={() => onPick(diploma)}
-            className="rounded-xl border border-line bg-surface px-3 py-2 active:opacity-70"
-          >
-            <AppText variant="strong">{name(diploma.name)}</AppText>
-            <AppText variant="caption" colour="muted">
-              {hints.join(" ")}
-            </AppText>
-          </Tappable>
-        );
-      })}
+      {refusal !== null && (
+        <AppText role="alert" variant="small" colour="fail">
+          {refusal}
+        </AppText>
+      )}
+      {diplomas.map((diploma) => (
+        <Tappable
+          key={diploma.id}
+          role="button"
+          onPress={() => pick(diploma)}
+          className="rounded-xl border border-line bg-surface px-3 py-2 active:opacity-70"
+        >
+          <AppText variant="strong">{name(diploma.name)}</AppText>
+          <AppText variant="caption" colour="muted">
+            {t(`diploma.${diploma.id}`, { session: diploma.session })}
+          </AppText>
+        </Tappable>
+      ))}
+      {asking && (
+        <Dialog
+          title={t("diploma.replaces", { name: asking.diploma.name })}
+          lines={asking.lines}
+          confirmLabel={t("diploma.replace")}
+          cancelLabel={t("action.cancel")}
+          onConfirm={() => void take(asking.diploma)}
+          onCancel={() => setAsking(null)}
+        />
+      )}
     </View>
   );
 }

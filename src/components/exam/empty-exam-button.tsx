@@ -1,15 +1,24 @@
 import { useState } from "react";
 import { contentsOf } from "@/components/tree";
-import { Dialog, TextButton } from "@/components/ui";
-import { useProfile } from "@/hooks/use-profile";
+import { AppText, Dialog, TextButton } from "@/components/ui";
+import { carryOut, changedRules, emptyExam } from "@/gradebook";
+import { useEditProfile, useProfile } from "@/hooks/use-profile";
 import { useTranslator } from "@/hooks/use-translator";
+import { describeProblem, describeRuleChange } from "@/i18n";
 
 /** The way back from the wrong diploma. */
-export function EmptyExamButton({ onConfirm }: { onConfirm: () => void }) {
+export function EmptyExamButton({ onEmptied }: { onEmptied: () => void }) {
   const translator = useTranslator();
   const { t } = translator;
   const profile = useProfile();
+  const editProfile = useEditProfile();
   const [isAsking, setAsking] = useState(false);
+  const after = isAsking ? emptyExam(profile) : null;
+
+  async function empty(): Promise<void> {
+    if (await editProfile(carryOut(emptyExam), "examEmptied")) onEmptied();
+  }
+
   return (
     <>
       <TextButton
@@ -17,7 +26,12 @@ export function EmptyExamButton({ onConfirm }: { onConfirm: () => void }) {
         label={t("exam.empty")}
         onPress={() => setAsking(true)}
       />
-      {isAsking && (
+      {after?.ok === false && (
+        <AppText role="alert" variant="small" colour="fail">
+          {describeProblem(translator, after.problem)}
+        </AppText>
+      )}
+      {after?.ok && (
         <Dialog
           title={t("exam.emptyTitle")}
           lines={[
@@ -26,11 +40,13 @@ export function EmptyExamButton({ onConfirm }: { onConfirm: () => void }) {
               { ...profile, children: [] },
               profile.type,
             ),
-            t("delete.final"),
+            ...changedRules(profile.rules, after.value.rules).map((rule) =>
+              describeRuleChange(translator, rule, profile, after.value),
+            ),
           ]}
           confirmLabel={t("action.delete")}
           cancelLabel={t("action.cancel")}
-          onConfirm={onConfirm}
+          onConfirm={empty}
           onCancel={() => setAsking(false)}
         />
       )}

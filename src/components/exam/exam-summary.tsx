@@ -1,40 +1,33 @@
 import { useNavigation, type NavigationProp } from "@react-navigation/native";
 import { View } from "react-native";
-import {
-  AverageFigure,
-  NeededLines,
-  StatusLine,
-  examStanding,
-} from "@/components/results";
+import { AverageFigure, RemarkLines, StatusLine } from "@/components/results";
 import { AppText, Icon, Tappable } from "@/components/ui";
-import { evaluateExam, hasExam, type ExamResult } from "@/engine";
+import {
+  evaluateExam,
+  examLines,
+  hasExam,
+  standingOf,
+  type ExamResult,
+} from "@/engine";
+import { diplomaOf } from "@/gradebook";
 import { useEvaluation } from "@/hooks/use-evaluation";
 import { useTranslator } from "@/hooks/use-translator";
-import { bandLabel, examOutlook, honoursOf } from "@/i18n";
 import type { ResultsRoutes } from "@/types/navigation";
-
-function BandName({ exam }: { exam: ExamResult }) {
-  const translator = useTranslator();
-  const honours = honoursOf(exam);
-  return (
-    honours && (
-      <AppText variant="label">{bandLabel(translator, honours)}</AppText>
-    )
-  );
-}
+import { Honours } from "./exam-card";
 
 /** The exam's result in one line, to stay in view above its papers. */
 export function ExamStrip({ exam }: { exam: ExamResult }) {
   const { t } = useTranslator();
+  const evaluation = useEvaluation();
   return (
     <View
       role="status"
       aria-label={t("average.exam")}
       className="border-b border-line bg-surface px-4 py-2"
     >
-      <StatusLine {...examStanding(exam)}>
-        <AverageFigure tally={exam.overall} />
-        <BandName exam={exam} />
+      <StatusLine level="exam" {...standingOf(exam, evaluation)}>
+        <AverageFigure tally={exam.tally} />
+        <Honours exam={exam} />
       </StatusLine>
     </View>
   );
@@ -42,11 +35,12 @@ export function ExamStrip({ exam }: { exam: ExamResult }) {
 
 /** The way to Exam Mode, with the exam's result and what it needs. */
 export function ExamSummary() {
-  const translator = useTranslator();
+  const { t, name } = useTranslator();
   const navigation = useNavigation<NavigationProp<ResultsRoutes>>();
   const evaluation = useEvaluation();
   if (!hasExam(evaluation.profile)) return null;
   const exam = evaluateExam(evaluation);
+  const diploma = diplomaOf(evaluation.profile);
   return (
     <Tappable
       role="button"
@@ -56,18 +50,15 @@ export function ExamSummary() {
       <View className="flex-row items-center gap-2">
         <Icon name="ribbon-outline" />
         <AppText variant="strong" className="flex-1">
-          {translator.t("exam.title")}
+          {diploma ? name(diploma.name) : t("exam.title")}
         </AppText>
-        <AverageFigure tally={exam.overall} />
+        <AverageFigure tally={exam.tally} />
         <Icon name="chevron-forward" size={16} colour="muted" />
       </View>
-      <StatusLine isOnCard {...examStanding(exam)}>
-        <BandName exam={exam} />
+      <StatusLine isOnCard level="exam" {...standingOf(exam, evaluation)}>
+        <Honours exam={exam} />
       </StatusLine>
-      <NeededLines
-        lines={examOutlook(translator, exam, evaluation.profile)}
-        simulated={false}
-      />
+      <RemarkLines remarks={examLines(exam, evaluation)} />
     </Tappable>
   );
 }

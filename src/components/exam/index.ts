@@ -1,6 +1,5 @@
 export { BandTable } from "./band-table";
 export { DiplomaPicker } from "./diploma-picker";
 export { EmptyExamButton } from "./empty-exam-button";
-export { ExamCard } from "./exam-card";
-export { ExamItemEditor } from "./exam-item-editor";
+export { ExamCard, ExamSides } from "./exam-card";
 export { ExamStrip, ExamSummary } from "./exam-summary";

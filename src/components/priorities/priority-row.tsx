@@ -1,16 +1,15 @@
-import { NeededLines, StatusLine, standingOf } from "@/components/results";
+import { RemarkLines, StatusLine } from "@/components/results";
 import { AppText, Badge, Note, Row, type Tone } from "@/components/ui";
 import {
-  isPass,
-  missingPercent,
+  rowLines,
+  standingOf,
   type Evaluation,
   type Priority,
   type Tag,
 } from "@/engine";
-import { branchLevel } from "@/gradebook";
+import { levelOf } from "@/gradebook";
 import { useOpenNode } from "@/hooks/use-open-node";
 import { useTranslator } from "@/hooks/use-translator";
-import { justUnder, priorityOutlook, whyStatus } from "@/i18n";
 
 const TONE_BY_TAG: Record<Tag, Tone> = {
   focus: "fail",
@@ -27,22 +26,11 @@ export function PriorityRow({
   priority: { result, ancestors, path, tag },
   evaluation,
 }: PriorityRowProps) {
-  const translator = useTranslator();
-  const { t, average, thePercent } = translator;
+  const { t, name, average } = useTranslator();
   const openNode = useOpenNode();
-  const { type } = evaluation.profile;
-  const { node, tally, outlook, threshold } = result;
-  const noun = branchLevel(node.kind === "unit" ? "unit" : "subject", type);
+  const { node, tally, outlook } = result;
   const isFinal = outlook === "final";
-  // A figure that seems to pass, beside a status that does not, needs its reason.
-  const isOverruled =
-    !isPass(result.status) && result.reason.rule !== "underThreshold";
-  const why = isOverruled
-    ? whyStatus(translator, result, evaluation.profile).join(" ")
-    : justUnder(translator, tally.average, threshold);
-  const missing = node.kind === "subject" ? missingPercent(node) : 0;
-  const needed = priorityOutlook(translator, result, ancestors, evaluation);
-
+  const { remarks, simulated } = rowLines(result, ancestors, evaluation);
   return (
     <Row
       hasChevron
@@ -50,26 +38,19 @@ export function PriorityRow({
       onPress={() => openNode(node.kind, path)}
       figure={<Badge label={t(`tag.${tag}`)} tone={TONE_BY_TAG[tag]} />}
     >
-      <Note
-        text={t(`priorities.in.${noun}`, {
-          name: ancestors.slice(1).map((above) => above.node.name),
-        })}
-      />
+      <Note text={name(ancestors.slice(1).map((above) => above.node.name))} />
       {isFinal && (
-        <StatusLine {...standingOf(result, type)}>
+        <StatusLine
+          level={levelOf(node.kind, evaluation.profile.type)}
+          {...standingOf(result, evaluation)}
+        >
           <AppText variant="label">{average(tally.average)}</AppText>
         </StatusLine>
       )}
-      {isFinal && why && <Note text={why} />}
-      <NeededLines
-        lines={needed.lines}
-        simulated={needed.simulated && !(isFinal && tally.simulated)}
+      <RemarkLines
+        remarks={remarks}
+        simulated={simulated || (tally.simulated && !isFinal)}
       />
-      {missing > 0 && (
-        <Note
-          text={t("note.percentToCome", { missing: thePercent(missing) })}
-        />
-      )}
     </Row>
   );
 }

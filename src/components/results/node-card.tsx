@@ -1,74 +1,70 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import {
-  ancestorsOf,
-  creditsOf,
-  resultAt,
-  type Evaluation,
-  type NodeResult,
-} from "@/engine";
+import { Badge, Card } from "@/components/ui";
+import { ancestorsOf, cardLines, resultAt, standingOf } from "@/engine";
+import { levelOf } from "@/gradebook";
 import { useEvaluation, useRealEvaluation } from "@/hooks/use-evaluation";
 import { useTranslator } from "@/hooks/use-translator";
-import { cardOutlook, type Translator } from "@/i18n";
-import type { NodePath } from "@/types/gradebook";
-import { NeededLines } from "./needed-lines";
+import type { GradeNode, NodePath } from "@/types/gradebook";
+import { RemarkLines } from "./remark-lines";
 import { ResultCard } from "./result-card";
-import { standingOf } from "./status-line";
+import { BadgeLine } from "./status-line";
+import { Why } from "./why";
 
 interface NodeCardProps {
-  result: NodeResult;
+  node: GradeNode;
   path: NodePath;
+  /** Quiet actions, beside "Why?". */
   children?: ReactNode;
 }
 
-function creditsLine(
-  { t }: Translator,
-  result: NodeResult,
-  evaluation: Evaluation,
-  isProvisional: boolean,
-): string[] {
-  const { kind } = result.node;
-  const hasCredits = kind === "year" || kind === "period";
-  if (!hasCredits || evaluation.profile.type !== "university") return [];
-  const semesters = kind === "year" ? result.children : [result];
-  const credits = creditsOf(semesters, evaluation);
-  if (credits.entered === 0) return [];
-  return [
-    t(isProvisional ? "credits.soFar" : "credits.earned", { ...credits }),
-  ];
+/** For what has no result, since it does not count. */
+export function LeftOutBadges({ node }: { node: GradeNode }) {
+  const { t } = useTranslator();
+  return (
+    <>
+      <Badge label={t("status.excluded")} tone="muted" />
+      {node.kind === "unit" && node.validated && (
+        <Badge label={t("status.validated")} tone="pass" />
+      )}
+    </>
+  );
 }
 
-/** The result of a year, a period, a unit or a subject, with why and what is still needed. */
-export function NodeCard({ result, path, children }: NodeCardProps) {
+/** The result of a year, a period, a unit or a subject, and what is still needed. */
+export function NodeCard({ node, path, children }: NodeCardProps) {
   const evaluation = useEvaluation();
-  const translator = useTranslator();
-  const { profile, year } = evaluation;
-  const standing = standingOf(result, profile.type);
-  const real = useRealEvaluation(standing.simulated);
+  const { t } = useTranslator();
+  const result = resultAt(evaluation, path);
+  const real = useRealEvaluation(result?.tally.simulated === true);
+  const level = levelOf(node.kind, evaluation.profile.type);
+  if (!result) {
+    return (
+      <Card label={t(`average.${level}`)}>
+        <BadgeLine>
+          <LeftOutBadges node={node} />
+        </BadgeLine>
+        {children}
+      </Card>
+    );
+  }
+
   const ancestors = ancestorsOf(evaluation, path);
-  const needed = cardOutlook(translator, result, ancestors, evaluation);
-  const isBlank = result === year && year.children.length === 0;
-  const isCompact = result.node.kind === "subject";
+  const isBlank = node.kind === "year" && node.children.length === 0;
   return (
     <ResultCard
-      standing={standing}
+      level={level}
+      standing={standingOf(result, evaluation)}
       average={result.tally.average}
       realAverage={(real && resultAt(real, path)?.tally.average) ?? null}
-      notes={[
-        needed.why,
-        ...creditsLine(translator, result, evaluation, standing.provisional),
-      ]}
     >
-      {needed.lines.length > 0 && !isBlank && (
-        <View className={isCompact ? "" : "mt-1 border-t border-line pt-2"}>
-          <NeededLines
-            isCompact={isCompact}
-            lines={needed.lines}
-            simulated={needed.simulated && !standing.simulated}
-          />
-        </View>
+      {!isBlank && (
+        <RemarkLines {...cardLines(result, ancestors, evaluation)} />
       )}
-      {children}
+      <View className="-mb-2.5 -mt-2 flex-row flex-wrap items-center justify-between gap-x-4">
+        {!isBlank && <Why result={result} ancestors={ancestors} />}
+        {children}
+      </View>
     </ResultCard>
   );
 }

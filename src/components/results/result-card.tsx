@@ -1,17 +1,18 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { AppText, Card, Note } from "@/components/ui";
-import { shownGain, type Exact, type Figure } from "@/engine";
+import { shownGain, type Exact, type Figure, type Standing } from "@/engine";
 import { useTranslator } from "@/hooks/use-translator";
 import type { Translator } from "@/i18n";
-import { StatusLine, type Standing } from "./status-line";
+import type { Level } from "@/types/gradebook";
+import { StatusLine } from "./status-line";
 
 interface ResultCardProps {
+  level: Level | "exam";
   standing: Standing;
   average: Exact | null;
   /** The same average without imagined grades. */
   realAverage: Exact | null;
-  notes: string[];
   children?: ReactNode;
 }
 
@@ -25,15 +26,15 @@ function describeGain({ t, signed, figure, scale }: Translator, gain: Figure) {
 }
 
 export function ResultCard({
+  level,
   standing,
   average,
   realAverage,
-  notes,
   children,
 }: ResultCardProps) {
   const translator = useTranslator();
   const { t, scale, average: spell } = translator;
-  const label = t(`average.${standing.level}`);
+  const label = t(`average.${level}`);
   return (
     <Card label={label}>
       <View className="flex-row gap-2">
@@ -70,12 +71,7 @@ export function ResultCard({
           </View>
         )}
       </View>
-      <StatusLine isOnCard {...standing} />
-      <View>
-        {notes.map((text) => (
-          <Note key={text} text={text} />
-        ))}
-      </View>
+      <StatusLine isOnCard level={level} {...standing} />
       {children}
     </Card>
   );

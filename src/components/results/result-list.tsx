@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { FlatList, View, type ListRenderItem } from "react-native";
 import { AppText } from "@/components/ui";
 import { hasImagined } from "@/gradebook";
@@ -24,7 +24,6 @@ interface ResultListProps<Item> {
   /** Which rows the student adds here. A new one scrolls into view. */
   isAddedHere?: (item: Item) => boolean;
   renderItem: ListRenderItem<Item>;
-  empty?: ReactElement;
   /** What stands between the rows and the footnote. */
   closing?: ReactNode;
 }
@@ -39,7 +38,6 @@ export function ResultList<Item>({
   keyOf,
   isAddedHere,
   renderItem,
-  empty,
   closing,
 }: ResultListProps<Item>) {
   const { t } = useTranslator();
@@ -70,7 +68,6 @@ export function ResultList<Item>({
             {children}
           </View>
         }
-        ListEmptyComponent={empty}
         ListFooterComponent={
           <View className="gap-2 px-4 pb-4 pt-2">
             {closing}

@@ -1,57 +1,21 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { AppText, Badge, type Tone } from "@/components/ui";
-import {
-  isProvisional,
-  type ExamResult,
-  type NodeResult,
-  type Status,
-} from "@/engine";
-import { levelOf } from "@/gradebook";
+import type { Standing, StatusWord } from "@/engine";
 import { useTranslator } from "@/hooks/use-translator";
-import type { Translator } from "@/i18n";
-import type { Level, ProfileType } from "@/types/gradebook";
+import type { Level } from "@/types/gradebook";
 
-export const TONE_BY_STATUS: Record<Status, Tone> = {
+export const TONE_BY_STATUS: Record<StatusWord, Tone> = {
   passed: "pass",
   passedByCompensation: "offset",
+  movesUp: "offset",
   failed: "fail",
   blockedByFloor: "fail",
+  blockedByMinimum: "fail",
+  withDebts: "warn",
+  toResits: "warn",
   incomplete: "muted",
 };
-
-export interface Standing {
-  level: Level | "exam";
-  status: Status;
-  provisional: boolean;
-  simulated: boolean;
-}
-
-export function standingOf(
-  { node, status, tally }: Pick<NodeResult, "node" | "status" | "tally">,
-  type: ProfileType,
-): Standing {
-  return {
-    level: levelOf(node.kind, type),
-    status,
-    provisional: isProvisional(tally),
-    simulated: tally.simulated,
-  };
-}
-
-export function examStanding(exam: ExamResult): Standing {
-  const { status, provisional, overall } = exam;
-  return { level: "exam", status, provisional, simulated: overall.simulated };
-}
-
-/** A status agrees with its noun, so each level has its own words. */
-export function statusLabel({ t }: Translator, { level, status }: Standing) {
-  if (level === "course" || level === "subject" || level === "exam") {
-    const own = status === "passedByCompensation" ? "passed" : status;
-    return t(`status.${level}.${own}`);
-  }
-  return t(`status.${level}.${status}`);
-}
 
 export function BadgeLine({ children }: { children: ReactNode }) {
   return (
@@ -67,6 +31,8 @@ export function SimulatedBadge() {
 }
 
 interface StatusLineProps extends Standing {
+  /** A status agrees with its noun. */
+  level: Level | "exam";
   /** Only a card says that a final result is "on the grades entered". */
   isOnCard?: boolean;
   /** What the line starts with. */
@@ -74,24 +40,24 @@ interface StatusLineProps extends Standing {
 }
 
 export function StatusLine({
+  level,
+  word,
+  isProvisional,
+  simulated,
   isOnCard = false,
   children,
-  ...standing
 }: StatusLineProps) {
-  const translator = useTranslator();
-  const { status, provisional, simulated } = standing;
+  const { t } = useTranslator();
   return (
     <BadgeLine>
       {children}
       <Badge
-        label={statusLabel(translator, standing)}
-        tone={TONE_BY_STATUS[status]}
+        label={t(`status.${word}`, {}, [level])}
+        tone={TONE_BY_STATUS[word]}
       />
-      {status !== "incomplete" && (provisional || isOnCard) && (
+      {word !== "incomplete" && (isProvisional || isOnCard) && (
         <AppText variant="caption" colour="muted" className="shrink">
-          {translator.t(
-            provisional ? "result.soFar" : "result.onGradesEntered",
-          )}
+          {t(isProvisional ? "result.soFar" : "result.onGradesEntered")}
         </AppText>
       )}
       {simulated && <SimulatedBadge />}

@@ -7,7 +7,6 @@ import {
   SwitchRow,
   TextField,
 } from "@/components/ui";
-import type { Diploma } from "@/constants/diplomas";
 import { hasExam, hasOwnList } from "@/engine";
 import { showsShares } from "@/gradebook";
 import { useOpenExam } from "@/hooks/use-open-exam";
@@ -20,10 +19,6 @@ export function ExamRules({ form }: { form: RulesForm }) {
   const profile = useProfile();
   const openExam = useOpenExam();
   const isOn = form.draft.examModeEnabled;
-
-  async function take(diploma: Diploma): Promise<void> {
-    if (await form.saveWithDiploma(diploma)) openExam();
-  }
 
   return (
     <Section title={t("rules.exam")}>
@@ -57,9 +52,7 @@ export function ExamRules({ form }: { form: RulesForm }) {
           onPress={openExam}
         />
       )}
-      {isOn && (
-        <DiplomaPicker profile={form.drafted ?? profile} onPick={take} />
-      )}
+      {isOn && <DiplomaPicker onTaken={openExam} />}
     </Section>
   );
 }

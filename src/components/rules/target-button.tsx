@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { FormSheet, TextButton, TextField } from "@/components/ui";
-import { changeRules, readTarget } from "@/gradebook";
+import { changeRules, readForm, readTarget } from "@/gradebook";
 import { useForm } from "@/hooks/use-form";
 import { useEditProfile, useProfile } from "@/hooks/use-profile";
 import { useTranslator } from "@/hooks/use-translator";
@@ -12,7 +12,10 @@ function TargetEditor({ close }: { close: () => void }) {
   const form = useForm({
     initial: { target: number(profile.rules.target) },
     order: ["target"],
-    read: (draft) => readTarget(draft, profile),
+    read: ({ target }) =>
+      readForm({
+        target: readTarget(target, profile, profile.rules.passThreshold),
+      }),
     save: (fields) => editProfile(changeRules(fields)),
     onSaved: close,
   });
@@ -38,7 +41,9 @@ export function TargetButton() {
     <>
       <TextButton
         icon="locate-outline"
-        label={t(target === null ? "target.set" : "target.change")}
+        label={
+          target === null ? t("target.set") : t("target.current", { target })
+        }
         onPress={() => setOpen(true)}
       />
       {isOpen && <TargetEditor close={() => setOpen(false)} />}

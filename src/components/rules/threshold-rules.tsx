@@ -1,50 +1,42 @@
-import { FieldPair, TextField, Tucked } from "@/components/ui";
+import { FieldPair, Note, TextField } from "@/components/ui";
+import { systemInUse } from "@/gradebook";
 import { useProfile } from "@/hooks/use-profile";
 import type { RulesForm } from "@/hooks/use-rules-form";
 import { useTranslator } from "@/hooks/use-translator";
 
 export function ThresholdRules({ form }: { form: RulesForm }) {
   const { t } = useTranslator();
-  const { type } = useProfile();
-  const finalFloor = form.threshold("finalFloor");
+  const profile = useProfile();
+  const { allowedFails, compensateInUnit } = form.draft;
+  const isOverYear = allowedFails !== "" && !compensateInUnit;
+  const schoolHint = isOverYear
+    ? "rules.floorHintYearly"
+    : "rules.floorHintSchool";
   return (
     <>
       <FieldPair>
         <TextField
           isNumber
           label={t("rules.threshold")}
-          {...form.threshold("passThreshold")}
+          {...form.field("passThreshold")}
         />
         <TextField
           isNumber
           label={t("rules.target")}
           placeholder={t("field.optional")}
-          {...form.threshold("target")}
+          {...form.field("target")}
         />
       </FieldPair>
+      {systemInUse(profile)?.roundsReports && (
+        <Note text={t("rules.roundedHint")} />
+      )}
       <TextField
         isNumber
         label={t("rules.floor")}
         placeholder={t("rules.noFloor")}
-        hint={t(
-          type === "secondary" ? "rules.floorHintSchool" : "rules.floorHint",
-        )}
-        {...form.threshold("floorGrade")}
+        hint={t(profile.type === "secondary" ? schoolHint : "rules.floorHint")}
+        {...form.field("floorGrade")}
       />
-      {form.draft.examModeEnabled && (
-        <Tucked
-          label={t("rules.addFinalFloor")}
-          isInUse={finalFloor.value !== ""}
-        >
-          <TextField
-            isNumber
-            label={t("rules.finalFloor")}
-            placeholder={t("rules.noFloor")}
-            hint={t("rules.finalFloorHint")}
-            {...finalFloor}
-          />
-        </Tucked>
-      )}
     </>
   );
 }

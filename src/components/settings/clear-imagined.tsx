@@ -1,9 +1,8 @@
 import { useState } from "react";
 import { Button, Dialog, Note, Section } from "@/components/ui";
-import { clearImagined, countImagined } from "@/gradebook";
+import { clearAllImagined, countImagined } from "@/gradebook";
 import { useEditProfile, useProfile } from "@/hooks/use-profile";
 import { useTranslator } from "@/hooks/use-translator";
-import { showNotice } from "@/stores/toast-store";
 
 export function ClearImagined() {
   const profile = useProfile();
@@ -13,9 +12,8 @@ export function ClearImagined() {
   const count = countImagined(profile);
 
   async function clear(): Promise<void> {
-    if (!(await editProfile(clearImagined()))) return;
+    if (!(await editProfile(clearAllImagined, "allImagined"))) return;
     setAsking(false);
-    showNotice({ kind: "imaginedCleared" });
   }
 
   return (

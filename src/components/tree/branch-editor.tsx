@@ -1,3 +1,5 @@
+import { ReplacesOverall } from "@/components/assessments";
+import { useRealGradeField } from "@/components/trial";
 import {
   FieldPair,
   FormSheet,
@@ -5,31 +7,103 @@ import {
   TextButton,
   TextField,
 } from "@/components/ui";
+import { resultAt } from "@/engine";
 import { gradeKey, removeBranch } from "@/gradebook";
+import { useEvaluation } from "@/hooks/use-evaluation";
 import { useEditProfile, useProfile } from "@/hooks/use-profile";
 import { useTranslator } from "@/hooks/use-translator";
 import { deletionQuestion } from "./deletion-question";
 import { useBranchForm, type BranchEditorProps } from "./use-branch-form";
 
+type BranchForm = ReturnType<typeof useBranchForm>;
+
+/** A grade that is typed stays in view, whichever way the switch is flipped. */
+function CopyFields({ form, model, copied, setWantsCopy }: BranchForm) {
+  const { t, outOf } = useTranslator();
+  const { draft } = form;
+  if (!model) return null;
+  return (
+    <>
+      <SwitchRow
+        label={t(`copy.${model.kind}`, { name: model.name })}
+        value={draft.isCopy}
+        onChange={setWantsCopy}
+      />
+      {copied.map(
+        ({ name, maxScore }, index) =>
+          (draft.isCopy || draft[gradeKey(index)] !== "") && (
+            <TextField
+              key={index}
+              isNumber
+              label={t("field.gradeOf", { name })}
+              placeholder={outOf("—", maxScore)}
+              {...form.field(gradeKey(index))}
+            />
+          ),
+      )}
+    </>
+  );
+}
+
+function UnitFields({ form, takesCoefficient, askForCoefficient }: BranchForm) {
+  const { t } = useTranslator();
+  const { rules } = useProfile();
+  return (
+    <>
+      {takesCoefficient ? (
+        <TextField
+          isNumber
+          label={t("field.weight.subject")}
+          placeholder={t("field.optional")}
+          hint={t(
+            form.draft.coefficient === ""
+              ? "field.noCoefficient"
+              : "field.unitCoefficientHint",
+          )}
+          {...form.field("coefficient")}
+        />
+      ) : (
+        <TextButton
+          icon="add"
+          label={t("field.addCoefficient")}
+          onPress={askForCoefficient}
+        />
+      )}
+      <TextField
+        isNumber
+        label={t("field.ownThreshold")}
+        placeholder={t("field.optional")}
+        hint={t("field.ownThresholdHint", { limit: rules.passThreshold })}
+        {...form.field("passThreshold")}
+      />
+    </>
+  );
+}
+
 /** Adds, edits or deletes a period, a unit or a subject. */
 export function BranchEditor(props: BranchEditorProps) {
-  const { parentPath, session } = props;
+  const { parent, parentPath, session } = props;
   const { id, item, close } = session;
-  const profile = useProfile();
+  const evaluation = useEvaluation();
+  const { profile } = evaluation;
   const editProfile = useEditProfile();
   const translator = useTranslator();
   const { t, outOf } = translator;
+  const branchForm = useBranchForm(props);
   const {
     form,
     kind,
     level,
-    model,
-    copied,
-    takesOverallGrade,
-    takesCoefficient,
-    setWantsCopy,
-    askForCoefficient,
-  } = useBranchForm(props);
+    overallMax,
+    takesOverall,
+    hasImagined,
+    takesCredits,
+  } = branchForm;
+  const { draft } = form;
+  const realField = useRealGradeField(form);
+  const isLeftOutAnyway =
+    !item?.excluded &&
+    !resultAt(evaluation, item ? [...parentPath, id] : parentPath);
 
   async function remove(): Promise<void> {
     if (await editProfile(removeBranch(parentPath, id))) close();
@@ -47,6 +121,7 @@ export function BranchEditor(props: BranchEditorProps) {
         }
       }
     >
+      <ReplacesOverall node={parent} />
       <TextField
         label={t("field.name")}
         autoFocus={!item}
@@ -63,58 +138,48 @@ export function BranchEditor(props: BranchEditorProps) {
           }
           {...form.field("weight")}
         />
-        {takesOverallGrade && (
+        {takesOverall && (!draft.isCopy || draft.realGrade !== "") && (
           <TextField
             isNumber
             label={t("field.overallGrade")}
-            placeholder={t("field.ifKnown")}
-            {...form.field("overallGrade")}
+            placeholder={
+              overallMax === profile.scale
+                ? t("field.ifKnown")
+                : outOf("—", overallMax)
+            }
+            {...realField}
           />
         )}
       </FieldPair>
-      {model && (
-        <SwitchRow
-          label={t(`copy.${model.kind}`, { name: model.name })}
-          value={form.draft.isCopy}
-          onChange={setWantsCopy}
+      {hasImagined && (
+        <TextField
+          isNumber
+          label={t("field.imaginedGrade")}
+          {...form.field("imaginedGrade")}
         />
       )}
-      {copied.map((assessment, index) => (
+      <CopyFields {...branchForm} />
+      {kind === "unit" && <UnitFields {...branchForm} />}
+      {takesCredits && (
         <TextField
-          key={index}
           isNumber
-          label={t("field.gradeOf", { name: assessment.name })}
-          placeholder={outOf("—", assessment.maxScore)}
-          {...form.field(gradeKey(index))}
+          label={t("field.credits")}
+          placeholder={t("field.optional")}
+          hint={t("field.creditsHint")}
+          {...form.field("credits")}
         />
-      ))}
-      {kind === "unit" && (
-        <>
-          {takesCoefficient ? (
-            <TextField
-              isNumber
-              label={t("field.weight.subject")}
-              placeholder={t("field.optional")}
-              hint={t("field.unitCoefficientHint")}
-              {...form.field("coefficient")}
-            />
-          ) : (
-            <TextButton
-              icon="add"
-              label={t("field.addCoefficient")}
-              onPress={askForCoefficient}
-            />
-          )}
-          <TextField
-            isNumber
-            label={t("field.ownThreshold")}
-            placeholder={t("field.optional")}
-            hint={t("field.ownThresholdHint", {
-              limit: profile.rules.passThreshold,
-            })}
-            {...form.field("passThreshold")}
-          />
-        </>
+      )}
+      <SwitchRow
+        isQuiet
+        label={t("field.excluded")}
+        {...form.field("excluded")}
+      />
+      {kind === "unit" && (draft.excluded || isLeftOutAnyway) && (
+        <SwitchRow
+          isQuiet
+          label={t("field.validated")}
+          {...form.field("validated")}
+        />
       )}
     </FormSheet>
   );

@@ -1,17 +1,50 @@
-import { AverageFigure, StatusLine, standingOf } from "@/components/results";
+import {
+  AverageFigure,
+  BadgeLine,
+  LeftOutBadges,
+  NearMiss,
+  StatusLine,
+} from "@/components/results";
 import { IconButton, Note, Row } from "@/components/ui";
-import type { NodeResult } from "@/engine";
+import type { NodeResult, Standing } from "@/engine";
 import { useOpenNode } from "@/hooks/use-open-node";
 import { useTranslator } from "@/hooks/use-translator";
-import { dotted, justUnder, type Translator } from "@/i18n";
-import type { Branch, NodePath, ProfileType } from "@/types/gradebook";
+import { dotted, type Translator } from "@/i18n";
+import type {
+  Branch,
+  BranchLevel,
+  Group,
+  NodePath,
+  Profile,
+} from "@/types/gradebook";
+
+type WeightShown = "none" | "own" | "withCoefficient";
+
+/** Periods say their weights only where those differ and count. Units say what they weigh once one has a coefficient. */
+export function weightShown(
+  { kind, children }: Group,
+  { type, rules }: Profile,
+): WeightShown {
+  const all: Branch[] = children;
+  if (kind !== "year") {
+    return all.some((child) => child.kind === "unit" && child.coefficient)
+      ? "withCoefficient"
+      : "own";
+  }
+  const areUnused = type === "university" && rules.weighByUnits;
+  return areUnused || all.every(({ weight }) => weight === all[0]?.weight)
+    ? "none"
+    : "own";
+}
 
 interface BranchRowProps {
-  result: NodeResult<Branch>;
+  branch: Branch;
+  /** None if it does not count. */
+  result?: NodeResult;
+  standing?: Standing;
   parentPath: NodePath;
-  type: ProfileType;
-  /** False for a semester that weighs what its units do. */
-  hasOwnWeight: boolean;
+  level: BranchLevel;
+  weight: WeightShown;
   isReordering: boolean;
   isFirst: boolean;
   isLast: boolean;
@@ -19,20 +52,31 @@ interface BranchRowProps {
   onMove: (id: string, step: -1 | 1) => void;
 }
 
-function describeWeight({ t }: Translator, branch: Branch): string {
+function describeWeight(
+  { t }: Translator,
+  branch: Branch,
+  shown: WeightShown,
+): string {
+  const coefficient = branch.kind === "unit" && branch.coefficient;
   return dotted([
     t(`weight.${branch.kind}`, { weight: branch.weight }),
-    branch.kind === "unit" &&
-      branch.coefficient !== null &&
-      t("weight.subject", { weight: branch.coefficient }),
+    shown === "withCoefficient" &&
+      (coefficient
+        ? t("weight.subject", { weight: coefficient })
+        : t("weight.byCredits")),
+    branch.kind === "subject" &&
+      branch.credits !== undefined &&
+      t("weight.unit", { weight: branch.credits }),
   ]);
 }
 
 export function BranchRow({
+  branch,
   result,
+  standing,
   parentPath,
-  type,
-  hasOwnWeight,
+  level,
+  weight,
   isReordering,
   isFirst,
   isLast,
@@ -42,15 +86,17 @@ export function BranchRow({
   const translator = useTranslator();
   const { t } = translator;
   const openNode = useOpenNode();
-  const { node, tally, threshold } = result;
-  const { id, kind, name } = node;
-  const near = justUnder(translator, tally.average, threshold);
+  const { id, kind, name } = branch;
+  const weightNote = weight !== "none" && (
+    <Note text={describeWeight(translator, branch, weight)} />
+  );
   return (
     <Row
       hasChevron
       name={name}
       onPress={() => openNode(kind, [...parentPath, id])}
-      figure={<AverageFigure tally={tally} />}
+      isMuted={!result}
+      figure={result && <AverageFigure tally={result.tally} />}
       actions={
         isReordering ? (
           <>
@@ -71,15 +117,22 @@ export function BranchRow({
           <IconButton
             icon="create-outline"
             label={t("action.edit", { name })}
-            onPress={() => onEdit(node)}
+            onPress={() => onEdit(branch)}
           />
         )
       }
     >
-      <StatusLine {...standingOf(result, type)}>
-        {hasOwnWeight && <Note text={describeWeight(translator, node)} />}
-      </StatusLine>
-      {near && <Note text={near} />}
+      {standing ? (
+        <StatusLine level={level} {...standing}>
+          {weightNote}
+        </StatusLine>
+      ) : (
+        <BadgeLine>
+          {weightNote}
+          <LeftOutBadges node={branch} />
+        </BadgeLine>
+      )}
+      {result && <NearMiss verdict={result} />}
     </Row>
   );
 }

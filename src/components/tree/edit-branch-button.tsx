@@ -1,5 +1,7 @@
-import { IconButton } from "@/components/ui";
+import { IconButton, TextButton } from "@/components/ui";
+import { modelSubject } from "@/gradebook";
 import { useEditor } from "@/hooks/use-editor";
+import { useProfile } from "@/hooks/use-profile";
 import { useTranslator } from "@/hooks/use-translator";
 import type { Branch, Group, NodePath } from "@/types/gradebook";
 import { BranchEditor } from "./branch-editor";
@@ -8,6 +10,8 @@ interface EditBranchButtonProps {
   branch: Branch;
   parent: Group;
   path: NodePath;
+  /** For an empty subject: offers another's assessments, if one has any to copy. */
+  offersCopy?: boolean;
 }
 
 /** Edits the period, unit or subject whose screen this is. */
@@ -15,22 +19,35 @@ export function EditBranchButton({
   branch,
   parent,
   path,
+  offersCopy = false,
 }: EditBranchButtonProps) {
   const { t } = useTranslator();
+  const profile = useProfile();
   const { session, edit } = useEditor([branch], branch.kind);
+  const model = offersCopy && modelSubject(parent, profile);
   return (
     <>
-      <IconButton
-        filled
-        icon="create-outline"
-        label={t("action.edit", { name: branch.name })}
-        onPress={() => edit(branch)}
-      />
+      {!offersCopy && (
+        <IconButton
+          filled
+          icon="create-outline"
+          label={t("action.edit", { name: branch.name })}
+          onPress={() => edit(branch)}
+        />
+      )}
+      {model && (
+        <TextButton
+          icon="copy-outline"
+          label={t("copy.subject", { name: model.name })}
+          onPress={() => edit(branch)}
+        />
+      )}
       {session && (
         <BranchEditor
           parent={parent}
           parentPath={path.slice(0, -1)}
           session={session}
+          startsAsCopy={offersCopy}
         />
       )}
     </>

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
+import { ResitOffer, useEntries } from "@/components/assessments";
 import { ListHeading, ResultList } from "@/components/results";
 import {
   Button,
@@ -8,76 +9,108 @@ import {
   Screen,
   TextButton,
 } from "@/components/ui";
-import type { NodeResult, YearlySubject } from "@/engine";
-import { branchLevel, childKind, moveBranch } from "@/gradebook";
+import { resultAt, standingOf, type YearlySubject } from "@/engine";
+import {
+  branchLevel,
+  childKind,
+  moveBranch,
+  rowsAt,
+  slotKey,
+  type Entry,
+} from "@/gradebook";
 import { useEditor } from "@/hooks/use-editor";
-import { useEditProfile, useProfile } from "@/hooks/use-profile";
+import { useEvaluation } from "@/hooks/use-evaluation";
+import { useEditProfile } from "@/hooks/use-profile";
 import { useTranslator } from "@/hooks/use-translator";
 import type { Branch, Group, NodePath } from "@/types/gradebook";
 import { BranchEditor } from "./branch-editor";
-import { BranchRow } from "./branch-row";
+import { BranchRow, weightShown } from "./branch-row";
 import { YearlyRow } from "./yearly-row";
 
-const YEARLY_HEADING = "yearly heading";
+type Item = Branch | Entry | YearlySubject | "tools" | "yearly heading";
 
-type Item = NodeResult<Branch> | YearlySubject | typeof YEARLY_HEADING;
-
-const isBranch = (item: Item) => item !== YEARLY_HEADING && "children" in item;
+const isBranch = (item: Item) => typeof item === "object" && "id" in item;
 
 function keyOf(item: Item): string {
-  if (item === YEARLY_HEADING) return item;
-  return isBranch(item) ? item.node.id : `yearly: ${item.key}`;
+  if (typeof item === "string") return item;
+  if (isBranch(item)) return item.id;
+  return "slot" in item ? slotKey(item.slot) : `yearly: ${item.key}`;
 }
 
 interface GroupViewProps {
   group: Group;
-  result: NodeResult;
   path: NodePath;
   onBack?: () => void;
   action: ReactNode;
   card: ReactNode;
-  /** Listed under a pupil's terms. */
-  yearly?: YearlySubject[];
+  /** With this as its main action, adding a child is a quiet link under the rows. */
+  mainAction?: ReactNode;
 }
 
 /** The year, a period or a unit: its result, and the list of what it holds. */
 export function GroupView({
   group,
-  result,
   path,
   onBack,
   action,
   card,
-  yearly = [],
+  mainAction,
 }: GroupViewProps) {
-  const { type, rules } = useProfile();
+  const evaluation = useEvaluation();
+  const { profile } = evaluation;
   const editProfile = useEditProfile();
   const { t } = useTranslator();
-  const kind = childKind(group, type);
-  const level = branchLevel(kind, type);
+  const kind = childKind(group, profile.type);
+  const level = branchLevel(kind, profile.type);
   const { session, add, edit } = useEditor<Branch>(group.children, kind);
+  const entries = useEntries();
   const [wantsReorder, setWantsReorder] = useState(false);
   const count = group.children.length;
+  const isYear = group.kind === "year";
   const isReordering = wantsReorder && count > 1;
+  const results = resultAt(evaluation, path)?.children ?? [];
+  const weight = weightShown(group, profile);
   const move = (id: string, step: -1 | 1) =>
     void editProfile(moveBranch(path, id, step));
-  const items: readonly Item[] =
-    yearly.length > 0
-      ? [...result.children, YEARLY_HEADING, ...yearly]
-      : result.children;
+  const yearly = isYear ? evaluation.yearly : [];
+  const items: Item[] = [
+    ...group.children,
+    ...rowsAt(profile, path),
+    ...(isYear ? (["tools"] as const) : []),
+    ...(yearly.length > 0 ? ["yearly heading" as const, ...yearly] : []),
+  ];
+
+  const reorder = count > 1 && (
+    <TextButton
+      label={t(isReordering ? "action.done" : "action.reorder")}
+      onPress={() => setWantsReorder(!isReordering)}
+    />
+  );
 
   function renderItem({ item, index }: { item: Item; index: number }) {
-    if (item === YEARLY_HEADING)
+    if (item === "yearly heading")
       return <ListHeading title={t("list.yearly")} />;
-    if (!isBranch(item)) {
-      return <YearlyRow subject={item} threshold={rules.passThreshold} />;
+    if (item === "tools") {
+      return (
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2 px-4">
+          {mainAction && (
+            <TextButton icon="add" label={t(`add.${level}`)} onPress={add} />
+          )}
+          {reorder}
+        </View>
+      );
     }
+    if (!isBranch(item))
+      return "slot" in item ? entries.row(item) : <YearlyRow subject={item} />;
+    const result = results.find(({ node }) => node === item);
     return (
       <BranchRow
-        result={item}
+        branch={item}
+        result={result}
         parentPath={path}
-        type={type}
-        hasOwnWeight={level !== "semester" || !rules.weighByUnits}
+        level={level}
+        standing={result && standingOf(result, evaluation)}
+        weight={weight}
         isReordering={isReordering}
         isFirst={index === 0}
         isLast={index === count - 1}
@@ -92,37 +125,45 @@ export function GroupView({
       title={group.name}
       onBack={onBack}
       action={action}
-      footer={<Button icon="add" label={t(`add.${level}`)} onPress={add} />}
+      footer={
+        mainAction || (
+          <Button icon="add" label={t(`add.${level}`)} onPress={add} />
+        )
+      }
     >
       <ResultList
         card={card}
-        alwaysHasToggle={group.kind === "year"}
+        alwaysHasToggle={isYear}
         items={items}
         keyOf={keyOf}
         isAddedHere={isBranch}
         renderItem={renderItem}
-        empty={
-          <EmptyState
-            title={t(`empty.${level}`)}
-            hint={t(`emptyHint.${level}`)}
-          />
+        closing={
+          count === 0 &&
+          !mainAction && (
+            <>
+              <EmptyState
+                title={t(`empty.${level}`)}
+                hint={t(`emptyHint.${level}`)}
+              />
+              {group.kind === "unit" && (
+                <ResitOffer place={path} onOpen={entries.open} />
+              )}
+            </>
+          )
         }
       >
-        {count > 0 && (
+        {count > 0 && level !== "semester" && level !== "term" && (
           <View className="min-h-11 flex-row flex-wrap items-center justify-between gap-x-2">
             <Heading title={t(`list.${level}`)} />
-            {count > 1 && (
-              <TextButton
-                label={t(isReordering ? "action.done" : "action.reorder")}
-                onPress={() => setWantsReorder(!isReordering)}
-              />
-            )}
+            {reorder}
           </View>
         )}
       </ResultList>
       {session && (
         <BranchEditor parent={group} parentPath={path} session={session} />
       )}
+      {entries.editor}
     </Screen>
   );
 }

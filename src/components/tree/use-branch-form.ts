@@ -1,75 +1,125 @@
 import { useState } from "react";
+import { gradesReplaced, scoreDraft } from "@/components/assessments";
+import { isGradeField } from "@/components/trial";
 import { DEFAULT_WEIGHT } from "@/constants/defaults";
 import {
   branchLevel,
   childKind,
-  copiedBranch,
+  copyAssessments,
+  copyPeriod,
   descendants,
   emptyBranch,
   gradeKey,
-  modelFor,
+  inOrder,
+  isBare,
+  modelPeriod,
+  modelSubject,
   putBranch,
+  putSitting,
   readBranchDraft,
+  splitBranchValues,
   suggestedName,
-  withOverallGrade,
+  systemOf,
   type BranchDraft,
   type BranchValues,
+  type ProfileEdit,
 } from "@/gradebook";
 import type { EditorSession } from "@/hooks/use-editor";
 import { useForm } from "@/hooks/use-form";
 import { useEditProfile, useProfile } from "@/hooks/use-profile";
 import { useTranslator } from "@/hooks/use-translator";
 import { newId } from "@/services/new-id";
-import type { Branch, Group, NodePath } from "@/types/gradebook";
+import type { Branch, Group, NodePath, Profile } from "@/types/gradebook";
 
 export interface BranchEditorProps {
   parent: Group;
   parentPath: NodePath;
   session: EditorSession<Branch>;
+  startsAsCopy?: boolean;
+}
+
+/** A unit's coefficient and a subject's credits stay out of the forms until they are in use. */
+function fieldsInUse(profile: Profile) {
+  const nodes = descendants(profile);
+  const isUsual = systemOf(profile).hasCreditsApart === true;
+  return {
+    coefficient:
+      isUsual || nodes.some((node) => node.kind === "unit" && node.coefficient),
+    credits:
+      isUsual ||
+      profile.rules.creditsToMoveUp !== null ||
+      nodes.some((node) => node.kind === "subject" && node.credits),
+  };
 }
 
 export function useBranchForm({
   parent,
   parentPath,
   session,
+  startsAsCopy = false,
 }: BranchEditorProps) {
   const { id, item } = session;
   const profile = useProfile();
   const editProfile = useEditProfile();
-  const { plain, number } = useTranslator();
+  const translator = useTranslator();
+  const { plain, number } = translator;
   const kind = childKind(parent, profile.type);
   const level = branchLevel(kind, profile.type);
+  const path = [...parentPath, id];
   const unit = item?.kind === "unit" ? item : undefined;
+  const subject = item?.kind === "subject" ? item : undefined;
+  const overall = (unit ?? subject)?.overall;
+  const overallMax = overall?.maxScore ?? profile.scale;
+  const takesOverall = kind !== "period" && (!item || isBare(item));
 
   // Outside the form, so that it stays on from one "add another" to the next.
-  const [wantsCopy, setWantsCopy] = useState(false);
-  const model = item ? undefined : modelFor(kind, parent, profile);
+  const [wantsCopy, setWantsCopy] = useState(startsAsCopy);
+  const model =
+    (kind === "period" && !item && modelPeriod(profile)) ||
+    (kind === "subject" && takesOverall && modelSubject(parent, profile)) ||
+    undefined;
   const copy = wantsCopy ? model : undefined;
-  const copied = copy?.kind === "subject" ? copy.assessments : [];
+  const copied = model?.kind === "subject" ? model.assessments : [];
   const gradeKeys = copied.map((_, index) => gradeKey(index));
-  const takesOverallGrade = !item && !copy && kind !== "period";
 
+  const inUse = fieldsInUse(profile);
   const [wantsCoefficient, setWantsCoefficient] = useState(false);
   const takesCoefficient =
-    kind === "unit" &&
-    (wantsCoefficient ||
-      descendants(profile).some(
-        (node) => node.kind === "unit" && node.coefficient !== null,
-      ));
+    kind === "unit" && (wantsCoefficient || inUse.coefficient);
+  const takesCredits = level === "course" && inUse.credits;
 
-  function built(values: BranchValues): Branch {
-    if (copy) return copiedBranch(copy, id, values, newId);
-    const branch = emptyBranch(kind, id, values);
-    const realGrade = values.overallGrade ?? null;
-    if (realGrade === null) return branch;
-    const name = plain("default.overallGrade");
-    return withOverallGrade(
-      branch,
-      { name, realGrade, maxScore: profile.scale },
-      newId,
-    );
+  function editFor(
+    values: BranchValues,
+    typed: Partial<BranchValues>,
+  ): ProfileEdit {
+    const { fields, overall: grades } = splitBranchValues(typed);
+    const edits = [
+      putBranch(
+        parentPath,
+        item ?? emptyBranch(kind, id, splitBranchValues(values).fields),
+        fields,
+      ),
+      putSitting({ place: path, itemId: null, isResit: false }, grades),
+    ];
+    if (copy?.kind === "period") edits.push(copyPeriod(path, copy, newId));
+    if (copy?.kind === "subject") {
+      edits.push(
+        copyAssessments(
+          path,
+          copy,
+          (index) => values[gradeKey(index)] ?? null,
+          newId,
+        ),
+      );
+    }
+    return inOrder(...edits);
   }
 
+  const { realGrade, imaginedGrade } = scoreDraft(
+    translator,
+    overall,
+    overallMax,
+  );
   const form = useForm<BranchDraft, BranchValues>({
     initial: {
       name:
@@ -77,26 +127,34 @@ export function useBranchForm({
         suggestedName(parent.children, (position) =>
           plain(`default.${level}`, { position }),
         ),
-      weight: number(item?.weight ?? DEFAULT_WEIGHT[kind]),
+      weight: number(
+        item?.weight ??
+          (copy?.kind === "period" ? copy.weight : DEFAULT_WEIGHT[kind]),
+      ),
       coefficient: number(unit?.coefficient ?? null),
+      credits: number(subject?.credits ?? null),
       passThreshold: number(unit?.passThreshold ?? null),
-      overallGrade: "",
+      realGrade,
+      imaginedGrade,
+      excluded: item?.excluded === true,
+      validated: unit?.validated === true,
       isCopy: copy !== undefined,
       ...Object.fromEntries(gradeKeys.map((key) => [key, ""])),
     },
     order: [
       "name",
       "weight",
-      ...(takesOverallGrade ? (["overallGrade"] as const) : gradeKeys),
+      ...(copy ? gradeKeys : takesOverall ? (["realGrade"] as const) : []),
       ...(takesCoefficient ? (["coefficient"] as const) : []),
+      ...(takesCredits ? (["credits"] as const) : []),
       ...(unit ? (["passThreshold"] as const) : []),
     ],
-    read: (draft) => readBranchDraft(draft, kind, profile, copied),
+    eager: isGradeField,
+    read: (draft) => readBranchDraft(draft, kind, profile, overallMax, copied),
     save: (values, typed) =>
       editProfile(
-        item
-          ? putBranch(parentPath, item, typed)
-          : putBranch(parentPath, built(values)),
+        editFor(values, typed),
+        gradesReplaced(parent) ? "overall" : undefined,
       ),
     onSaved: session.close,
   });
@@ -107,8 +165,11 @@ export function useBranchForm({
     level,
     model,
     copied,
-    takesOverallGrade,
+    overallMax,
+    takesOverall,
+    hasImagined: imaginedGrade !== "",
     takesCoefficient,
+    takesCredits,
     setWantsCopy,
     askForCoefficient: () => setWantsCoefficient(true),
   };

@@ -1,30 +1,30 @@
-import { View } from "react-native";
-import { AverageFigure, StatusLine, standingOf } from "@/components/results";
-import { AppText, Note } from "@/components/ui";
-import type { YearlySubject } from "@/engine";
-import { useTranslator } from "@/hooks/use-translator";
-import { justUnder } from "@/i18n";
+import { AverageFigure, NearMiss, StatusLine } from "@/components/results";
+import { Row } from "@/components/ui";
+import { hasRealGrade, standingOf, type YearlySubject } from "@/engine";
+import { useEvaluation } from "@/hooks/use-evaluation";
+import { useOpenNode } from "@/hooks/use-open-node";
 
-interface YearlyRowProps {
-  subject: YearlySubject;
-  threshold: number;
-}
+/** A pupil's subject over the year. It opens the subject in the latest term that she has begun. */
+export function YearlyRow({ subject }: { subject: YearlySubject }) {
+  const evaluation = useEvaluation();
+  const openNode = useOpenNode();
 
-/** A pupil's subject over the year. It spans the terms, so it opens nothing. */
-export function YearlyRow({ subject, threshold }: YearlyRowProps) {
-  const translator = useTranslator();
-  const { node, tally } = subject;
-  const near = justUnder(translator, tally.average, threshold);
+  function open(): void {
+    const { terms } = subject;
+    const latest =
+      terms.filter(({ term }) => hasRealGrade(term.node)).pop() ?? terms[0]!;
+    openNode("subject", [latest.term.node.id, latest.subject.node.id]);
+  }
+
   return (
-    <View accessible role="listitem" className="border-b border-line px-4 py-2">
-      <View className="flex-row items-center gap-2">
-        <AppText variant="strong" className="min-w-0 flex-1">
-          {translator.name(node.name)}
-        </AppText>
-        <AverageFigure tally={tally} />
-      </View>
-      <StatusLine {...standingOf(subject, "secondary")} />
-      {near && <Note text={near} />}
-    </View>
+    <Row
+      hasChevron
+      name={subject.name}
+      onPress={open}
+      figure={<AverageFigure tally={subject.tally} />}
+    >
+      <StatusLine level="subject" {...standingOf(subject, evaluation)} />
+      <NearMiss verdict={subject} />
+    </Row>
   );
 }

@@ -1,3 +1,1 @@
-export { GradeSlider } from "./grade-slider";
-export { Ladder } from "./ladder";
-export { useLadder } from "./use-ladder";
+export { GradeTrial, isGradeField, useRealGradeField } from "./grade-trial";

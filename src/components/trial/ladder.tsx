@@ -1,45 +1,85 @@
 import { View } from "react-native";
-import { TONE_BY_STATUS, statusLabel } from "@/components/results";
+import { TONE_BY_STATUS } from "@/components/results";
 import { AppText, Tappable } from "@/components/ui";
-import { neededFigure, type Forecast } from "@/engine";
+import {
+  figureAgainst,
+  isInReach,
+  neededFigure,
+  toPoints,
+  type Need,
+} from "@/engine";
 import { gradeToTry } from "@/gradebook";
 import { useTranslator } from "@/hooks/use-translator";
-import { averageAgainst, bandLabel, dotted, type Translator } from "@/i18n";
+import { dotted, type Translator } from "@/i18n";
 import type { Rung } from "./use-ladder";
 
-// Keeps the status's room while a grade is mistyped, so that its field does not move.
+// A rung always has its three lines, so that nothing moves under the finger.
 const BLANK_LINE = "\u00a0";
 
 interface LadderProps {
   rungs: Rung[];
   /** What the grade being tried is out of. */
   maxScore: number;
+  isImagined: boolean;
   onTry: (grade: number) => void;
 }
 
 function describeLeast(
-  { t, figure, outOf, scale }: Translator,
-  { outlook, needed }: Forecast,
+  { t, needed, scale }: Translator,
+  least: Need,
   maxScore: number,
 ): string {
-  if (outlook === "unreachable") return t("least.none");
-  const least = neededFigure(needed, scale, maxScore);
-  if (least === null) return t("least.any");
-  const grade = figure(least);
-  return t("least.from", {
-    grade: maxScore === scale.max ? grade : outOf(grade, maxScore),
-  });
+  if (!isInReach(least, scale)) return t("least.none");
+  const grade = neededFigure(least, scale, maxScore);
+  return grade === null
+    ? t("least.any")
+    : t("least.from", { grade: needed(grade, maxScore) });
+}
+
+export function rungFigure(
+  { figure, average: spell, scale }: Translator,
+  { result }: Rung,
+): string {
+  const average = result?.verdict.tally.average;
+  return average
+    ? figure(
+        figureAgainst(
+          average,
+          toPoints(scale, result.verdict.threshold),
+          scale,
+        ),
+      )
+    : spell(null);
+}
+
+export function rungStatus(
+  { t }: Translator,
+  { level, result }: Rung,
+  isAlone: boolean,
+): string {
+  if (!result) return result === null ? t("status.excluded") : BLANK_LINE;
+  const { verdict, standing } = result;
+  const band =
+    isAlone &&
+    "bands" in verdict &&
+    verdict.bands.length > 1 &&
+    verdict.honours;
+  return dotted([
+    t(`status.${standing.word}`, {}, ["short", level]),
+    band && t(`band.${band.name}`),
+  ]);
 }
 
 function RungButton({
-  rung: { standing, average, threshold, band, least, isUnknown },
+  rung,
+  isAlone,
   maxScore,
+  isImagined,
   onTry,
-}: Omit<LadderProps, "rungs"> & { rung: Rung }) {
+}: Omit<LadderProps, "rungs"> & { rung: Rung; isAlone: boolean }) {
   const translator = useTranslator();
   const { t, scale } = translator;
-  const status = statusLabel(translator, standing);
-  const verdict = dotted([status, band && bandLabel(translator, band)]);
+  const { level, result, least, isSoFar } = rung;
   return (
     <Tappable
       role="button"
@@ -48,29 +88,38 @@ function RungButton({
       onPress={() => least && onTry(gradeToTry(least, scale, maxScore))}
       className="min-h-11 grow basis-[45%] rounded-xl border border-line bg-surface px-2 py-0.5 active:opacity-60"
     >
-      <View className="flex-row flex-wrap items-baseline justify-between gap-x-1">
-        <AppText variant="caption" colour="muted">
-          {t(`level.${standing.level}`)}
+      <View className="flex-row items-baseline gap-x-1">
+        <AppText variant="caption" colour="muted" className="min-w-0 flex-1">
+          {isSoFar
+            ? t("ladder.soFar", { level: t(`level.${level}`) })
+            : t(`level.${level}`)}
         </AppText>
-        <AppText
-          variant="label"
-          colour={standing.simulated ? "imagined" : "ink"}
-        >
-          {isUnknown || !average
-            ? translator.average(null)
-            : averageAgainst(translator, average, threshold)}
-        </AppText>
+        <View className="min-w-10 items-end">
+          <AppText
+            variant="label"
+            colour={
+              isImagined || result?.standing.simulated ? "imagined" : "ink"
+            }
+          >
+            {rungFigure(translator, rung)}
+          </AppText>
+        </View>
       </View>
-      {(!isUnknown || least) && (
-        <AppText variant="tag" colour={TONE_BY_STATUS[standing.status]}>
-          {isUnknown ? BLANK_LINE : verdict}
-        </AppText>
-      )}
-      {least && (
-        <AppText variant="caption" colour="imagined" className="underline">
-          {describeLeast(translator, least, maxScore)}
-        </AppText>
-      )}
+      <AppText
+        variant="tag"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        colour={result ? TONE_BY_STATUS[result.standing.word] : "muted"}
+      >
+        {rungStatus(translator, rung, isAlone)}
+      </AppText>
+      <AppText
+        variant="caption"
+        colour="imagined"
+        className={least ? "underline" : ""}
+      >
+        {least ? describeLeast(translator, least, maxScore) : BLANK_LINE}
+      </AppText>
     </Tappable>
   );
 }
@@ -79,17 +128,19 @@ function RungButton({
 export function Ladder({ rungs, ...shared }: LadderProps) {
   const { t } = useTranslator();
   return (
-    <View role="group" aria-label={t("ladder.label")} className="gap-1">
-      <View className="flex-row flex-wrap gap-1">
-        {rungs.map((rung) => (
-          <RungButton key={rung.standing.level} rung={rung} {...shared} />
-        ))}
-      </View>
-      {rungs.every(({ isUnknown, least }) => isUnknown && !least) && (
-        <AppText variant="caption" colour="muted">
-          {t("ladder.needsNumbers")}
-        </AppText>
-      )}
+    <View
+      role="group"
+      aria-label={t("ladder.label")}
+      className="flex-row flex-wrap gap-1"
+    >
+      {rungs.map((rung) => (
+        <RungButton
+          key={rung.level}
+          rung={rung}
+          isAlone={rungs.length === 1}
+          {...shared}
+        />
+      ))}
     </View>
   );
 }

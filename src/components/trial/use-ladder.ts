@@ -1,126 +1,91 @@
 import { useDeferredValue, useMemo } from "react";
-import { examStanding, standingOf, type Standing } from "@/components/results";
 import {
-  branchesAlong,
-  effectiveGrade,
-  evaluateExam,
-  isSimulated,
-  leastExamGrade,
+  evaluate,
+  gradeRange,
   leastGrades,
-  type BandResult,
-  type Evaluation,
-  type Exact,
-  type Forecast,
+  standingOf,
+  verdictsAt,
+  type ExamResult,
+  type Need,
+  type Standing,
+  type Verdict,
 } from "@/engine";
 import {
-  blankItem,
-  readItemDraft,
-  readMaxScore,
-  tryItem,
-  type ItemDraft,
-  type Place,
+  entryAt,
+  inOrder,
+  levelAt,
+  putSitting,
+  type NamedLevel,
+  type ProfileEdit,
 } from "@/gradebook";
 import { useEvaluation } from "@/hooks/use-evaluation";
-import { honoursOf } from "@/i18n";
+import type { Sitting, Slot } from "@/types/gradebook";
 
 export interface Rung {
-  standing: Standing;
-  average: Exact | null;
-  threshold: number;
-  band?: BandResult | null;
-  least?: Forecast | null;
-  /** The form has a number that cannot be read, so the rung has no result. */
-  isUnknown: boolean;
+  level: NamedLevel["level"];
+  /** Null where the level does not count. Undefined while the form has a number that cannot be read. */
+  result?: { verdict: Verdict | ExamResult; standing: Standing } | null;
+  least: Need | null;
+  /** More than this one grade is still to come. */
+  isSoFar: boolean;
 }
 
-/** From the subject up to the year, or the exam alone. */
-function levelsOf(evaluation: Evaluation, place: Place) {
-  if (typeof place === "string") {
-    const exam = evaluateExam(evaluation);
-    const { average } = exam.overall;
-    const threshold = evaluation.profile.rules.passThreshold;
-    return [
-      {
-        standing: examStanding(exam),
-        average,
-        threshold,
-        band: honoursOf(exam),
-      },
-    ];
-  }
-  return [evaluation.year, ...branchesAlong(evaluation, place)]
-    .reverse()
-    .map((result) => ({
-      standing: standingOf(result, evaluation.profile.type),
-      average: result.tally.average,
-      threshold: result.threshold,
-    }));
-}
-
-/** They go through the whole year, so a step of the slider must not compute them again. */
-function useLeastGrades(
-  evaluation: Evaluation,
-  place: Place,
-  id: string,
-  weight: number | null,
-  maxScore: number,
-  minimum: number | null,
-) {
-  return useMemo(() => {
-    if (weight === null) return [];
-    const item = {
-      ...blankItem(id, id, weight, maxScore),
-      minimum,
-      date: null,
-    };
-    const ungraded = tryItem(evaluation, place, item);
-    return typeof place === "string"
-      ? [leastExamGrade(ungraded, place, id)]
-      : leastGrades(ungraded, place, id);
-  }, [evaluation, id, maxScore, minimum, place, weight]);
-}
-
-/** Every level's result under the values in an item's form, and its least grade. */
-export function useLadder(place: Place, id: string, draft: ItemDraft) {
+/**
+ * Every level's result under the values in a form, and its least grade. `shape` puts
+ * all of the form but its grades. It must keep its identity while only they change,
+ * since the least grades go through the whole year.
+ */
+export function useLadder(
+  slot: Slot,
+  shape: ProfileEdit | null,
+  grades: Sitting | null,
+): Rung[] {
   // Deferred, so that Save closes the sheet without working the ladder out once more.
-  const evaluation = useDeferredValue(useEvaluation());
-  const { scale } = evaluation;
-  // No result hangs on the name, or a least grade on the grades.
-  const named = { ...draft, name: id };
-  const whole = readItemDraft(named, scale);
-  const shape = readItemDraft(
-    { ...named, realGrade: "", imaginedGrade: "" },
-    scale,
-  );
-  const typedMax = readMaxScore(draft.maxScore);
-  const maxScore = typedMax.ok ? typedMax.value : scale.max;
-  const least = useLeastGrades(
-    evaluation,
-    place,
-    id,
-    shape.ok ? shape.value.weight : null,
-    maxScore,
-    shape.ok ? shape.value.minimum : null,
-  );
+  const saved = useDeferredValue(useEvaluation());
+  const { place } = slot;
+  const { graded, least, areSoFar } = useMemo(() => {
+    const standIn = {
+      realGrade: gradeRange(saved.scale).worst,
+      imaginedGrade: null,
+    };
+    const profile = shape
+      ? inOrder(shape, putSitting(slot, standIn))(saved.profile)
+      : saved.profile;
+    const graded = evaluate(profile, saved.showImagined, saved);
+    const entry = shape && entryAt(profile, slot);
+    return {
+      graded,
+      least:
+        entry && !entry.item?.excluded
+          ? leastGrades(graded, slot.place, entry.sitting)
+          : [],
+      areSoFar: verdictsAt(graded, slot.place).map(
+        (verdict) =>
+          verdict !== undefined && standingOf(verdict, graded).isProvisional,
+      ),
+    };
+  }, [saved, shape, slot]);
 
-  const item = whole.ok ? { id, ...whole.value } : null;
-  const tried = item ? tryItem(evaluation, place, item) : evaluation;
-  // Under "Real only" too, since the grade being tried counts there.
-  const isImagined = item !== null && isSimulated(item, true);
-  const rungs = levelsOf(tried, place).map((level, index): Rung => ({
-    ...level,
-    standing: {
-      ...level.standing,
-      simulated: level.standing.simulated || isImagined,
-    },
-    least: least[index],
-    isUnknown: !item,
-  }));
-  return {
-    rungs,
-    maxScore,
-    grade: item && effectiveGrade(item, true),
-    isSimulated: rungs.some(({ standing }) => standing.simulated),
-    isProvisional: rungs.some(({ standing }) => standing.provisional),
-  };
+  const tried =
+    shape &&
+    grades &&
+    evaluate(
+      putSitting(slot, grades)(graded.profile),
+      saved.showImagined,
+      graded,
+    );
+  const verdicts = tried ? verdictsAt(tried, place) : [];
+  return areSoFar.map((isSoFar, index) => {
+    const verdict = verdicts[index];
+    return {
+      level: levelAt(graded.profile, place, index).level,
+      result: tried
+        ? verdict
+          ? { verdict, standing: standingOf(verdict, tried) }
+          : null
+        : undefined,
+      least: least[index] ?? null,
+      isSoFar,
+    };
+  });
 }

@@ -3,7 +3,7 @@ import { AppText } from "./app-text";
 
 export function EmptyState({ title, hint }: { title: string; hint: string }) {
   return (
-    <View className="mx-4 mt-2 gap-1 rounded-2xl border border-dashed border-outline p-4">
+    <View className="gap-1 rounded-2xl border border-dashed border-outline p-4">
       <AppText centred variant="strong">
         {title}
       </AppText>

@@ -16,6 +16,7 @@ export interface Removal {
 interface FormSheetProps {
   title: string;
   note?: string;
+  isTall?: boolean;
   form: {
     isDirty: boolean;
     submit: () => void;
@@ -33,6 +34,7 @@ interface FormSheetProps {
 export function FormSheet({
   title,
   note,
+  isTall,
   form: { isDirty, submit, submitAndRestart },
   session: { id, justAdded, addAnother, close: onClose },
   removal,
@@ -74,6 +76,7 @@ export function FormSheet({
         justAdded && t("action.added", { name: justAdded.name }),
         note,
       ])}
+      isTall={isTall}
       question={question}
       onClose={isDirty ? () => ask("discard") : onClose}
       footer={
@@ -100,7 +103,8 @@ export function FormSheet({
           )}
           <Button
             label={t("action.save")}
-            onPress={submit}
+            // After "Save and add another", an untouched form is no new item.
+            onPress={justAdded && !isDirty ? onClose : submit}
             className={addAnother ? "min-w-[40%]" : "grow-[3]"}
           />
         </>

@@ -6,11 +6,13 @@ import { Icon } from "./icon";
 import { Tappable } from "./tappable";
 
 interface RowProps {
-  name: string;
+  name: string | string[];
   /** The row's figure, across from its name. */
   figure?: ReactNode;
   /** Whether a tap leads to another screen. */
   hasChevron?: boolean;
+  /** Greyed, for what does not count. */
+  isMuted?: boolean;
   onPress: () => void;
   /** Buttons of their own, beside the part that is tapped. */
   actions?: ReactNode;
@@ -21,6 +23,7 @@ export function Row({
   name,
   figure,
   hasChevron = false,
+  isMuted = false,
   onPress,
   actions,
   children,
@@ -31,10 +34,14 @@ export function Row({
       <Tappable
         role="button"
         onPress={onPress}
-        className={`min-w-0 flex-1 py-1.5 ps-4 active:opacity-60 ${actions ? "" : "pe-4"}`}
+        className={`min-h-11 min-w-0 flex-1 justify-center py-1.5 ps-4 active:opacity-60 ${actions ? "" : "pe-4"}`}
       >
         <View className="flex-row items-center gap-2">
-          <AppText variant="strong" className="min-w-0 flex-1">
+          <AppText
+            variant="strong"
+            colour={isMuted ? "muted" : "ink"}
+            className="min-w-0 flex-1"
+          >
             {translator.name(name)}
           </AppText>
           {figure}

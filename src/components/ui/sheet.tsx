@@ -16,6 +16,8 @@ interface SheetProps {
   title: string;
   /** A few words under the title. */
   note?: string;
+  /** It takes the whole height, so that what changes lower down moves nothing above it. */
+  isTall?: boolean;
   onClose: () => void;
   /** Stays above the keyboard, under the scrolling body. */
   footer: ReactNode;
@@ -32,6 +34,7 @@ function Body() {
 function Frame({
   title,
   note,
+  isTall,
   onClose,
   footer,
   question,
@@ -55,13 +58,13 @@ function Frame({
             aria-hidden
             tabIndex={-1}
             onPress={onClose}
-            className="grow"
+            className={isTall ? "" : "grow"}
             style={{ minHeight: insets.top + 4 }}
           />
-          {/* Above the sheet, where it moves no field while there is room. */}
-          <ToastHost />
+          {/* A toast goes where it moves no field while there is room. */}
+          {!isTall && <ToastHost />}
           <View
-            className="w-full max-w-xl shrink self-center rounded-t-3xl border-t border-line bg-raised"
+            className={`w-full max-w-xl shrink self-center rounded-t-3xl border-t border-line bg-raised ${isTall ? "grow" : ""}`}
             style={{ paddingBottom: insets.bottom }}
           >
             <View className="flex-row items-center justify-between gap-2 pe-2 ps-4 pt-1">
@@ -82,6 +85,7 @@ function Frame({
             <FormScroll>
               <Body />
             </FormScroll>
+            <View className="mt-auto">{isTall && <ToastHost />}</View>
             <View className="flex-row flex-wrap gap-2 border-t border-line px-4 py-1.5">
               {footer}
             </View>
@@ -97,6 +101,7 @@ function Frame({
 export function Sheet({
   title,
   note,
+  isTall,
   onClose,
   footer,
   question,
@@ -107,6 +112,7 @@ export function Sheet({
       <Frame
         title={title}
         note={note}
+        isTall={isTall}
         onClose={onClose}
         footer={footer}
         question={question}

@@ -1,6 +1,7 @@
 import { useEffect, useId, useState, type ReactNode } from "react";
 import { AccessibilityInfo, View } from "react-native";
 import { useTranslator } from "@/hooks/use-translator";
+import { takeOffer, useStandingOffer } from "@/stores/offer-store";
 import { addToastHost, useToastStore } from "@/stores/toast-store";
 import { undoDeletion, useUndoStore, type Deletion } from "@/stores/undo-store";
 import { AppText } from "./app-text";
@@ -30,13 +31,19 @@ function Toast({
   );
 }
 
-function UndoToast({ deletion }: { deletion: Deletion }) {
+function UndoToast({
+  message,
+  onUndo,
+}: {
+  message: string;
+  onUndo: () => void;
+}) {
   const { t } = useTranslator();
   return (
-    <Toast message={t("toast.deleted", { name: deletion.name })}>
+    <Toast message={message}>
       <Tappable
         role="button"
-        onPress={() => undoDeletion(deletion)}
+        onPress={onUndo}
         className="min-h-11 min-w-11 justify-center px-2 active:opacity-60"
       >
         <AppText centred variant="label" colour="page" className="underline">
@@ -49,13 +56,20 @@ function UndoToast({ deletion }: { deletion: Deletion }) {
 
 /** When its toast goes, it stays as a gap of the same height, so that no Undo above it moves. */
 function UndoSlot({ deletion }: { deletion?: Deletion }) {
+  const { t } = useTranslator();
   const [height, setHeight] = useState(0);
   return (
     <View
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
       style={deletion ? undefined : { height }}
     >
-      {deletion && <UndoToast key={deletion.id} deletion={deletion} />}
+      {deletion && (
+        <UndoToast
+          key={deletion.id}
+          message={t("toast.deleted", { name: deletion.name })}
+          onUndo={() => undoDeletion(deletion)}
+        />
+      )}
     </View>
   );
 }
@@ -77,12 +91,19 @@ export function ToastHost() {
   const isOnTop = useToastStore(({ hosts }) => hosts.at(-1) === id);
   const notice = useToastStore((state) => state.notice);
   const deletions = useUndoStore((state) => state.undoable);
+  const offer = useStandingOffer();
   useEffect(() => addToastHost(id), [id]);
 
-  if (!isOnTop || (!notice && deletions.length === 0)) return null;
+  if (!isOnTop || (!notice && !offer && deletions.length === 0)) return null;
   return (
     <View className="w-full max-w-xl gap-2 self-center px-4 py-2">
       {notice && <Toast message={describeNotice(translator, notice)} />}
+      {offer && (
+        <UndoToast
+          message={translator.t(`toast.done.${offer.done}`)}
+          onUndo={() => void takeOffer(offer)}
+        />
+      )}
       {deletions.length > 0 && <UndoToasts deletions={deletions} />}
     </View>
   );

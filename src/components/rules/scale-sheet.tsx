@@ -1,0 +1,168 @@
+import { useState } from "react";
+import { View } from "react-native";
+import {
+  AppText,
+  Button,
+  Choice,
+  Heading,
+  Note,
+  Sheet,
+  TextField,
+} from "@/components/ui";
+import type { System } from "@/constants/systems";
+import { scaleOf } from "@/engine";
+import {
+  canConvert,
+  carryOut,
+  changeScale,
+  isSameScale,
+  readForm,
+  readScale,
+  scaleChosen,
+  systemInUse,
+  unambiguous,
+  valid,
+} from "@/gradebook";
+import { useForm } from "@/hooks/use-form";
+import { useEditProfile, useProfile } from "@/hooks/use-profile";
+import { useTranslator } from "@/hooks/use-translator";
+import { describeProblem, translatorFor } from "@/i18n";
+import { ScaleChanges } from "./scale-changes";
+import { SystemPicker, SystemRow } from "./system-picker";
+
+interface ScaleDraft {
+  /** Null once she types a scale of her own. */
+  system: System | null;
+  scale: string;
+  keepsNumbers: boolean;
+}
+
+function ScaleSheet({ close }: { close: () => void }) {
+  const profile = useProfile();
+  const editProfile = useEditProfile();
+  const { t, number, language } = useTranslator();
+  const form = useForm<
+    ScaleDraft,
+    Omit<ScaleDraft, "scale"> & { scale: number }
+  >({
+    initial: {
+      system: systemInUse(profile) ?? null,
+      scale: unambiguous(number(profile.scale)),
+      keepsNumbers: false,
+    },
+    eager: () => true,
+    read: ({ system, scale, keepsNumbers }) =>
+      readForm({
+        system: valid(system),
+        keepsNumbers: valid(keepsNumbers),
+        scale: readScale(scale, (system ?? profile).rules.lowerIsBetter),
+      }),
+    save: ({ scale, system, keepsNumbers }) =>
+      editProfile(
+        carryOut(changeScale(system ?? scale, keepsNumbers)),
+        "scale",
+      ),
+    onSaved: close,
+  });
+  const { system, keepsNumbers } = form.draft;
+  const choice = system ?? form.value?.scale;
+  const [from, to] = [
+    scaleOf(profile),
+    scaleChosen(choice ?? profile.scale, profile),
+  ];
+  const outcome =
+    choice === undefined ? null : changeScale(choice, keepsNumbers)(profile);
+  const onNewScale = translatorFor(language, to);
+  const scale = to.max;
+
+  // "Already out of 10" was said of one scale, and is not said of the next.
+  const choose = (next: Omit<ScaleDraft, "keepsNumbers">) =>
+    form.change({ ...next, keepsNumbers: false });
+
+  return (
+    <Sheet
+      isTall
+      title={t("rules.grades")}
+      onClose={close}
+      footer={
+        <Button
+          label={t("action.save")}
+          disabled={!outcome?.ok || outcome.value === profile}
+          onPress={form.submit}
+          className="flex-1"
+        />
+      }
+    >
+      <TextField
+        isNumber
+        label={t("rules.scale")}
+        hint={onNewScale.t("rules.scaleHint")}
+        {...form.field("scale")}
+        onChange={(text) => choose({ system: null, scale: text })}
+      />
+      <SystemPicker
+        startsOpen
+        type={profile.type}
+        value={system ?? scale}
+        onChange={(chosen) =>
+          choose({ system: chosen, scale: number(chosen.scale) })
+        }
+      />
+      {!isSameScale(from, to) && !canConvert(from, to) && (
+        <Note text={t("rescale.keepOnlyHint")} />
+      )}
+      {!isSameScale(from, to) && canConvert(from, to) && (
+        <View
+          role="radiogroup"
+          aria-label={t("rescale.label")}
+          className="gap-2"
+        >
+          {(["convert", "keep"] as const).map((way) => (
+            <Choice
+              key={way}
+              label={t(`rescale.${way}`, { scale })}
+              hint={t(`rescale.${way}Hint`, { scale })}
+              isChosen={keepsNumbers === (way === "keep")}
+              onPress={() => form.change({ keepsNumbers: way === "keep" })}
+            />
+          ))}
+        </View>
+      )}
+      {outcome?.ok === false && (
+        <AppText role="alert" variant="small" colour="fail">
+          {describeProblem(onNewScale, outcome.problem)}
+        </AppText>
+      )}
+      {outcome?.ok && outcome.value !== profile && (
+        <View>
+          <Heading title={t("change.title")} />
+          <ScaleChanges before={profile} after={outcome.value} />
+        </View>
+      )}
+    </Sheet>
+  );
+}
+
+/** Rules that are typed and not saved are on the present scale, so they must be dealt with first. */
+export function ScaleButton({ isBlocked }: { isBlocked: boolean }) {
+  const { t } = useTranslator();
+  const profile = useProfile();
+  const [isOpen, setOpen] = useState(false);
+  const [wasRefused, setRefused] = useState(false);
+  if (wasRefused && !isBlocked) setRefused(false);
+  return (
+    <>
+      <SystemRow
+        value={systemInUse(profile) ?? profile.scale}
+        icon="chevron-forward"
+        onPress={() => (isBlocked ? setRefused(true) : setOpen(true))}
+      />
+      {wasRefused && (
+        <AppText role="alert" variant="small" colour="fail">
+          {t("rules.saveFirst")}
+        </AppText>
+      )}
+      {isOpen && <ScaleSheet close={() => setOpen(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,68 @@
+import { useState } from "react";
+import { Button, Note, Sheet, SwitchRow, TextButton } from "@/components/ui";
+import { endTerm, hasUngraded, reopenTerm } from "@/gradebook";
+import { useEditProfile } from "@/hooks/use-profile";
+import { useTranslator } from "@/hooks/use-translator";
+import type { Period } from "@/types/gradebook";
+
+function EndSheet({ term, onClose }: { term: Period; onClose: () => void }) {
+  const { t } = useTranslator();
+  const editProfile = useEditProfile();
+  const [excludes, setExcludes] = useState(false);
+
+  async function end(): Promise<void> {
+    if (await editProfile(endTerm(term.id, excludes), "term")) onClose();
+  }
+
+  return (
+    <Sheet
+      title={t("term.end", { name: term.name })}
+      onClose={onClose}
+      footer={
+        <Button label={t("action.save")} onPress={end} className="flex-1" />
+      }
+    >
+      <Note text={t("term.hint")} />
+      <SwitchRow
+        label={t("term.exclude")}
+        value={excludes}
+        onChange={setExcludes}
+      />
+    </Sheet>
+  );
+}
+
+/** Says that a running term is over, or takes that back. */
+export function EndOfTerm({
+  term,
+  isRunning,
+}: {
+  term: Period;
+  isRunning: boolean;
+}) {
+  const { t } = useTranslator();
+  const editProfile = useEditProfile();
+  const [isAsking, setAsking] = useState(false);
+  const end = () =>
+    hasUngraded(term)
+      ? setAsking(true)
+      : void editProfile(endTerm(term.id, false), "term");
+  return (
+    <>
+      {isRunning && (
+        <TextButton
+          icon="checkmark-done"
+          label={t("term.end", { name: term.name })}
+          onPress={end}
+        />
+      )}
+      {term.isOver && (
+        <TextButton
+          label={t("term.reopen")}
+          onPress={() => void editProfile(reopenTerm(term.id))}
+        />
+      )}
+      {isAsking && <EndSheet term={term} onClose={() => setAsking(false)} />}
+    </>
+  );
+}

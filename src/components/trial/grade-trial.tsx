@@ -1,0 +1,125 @@
+import useLatestCallback from "use-latest-callback";
+import { AppText, FieldPair, FormTop, Note, TextField } from "@/components/ui";
+import { effectiveGrade } from "@/engine";
+import {
+  scoreFields,
+  unambiguous,
+  type ProfileEdit,
+  type ScoreDraft,
+} from "@/gradebook";
+import { useShowImagined } from "@/hooks/use-evaluation";
+import type { FieldState } from "@/hooks/use-form";
+import { useTranslator } from "@/hooks/use-translator";
+import { dotted } from "@/i18n";
+import type { Sitting, Slot } from "@/types/gradebook";
+import { GradeSlider } from "./grade-slider";
+import { Ladder } from "./ladder";
+import { useLadder } from "./use-ladder";
+
+interface GradesForm {
+  field: (key: keyof Sitting) => FieldState<string>;
+  change: (fields: Partial<Record<keyof Sitting, string>>) => void;
+}
+
+/** A new real grade empties the imagined one, which would else go on hiding it. */
+export function useRealGradeField({
+  field,
+  change,
+}: GradesForm): FieldState<string> {
+  const onChange = useLatestCallback((realGrade: string) =>
+    change({
+      realGrade,
+      ...(realGrade.trim() !== "" && { imaginedGrade: "" }),
+    }),
+  );
+  return { ...field("realGrade"), onChange };
+}
+
+export const isGradeField = (field: string) => /grade/i.test(field);
+
+interface GradeTrialProps {
+  slot: Slot;
+  /** Null while a field other than the grades cannot be read. */
+  shape: ProfileEdit | null;
+  form: GradesForm & { draft: ScoreDraft; changes: Partial<ScoreDraft> };
+  focusesGrade: boolean;
+}
+
+/** The head of every grade's editor. All that comes and goes is under the slider. */
+export function GradeTrial({
+  slot,
+  shape,
+  form,
+  focusesGrade,
+}: GradeTrialProps) {
+  const { t, number, scale } = useTranslator();
+  const showImagined = useShowImagined();
+  const {
+    realGrade,
+    imaginedGrade,
+    maxScore: typedMax,
+  } = scoreFields(form.draft, scale);
+  const maxScore = typedMax.ok ? typedMax.value : scale.max;
+  const typed: Sitting | null =
+    realGrade.ok && imaginedGrade.ok
+      ? { realGrade: realGrade.value, imaginedGrade: imaginedGrade.value }
+      : null;
+  // Under "Real only", an imagined grade counts here only once she has tried it.
+  const countsImagined = showImagined || "imaginedGrade" in form.changes;
+  const grade = typed && effectiveGrade(typed, countsImagined);
+  const hasImagined = typed !== null && typed.imaginedGrade !== null;
+  const isImagined = hasImagined && countsImagined;
+  const rungs = useLadder(
+    slot,
+    shape,
+    showImagined ? typed : typed && { realGrade: grade, imaginedGrade: null },
+  );
+  const tryGrade = useLatestCallback((tried: number) =>
+    form.change({ imaginedGrade: unambiguous(number(tried), maxScore) }),
+  );
+  const realField = useRealGradeField(form);
+
+  return (
+    <FormTop>
+      <Ladder
+        rungs={rungs}
+        maxScore={maxScore}
+        isImagined={isImagined}
+        onTry={tryGrade}
+      />
+      <FieldPair>
+        <TextField
+          isNumber
+          label={t("field.realGrade")}
+          placeholder={t("field.optional")}
+          autoFocus={focusesGrade}
+          {...realField}
+        />
+        <TextField
+          isNumber
+          label={t("field.imaginedGrade")}
+          placeholder={t("field.optional")}
+          {...form.field("imaginedGrade")}
+        />
+      </FieldPair>
+      <GradeSlider
+        grade={grade ?? (imaginedGrade.ok ? imaginedGrade.value : null)}
+        maxScore={maxScore}
+        onChange={tryGrade}
+      />
+      <AppText variant="caption" colour="imagined">
+        {dotted([
+          (isImagined ||
+            rungs.some(({ result }) => result?.standing.simulated)) &&
+            t("result.simulated"),
+          hasImagined && !showImagined && t("grade.imaginedIsOff"),
+          hasImagined &&
+            showImagined &&
+            typed.realGrade !== null &&
+            t("grade.imaginedReplaces"),
+        ])}
+      </AppText>
+      {!shape && <Note text={t("ladder.needsNumbers")} />}
+    </FormTop>
+  );
+}

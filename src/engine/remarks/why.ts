@@ -1,0 +1,127 @@
+// All that "Why?" opens.
+import type { Profile } from "@/types/gradebook";
+import { isReach, type Condition } from "../conditions";
+import { creditsOf } from "../credits";
+import { isTarget, levelsAbove } from "../levels";
+import { missingPercent } from "../percent";
+import type { Evaluation, NodeResult, Verdict } from "../result";
+import { nextTestWeight } from "../terms";
+import { lacksPeriods } from "../verdict";
+import { aheadOfPass } from "./ahead";
+import { aheadOf } from "./lines";
+import { hardestCondition, reasonsFor } from "./reason";
+import type { Remark, Switch } from "./remark";
+
+export interface Explanation {
+  /** The rules that decide its status, what is ahead, then what is counted. */
+  remarks: Remark[];
+  /** Whether its credits, or what a level above asks of it, rest on an imagined grade. */
+  simulated: boolean;
+  above: { level: Verdict; ahead: Remark[] }[];
+}
+
+function switchFor({ members: [first] }: Condition, { type }: Profile): Switch {
+  const kind = first?.owner.kind;
+  const isUniversity = type === "university";
+  if (kind === "period")
+    return isUniversity ? "betweenSemesters" : "betweenTerms";
+  if (!isUniversity) return "betweenSubjects";
+  return kind === "unit" ? "betweenUnits" : "withinUnit";
+}
+
+/** The rules that its pass is held to, apart from floors and minimums. */
+function rulesOf({ pass }: Verdict, profile: Profile): Remark[] {
+  return pass.members.flatMap((condition): Remark[] => {
+    if (isReach(condition)) {
+      return condition.rule === "threshold"
+        ? [{ code: "threshold", limit: condition.limit }]
+        : [];
+    }
+    const { rule, allowed, members } = condition;
+    if (rule === "subjects" && allowed > 0)
+      return [{ code: "mayFail", limit: allowed }];
+    const isOff =
+      allowed === 0 &&
+      members.length > 0 &&
+      rule !== "floors" &&
+      rule !== "minimums";
+    if (!isOff) return [];
+    return [
+      {
+        code: "off",
+        rule: rule === "units" ? "betweenUnits" : switchFor(condition, profile),
+      },
+    ];
+  });
+}
+
+function creditsIn({ node }: NodeResult, evaluation: Evaluation) {
+  const hasCredits = node.kind === "year" || node.kind === "period";
+  return hasCredits
+    ? creditsOf(node.kind === "year" ? node.children : [node], evaluation)
+    : null;
+}
+
+function factsOf(
+  { node, isOpenEnded }: NodeResult,
+  { showImagined }: Evaluation,
+): Remark[] {
+  if (node.kind === "year" && lacksPeriods(node) && node.children.length > 0) {
+    const causes = node.children.map(({ name }) => ({
+      path: [name],
+      average: null,
+    }));
+    return [
+      { code: "periods", causes, others: 0, limit: node.rules.usualPeriods },
+    ];
+  }
+  if (node.kind !== "subject" || node.resit) return [];
+  const percent = missingPercent(node);
+  if (percent > 0) return [{ code: "percentToCome", percent }];
+  const weight = isOpenEnded ? nextTestWeight(node, showImagined) : 0;
+  return weight > 0 ? [{ code: "nextTest", limit: weight }] : [];
+}
+
+export function explain(
+  result: NodeResult,
+  ancestors: NodeResult[],
+  evaluation: Evaluation,
+): Explanation {
+  const { pass, target, above, simulated } = aheadOf(
+    result,
+    ancestors,
+    evaluation,
+  );
+  const credits = creditsIn(result, evaluation);
+  const levels = levelsAbove(result, ancestors, evaluation);
+  return {
+    remarks: [
+      ...reasonsFor(result, evaluation, false),
+      ...rulesOf(result, evaluation.profile),
+      ...pass,
+      ...hardestCondition(result, evaluation),
+      ...target,
+      ...above,
+      ...(credits?.entered
+        ? [
+            {
+              code: "credits" as const,
+              earned: credits.earned,
+              limit: credits.entered,
+            },
+          ]
+        : []),
+      ...factsOf(result, evaluation),
+    ],
+    simulated:
+      result.tally.simulated || simulated || credits?.simulated === true,
+    above: levels.flatMap((level, index) =>
+      isTarget(level)
+        ? []
+        : {
+            level,
+            ahead: aheadOfPass(level, levels.slice(index + 1), evaluation),
+          },
+    ),
+  };
+}

@@ -1,0 +1,84 @@
+import type {
+  GradedItem,
+  Place,
+  Score,
+  Sitting,
+  Slot,
+  Subject,
+  Unit,
+} from "@/types/gradebook";
+import { editSubject, type ProfileEdit } from "./profile-edits";
+import { BLANK } from "./sittings";
+import { changeAt, changeScores, mapShared, patched } from "./tree";
+
+function editItem(
+  place: Place,
+  id: string,
+  change: (item: GradedItem) => Partial<GradedItem>,
+): ProfileEdit {
+  const changed = <Item extends GradedItem>(items: Item[]) =>
+    mapShared(items, (item) =>
+      item.id === id ? (patched<GradedItem>(item, change(item)) as Item) : item,
+    );
+  return typeof place === "string"
+    ? (profile) => patched(profile, { [place]: changed(profile[place]) })
+    : editSubject(place, ({ assessments }) => ({
+        assessments: changed(assessments),
+      }));
+}
+
+function editHolder(
+  place: Place,
+  change: (
+    holder: Subject | Unit,
+    blank: Score,
+  ) => Pick<Unit, "overall" | "resit">,
+): ProfileEdit {
+  return (profile) =>
+    typeof place === "string"
+      ? profile
+      : changeAt(profile, place, (node) =>
+          node.kind === "subject" || node.kind === "unit"
+            ? patched(node, change(node, { ...BLANK, maxScore: profile.scale }))
+            : node,
+        );
+}
+
+/** Changes one sitting, and adds an overall grade or a resit that is not there yet. An item's maximum stays. */
+export function putSitting(
+  { place, itemId, isResit }: Slot,
+  changes: Partial<Score>,
+): ProfileEdit {
+  if (itemId !== null) {
+    const { maxScore, ...grades } = changes;
+    return editItem(place, itemId, ({ resit = { ...BLANK } }) =>
+      isResit ? { resit: patched(resit, grades) } : grades,
+    );
+  }
+  return editHolder(place, (holder, blank) => {
+    if (isResit) return { resit: patched(holder.resit ?? blank, changes) };
+    const overall = patched(holder.overall ?? blank, changes);
+    const saysNothing = patched(overall, blank) === overall;
+    return { overall: saysNothing ? undefined : overall };
+  });
+}
+
+export function removeResit({ place, itemId }: Slot): ProfileEdit {
+  const none = () => ({ resit: undefined });
+  return itemId === null
+    ? editHolder(place, none)
+    : editItem(place, itemId, none);
+}
+
+export const clearAllImagined: ProfileEdit = (profile) =>
+  changeScores(
+    profile,
+    <Kind extends Score & { resit?: Sitting }>(score: Kind) => {
+      const resit =
+        score.resit && patched(score.resit, { imaginedGrade: null });
+      return patched<Score & { resit?: Sitting }>(score, {
+        imaginedGrade: null,
+        resit,
+      }) as Kind;
+    },
+  );

@@ -1,0 +1,65 @@
+// Undo for one tap that replaces typed values. The change is saved at once, and the profile before it is kept.
+import { create } from "zustand";
+import { OFFER_MS } from "@/constants/defaults";
+import { activeProfile, inProfile, type ProfileEdit } from "@/gradebook";
+import type { Profile } from "@/types/gradebook";
+import { commit, useSnapshotStore } from "./snapshot-store";
+
+export type Done =
+  | "scale"
+  | "diploma"
+  | "examEmptied"
+  | "imagined"
+  | "allImagined"
+  | "overall"
+  | "weights"
+  | "term";
+
+export interface Offer {
+  done: Done;
+  before: Profile;
+  after: Profile;
+}
+
+const useOfferStore = create<{ offer: Offer | null }>(() => ({ offer: null }));
+
+/** An offer stands only while its result is the profile in view, so it lapses at her next edit. */
+export function useStandingOffer(): Offer | null {
+  const offer = useOfferStore((state) => state.offer);
+  return useSnapshotStore(({ saved }) =>
+    offer?.after === activeProfile(saved) ? offer : null,
+  );
+}
+
+let timer: ReturnType<typeof setTimeout> | undefined;
+
+export function withdrawOffer(): void {
+  clearTimeout(timer);
+  useOfferStore.setState({ offer: null });
+}
+
+export async function commitWithOffer(
+  id: string,
+  edit: ProfileEdit,
+  done: Done,
+): Promise<boolean> {
+  let offer = null as Offer | null;
+  const isSaved = await commit(
+    inProfile(id, (before) => {
+      offer = { done, before, after: edit(before) };
+      return offer.after;
+    }),
+  );
+  if (isSaved && offer && offer.after !== offer.before) {
+    clearTimeout(timer);
+    timer = setTimeout(withdrawOffer, OFFER_MS);
+    useOfferStore.setState({ offer });
+  }
+  return isSaved;
+}
+
+export function takeOffer({ before, after }: Offer): Promise<boolean> {
+  return commit(
+    inProfile(after.id, (saved) => (saved === after ? before : saved)),
+  );
+}
