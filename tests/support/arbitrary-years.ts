@@ -16,8 +16,31 @@ export const pick = (items, index) => items[index % items.length];
 
 const weight = fc.constantFrom(1, 1, 2, 3, 0.5, 1.5, 12.5, 33.3, 0.333333);
 const list = (item, maxLength) => fc.array(item, { maxLength, size: "max" });
-const seldom = (value) =>
-  fc.oneof({ arbitrary: fc.constant(null), weight: 5 }, value);
+const oneIn = (count, value) =>
+  fc.oneof({ arbitrary: fc.constant(undefined), weight: count - 1 }, value);
+const flag = (count) => oneIn(count, fc.constant(true));
+
+/** What is unset has no key, as in storage. */
+const defined = (fields) =>
+  Object.fromEntries(
+    Object.entries(fields).filter(([, value]) => value !== undefined),
+  );
+
+const gradeUpTo = (most) =>
+  fc.integer({ min: 0, max: Math.floor(most * 10) }).map((n) => n / 10);
+
+/** One in `blanks` has no real grade. */
+function sittingOutOf(maxScore, blanks) {
+  // Mostly passes, or few years would pass at every level.
+  const grade = fc.oneof(
+    gradeUpTo(maxScore),
+    gradeUpTo(maxScore / 2).map((lost) => typed(maxScore - lost)),
+  );
+  return {
+    realGrade: fc.option(grade, { freq: blanks }),
+    imaginedGrade: fc.oneof(fc.constant(null), fc.option(grade, { freq: 2 })),
+  };
+}
 
 /** Valid years on a scale where higher is better, with every optional rule on in some. */
 function yearsOn(scale, maxima) {
@@ -25,84 +48,133 @@ function yearsOn(scale, maxima) {
     fc.constantFrom(
       ...values.map((value) => value && typed((value * scale) / 20)),
     );
-  const gradeUpTo = (most) =>
-    fc.integer({ min: 0, max: Math.floor(most * 10) }).map((n) => n / 10);
-
-  const itemFields = fc.constantFrom(...maxima).chain((maxScore) => {
-    // Mostly passes, or few years would pass at every level.
-    const grade = fc.oneof(
-      gradeUpTo(maxScore),
-      gradeUpTo(maxScore / 2).map((lost) => typed(maxScore - lost)),
+  const withMaximum = (fieldsOutOf) =>
+    fc.oneof(
+      ...maxima.map((maxScore) =>
+        fc
+          .record(fieldsOutOf(maxScore))
+          .map((fields) => defined({ maxScore, ...fields })),
+      ),
     );
-    return fc.record({
-      weight,
-      maxScore: fc.constant(maxScore),
-      realGrade: fc.option(grade, { freq: 4 }),
-      imaginedGrade: fc.oneof(fc.constant(null), fc.option(grade, { freq: 2 })),
-      minimum:
-        (maxScore * 2) % 1 === 0
-          ? seldom(gradeUpTo(maxScore * 0.6))
-          : fc.constant(null),
-    });
-  });
+
+  const itemFields = withMaximum((maxScore) => ({
+    weight,
+    ...sittingOutOf(maxScore, 4),
+    minimum:
+      (maxScore * 2) % 1 === 0
+        ? oneIn(8, gradeUpTo(maxScore * 0.6))
+        : fc.constant(undefined),
+    resit: oneIn(12, fc.record(sittingOutOf(maxScore, 2)).map(defined)),
+    excluded: flag(12),
+  }));
   const built = (build, name) =>
-    itemFields.map((fields) => build(name, fields.realGrade, { ...fields }));
+    itemFields.map((fields) => build(name, fields.realGrade, fields));
+  const wholeScore = (blanks) =>
+    withMaximum((maxScore) => sittingOutOf(maxScore, blanks));
 
-  const anySubject = fc
-    .tuple(
-      fc.constantFrom("Maths", "maths", "Art", "Law"),
-      list(built(assessment, "A"), 4),
-      weight,
-      fc.constantFrom("coef", "coef", "percent"),
-    )
-    .map(([name, items, weight, weightMode]) =>
-      subject(name, items, { weight, weightMode }),
-    );
+  const anySubject = (credits) =>
+    fc
+      .record({
+        name: fc.constantFrom("Maths", "maths", "Art", "Law", "Latin"),
+        items: list(built(assessment, "A"), 4),
+        weight,
+        weightMode: fc.constantFrom("coef", "coef", "percent"),
+        overall: oneIn(2, wholeScore(4)),
+        resit: oneIn(9, wholeScore(2)),
+        excluded: flag(15),
+        credits,
+      })
+      .map(({ name, items, overall, ...fields }) =>
+        subject(
+          name,
+          items,
+          defined({ ...fields, ...(items.length === 0 && { overall }) }),
+        ),
+      );
 
   const anyUnit = fc
-    .tuple(
-      list(anySubject, 3),
+    .record({
+      subjects: list(anySubject(oneIn(3, weight)), 3),
       weight,
-      seldom(weight),
-      outOfTwenty(null, null, 8, 12),
-    )
-    .map(([items, weight, coefficient, passThreshold]) =>
-      unit("U", items, { weight, coefficient, passThreshold }),
+      coefficient: oneIn(6, weight),
+      passThreshold: outOfTwenty(null, null, 8, 12),
+      overall: oneIn(2, wholeScore(4)),
+      resit: oneIn(5, wholeScore(2)),
+      excluded: flag(12),
+      validated: flag(3),
+    })
+    .map(({ subjects, overall, resit, ...fields }) =>
+      unit(
+        "U",
+        subjects,
+        defined({
+          ...fields,
+          ...(subjects.length === 0 && { overall, resit }),
+        }),
+      ),
     );
 
-  const anyRules = fc
-    .record({
-      passThreshold: outOfTwenty(10, 10, 8.5, 12),
-      floorGrade: outOfTwenty(null, null, 0, 5, 8),
-      target: outOfTwenty(null, null, 12, 14.5, 20),
-      finalFloor: outOfTwenty(null, null, 8, 11),
-      bands: fc.constantFrom("twenty", "morocco", "spain", "hundred", "none"),
-      usualPeriods: fc.constantFrom(2, 3),
-      compensateInUnit: fc.boolean(),
-      compensateUnits: fc.boolean(),
-      compensatePeriods: fc.boolean(),
-      weighByUnits: fc.boolean(),
-      examModeEnabled: fc.boolean(),
-      ccWeightPct: fc.constantFrom(40, 40, 33.3, 0, 100),
-      sharesByCoefficient: fc.boolean(),
-    })
-    .map((rules) => ({
-      ...rules,
-      finalWeightPct: typed(100 - rules.ccWeightPct),
-    }));
+  const anyRules = (ownRules) =>
+    fc
+      .record({
+        passThreshold: outOfTwenty(10, 10, 8.5, 12),
+        floorGrade: outOfTwenty(null, null, 0, 5, 8),
+        target: outOfTwenty(null, null, 12, 14.5, 20),
+        finalFloor: outOfTwenty(null, null, 8, 11),
+        resitFrom: outOfTwenty(null, 5, 8),
+        bands: fc.constantFrom("twenty", "morocco", "spain", "hundred", "none"),
+        usualPeriods: fc.constantFrom(1, 2, 2, 3),
+        compensateInUnit: fc.boolean(),
+        compensateUnits: fc.boolean(),
+        compensatePeriods: fc.boolean(),
+        weighByUnits: fc.boolean(),
+        resitKeepsLatest: fc.constantFrom(false, false, true),
+        resitCapped: fc.constantFrom(false, false, true),
+        examModeEnabled: fc.boolean(),
+        ccWeightPct: fc.constantFrom(40, 40, 33.3, 0, 100),
+        sharesByCoefficient: fc.boolean(),
+        continuousByYearly: fc.boolean(),
+        own: fc.constantFrom({}, ...ownRules),
+      })
+      .map(({ own, ...rules }) => ({
+        ...rules,
+        ...own,
+        finalWeightPct: typed(100 - rules.ccWeightPct),
+      }));
 
-  return fc.constantFrom("university", "secondary").chain((type) => {
-    const isSchool = type === "secondary";
-    const anyPeriod = fc
-      .tuple(list(isSchool ? anySubject : anyUnit, 3), weight)
-      .map(([items, weight]) => ({ ...period("P", items), weight }));
-    const examList = (most) => list(built(paper, "E"), isSchool ? most : 0);
-    return fc
-      .tuple(list(anyPeriod, 3), anyRules, examList(3), examList(2))
-      .map(([periods, rules, papers, continuous]) =>
-        year("Y", periods, { type, scale, rules, papers, continuous }),
-      );
-  });
+  const anyPeriods = (children, isOver) =>
+    list(
+      fc
+        .record({ children, weight, excluded: flag(15), isOver })
+        .map((fields) => ({ ...period("P", []), ...defined(fields) })),
+      3,
+    );
+
+  return fc
+    .oneof(
+      fc.record({
+        type: fc.constant("university"),
+        periods: anyPeriods(list(anyUnit, 3), fc.constant(undefined)),
+        rules: anyRules([{ creditsToMoveUp: 1.5 }, { creditsToMoveUp: 6 }]),
+      }),
+      fc.record({
+        type: fc.constant("secondary"),
+        periods: anyPeriods(
+          list(anySubject(fc.constant(undefined)), 5),
+          fc.constantFrom(undefined, undefined, true, true, true, false),
+        ),
+        rules: anyRules([
+          { allowedFails: 1 },
+          { allowedFails: 2 },
+          { resitUpTo: 3 },
+        ]),
+        papers: list(built(paper, "E"), 3),
+        continuous: oneIn(2, list(built(paper, "C"), 2)),
+      }),
+    )
+    .map(({ periods, ...fields }) =>
+      year("Y", periods, defined({ ...fields, scale })),
+    );
 }
 
 /** Out of 20, where higher is better. */
@@ -129,16 +201,17 @@ export function mirrored(profile) {
         .map((key) => [key, typed(scale - holder[key])]),
     ),
   });
-  const items = mapItems(profile, (item) => ({
-    ...turned(item, "realGrade", "imaginedGrade", "minimum"),
-    maxScore: scale,
+  const grades = mapSittings(profile, (sitting) => ({
+    ...turned(sitting, "realGrade", "imaginedGrade", "minimum"),
+    ...("maxScore" in sitting && { maxScore: scale }),
   }));
-  const { rules } = profile;
+  const limits = ["floorGrade", "target", "finalFloor", "resitFrom"];
   return {
-    ...mapNodes(items, (node) => turned(node, "passThreshold")),
+    ...mapNodes(grades, (node) => turned(node, "passThreshold")),
+    system: profile.type === "university" ? "germanyFive" : "germanySix",
     scale,
     rules: {
-      ...turned(rules, "passThreshold", "floorGrade", "target", "finalFloor"),
+      ...turned(profile.rules, "passThreshold", ...limits),
       lowerIsBetter: true,
     },
   };
@@ -175,6 +248,19 @@ export function mapItems(profile, change) {
     papers: profile.papers.map(change),
     continuous: profile.continuous.map(change),
   };
+}
+
+/** All that takes a grade: items, overall grades, and the resits of either. */
+export function mapSittings(profile, change) {
+  const within = (holder) => ({
+    ...holder,
+    ...(holder.overall && { overall: change(holder.overall) }),
+    ...(holder.resit && { resit: change(holder.resit) }),
+  });
+  return mapNodes(
+    mapItems(profile, (item) => within(change(item))),
+    within,
+  );
 }
 
 /** Every node of a tree, with the path to it. */

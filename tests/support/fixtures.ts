@@ -9,7 +9,7 @@ export function readLines(name) {
 
 /** Every year that has its right results under `expect`. */
 export function readCases() {
-  return ["engine", "what-if", "systems"].flatMap((name) =>
+  return ["engine", "what-if", "systems", "year-end"].flatMap((name) =>
     readLines(`${name}.jsonl`),
   );
 }
