@@ -1,5 +1,7 @@
 // Seeded years for the benchmarks and the tests.
 import { DEFAULT_RULES } from "@/constants/defaults";
+import { inOrder } from "@/gradebook/profile-edits";
+import { putSitting } from "@/gradebook/sitting-edits";
 import type {
   Assessment,
   Period,
@@ -106,4 +108,32 @@ export function makeYear(shape: Shape, seed: number, decimals = 0): Profile {
     papers: [],
     continuous: [],
   };
+}
+
+/** The same year with `count` resits still to sit, in as many subjects: of an assessment and of the whole subject in turn. */
+export function withResits(
+  year: Profile,
+  count: number,
+  seed: number,
+): Profile {
+  const random = seededRandom(seed);
+  const paths = year.children.flatMap((period) =>
+    (period.children as Unit[]).flatMap((unit) =>
+      unit.children.map((subject) => ({
+        place: [period.id, unit.id, subject.id],
+        firstId: subject.assessments[0]!.id,
+        order: random(),
+      })),
+    ),
+  );
+  const edits = paths
+    .sort((a, b) => a.order - b.order)
+    .slice(0, count)
+    .map(({ place, firstId }, index) =>
+      putSitting(
+        { place, itemId: index % 2 === 0 ? firstId : null, isResit: true },
+        {},
+      ),
+    );
+  return inOrder(...edits)(year);
 }

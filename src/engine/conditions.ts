@@ -38,14 +38,14 @@ export interface AllOf extends Shared {
 
 export type Condition = Reach | AllOf;
 
-export function reach(
+/** For a limit that is not a grade on the scale, such as a minimum. */
+export function reachPoints(
   rule: Reach["rule"],
   owner: Owner,
   tally: Tally,
   limit: number,
-  scale: Scale,
-  points = toPoints(scale, limit),
-  item: Assessment | null = null,
+  points: Exact,
+  item: Assessment | null,
 ): Reach {
   return {
     rule,
@@ -58,6 +58,16 @@ export function reach(
     points,
     item,
   };
+}
+
+export function reach(
+  rule: Reach["rule"],
+  owner: Owner,
+  tally: Tally,
+  limit: number,
+  scale: Scale,
+): Reach {
+  return reachPoints(rule, owner, tally, limit, toPoints(scale, limit), null);
 }
 
 /** On a tie the first stands, so that the plainest reason is the one shown. */
@@ -78,13 +88,13 @@ function hardest(
 }
 
 /** `allowed` may be missed in the end, and `allowedNow` while some have no average. */
-export function allOf(
+export function allBut(
   rule: AllOf["rule"],
   owner: Owner,
   tally: Tally,
   members: readonly Condition[],
-  allowed = 0,
-  allowedNow = allowed,
+  allowed: number,
+  allowedNow: number,
 ): AllOf {
   let missed = 0;
   for (let index = 0; index < members.length; index++) {
@@ -104,6 +114,15 @@ export function allOf(
   };
 }
 
+export function allOf(
+  rule: AllOf["rule"],
+  owner: Owner,
+  tally: Tally,
+  members: readonly Condition[],
+): AllOf {
+  return allBut(rule, owner, tally, members, 0, 0);
+}
+
 /** Of `count` subjects, `most` may fail, but always fewer than half. */
 export function mayFail(most: number, count: number): number {
   return Math.max(0, Math.min(most, Math.floor((count - 1) / 2)));
@@ -117,10 +136,14 @@ export function subjectsPass(
   most: number,
 ): AllOf {
   const graded = passes.filter((pass) => pass.tally.average !== null);
-  const [atTheEnd, now] = [passes, graded].map(({ length }) =>
-    mayFail(most, length),
+  return allBut(
+    "subjects",
+    owner,
+    tally,
+    passes,
+    mayFail(most, passes.length),
+    mayFail(most, graded.length),
   );
-  return allOf("subjects", owner, tally, passes, atTheEnd, now);
 }
 
 export const isReach = (condition: Condition): condition is Reach =>

@@ -53,6 +53,13 @@ const staysOut = ({ tally, children, node }: NodeResult<Branch>) =>
   children.length === 0 &&
   (tally.leftCount === 0 || node.kind === "period");
 
+function earlierResult(previous: Results, index: number, id: string) {
+  const inPlace = previous[index];
+  return inPlace === undefined || inPlace.node.id === id
+    ? inPlace
+    : previous.find(({ node }) => node.id === id);
+}
+
 function evaluateAll(
   nodes: readonly Branch[],
   inherited: number,
@@ -67,11 +74,7 @@ function evaluateAll(
       node.kind === "unit" ? (node.passThreshold ?? inherited) : inherited;
     const isRunning =
       typeof running === "boolean" ? running : running[index] === true;
-    const inPlace = previous[results.length];
-    const earlier =
-      inPlace === undefined || inPlace.node.id === node.id
-        ? inPlace
-        : previous.find((result) => result.node.id === node.id);
+    const earlier = earlierResult(previous, results.length, node.id);
     const result =
       earlier?.node === node &&
       earlier.threshold === threshold &&

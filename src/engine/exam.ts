@@ -1,6 +1,6 @@
 import type { GradedItem, Profile } from "@/types/gradebook";
 import { bandsOf, type Band } from "./bands";
-import { allOf, reach, type AllOf } from "./conditions";
+import { allOf, reach, reachPoints, type AllOf } from "./conditions";
 import { outlookOf, type Outlook } from "./need";
 import { totalWeight } from "./percent";
 import { tallyItems } from "./resits";
@@ -105,13 +105,13 @@ export function evaluateExam(
   const bands = bandsOf(profile)
     .slice(0, papersResat(profile).length > 0 ? 1 : undefined)
     .map((band): BandResult => {
-      const own = reach(
+      const own = reachPoints(
         "threshold",
         EXAM,
         overall,
         band.from,
-        scale,
         band.start,
+        null,
       );
       const pass = allOf("pass", EXAM, overall, [own, ...floors]);
       const isReached = isWhole && !pass.isMissed;

@@ -1,6 +1,12 @@
 // The conditions of a unit, a period and the year.
 import type { Branch, Group, Period, Profile, Unit } from "@/types/gradebook";
-import { allOf, reach, subjectsPass, type Condition } from "./conditions";
+import {
+  allBut,
+  allOf,
+  reach,
+  subjectsPass,
+  type Condition,
+} from "./conditions";
 import { totalWeight } from "./percent";
 import type { Context, NodeResult, YearlySubject } from "./result";
 import { floorOn, resultOf, tallyWhole } from "./subject";
@@ -51,7 +57,14 @@ function childrenPass(
   const allowed = offsets(children[0]!.node.kind, profile)
     ? children.length
     : 0;
-  return allOf("children", node, tally, children.map(passOf), allowed);
+  return allBut(
+    "children",
+    node,
+    tally,
+    children.map(passOf),
+    allowed,
+    allowed,
+  );
 }
 
 /** A period or a unit in which nothing counts, or a unit with an overall grade. The floor is on itself. */

@@ -5,7 +5,13 @@ import type {
   Subject,
   Unit,
 } from "@/types/gradebook";
-import { allOf, reach, type AllOf, type Condition } from "./conditions";
+import {
+  allOf,
+  reach,
+  reachPoints,
+  type AllOf,
+  type Condition,
+} from "./conditions";
 import { ZERO } from "./exact";
 import { tallyFirstSittings, type Rest } from "./items";
 import { outlookOf } from "./need";
@@ -129,7 +135,7 @@ function minimumOn(
     context,
   );
   const points = scoredPoints(scale, minimum, item.maxScore);
-  return [reach("minimum", subject, grade, minimum, scale, points, item)];
+  return [reachPoints("minimum", subject, grade, minimum, points, item)];
 }
 
 function minimumsOf(
