@@ -13,7 +13,7 @@ import {
   neededFigure,
   rankPriorities,
   reprieveOf,
-  routeTo,
+  resultAt,
   stakesOf,
   targetOf,
   type Evaluation,
@@ -24,7 +24,8 @@ import {
   type Verdict,
 } from "@/engine";
 import { round } from "@/engine/rounding";
-import type { Period } from "@/types/gradebook";
+import { entryAt, itemsAt, putSitting } from "@/gradebook";
+import type { Branch, Period } from "@/types/gradebook";
 import { toProfile } from "./case-profile";
 import { yearCase, type YearCase } from "./case-schema";
 
@@ -100,25 +101,34 @@ function describeExam(evaluation: Evaluation) {
   };
 }
 
+function pathTo(children: readonly Branch[], id: string): string[] {
+  for (const child of children) {
+    const below = child.kind === "subject" ? [] : pathTo(child.children, id);
+    if (child.id === id || below.length > 0) return [child.id, ...below];
+  }
+  return [];
+}
+
+/** A resit may be tried before it is saved. A level that does not count is left out. */
 function describeLeast(
-  evaluation: Evaluation,
+  { profile, showImagined, scale }: Evaluation,
   { subject, index, resit }: NonNullable<YearCase["tryOut"]>,
 ) {
-  const { year, scale } = evaluation;
-  const route = routeTo(year, ({ node }) => node.id === subject);
-  const node = route[route.length - 1]?.node;
-  if (node?.kind !== "subject") throw new Error("tryOut names no subject");
-  const score = index === null ? node.resit : node.assessments[index];
-  const tried =
-    resit && index !== null ? node.assessments[index]?.resit : score;
-  if (!score || !tried) throw new Error("tryOut names no sitting");
-  const path = route.map((result) => result.node.id);
-  const least = leastGrades(evaluation, path, tried);
+  const place = pathTo(profile.children, subject);
+  const itemId =
+    index === null ? null : (itemsAt(profile, place)[index]?.id ?? "");
+  const slot = { place, itemId, isResit: resit };
+  const evaluation = evaluate(putSitting(slot, {})(profile), showImagined);
+  const tried = entryAt(evaluation.profile, slot);
+  if (!tried) throw new Error("tryOut names no sitting");
+  const least = leastGrades(evaluation, place, tried.sitting);
   return Object.fromEntries(
-    [year.node.id, ...path].reverse().map((id, level) => {
+    [profile.id, ...place].reverse().flatMap((id, level) => {
+      if (!resultAt(evaluation, place.slice(0, place.length - level)))
+        return [];
       const need = least[level] ?? "none";
-      const grade = neededFigure(need, scale, score.maxScore) ?? "any";
-      return [id, isInReach(need, scale) ? grade : "none"];
+      const grade = neededFigure(need, scale, tried.maxScore) ?? "any";
+      return [[id, isInReach(need, scale) ? grade : "none"]];
     }),
   );
 }

@@ -27,7 +27,7 @@ function evaluateBranch(
   threshold: number,
   isRunning: boolean,
   context: Context,
-  previous: Results,
+  earlier: NodeResult | undefined,
 ): NodeResult<Branch> | null {
   if (node.excluded) return null;
   if (node.kind === "subject") {
@@ -41,11 +41,18 @@ function evaluateBranch(
     threshold,
     isRunning,
     context,
-    previous,
+    earlier?.children ?? NONE,
   );
   return children.length === 0 && node.children.length > 0 && !isRunning
     ? null
-    : evaluateGroup(node, children, threshold, isRunning, context);
+    : evaluateGroup(
+        node,
+        children,
+        threshold,
+        isRunning,
+        context,
+        earlier?.tally,
+      );
 }
 
 const staysOut = ({ tally, children, node }: NodeResult<Branch>) =>
@@ -80,13 +87,7 @@ function evaluateAll(
       earlier.threshold === threshold &&
       earlier.isOpenEnded === isRunning
         ? earlier
-        : evaluateBranch(
-            node,
-            threshold,
-            isRunning,
-            context,
-            earlier?.children ?? NONE,
-          );
+        : evaluateBranch(node, threshold, isRunning, context, earlier);
     if (result && !(context.tried && staysOut(result))) results.push(result);
   }
   return results;

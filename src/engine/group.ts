@@ -100,11 +100,12 @@ export function evaluateGroup<Node extends Period | Unit>(
   threshold: number,
   isRunning: boolean,
   context: Context,
+  earlier: Tally | undefined,
 ): NodeResult<Node> {
   if (children.length === 0)
     return evaluateAlone(node, threshold, isRunning, context);
   const { profile, scale } = context;
-  const tally = tallyParts(children);
+  const tally = tallyParts(children, earlier);
   const floors = gather("floors", node, tally, children);
   const minimums = gather("minimums", node, tally, children);
   const most = failsAllowed(profile);

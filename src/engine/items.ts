@@ -94,5 +94,6 @@ export function tallyFirstSittings(
     leftCount,
     onlyLeft,
     parts: NONE,
+    sums: null,
   };
 }

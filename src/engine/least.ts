@@ -46,9 +46,8 @@ export function leastGrades(
   place: Place,
   tried: Sitting,
 ): (Need | null)[] {
-  const verdicts = verdictsAt(evaluateTrying(evaluation, tried), place);
-  return verdicts.map((verdict) =>
-    !verdict || !verdicts[0] || ("bands" in verdict && !canMove(verdict, place))
+  return verdictsAt(evaluateTrying(evaluation, tried), place).map((verdict) =>
+    !verdict || ("bands" in verdict && !canMove(verdict, place))
       ? null
       : verdict.pass.need,
   );

@@ -68,6 +68,7 @@ export function retaken(
     leftCount,
     onlyLeft: leftCount === 1 ? (first.onlyLeft ?? resit.onlyLeft) : null,
     parts: NONE,
+    sums: null,
   };
 }
 
@@ -81,11 +82,18 @@ export function capped(
   if (!profile.rules.resitCapped) return lifted;
   const pass = fixedAt(toPoints(scale, threshold));
   const ceiling = extreme(first.average, pass.average, 1);
+  const curve = envelope(lifted, envelope(first, pass, 1), -1);
+  // What a resit has replaced can still move the cap.
+  const { leftCount, onlyLeft } =
+    lifted.leftCount === 0 && curve.bends.length > 0 ? first : lifted;
   return {
-    ...lifted,
-    ...envelope(lifted, envelope(first, pass, 1), -1),
+    ...curve,
+    simulated: lifted.simulated,
+    leftCount,
+    onlyLeft,
     average: lifted.average && extreme(lifted.average, ceiling, -1),
     parts: NONE,
+    sums: null,
   };
 }
 

@@ -3,17 +3,15 @@ import { STRAIGHT, type Bend, type Curve } from "./curve";
 import {
   ONE,
   ZERO,
-  addWeighted,
   compare,
-  emptySum,
   multiply,
   over,
   ratio,
   reduced,
   toMillionths,
-  totalOf,
   type Exact,
 } from "./exact";
+import { sumParts, type Sums } from "./sums";
 
 /** One sitting that is still to come. */
 export interface Left {
@@ -32,6 +30,7 @@ export interface Tally extends Curve {
   onlyLeft: Left | null;
   /** What it is the mean of. None for a list of items. */
   parts: readonly Weighed[];
+  sums: Sums | null;
   /** Where it is no plain mean: works it out again, given a stand-in for what each of its parts brings. */
   remix?: (standIn: (brought: Tally, part: Tally) => Tally) => Tally;
 }
@@ -53,6 +52,7 @@ export function allAhead(onlyLeft: Left | null = null, leftCount = 1): Tally {
     leftCount,
     onlyLeft,
     parts: NONE,
+    sums: null,
   };
 }
 
@@ -66,6 +66,7 @@ export function fixedAt(points: Exact, simulated = false): Tally {
     leftCount: 0,
     onlyLeft: null,
     parts: NONE,
+    sums: null,
   };
 }
 
@@ -101,47 +102,46 @@ function bendsOf(
     .sort((a, b) => compare(a.at, b.at));
 }
 
+/** The one place where two lists differ, with the same weight there. Otherwise -1. */
+function onlyChange(
+  parts: readonly Weighed[],
+  earlier: readonly Weighed[],
+): number {
+  if (parts.length !== earlier.length) return -1;
+  let changed = -1;
+  for (let index = 0; index < parts.length; index++) {
+    if (parts[index] === earlier[index]) continue;
+    if (changed >= 0 || parts[index]!.weight !== earlier[index]!.weight)
+      return -1;
+    changed = index;
+  }
+  return changed;
+}
+
 /** The weighted mean of other tallies: a node's children, a subject's terms, an exam's sides. */
-export function tallyParts(parts: readonly Weighed[]): Tally {
+export function tallyParts(parts: readonly Weighed[], earlier?: Tally): Tally {
   if (parts.length === 0) return allAhead();
   const factor = integerFactor(parts);
-  const averages = emptySum();
-  const earned = emptySum();
-  const shares = emptySum();
-  let gradedWeight = 0;
-  let totalWeight = 0;
-  let leftCount = 0;
-  let lastLeft: Left | null = null;
-  let simulated = false;
-  let isBent = false;
-
-  for (let index = 0; index < parts.length; index++) {
-    const part = parts[index]!;
-    const { tally } = part;
-    const weight = Math.round(part.weight * factor);
-    totalWeight += weight;
-    if (tally.average !== null) {
-      gradedWeight += weight;
-      addWeighted(averages, weight, tally.average);
-      addWeighted(earned, weight, tally.earned);
-      simulated ||= tally.simulated;
-    }
-    if (tally.leftCount > 0) {
-      addWeighted(shares, weight, tally.share);
-      leftCount += tally.leftCount;
-      lastLeft = tally.onlyLeft;
-      isBent ||= tally.bends.length > 0;
-    }
-  }
-
-  return {
-    average: gradedWeight === 0 ? null : over(totalOf(averages), gradedWeight),
-    earned: over(totalOf(earned), totalWeight),
-    share: over(totalOf(shares), totalWeight),
-    bends: isBent ? bendsOf(parts, factor, totalWeight) : STRAIGHT,
-    simulated,
-    leftCount,
-    onlyLeft: leftCount === 1 ? lastLeft : null,
+  const reusable = earlier?.sums?.first ? earlier.sums : null;
+  const changed = reusable ? onlyChange(parts, earlier!.parts) : -1;
+  const sums = sumParts(
     parts,
+    0,
+    parts.length,
+    factor,
+    changed < 0 ? null : reusable,
+    changed,
+  );
+  const { gradedWeight, totalWeight, leftCount } = sums;
+  return {
+    average: gradedWeight === 0 ? null : over(sums.averages, gradedWeight),
+    earned: over(sums.earned, totalWeight),
+    share: over(sums.shares, totalWeight),
+    bends: sums.isBent ? bendsOf(parts, factor, totalWeight) : STRAIGHT,
+    simulated: sums.simulated,
+    leftCount,
+    onlyLeft: leftCount === 1 ? sums.lastLeft : null,
+    parts,
+    sums,
   };
 }

@@ -68,8 +68,7 @@ function withResits(
     );
     const ended = capped(lifted, mean, passThreshold, context);
     // Each resit is among what its term has left already.
-    const { leftCount, onlyLeft } =
-      ended.leftCount + ended.bends.length > 0 ? mean : ended;
+    const { leftCount, onlyLeft } = ended.leftCount > 0 ? mean : ended;
     return { ...ended, leftCount, onlyLeft };
   };
   return { ...remix((brought) => brought), parts, remix };

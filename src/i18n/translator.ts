@@ -110,7 +110,8 @@ function createTranslator(language: Language, scale: Scale): Translator {
     if (typeof text !== "string" || STUDENTS_TEXT.includes(param)) {
       return name(text);
     }
-    return isRtl ? isolated(text) : text;
+    // A list of isolated names has no letter of its own to take a direction from.
+    return isRtl ? `\u2067${text}\u2069` : text;
   }
 
   const plain: Translator["plain"] = (key, params = {}) =>

@@ -52,14 +52,15 @@ export function useLadder(
       ? inOrder(shape, putSitting(slot, standIn))(saved.profile)
       : saved.profile;
     const graded = evaluate(profile, saved.showImagined, saved);
+    const verdicts = verdictsAt(graded, slot.place);
     const entry = shape && entryAt(profile, slot);
     return {
       graded,
       least:
-        entry && !entry.item?.excluded
+        entry && !entry.item?.excluded && verdicts[0]
           ? leastGrades(graded, slot.place, entry.sitting)
           : [],
-      areSoFar: verdictsAt(graded, slot.place).map(
+      areSoFar: verdicts.map(
         (verdict) =>
           verdict !== undefined && standingOf(verdict, graded).isProvisional,
       ),
