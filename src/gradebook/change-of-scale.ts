@@ -1,7 +1,7 @@
 // All that a change of scale or of system does: to the rules, to units' own pass marks, and to maxima.
 import { MIN_SCALE_LOWER_IS_BETTER } from "@/constants/limits";
 import type { System } from "@/constants/systems";
-import { isWorse, rescale, scaleOf, type Scale } from "@/engine";
+import { isWorse, scaleOf, type Scale } from "@/engine";
 import type { Profile, RuleSet, Score, Thresholds } from "@/types/gradebook";
 import { presetRules } from "./diplomas";
 import {
@@ -16,7 +16,7 @@ import {
 import { checked, type Plan } from "./plan";
 import { ownThresholds } from "./rules-form";
 import { entriesIn, hasGrades, type Entry } from "./sittings";
-import { systemOf } from "./systems";
+import { follow, systemOf } from "./systems";
 import { changeAll, changeScores, patched } from "./tree";
 
 /** A ready-made system, or her own system on another scale. */
@@ -42,11 +42,11 @@ export function canConvert(from: Scale, to: Scale): boolean {
   return !from.lowerIsBetter && !to.lowerIsBetter;
 }
 
-/** Null where one scale runs the other way, and the threshold means nothing there. */
-function follow(threshold: number | null, from: Scale, to: Scale) {
-  if (threshold === null || from.lowerIsBetter !== to.lowerIsBetter)
-    return null;
-  return to.lowerIsBetter ? threshold : rescale(threshold, from.max, to.max);
+/** The rules that a system sets. Those of a diploma that she holds in it stay the diploma's. */
+function setBy(system: System, profile: Profile): Partial<RuleSet> {
+  const preset = presetRules({ ...profile, system: system.id });
+  const keys = Object.keys(system.rules) as (keyof RuleSet)[];
+  return Object.fromEntries(keys.map((key) => [key, preset[key]]));
 }
 
 function withThresholds(
@@ -57,6 +57,7 @@ function withThresholds(
 ): Profile {
   const from = scaleOf(profile);
   const preset = presetRules(profile);
+  const given = system && setBy(system, profile);
   const isPass = (value: number) => isPassThreshold(to)(value) === null;
 
   function carry(key: keyof Thresholds, fits: (value: number) => boolean) {
@@ -66,7 +67,7 @@ function withThresholds(
       value !== follow(preset[key], scaleOf(systemOf(profile)), from);
     if (isHers && keepsNumbers && !isGrade(to)(value) && fits(value))
       return value;
-    const set = (system?.rules as Partial<RuleSet> | undefined)?.[key];
+    const set = given?.[key];
     // A system with no floor takes away the last system's, and leaves her own.
     return set === undefined || (set === null && isHers)
       ? follow(value, from, to)
@@ -83,7 +84,7 @@ function withThresholds(
   const passes = [pass, ...ownThresholds(moved).map(({ limit }) => limit)];
   const rules = {
     ...profile.rules,
-    ...system?.rules,
+    ...given,
     passThreshold: pass,
     floorGrade: carry(
       "floorGrade",
@@ -93,8 +94,12 @@ function withThresholds(
     finalFloor: carry("finalFloor", () => true),
     resitFrom: carry("resitFrom", () => true),
   };
-  const chosen = system && { system: system.id, diploma: undefined };
-  return { ...moved, ...chosen, scale: to.max, rules };
+  return {
+    ...moved,
+    system: system?.id ?? profile.system,
+    scale: to.max,
+    rules,
+  };
 }
 
 const numbersOf = ({ sitting, item }: Entry) =>

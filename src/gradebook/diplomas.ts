@@ -1,9 +1,9 @@
 import { DIPLOMAS, type Diploma } from "@/constants/diplomas";
-import { rescale } from "@/engine";
+import { scaleOf } from "@/engine";
 import type { Profile, RuleSet } from "@/types/gradebook";
 import { blankItem } from "./item-edits";
 import { changedRules, checked, type Plan } from "./plan";
-import { gradingOf, systemInUse, systemOf } from "./systems";
+import { follow, gradingOf, systemInUse, systemOf } from "./systems";
 
 export function diplomaOf({ diploma }: Profile): Diploma | undefined {
   return DIPLOMAS.find(({ id }) => id === diploma);
@@ -11,9 +11,11 @@ export function diplomaOf({ diploma }: Profile): Diploma | undefined {
 
 /** The rules as her system and her diploma gave them, on that system's scale. */
 export function presetRules(profile: Profile): RuleSet {
+  const diploma = diplomaOf(profile);
   return {
     ...gradingOf(systemOf(profile)).rules,
-    ...diplomaOf(profile)?.rules,
+    // It outlives a change of system, as its papers do.
+    ...(diploma?.system === profile.system && diploma.rules),
   };
 }
 
@@ -27,10 +29,15 @@ export function diplomasFor(profile: Profile): Diploma[] {
 
 /** Her rules, with those that her diploma set given back to her system. */
 function withoutDiploma(profile: Profile): RuleSet {
-  const { scale, rules } = gradingOf(systemOf(profile));
+  const system = systemOf(profile);
+  const { rules } = gradingOf(system);
   const own = {
     ...rules,
-    passThreshold: rescale(rules.passThreshold, scale, profile.scale),
+    passThreshold: follow(
+      rules.passThreshold,
+      scaleOf(system),
+      scaleOf(profile),
+    ),
   };
   const keys = Object.keys(
     diplomaOf(profile)?.rules ?? {},

@@ -1,5 +1,6 @@
 import { DEFAULT_RULES } from "@/constants/defaults";
 import { SYSTEMS, type System } from "@/constants/systems";
+import { bestPoints, rescale, turn, type Scale } from "@/engine";
 import type { Grading, Profile, ProfileType } from "@/types/gradebook";
 import type { Language } from "@/types/snapshot";
 
@@ -45,4 +46,12 @@ export function systemInUse(profile: Profile): System | undefined {
 
 export function gradingOf({ id, scale, rules }: System): Grading {
   return { system: id, scale, rules: { ...DEFAULT_RULES, ...rules } };
+}
+
+/** A threshold in proportion on another scale. Null where that runs the other way, and it means nothing there. */
+export function follow(threshold: number | null, from: Scale, to: Scale) {
+  if (threshold === null || from.lowerIsBetter !== to.lowerIsBetter)
+    return null;
+  const points = turn(from, threshold);
+  return turn(to, rescale(points, bestPoints(from), bestPoints(to)));
 }
