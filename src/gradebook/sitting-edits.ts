@@ -1,6 +1,7 @@
 import type {
   GradedItem,
   Place,
+  Profile,
   Score,
   Sitting,
   Slot,
@@ -9,7 +10,13 @@ import type {
 } from "@/types/gradebook";
 import { editSubject, type ProfileEdit } from "./profile-edits";
 import { BLANK } from "./sittings";
-import { changeAt, changeScores, mapShared, patched } from "./tree";
+import { changeAll, changeAt, changeScores, mapShared, patched } from "./tree";
+
+const blankIn = ({ scale }: Profile): Score => ({ ...BLANK, maxScore: scale });
+
+/** An overall grade that says nothing is not kept. */
+const unlessBlank = (overall: Score, blank: Score) =>
+  patched(overall, blank) === overall ? undefined : overall;
 
 function editItem(
   place: Place,
@@ -39,7 +46,7 @@ function editHolder(
       ? profile
       : changeAt(profile, place, (node) =>
           node.kind === "subject" || node.kind === "unit"
-            ? patched(node, change(node, { ...BLANK, maxScore: profile.scale }))
+            ? patched(node, change(node, blankIn(profile)))
             : node,
         );
 }
@@ -55,12 +62,16 @@ export function putSitting(
       isResit ? { resit: patched(resit, grades) } : grades,
     );
   }
-  return editHolder(place, (holder, blank) => {
-    if (isResit) return { resit: patched(holder.resit ?? blank, changes) };
-    const overall = patched(holder.overall ?? blank, changes);
-    const saysNothing = patched(overall, blank) === overall;
-    return { overall: saysNothing ? undefined : overall };
-  });
+  return editHolder(place, (holder, blank) =>
+    isResit
+      ? { resit: patched(holder.resit ?? blank, changes) }
+      : {
+          overall: unlessBlank(
+            patched(holder.overall ?? blank, changes),
+            blank,
+          ),
+        },
+  );
 }
 
 export function removeResit({ place, itemId }: Slot): ProfileEdit {
@@ -70,15 +81,19 @@ export function removeResit({ place, itemId }: Slot): ProfileEdit {
     : editItem(place, itemId, none);
 }
 
+function withoutImagined<Kind extends Score & { resit?: Sitting }>(
+  score: Kind,
+) {
+  const resit = score.resit && patched(score.resit, { imaginedGrade: null });
+  return patched<Score & { resit?: Sitting }>(score, {
+    imaginedGrade: null,
+    resit,
+  }) as Kind;
+}
+
 export const clearAllImagined: ProfileEdit = (profile) =>
-  changeScores(
-    profile,
-    <Kind extends Score & { resit?: Sitting }>(score: Kind) => {
-      const resit =
-        score.resit && patched(score.resit, { imaginedGrade: null });
-      return patched<Score & { resit?: Sitting }>(score, {
-        imaginedGrade: null,
-        resit,
-      }) as Kind;
-    },
+  changeAll(changeScores(profile, withoutImagined), (node) =>
+    (node.kind === "subject" || node.kind === "unit") && node.overall
+      ? patched(node, { overall: unlessBlank(node.overall, blankIn(profile)) })
+      : node,
   );
