@@ -71,9 +71,10 @@ export function currentPeriods({ profile, year }: Evaluation) {
     0,
     periods.map(({ period }) => hasRealGrade(period)).lastIndexOf(true),
   );
-  const near = periods.slice(latest, latest + 2);
-  const running = near.filter(({ period }) => !period.isOver);
-  return running.length > 0 ? running : near.slice(-1);
+  const running = periods.slice(latest).filter(({ period }) => !period.isOver);
+  return running.length > 0
+    ? running.slice(0, running[0] === periods[latest] ? 2 : 1)
+    : periods.slice(latest, latest + 1);
 }
 
 /** Whether "Add a grade" has anything to list. */
