@@ -89,49 +89,59 @@ const SYSTEMS = {
 
 const FRENCH = { passThreshold: 10, ccWeightPct: 40, finalFloor: null };
 
-const DIPLOMAS: (Preset & { system: string; papers: string[] })[] = [
+interface Diploma extends Preset {
+  system: string;
+  /** Its papers' coefficients, by name. */
+  papers: Record<string, number>;
+  /** Rules that no other diploma has, and that tell it whatever its papers are called. */
+  telltale?: Rules;
+}
+
+const DIPLOMAS: Diploma[] = [
   {
     id: "bacGeneral",
     system: "twenty",
-    papers: [
-      "Français écrit",
-      "Français oral",
-      "Mathématiques (anticipée)",
-      "Philosophie",
-      "Grand oral",
-    ],
+    papers: {
+      "Français écrit": 5,
+      "Français oral": 5,
+      "Mathématiques (anticipée)": 2,
+      Philosophie: 8,
+      "Grand oral": 8,
+    },
     was: { ...FRENCH, sharesByCoefficient: true },
     gains: { resitFrom: 8 },
   },
   {
     id: "brevet",
     system: "twenty",
-    papers: [
-      "Français",
-      "Mathématiques",
-      "Histoire-géographie",
-      "EMC",
-      "Sciences",
-      "Oral",
-    ],
+    papers: {
+      Français: 2,
+      Mathématiques: 2,
+      "Histoire-géographie": 1.5,
+      EMC: 0.5,
+      Sciences: 2,
+      Oral: 2,
+    },
     was: { ...FRENCH, sharesByCoefficient: false },
     gains: { continuousByYearly: true },
   },
   {
     id: "bacMorocco",
     system: "twenty",
-    papers: ["الامتحان الجهوي", "الامتحان الوطني"],
+    papers: { "الامتحان الجهوي": 1, "الامتحان الوطني": 2 },
+    telltale: { bands: "morocco" },
     was: {},
   },
   {
     id: "pau",
     system: "spain",
-    papers: [
-      "Lengua castellana y Literatura",
-      "Historia",
-      "Lengua extranjera",
-      "Materia de modalidad",
-    ],
+    papers: {
+      "Lengua castellana y Literatura": 1,
+      Historia: 1,
+      "Lengua extranjera": 1,
+      "Materia de modalidad": 1,
+    },
+    telltale: { ccWeightPct: 60, finalFloor: 4 },
     was: {},
   },
 ];
@@ -150,7 +160,7 @@ const year = v.object({
   type: v.picklist(["university", "secondary"]),
   scale: v.number(),
   rules: v.looseObject({}),
-  papers: v.array(v.object({ name: v.string() })),
+  papers: v.array(v.object({ name: v.string(), weight: v.number() })),
 });
 
 export function gradingInVersion3(data: unknown) {
@@ -162,18 +172,24 @@ export function gradingInVersion3(data: unknown) {
   const alike = sameWay.filter(({ was }) => was.bands === bands);
   const chosen =
     alike.find((each) => each.scale === scale) ?? alike[0] ?? sameWay[0];
-  // She may have renamed some papers, but most keep their names.
+  const holds = (some?: Rules) =>
+    some && Object.entries(some).every(([key, value]) => rules[key] === value);
+  // She may have changed some papers, but most are as they were.
+  const hasPapers = (diploma: Diploma) => {
+    const all = Object.entries(diploma.papers);
+    const kept = all.filter(([name, weight]) =>
+      papers.some((paper) => paper.name === name && paper.weight === weight),
+    );
+    return kept.length * 2 > all.length;
+  };
   const diploma = DIPLOMAS.find(
     (each) =>
       each.system === chosen?.id &&
-      papers.filter(({ name }) => each.papers.includes(name)).length * 2 >
-        each.papers.length,
+      papers.length > 0 &&
+      (hasPapers(each) || holds(each.telltale)),
   );
   const gainsOf = (preset?: Preset) =>
-    chosen?.scale === scale &&
-    preset &&
-    Object.entries(preset.was).every(([key, value]) => rules[key] === value) &&
-    preset.gains;
+    chosen?.scale === scale && holds(preset?.was) && preset?.gains;
   return {
     system: chosen?.id,
     ...(diploma && { diploma: diploma.id }),

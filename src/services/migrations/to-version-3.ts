@@ -57,13 +57,14 @@ function nodeToVersion3(node: Fields, scale: unknown): Fields {
   if (node.kind === "subject") return subjectToVersion3(node, scale);
   const children = v.parse(list, node.children);
   const own = node.kind === "unit" ? withoutNull("coefficient", node) : node;
-  // A unit's stand-in was in one subject of the unit's own name.
+  // A unit's stand-in was in one subject of the unit's own name. With a coefficient of hers, that stays.
   const [only] = children;
   const standIn =
     node.kind === "unit" &&
     children.length === 1 &&
     only &&
     only.name === node.name &&
+    only.weight === 1 &&
     standInOf(only);
   return standIn
     ? { ...own, ...overallFrom(standIn, scale), children: [] }
