@@ -56,14 +56,18 @@ function byKey({ settings, profiles }: Snapshot): Map<string, Stored> {
 const encode = (value: Stored) =>
   "kind" in value ? profileFormat.encode(value) : settingsFormat.encode(value);
 
-/** What is empty and the rules do not count, so no removal and no migration takes a profile past the limit. */
-const UNCOUNTED = /"rules":\{[^}]*\}|":null/g;
+/** What is empty does not count, so that no removal takes a profile past the limit. */
+const bytesIn = (json: string) =>
+  new TextEncoder().encode(json.replace(/\b":null/g, "")).length;
 
-function refuseIfTooLarge(text: string): void {
+function refuseIfTooLarge(text: string, value: Stored): void {
   // A UTF-16 unit takes at most 3 bytes, so most profiles need no counting.
-  if (text.length * 3 <= MAX_PROFILE_BYTES) return;
-  const counted = new TextEncoder().encode(text.replace(UNCOUNTED, ""));
-  if (counted.length > MAX_PROFILE_BYTES) throw new Refusal("size");
+  if (text.length * 3 <= MAX_PROFILE_BYTES || !("kind" in value)) return;
+  // Nor do these, which a migration adds to and a restore replaces.
+  const { id, name, system, diploma, rules } = value;
+  const uncounted = JSON.stringify({ id, name, system, diploma, rules });
+  if (bytesIn(text) - bytesIn(uncounted) > MAX_PROFILE_BYTES)
+    throw new Refusal("size");
 }
 
 export function createStorage(
@@ -133,7 +137,7 @@ export function createStorage(
       const value = values.get(key);
       if (!value) continue;
       const text = encode(value);
-      refuseIfTooLarge(text);
+      refuseIfTooLarge(text, value);
       texts.set(key, text);
     }
     for (const key of keys) await write(key, texts.get(key));
