@@ -1,7 +1,7 @@
 import { create } from "zustand";
 import { UNDO_WINDOW_MS } from "@/constants/defaults";
 import type { Edit } from "@/gradebook";
-import { commit } from "./snapshot-store";
+import { commitBeneathOffer, withdrawOffer } from "./offer-store";
 
 /** A row that is hidden but still in the saved snapshot, where Undo finds it in its place. */
 export interface Deletion {
@@ -47,7 +47,7 @@ function stopHiding(deletion: Deletion): void {
 
 async function writeDeletion(deletion: Deletion): Promise<void> {
   closeWindow(deletion);
-  await commit(deletion.edit);
+  await commitBeneathOffer(deletion.edit);
   // If the write failed, this is what brings the row back.
   stopHiding(deletion);
 }
@@ -59,6 +59,7 @@ export function deleteWithUndo({
 }: Pick<Deletion, "id" | "name" | "edit">): void {
   const { hidden, undoable } = useUndoStore.getState();
   if (hidden.some((deletion) => deletion.id === id)) return;
+  withdrawOffer();
   const deletion: Deletion = {
     id,
     name,
