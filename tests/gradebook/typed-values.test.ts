@@ -1,12 +1,10 @@
 import * as fc from "fast-check";
 import {
-  draftScale,
   readBranchDraft,
   readItemDraft,
   readName,
   readNumber,
   readRulesDraft,
-  readTarget,
   rulesDraftOf,
   schoolYearOf,
   suggestedName,
@@ -23,12 +21,9 @@ import {
   year,
 } from "../../scripts/years/builders";
 import { readLines } from "../support/fixtures";
+import { problemsOf } from "./profiles";
 
 const TWENTY = { max: 20, lowerIsBetter: false };
-const problemsOf = (form) =>
-  Object.fromEntries(
-    (form.problems ?? []).map(([field, { code }]) => [field, code]),
-  );
 
 test.each(readLines("typed-numbers.jsonl"))(
   "$text reads as $value",
@@ -78,6 +73,7 @@ describe("an assessment", () => {
     imaginedGrade: " ",
     minimum: "",
     date: null,
+    excluded: false,
   };
 
   test("keeps a zero, and takes an empty grade as none", () => {
@@ -87,7 +83,6 @@ describe("an assessment", () => {
       maxScore: 20,
       realGrade: 0,
       imaginedGrade: null,
-      minimum: null,
       date: null,
     });
   });
@@ -107,7 +102,7 @@ describe("an assessment", () => {
     [{ weight: "" }, { weight: "numberRequired" }],
     [
       { weight: "0", maxScore: "0,0" },
-      { weight: "zero", maxScore: "zero" },
+      { weight: "zeroWeight", maxScore: "zero" },
     ],
     [
       { weight: "100.000001", maxScore: "10001" },
@@ -131,6 +126,35 @@ describe("an assessment", () => {
       problems,
     );
   });
+
+  test("has no maximum under the grade of its resit", () => {
+    const resit = { realGrade: null, imaginedGrade: 12 };
+    const read = (maxScore) =>
+      problemsOf(readItemDraft({ ...draft, maxScore }, TWENTY, resit));
+    expect([read("12"), read("10")]).toEqual([{}, { maxScore: "underResit" }]);
+  });
+
+  test.each([
+    ["14/20", 20, false, 14],
+    ["١٤ / ٢٠", 10, false, 7],
+    ["6½", 10, false, 6.5],
+    ["6-", 10, false, 5.75],
+    ["10+", 10, false, 10],
+    ["2+", 6, true, 1.7],
+    ["2-", 6, true, 2.3],
+    ["1+", 6, true, 1],
+  ])(
+    "refuses %s out of %d, and shows what to type",
+    (realGrade, max, lowerIsBetter, example) => {
+      const form = readItemDraft(
+        { ...draft, realGrade, maxScore: String(max) },
+        { max, lowerIsBetter },
+      );
+      expect(form.problems).toEqual([
+        ["realGrade", { code: "notation", example, limit: max }],
+      ]);
+    },
+  );
 
   test("says how to type either reading of 1,500, and both are then taken", () => {
     const read = (maxScore) => readItemDraft({ ...draft, maxScore }, TWENTY);
@@ -173,11 +197,27 @@ describe("an assessment", () => {
     "in %s mode after %j starts at a weight of %s",
     (weightMode, weights, expected) => {
       const items = weights.map((weight) => assessment("A", null, { weight }));
-      expect(suggestedWeight(subject("S", items, { weightMode }))).toBe(
-        expected,
-      );
+      expect(
+        suggestedWeight(
+          subject("S", items, { weightMode }),
+          "university",
+          true,
+        ),
+      ).toBe(expected);
     },
   );
+
+  test("starts at the weight of a pupil's next test", () => {
+    const maths = subject(
+      "S",
+      [2, 3, 2].map((weight) => assessment("A", 10, { weight })),
+    );
+    expect(
+      ["secondary", "university"].map((type) =>
+        suggestedWeight(maths, type, true),
+      ),
+    ).toEqual([2, 1]);
+  });
 });
 
 describe("thresholds", () => {
@@ -189,24 +229,7 @@ describe("thresholds", () => {
     },
   );
 
-  /** The form once these are typed, each threshold on the scale beside it. */
-  function rulesWith({
-    passThreshold = "10",
-    floorGrade = "",
-    target = "",
-    finalFloor = "",
-    ...fields
-  }) {
-    const draft = { ...rulesDraftOf(profile), ...fields };
-    const on = draftScale(draft);
-    return {
-      ...draft,
-      passThreshold: { text: passThreshold, on },
-      floorGrade: { text: floorGrade, on },
-      target: { text: target, on },
-      finalFloor: { text: finalFloor, on },
-    };
-  }
+  const rulesWith = (fields) => ({ ...rulesDraftOf(profile), ...fields });
 
   test.each([
     ["", {}],
@@ -218,21 +241,32 @@ describe("thresholds", () => {
         name: "U",
         weight: "6",
         coefficient: "",
-        overallGrade: "",
+        realGrade: "",
+        imaginedGrade: "",
+        isCopy: false,
         passThreshold,
       },
       "unit",
       profile,
+      20,
     );
     expect(problemsOf(form)).toEqual(problems);
   });
 
   test.each([
     [{ floorGrade: "0" }, {}],
-    [{ scale: "0.5" }, { scale: "tooLow" }],
-    [{ scale: "1001" }, { scale: "tooHigh" }],
-    [{ scale: "1", passThreshold: "0.5" }, { scale: "unitThresholdLost" }],
-    [{ scale: "1,000" }, { scale: "thousands" }],
+    [{ passThreshold: "10/20" }, { passThreshold: "notation" }],
+    [{ usualPeriods: "2" }, {}],
+    [{ usualPeriods: "2.5" }, { usualPeriods: "notWhole" }],
+    [{ usualPeriods: "21" }, { usualPeriods: "tooHigh" }],
+    [{ allowedFails: "5", creditsToMoveUp: "600" }, {}],
+    [
+      { allowedFails: "0", creditsToMoveUp: "601" },
+      { allowedFails: "tooLow", creditsToMoveUp: "tooHigh" },
+    ],
+    [{ resitUpTo: "6" }, { resitUpTo: "tooHigh" }],
+    [{ allowedFails: "1", resitUpTo: "3" }, { resitUpTo: "notBoth" }],
+    [{ resitFrom: "20.5" }, { resitFrom: "overScale" }],
     [{ target: "10" }, {}],
     [{ target: "9.99" }, { target: "underThreshold" }],
     [{ target: "20.01" }, { target: "overScale" }],
@@ -240,7 +274,6 @@ describe("thresholds", () => {
       { examModeEnabled: true, finalFloor: "20.5" },
       { finalFloor: "overScale" },
     ],
-    [{ examModeEnabled: false, finalFloor: "20.5" }, {}],
     [{ passThreshold: "21" }, { passThreshold: "overScale" }],
     [{ floorGrade: "11" }, { floorGrade: "overThreshold" }],
     [{ floorGrade: "5" }, { floorGrade: "overUnitThreshold" }],
@@ -262,17 +295,24 @@ describe("thresholds", () => {
 });
 
 test.each([
-  ["", {}],
-  ["1", {}],
-  ["4", {}],
-  ["4.1", { target: "underThreshold" }],
-  ["0.9", { target: "outsideScale" }],
-])("from 1 to 5, a target of '%s' has the problems %j", (target, problems) => {
+  ["target", "", undefined],
+  ["target", "1", undefined],
+  ["target", "4", undefined],
+  ["target", "4.1", "underThreshold"],
+  ["target", "0.9", "outsideScale"],
+  ["passThreshold", "5", "worstGrade"],
+  ["passThreshold", "0.5", "outsideScale"],
+  ["floorGrade", "3.9", "overThreshold"],
+])("from 1 to 5, a %s of '%s' has the problem %s", (key, text, code) => {
   const profile = year("Y", [], {
     scale: 5,
     rules: { lowerIsBetter: true, passThreshold: 4 },
   });
-  expect(problemsOf(readTarget({ target }, profile))).toEqual(problems);
+  const form = readRulesDraft(
+    { ...rulesDraftOf(profile), [key]: text },
+    profile,
+  );
+  expect(problemsOf(form)).toEqual({ [key]: code });
 });
 
 test("a name of invisible characters alone is no name", () => {
