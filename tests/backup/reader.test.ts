@@ -1,8 +1,11 @@
 import { readFileSync } from "node:fs";
-import { MAX_BACKUP_PROFILES } from "@/constants/limits";
-import { backupOf, readBackup } from "@/services/backup";
+import { MAX_BACKUP_BYTES, MAX_BACKUP_PROFILES } from "@/constants/limits";
+import { backupOf, isRestorable, readBackup } from "@/services/backup";
 import { profileFormat } from "@/services/stored-format";
 import { year } from "../../scripts/years/builders";
+import { makeYear } from "../../scripts/years/generated";
+import version3 from "../fixtures/stored-v3.json";
+import { mapAssessments } from "../support/arbitrary-years";
 
 const TEXT = readFileSync("tests/fixtures/backup-v1.json", "utf8");
 const FILE = JSON.parse(TEXT);
@@ -85,6 +88,71 @@ test.each([
   },
 );
 
+describe("a file in the present format", () => {
+  const profiles = Object.values(version3)
+    .slice(1)
+    .map(({ data }) => data);
+  const text = backupOf(profiles);
+
+  test("loses unknown keys at every depth, and nothing else", () => {
+    const padded = text.replace(
+      /{/g,
+      '{"note":{"x":[1]},"__proto__":{"excluded":true},',
+    );
+    expect(readBackup(padded)).toStrictEqual({ profiles, leftOut: [] });
+    expect(readBackup(TEXT.replace(/{/g, '{"note":1,'))).toStrictEqual(whole);
+  });
+
+  test.each([
+    ['"passThreshold":10', '"passThreshold":21'],
+    ['"floorGrade":null', '"floorGrade":11'],
+    ['"target":null', '"target":9'],
+    ['"finalFloor":null', '"finalFloor":21'],
+    ['"resitFrom":null', '"resitFrom":21'],
+    ['"allowedFails":null,"resitUpTo":null', '"allowedFails":1,"resitUpTo":3'],
+    ['"usualPeriods":2', '"usualPeriods":2.5'],
+    ['"passThreshold":12', '"passThreshold":21'],
+    ['"credits":4', '"credits":0'],
+    ['"name":"Analyse"', '"name":" "'],
+    ['"name":"TD"', '"name":""'],
+  ])(
+    "leaves out a profile with %s changed to %s, which no form would take",
+    (from, to) => {
+      expect(readBackup(text.replace(from, to))).toEqual({
+        profiles: profiles.slice(1),
+        leftOut: ["unreadable"],
+      });
+    },
+  );
+});
+
+describe("the app writes no backup that it would refuse:", () => {
+  test("none of too many profiles", () => {
+    const many = Array(MAX_BACKUP_PROFILES).fill(year("Y", []));
+    expect(readBackup(backupOf(many)).profiles).toHaveLength(many.length);
+    expect(backupOf([...many, many[0]])).toBeNull();
+  });
+
+  test("none that is too long once its names are escaped", () => {
+    const large = mapAssessments(makeYear([2, 10, 5, 40], 1), (item) => ({
+      ...item,
+      name: "考".repeat(60),
+    }));
+    const most = Math.floor(MAX_BACKUP_BYTES / backupOf([large]).length);
+    expect(backupOf(Array(most).fill(large)).length).toBeLessThanOrEqual(
+      MAX_BACKUP_BYTES,
+    );
+    expect(backupOf(Array(most + 1).fill(large))).toBeNull();
+  });
+
+  test("and it can tell which profiles to leave out", () => {
+    const rules = [{}, { floorGrade: 11 }];
+    expect(
+      rules.map((each) => isRestorable(year("Y", [], { rules: each }))),
+    ).toEqual([true, false]);
+  });
+});
+
 describe("a hostile file", () => {
   const tiny = profileFormat.encode(year("Y", []));
   const DEPTH = 100_000;
@@ -107,11 +175,14 @@ describe("a hostile file", () => {
     );
   });
 
-  test.each([1, 2])("of nested nodes in format %i is unreadable", (version) => {
-    const nested =
-      '{"kind":"unit","children":['.repeat(DEPTH) + "]}".repeat(DEPTH);
-    expect(readBackup(holding(`{"version":${version},"data":${nested}}`))).toBe(
-      "unreadable",
-    );
-  });
+  test.each([1, 2, 3])(
+    "of nested nodes in format %i is unreadable",
+    (version) => {
+      const nested =
+        '{"kind":"unit","children":['.repeat(DEPTH) + "]}".repeat(DEPTH);
+      expect(
+        readBackup(holding(`{"version":${version},"data":${nested}}`)),
+      ).toBe("unreadable");
+    },
+  );
 });

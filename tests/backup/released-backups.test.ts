@@ -3,6 +3,11 @@ import { averageFigure, evaluate, evaluateExam } from "@/engine";
 import { readBackup } from "@/services/backup";
 import stored from "../fixtures/stored-v1.json";
 
+const withoutUnset = (key, value) =>
+  value === null && ["minimum", "coefficient"].includes(key)
+    ? undefined
+    : value;
+
 function yearAverage(profile, showImagined) {
   const { year, scale } = evaluate(profile, showImagined);
   return averageFigure(year.tally.average, scale);
@@ -11,7 +16,7 @@ function yearAverage(profile, showImagined) {
 function examAverage(profile) {
   const evaluation = evaluate(profile, true);
   return averageFigure(
-    evaluateExam(evaluation).overall.average,
+    evaluateExam(evaluation).tally.average,
     evaluation.scale,
   );
 }
@@ -25,8 +30,13 @@ describe("a version 1 backup", () => {
   test("opens whole", () => {
     expect(leftOut).toEqual([]);
     expect(profiles).toMatchObject(
-      JSON.parse(text).profiles.map(({ data }) => data),
+      JSON.parse(text, withoutUnset).profiles.map(({ data }) => data),
     );
+    expect(profiles.map(({ system }) => system)).toEqual([
+      "twenty",
+      "hundred",
+      "germanySix",
+    ]);
     expect(profiles.map(({ name }) => name)).toEqual([
       "ليسانس 2 🎓",
       "高三",

@@ -4,7 +4,7 @@ import { SYSTEMS } from "@/constants/systems";
 import { scaleOf } from "@/engine";
 import * as edits from "@/gradebook";
 import { fitsAsName } from "@/gradebook/fields";
-import { assessment } from "../../scripts/years/builders";
+import { assessment, period, subject } from "../../scripts/years/builders";
 import { makeYear } from "../../scripts/years/generated";
 import { anyYearEitherWay, nodesOf, pick } from "../support/arbitrary-years";
 import {
@@ -97,50 +97,61 @@ function everyEdit(profile, { index, a, b, name, date }) {
     newId(),
     { name, weight: a },
   );
-  const grading = edits.gradingOf(pick(SYSTEMS[profile.type], index));
-  const isModel = node.kind === "period" || node.kind === "subject";
-  const { id, type, createdAt, rules } = profile;
+  const { id, type, system, createdAt, rules } = profile;
+  const whole = { place: path, itemId: null, isResit: false };
+  const resit = {
+    place: held.path,
+    itemId: index % 2 ? item.id : null,
+    isResit: true,
+  };
+  const changeScale = (choice) =>
+    edits.carryOut(edits.changeScale(choice, index % 2 === 0));
+  const term = pick(profile.children, index) ?? period("P", []);
+  const copied = (kind, copy) => {
+    const empty = edits.emptyBranch(kind, newId(), { name, weight: a });
+    const above = kind === "period" ? [] : held.path.slice(0, -1);
+    return edits.inOrder(
+      edits.putBranch(above, empty),
+      copy([...above, empty.id]),
+    );
+  };
 
   const inThisProfile = {
     putAssessment: edits.putAssessment(held.path, item, { [field]: a, date }),
     putItem: edits.putItem(list, added),
-    removeAssessment: edits.removeAssessment(held.path, item.id),
-    removeExamItem: edits.removeExamItem(list, profile[list][0]?.id),
+    removeAssessment: edits.removeItem(held.path, item.id),
+    removeExamItem: edits.removeItem(list, profile[list][0]?.id),
     editBranch:
       path.length > 0
         ? edits.putBranch(parent, node, fields)
         : edits.rename(name),
-    addBranch: edits.putBranch(
-      path,
-      edits.withOverallGrade(
-        branch,
-        { name, realGrade: b, maxScore: profile.scale },
+    addBranch: edits.putBranch(path, branch),
+    putOverall: edits.putSitting(whole, { realGrade: b }),
+    putResit: edits.putSitting(resit, { realGrade: a }),
+    copyPeriod: copied("period", (at) => edits.copyPeriod(at, term, newId)),
+    copyAssessments: copied("subject", (at) =>
+      edits.copyAssessments(
+        at,
+        subjects.length > 0 ? held.node : subject("M", []),
+        () => b,
         newId,
       ),
-    ),
-    copyBranch: edits.putBranch(
-      parent,
-      isModel
-        ? edits.copiedBranch(
-            node,
-            newId(),
-            { name, weight: a, grade0: b },
-            newId,
-          )
-        : branch,
     ),
     removeBranch: edits.removeBranch(parent, node.id),
     moveBranch: edits.moveBranch(parent, node.id, index % 2 ? 1 : -1),
     setWeightMode: edits.setWeightMode(held.path, "percent"),
     addMissingPercent: edits.addMissingPercent(held.path, newId(), name),
     weighInProportion: edits.weighInProportion(held.path),
-    clearImagined: edits.clearImagined(),
+    clearImagined: edits.clearAllImagined,
+    endTerm: edits.endTerm(term.id, true),
     rename: edits.rename(name),
     changeRules: edits.changeRules({ [rule]: a }),
-    changeScale: edits.setGrading({ scale: a, rules }, index % 2 === 0),
-    changeSystem: edits.setGrading(grading, index % 2 === 0),
-    takeDiploma: edits.takeDiploma(pick(DIPLOMAS, index), newId),
-    emptyExam: edits.emptyExam,
+    changeScale: changeScale(a),
+    changeSystem: changeScale(pick(SYSTEMS[type], index)),
+    takeDiploma: edits.inOrder(
+      edits.carryOut(edits.emptyExam),
+      edits.carryOut(edits.takeDiploma(pick(DIPLOMAS, index), newId)),
+    ),
   };
   return [
     ...Object.entries(inThisProfile).map(([label, edit]) => [
@@ -154,6 +165,7 @@ function everyEdit(profile, { index, a, b, name, date }) {
         name,
         type,
         createdAt: `${createdAt}+`,
+        system,
         scale: a,
         rules,
       }),
@@ -189,8 +201,13 @@ test("every save is refused with nothing written, or reads back equal after chec
         try {
           next = edit(snapshot);
         } catch (error) {
-          // No threshold can follow a scale of 0 or NaN, so that edit never reaches storage.
-          expect([label, error.name]).toEqual(["changeScale", "RangeError"]);
+          // A plan refuses itself, and no threshold can follow a scale of 0 or NaN.
+          expect([
+            "changeScale RangeError",
+            "changeScale invalid",
+            "changeSystem invalid",
+            "takeDiploma invalid",
+          ]).toContain(`${label} ${error.reason ?? error.name}`);
           continue;
         }
         disk.written = [];
@@ -226,6 +243,8 @@ test("every save is refused with nothing written, or reads back equal after chec
       "putAssessment",
       "putItem",
       "addBranch",
+      "putOverall",
+      "putResit",
       "changeRules",
       "createProfile",
     ]),

@@ -3,12 +3,13 @@ import { activeProfile, changeSettings, inProfile, rename } from "@/gradebook";
 import { describeEvaluation } from "../../scripts/cases/case-form";
 import version1 from "../fixtures/stored-v1.json";
 import version2 from "../fixtures/stored-v2.json";
+import version3 from "../fixtures/stored-v3.json";
+import { withRules } from "../support/arbitrary-years";
 import {
-  mapAssessments,
-  mapNodes,
-  withRules,
-} from "../support/arbitrary-years";
-import { createDisk, memoryStorage } from "../support/memory-storage";
+  createDisk,
+  memoryStorage,
+  storedEntries,
+} from "../support/memory-storage";
 
 // Each fixture is what that version wrote. It never changes: every later release must open it.
 const diskOf = (stored) =>
@@ -19,24 +20,40 @@ const dataIn = (stored) => Object.values(stored).map(({ data }) => data);
 const answers = ({ profiles }) =>
   profiles.map((profile) => describeEvaluation(evaluate(profile, true)));
 
-/** Every field that it had, and all that version 2 added switched off. */
-function asVersion2(profile, usualPeriods) {
-  const tree = mapNodes(
-    mapAssessments(profile, (item) => ({ ...item, minimum: null })),
-    (node) => (node.kind === "unit" ? { ...node, coefficient: null } : node),
+/** Every field that it had, but for a minimum or a coefficient that is unset, and the new rules off. */
+function asVersion3(profile, system, fields = {}) {
+  const isUnset = (key, value) =>
+    value === null && ["minimum", "coefficient"].includes(key);
+  const kept = JSON.parse(
+    JSON.stringify(profile, (key, value) =>
+      isUnset(key, value) ? undefined : value,
+    ),
   );
   return withRules(
-    { ...tree, continuous: [] },
+    { ...kept, system, ...fields },
     {
-      target: null,
-      finalFloor: null,
-      lowerIsBetter: false,
-      bands: "twenty",
-      usualPeriods,
-      weighByUnits: false,
-      sharesByCoefficient: false,
+      resitFrom: null,
+      resitKeepsLatest: false,
+      resitCapped: false,
+      allowedFails: null,
+      resitUpTo: null,
+      creditsToMoveUp: null,
+      continuousByYearly: false,
     },
   );
+}
+
+/** The same, with all that version 2 added switched off too. */
+function fromVersion1(profile, usualPeriods) {
+  return withRules(asVersion3(profile, "twenty", { continuous: [] }), {
+    target: null,
+    finalFloor: null,
+    lowerIsBetter: false,
+    bands: "twenty",
+    usualPeriods,
+    weighByUnits: false,
+    sharesByCoefficient: false,
+  });
 }
 
 test("what version 1 stored opens whole, and opening it writes nothing", async () => {
@@ -46,7 +63,7 @@ test("what version 1 stored opens whole, and opening it writes nothing", async (
 
   expect(snapshot).toEqual({
     settings: { ...settings, reportedUnread: [] },
-    profiles: [asVersion2(university, 2), asVersion2(school, 3)],
+    profiles: [fromVersion1(university, 2), fromVersion1(school, 3)],
     problems: [],
     unread: [],
   });
@@ -63,7 +80,10 @@ test("what version 2 stored opens whole", async () => {
 
   expect(snapshot).toEqual({
     settings,
-    profiles: [university, school],
+    profiles: [
+      asVersion3(university, "germanyFive"),
+      asVersion3(school, "spain", { diploma: "pau" }),
+    ],
     problems: [],
     unread: [],
   });
@@ -81,6 +101,24 @@ test("what version 2 stored opens whole", async () => {
   });
 });
 
+test("what version 3 stored opens whole, and is written back the same", async () => {
+  const snapshot = await memoryStorage(diskOf(version3)).load();
+  const [settings, ...profiles] = dataIn(version3);
+  expect(snapshot).toEqual({ settings, profiles, problems: [], unread: [] });
+  const rewritten = await storedEntries(snapshot.profiles, settings);
+  expect(
+    Object.fromEntries(rewritten.map(([key, text]) => [key, JSON.parse(text)])),
+  ).toEqual(version3);
+
+  const [algerian, bac, spanish, italian] = answers(snapshot);
+  // A resit of 14 capped at 10, and one of 7 that replaces an 8: (2 × 8.5 + 17.5 + 9) / 4.
+  expect(algerian.results[profiles[0].id].average).toBe("10.88");
+  // (8 × 13 + 8 × 10 + 4 × 14) / 20
+  expect(bac.exam.overall).toBe("12.00");
+  expect(spanish.results[profiles[2].id].status).toBe("passedByCompensation");
+  expect(italian.results[profiles[3].id].status).toBe("failed");
+});
+
 test("settings and each profile move to the new version on their own", async () => {
   const disk = diskOf(version1);
   const versions = () =>
@@ -90,12 +128,12 @@ test("settings and each profile move to the new version on their own", async () 
 
   const renamed = inProfile(loaded.profiles[1].id, rename("Renamed"))(loaded);
   await storage.save(renamed);
-  expect(versions()).toEqual([1, 1, 2]);
+  expect(versions()).toEqual([1, 1, 3]);
   expect(await memoryStorage(disk).load()).toEqual(renamed);
 
   const inGerman = changeSettings({ language: "de" })(renamed);
   await storage.save(inGerman);
-  expect(versions()).toEqual([2, 1, 2]);
+  expect(versions()).toEqual([2, 1, 3]);
   expect(await memoryStorage(disk).load()).toEqual(inGerman);
 });
 
@@ -111,7 +149,7 @@ test("a new step for profiles leaves the version of the settings alone", () => {
     const rewritten = (format, stored) =>
       JSON.parse(format.encode(format.open(stored)));
     expect(rewritten(profileFormat, profile)).toMatchObject({
-      version: 3,
+      version: 4,
       data: { name: "Migrated", continuous: [] },
     });
     expect(rewritten(settingsFormat, settings).version).toBe(2);

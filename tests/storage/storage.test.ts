@@ -4,31 +4,23 @@ import {
   activeProfile,
   addProfile,
   changeSettings,
-  clearImagined,
   createProfile,
   descendants,
+  entriesIn,
   gradingOf,
   inProfile,
   itemsIn,
-  putAssessment,
-  removeAssessment,
+  putSitting,
   removeProfile,
   rename,
   switchProfile,
 } from "@/gradebook";
-import { assessment } from "../../scripts/years/builders";
-import { makeYear } from "../../scripts/years/generated";
 import {
   ENGLISH_NAMES,
   schoolYear,
   universityYear,
 } from "../../scripts/years/showcase";
-import {
-  mapAssessments,
-  mapItems,
-  mapNodes,
-  nodesOf,
-} from "../support/arbitrary-years";
+import { mapItems, mapNodes } from "../support/arbitrary-years";
 import {
   createDisk,
   memoryStorage,
@@ -119,7 +111,8 @@ test("a failed write that lands all the same is put right by the next save", asy
 });
 
 describe("a profile that cannot be read", () => {
-  const text = JSON.stringify({ version: 2, data: university });
+  const text = JSON.stringify({ version: 3, data: university });
+  const SCORE = '{"maxScore":20,"realGrade":9,"imaginedGrade":null}';
 
   test.each([
     ["cut-off JSON", text.slice(0, 200), "unreadable"],
@@ -153,10 +146,10 @@ describe("a profile that cannot be read", () => {
     ],
     [
       "another profile's id",
-      JSON.stringify({ version: 2, data: school }),
+      JSON.stringify({ version: 3, data: school }),
       "unreadable",
     ],
-    ["a newer format", '{"version":3,"years":[]}', "newer"],
+    ["a newer format", '{"version":4,"years":[]}', "newer"],
     [
       "version 1 in a shape that cannot be migrated",
       '{"version":1,"data":{"children":[null]}}',
@@ -164,14 +157,38 @@ describe("a profile that cannot be read", () => {
     ],
     [
       "a minimum over its maximum",
-      text.replace('"minimum":null', '"minimum":21'),
+      text.replace('"realGrade":6.5', '$&,"minimum":21'),
       "unreadable",
     ],
     [
       "maxima of its own where lower is better",
       text
         .replace('"lowerIsBetter":false', '"lowerIsBetter":true')
-        .replace('"twenty"', '"none"'),
+        .replace('"bands":"twenty"', '"bands":"none"')
+        .replace('"system":"twenty"', '"system":"germanyFive"'),
+      "unreadable",
+    ],
+    [
+      "a resit over its maximum",
+      text.replace(
+        '"realGrade":6.5',
+        '$&,"resit":{"realGrade":21,"imaginedGrade":null}',
+      ),
+      "unreadable",
+    ],
+    [
+      "an overall grade beside assessments",
+      text.replace('"weightMode"', `"overall":${SCORE},$&`),
+      "unreadable",
+    ],
+    [
+      "a resit on a unit that has subjects",
+      text.replace('"kind":"unit"', `$&,"resit":${SCORE}`),
+      "unreadable",
+    ],
+    [
+      "a system for pupils",
+      text.replace('"system":"twenty"', '"system":"italyTen"'),
       "unreadable",
     ],
   ])(
@@ -233,7 +250,7 @@ describe("a profile that cannot be read", () => {
   });
 
   const storedAs = (name) =>
-    JSON.stringify({ version: 3, data: { ...university, name } });
+    JSON.stringify({ version: 4, data: { ...university, name } });
 
   test.each([
     ["cut off after it", text.slice(0, 90), university.name],
@@ -268,7 +285,7 @@ test("ids that repeat under different parents no longer change together", async 
     node.kind === "subject" ? { ...node, id: "same" } : node,
   );
   const disk = createDisk([
-    [keyOf(school), JSON.stringify({ version: 2, data: repeating })],
+    [keyOf(school), JSON.stringify({ version: 3, data: repeating })],
   ]);
   const app = await open(disk);
   const [profile] = app.profiles;
@@ -279,7 +296,10 @@ test("ids that repeat under different parents no longer change together", async 
   expect((await open(disk)).profiles).toEqual([profile]);
 
   const saved = await app.apply(
-    inProfile(school.id, clearImagined(itemsIn(profile)[1].id)),
+    inProfile(
+      school.id,
+      putSitting(entriesIn(profile)[1].slot, { imaginedGrade: null }),
+    ),
   );
   expect(itemsIn(saved.profiles[0]).map((item) => item.imaginedGrade)).toEqual([
     5,
@@ -362,49 +382,5 @@ describe("settings", () => {
     expect(app.problems).toEqual(["settingsNewer"]);
     await app.apply(create);
     expect(disk.values.get(SETTINGS)).toBe('{"version":3}');
-  });
-});
-
-describe("size", () => {
-  const named = (shape, name, fields = {}) =>
-    mapAssessments(makeYear(shape, 1), (item) => ({
-      ...item,
-      name,
-      ...fields,
-    }));
-  const firstSubject = (profile) =>
-    nodesOf(profile).find(({ node }) => node.kind === "subject");
-
-  test("5,000 assessments with ordinary names fit", async () => {
-    const profile = named([4, 10, 5, 25], "امتحان الأعمال الموجهة رقم 12");
-    expect((await open(await diskWith([profile]))).profiles).toEqual([profile]);
-  });
-
-  test("a save past 1.5 MB of UTF-8 is refused, though it has fewer characters than that", async () => {
-    const profile = named([4, 10, 5, 30], "考".repeat(60));
-    expect(JSON.stringify(profile).length).toBeLessThan(1_200_000);
-    await expect(storedEntries([profile])).rejects.toMatchObject({
-      reason: "size",
-    });
-  });
-
-  test("at the limit, adding is refused and every removal works", async () => {
-    const profile = named([4, 10, 5, 30], "考".repeat(60), {
-      imaginedGrade: 8,
-    });
-    const disk = createDisk([
-      [keyOf(profile), JSON.stringify({ version: 2, data: profile })],
-    ]);
-    const app = await open(disk);
-    const { node, path } = firstSubject(profile);
-    const apply = (edit) => app.apply(inProfile(profile.id, edit));
-
-    await expect(
-      apply(putAssessment(path, assessment("More", 1))),
-    ).rejects.toMatchObject({ reason: "size" });
-    expect(disk.written).toEqual([]);
-    await apply(removeAssessment(path, node.assessments[0].id));
-    const saved = await apply(clearImagined());
-    expect((await open(disk)).profiles).toEqual(saved.profiles);
   });
 });
