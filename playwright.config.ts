@@ -5,6 +5,7 @@ import { launchOptions } from "./scripts/browser/chromium";
 export default defineConfig({
   testDir: "e2e",
   fullyParallel: true,
+  workers: "100%",
   forbidOnly: true,
   reporter: "list",
   timeout: 120_000,
@@ -12,6 +13,7 @@ export default defineConfig({
   use: {
     ...PHONE,
     locale: "en-GB",
+    reducedMotion: "reduce",
     actionTimeout: 15_000,
     launchOptions: launchOptions(),
   },

@@ -42,7 +42,6 @@ test("two quick deletions through the editor keep both Undos", async ({
 }) => {
   const names = ["Assessment 1", "Assessment 2"];
   await page.clock.install();
-  await page.emulateMedia({ reducedMotion: "reduce" });
   await openSubject(student, 3);
   const before = await student.stored();
   // The page's clock stands still, so a busy machine cannot run an Undo out.

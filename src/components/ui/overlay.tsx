@@ -1,5 +1,6 @@
 import { createContext, useEffect, useState, type ReactNode } from "react";
 import { Modal, Platform } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
 import { useTranslator } from "@/hooks/use-translator";
 import { Directed } from "./directed";
 
@@ -24,6 +25,7 @@ export function Overlay({
   children,
 }: OverlayProps) {
   const { isRtl } = useTranslator();
+  const isMotionReduced = useReducedMotion();
   const [isShown, setShown] = useState(false);
   const [canFocus, setCanFocus] = useState(Platform.OS === "web");
 
@@ -39,7 +41,7 @@ export function Overlay({
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
-      animationType={animation}
+      animationType={isMotionReduced ? "none" : animation}
       onShow={() => setShown(true)}
       onRequestClose={onDismiss}
     >
