@@ -1,11 +1,12 @@
 import { execSync } from "node:child_process";
 import { readFileSync, readdirSync } from "node:fs";
 import path from "node:path";
+import { LANGUAGES } from "@/i18n";
 
-function run(command, variant = "") {
+function run(command) {
   const env = {
     ...process.env,
-    APP_VARIANT: variant,
+    APP_VARIANT: "",
     EXPO_OFFLINE: "1",
     EXPO_NO_TELEMETRY: "1",
   };
@@ -14,11 +15,9 @@ function run(command, variant = "") {
   );
 }
 
-function nativeConfig(variant?) {
-  const { android, ios } = run(
-    "npx expo config --type introspect --json",
-    variant,
-  )._internal.modResults;
+function nativeConfig() {
+  const { android, ios } = run("npx expo config --type introspect --json")
+    ._internal.modResults;
   const { manifest } = android.manifest;
   const permissions = (isRemoved) =>
     manifest["uses-permission"]
@@ -53,10 +52,20 @@ test("a release may be laid out from right to left", () => {
   expect(release.application["android:supportsRtl"]).toBe("true");
 });
 
-test("a development build adds INTERNET, and only that", () => {
-  expect(nativeConfig("development").asked).toEqual([
-    "android.permission.INTERNET",
-  ]);
+test("a development build unblocks INTERNET, and differs in nothing else", () => {
+  function configOf(variant) {
+    jest.resetModules();
+    jest.replaceProperty(process, "env", {
+      ...process.env,
+      APP_VARIANT: variant,
+    });
+    const config = jest.requireActual("../../app.config").default;
+    jest.restoreAllMocks();
+    return config;
+  }
+  const development = configOf("development");
+  development.android.blockedPermissions.push("android.permission.INTERNET");
+  expect(development).toEqual(configOf(""));
 });
 
 test("a release removes every permission that a native dependency declares", () => {
@@ -96,4 +105,27 @@ test("a release removes every permission that a native dependency declares", () 
   expect(declared.filter((name) => !release.removed.includes(name))).toEqual(
     [],
   );
+});
+
+describe("on iOS", () => {
+  const { infoPlist } = release;
+
+  test("the app has the scene life cycle", () => {
+    expect(
+      infoPlist.UIApplicationSceneManifest.UISceneConfigurations
+        .UIWindowSceneSessionRoleApplication,
+    ).toEqual([
+      expect.objectContaining({ UISceneDelegateClassName: expect.any(String) }),
+    ]);
+  });
+
+  test("every language of the app is declared, by Apple's code for it", () => {
+    expect([...infoPlist.CFBundleLocalizations].sort()).toEqual(
+      LANGUAGES.map((code) => (code === "zh" ? "zh-Hans" : code)).sort(),
+    );
+  });
+
+  test("the export question is answered", () => {
+    expect(infoPlist.ITSAppUsesNonExemptEncryption).toBe(false);
+  });
 });
