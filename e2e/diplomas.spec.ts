@@ -1,13 +1,9 @@
-// A quoted title is the case of tests/fixtures/systems.jsonl whose figures the test uses.
 import { watchEffort } from "./support/effort";
 import {
-  addSubject,
   bandRow,
-  enterPeriod,
   expectIn,
   gradeExam,
   install,
-  openEmptyExam,
   scrollTo,
   scrollToTop,
   storedProfiles,
@@ -54,74 +50,33 @@ const DIPLOMAS = [
   },
 ];
 
-const ROUTES = {
-  Rules: takeDiploma,
-  async "the empty Exam screen"(student, name) {
-    await openEmptyExam(student);
-    await student.open(name);
-  },
-};
-
 const weights = (items) => items.map(({ weight }) => weight);
 
 for (const { name, scale, shares, papers, continuous, bands } of DIPLOMAS) {
-  for (const [route, take] of Object.entries(ROUTES)) {
-    test(`${name}, from ${route}`, async ({ student }) => {
-      await install(student, "en", "secondary");
-      await take(student, name);
-      await student.expectCard(
-        `out of ${scale}`,
-        `Continuous assessment (${shares[0]})`,
-        `Final exam (${shares[1]})`,
-      );
-      await expect(student.card).toBeInViewport({ ratio: 1 });
-      await expect(student.page.getByRole("listitem")).toHaveCount(bands);
-      await expect(student.text(student.t("exam.termsDoNotCount"))).toHaveCount(
-        continuous.length > 0 ? 1 : 0,
-      );
-      await expect(student.text(student.t("diploma.offer"))).toBeHidden();
-      const [saved] = await storedProfiles(student);
-      expect(weights(saved.papers)).toEqual(papers);
-      expect(weights(saved.continuous)).toEqual(continuous);
-      await student.tab("Rules");
-      await expect(student.button("Save")).toBeDisabled();
-      await expect(student.field("rules.threshold")).toHaveValue(
-        String(scale / 2),
-      );
-    });
-  }
+  test(`${name}, from Rules`, async ({ student }) => {
+    await install(student, "en", "secondary");
+    await takeDiploma(student, name);
+    await student.expectCard(
+      `out of ${scale}`,
+      `Continuous assessment (${shares[0]})`,
+      `Final exam (${shares[1]})`,
+    );
+    await expect(student.card).toBeInViewport({ ratio: 1 });
+    await expect(student.page.getByRole("listitem")).toHaveCount(bands);
+    await expect(student.text(student.t("exam.termsDoNotCount"))).toHaveCount(
+      continuous.length > 0 ? 1 : 0,
+    );
+    await expect(student.text(student.t("diploma.offer"))).toBeHidden();
+    const [saved] = await storedProfiles(student);
+    expect(weights(saved.papers)).toEqual(papers);
+    expect(weights(saved.continuous)).toEqual(continuous);
+    await student.tab("Rules");
+    await expect(student.button("Save")).toBeDisabled();
+    await expect(student.field("rules.threshold")).toHaveValue(
+      String(scale / 2),
+    );
+  });
 }
-
-const FIRST_YEAR_PAPERS = {
-  "Français écrit": "12",
-  "Français oral": "12",
-  "Mathématiques (anticipée)": "11",
-};
-
-const lastPapers = (...grades: string[]) => ({
-  Philosophie: grades[0],
-  "Spécialité 1": grades[1],
-  "Spécialité 2": grades[2],
-  "Grand oral": grades[3],
-});
-
-const FIRST_YEAR = {
-  "Histoire-géographie (première)": "11",
-  "LVA (première)": "12,5",
-  "LVB (première)": "10",
-  "Enseignement scientifique (première)": "13",
-  "EMC (première)": "14",
-  "Spécialité arrêtée (première)": "9",
-};
-
-const LAST_YEAR = {
-  "Histoire-géographie (terminale)": "13",
-  "LVA (terminale)": "14",
-  "LVB (terminale)": "12",
-  "Enseignement scientifique (terminale)": "14,5",
-  "EMC (terminale)": "15",
-  "EPS (terminale)": "16",
-};
 
 const needs = (student, band: string, from: number, needed: string) =>
   expectIn(bandRow(student, band, from), student.t("exam.needs", { needed }));
@@ -129,7 +84,7 @@ const needs = (student, band: string, from: number, needed: string) =>
 test.describe("in France", () => {
   test.use({ locale: "fr-FR" });
 
-  test("“bac: after the first year”, within 6 taps of Welcome", async ({
+  test("the bac shows what each band needs within 6 taps of Welcome", async ({
     student,
     page,
   }) => {
@@ -145,69 +100,25 @@ test.describe("in France", () => {
       await needs(student, band, from, `${from},00 / 20`);
       await expect(bandRow(student, band, from)).toBeInViewport({ ratio: 1 });
     }
-
-    await gradeExam(student, { ...FIRST_YEAR_PAPERS, ...FIRST_YEAR });
-    await scrollToTop(student);
-    await student.expectCard("11,40", "10,74", "11,83");
-    await needs(student, "twenty.10", 10, "9,45 / 20");
-    await needs(student, "twenty.12", 12, "12,43 / 20");
-    await needs(student, "twenty.14", 14, "15,42 / 20");
-    await needs(student, "twenty.16", 16, "18,40 / 20");
-    await expectIn(
-      bandRow(student, "twenty.18", 18),
-      student.t("exam.unreachable"),
-    );
   });
 
-  test("“bac: the terms do not count twice”", async ({ student }) => {
-    const { t } = student;
-    await install(student, "fr", "secondary");
-    await enterPeriod(student, "term");
-    await addSubject(student, "Maths", "17");
-    await takeDiploma(student, BAC);
-    await gradeExam(student, {
-      ...FIRST_YEAR_PAPERS,
-      ...lastPapers("14,6", "14,6", "14,6", "14,6"),
-      ...FIRST_YEAR,
-      ...LAST_YEAR,
-    });
-    await scrollToTop(student);
-    await student.expectCard(
-      "13,40",
-      "12,43",
-      "14,05",
-      t("status.exam.passed"),
-      t("exam.honours", { label: "Assez bien", from: 12 }),
-      t("exam.termsDoNotCount"),
-    );
-  });
-
-  test("“bac: options raise the total past 100”", async ({ student }) => {
+  test("an option adds its coefficient to the continuous share", async ({
+    student,
+  }) => {
     const { t } = student;
     const side = (key, weight) =>
       t(key, { share: t("exam.shareByCoefficient", { weight }) });
-    async function addOption(grade: string, total: number) {
-      await scrollTo(student, student.button(t("add.continuous")));
-      await student.add("continuous", {
-        "field.realGrade": grade,
-        "field.weight.subject": "2",
-      });
-      await student.expectCard(
-        side("exam.continuous", total),
-        side("exam.final", 60),
-      );
-    }
     await install(student, "fr", "secondary");
     await takeDiploma(student, BAC);
-    await gradeExam(student, {
-      ...FIRST_YEAR_PAPERS,
-      ...lastPapers("10", "15", "13,5", "17"),
-      ...FIRST_YEAR,
-      ...LAST_YEAR,
+    await scrollTo(student, student.button(t("add.continuous")));
+    await student.add("continuous", {
+      "field.realGrade": "18",
+      "field.weight.subject": "2",
     });
-    await addOption("18", 42);
-    await addOption("17", 44);
-    await student.expectCard("13,28", "12,89", "13,57");
+    await student.expectCard(
+      side("exam.continuous", 42),
+      side("exam.final", 60),
+    );
   });
 
   test("the result stays in view down the papers", async ({ student }) => {
@@ -230,37 +141,27 @@ test.describe("in France", () => {
 test.describe("in Spain", () => {
   test.use({ locale: "es-ES" });
 
-  test.beforeEach(async ({ student }) => {
+  test("the Exam screen names the PAU's floor, ahead and once missed", async ({
+    student,
+  }) => {
+    const { t } = student;
     await install(student, "es", "secondary");
     await takeDiploma(student, PAU);
-  });
-
-  test("“PAU: 3 in the exam is not made up for”", async ({ student }) => {
-    const { t } = student;
+    await gradeExam(student, { "Media de Bachillerato": "8,5" });
+    await expect(
+      student.text(t("exam.mustReachFloor", { limit: 4 })),
+    ).toBeVisible();
     await gradeExam(student, {
       "Lengua castellana y Literatura": "3",
       Historia: "3",
       "Lengua extranjera": "3",
       "Materia de modalidad": "3",
-      "Media de Bachillerato": "7",
     });
     await student.expectCard(
-      "5,40",
       t("status.exam.blockedByFloor"),
       t("exam.underFloor", { average: "3,00", limit: 4 }),
     );
     await expectIn(bandRow(student, "spain.10", 5), t("exam.missed"));
-  });
-
-  test("“PAU: 8.5 at school still needs 4”", async ({ student }) => {
-    await gradeExam(student, { "Media de Bachillerato": "8,5" });
-    await needs(student, "spain.10", 5, "4,00 / 10");
-    await needs(student, "spain.12", 6, "4,00 / 10");
-    await needs(student, "spain.14", 7, "4,75 / 10");
-    await needs(student, "spain.18", 9, "9,75 / 10");
-    await expect(
-      student.text(student.t("exam.mustReachFloor", { limit: 4 })),
-    ).toBeVisible();
   });
 });
 

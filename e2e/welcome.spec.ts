@@ -8,16 +8,10 @@ import {
 } from "./support/newcomer";
 import { expect, test } from "./support/test";
 
+// The phone's language and its region both reach the choice. Jest has the whole table.
 const PRESELECTED = [
-  ["es-ES", "spain", "spain"],
   ["it-IT", "italyThirty", "italyTen"],
-  ["de-DE", "germanyFive", "germanySix"],
-  ["zh-CN", "hundred", "hundred"],
-  ["es-MX", "twenty", "twenty"],
   ["de-AT", "twenty", "twenty"],
-  ["en-DE", "twenty", "twenty"],
-  ["fr-FR", "twenty", "twenty"],
-  ["ar-DZ", "twenty", "twenty"],
 ];
 
 for (const [locale, university, school] of PRESELECTED) {
