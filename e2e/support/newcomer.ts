@@ -19,15 +19,22 @@ export function chooseType(student: Student, type: string) {
 }
 
 export const systemRow = (student: Student) =>
-  student.row(student.t("system.label"));
+  student.inFront(student.row(student.t("system.label")));
 
 export function expectSystem(student: Student, id: string) {
   return expectIn(systemRow(student), student.t(`system.${id}`));
 }
 
+/** In Rules this opens the scale's sheet, and leaves it open. */
 export async function chooseSystem(student: Student, id: string) {
   await student.tap(systemRow(student));
   await student.tap(radio(student, student.t(`system.${id}`)));
+}
+
+export async function changeSystem(student: Student, id: string) {
+  await student.tab("Rules");
+  await chooseSystem(student, id);
+  await student.saveSheet();
 }
 
 /** Nothing is stored, so the language comes from the browser's locale. */

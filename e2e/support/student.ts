@@ -39,8 +39,15 @@ export class Student {
     await this.page.goto(this.url);
   }
 
+  /** Leaves out what an open sheet or dialog covers. */
+  inFront(target: Locator) {
+    return target.and(
+      this.page.locator("[aria-modal] *, body:not(:has([aria-modal])) *"),
+    );
+  }
+
   button(name: string) {
-    return this.page.getByRole("button", { name: exactly(name) });
+    return this.inFront(this.page.getByRole("button", { name: exactly(name) }));
   }
 
   field(key: string, params?) {
@@ -55,10 +62,14 @@ export class Student {
       .filter({ visible: true });
   }
 
-  /** The ladder's rung for a level, such as "semester". */
+  /** The ladder's rung for a level, such as "semester", with or without "so far". */
   rung(level: string) {
+    const name = this.t(`level.${level}`);
+    const soFar = this.t("ladder.soFar", { level: name });
     return this.rungs.filter({
-      has: this.page.getByText(exactly(this.t(`level.${level}`))),
+      has: this.page
+        .getByText(exactly(name))
+        .or(this.page.getByText(exactly(soFar))),
     });
   }
 
@@ -74,9 +85,9 @@ export class Student {
     return this.page.getByRole("slider", { name: this.t("slider.label") });
   }
 
-  /** Exam Mode's button, which also carries the exam's result. */
-  openExam() {
-    return this.open(this.t("exam.title"));
+  /** Exam Mode's button, which also carries the exam's result. It bears the diploma's name, if there is one. */
+  openExam(diploma?: string) {
+    return this.open(diploma ?? this.t("exam.title"));
   }
 
   /** The button that shows this name. */
