@@ -1,4 +1,5 @@
 // What is ahead of one level: for its pass, for the target, for a band.
+import { isReach } from "../conditions";
 import type { ExamResult } from "../exam";
 import type { Evaluation, Verdict } from "../result";
 import { askOf } from "./naming";
@@ -49,12 +50,18 @@ export function aheadOfTarget(
     return [{ code: isOpenEnded ? "target.enough" : "target.secured" }];
   if (outlook === "unreachable")
     return [{ code: isOpenEnded ? "target.short" : "target.lost" }];
-  const [own] = pass.members;
+  const [own, ...rest] = pass.members;
   if (!pass.isMissed)
     return [{ code: isOpenEnded ? "target.enough" : "target.reached" }];
   if (!own?.isMissed) return [{ code: "target.needsPass" }];
-  const [near] = justUnder(own, evaluation.scale);
-  return [near ?? { code: "target.missed" }];
+  // At the pass mark, the reason gives the longer figure.
+  const isPassMark = rest.some(
+    (each) => isReach(each) && each.limit === target.threshold,
+  );
+  return [
+    { code: "target.missed" },
+    ...(isPassMark ? [] : justUnder(own, evaluation.scale)),
+  ];
 }
 
 /** For the exam's summary: what the pass needs or, once that is secured, the next band. */

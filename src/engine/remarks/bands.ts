@@ -2,7 +2,8 @@
 import type { BandResult, ExamResult } from "../exam";
 import type { Evaluation } from "../result";
 import type { Weighed } from "../tally";
-import { askOf, isOnAverage } from "./naming";
+import { askOf } from "./naming";
+import { isOnAverage } from "./on-average";
 import { hardestCondition } from "./reason";
 import type { Ask, Remark } from "./remark";
 
@@ -46,7 +47,11 @@ export function explainBands(
     exam.bands.some(({ outlook }) => outlook === "open");
   const left: Remark[] = [
     { code: `left.${scoredOn(exam)}` },
-    { code: isOnAverage(exam.pass) ? "left.onAverage" : "left.onEach" },
+    {
+      code: isOnAverage(exam.pass, evaluation)
+        ? "left.onAverage"
+        : "left.onEach",
+    },
   ];
   return [
     ...(asksSeveral ? left : []),

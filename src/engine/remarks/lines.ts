@@ -4,7 +4,7 @@ import { compareNeeds, isSecured } from "../need";
 import { coverOf, rankOf } from "../priorities";
 import type { Evaluation, NodeResult, Verdict } from "../result";
 import { neededFigure } from "../rounding";
-import type { Stake } from "../stakes";
+import { stakesOf, type Stake } from "../stakes";
 import { isSettled } from "../verdict";
 import { aheadOfPass, aheadOfTarget } from "./ahead";
 import { askOf, levelName } from "./naming";
@@ -27,18 +27,24 @@ function about(
 const lost = (level: Verdict) =>
   about(level, level.isOpenEnded ? "short" : "lost");
 
-/** By the figures shown, so that no row gives 12.20 twice. */
-function asksMore(
-  { need }: Stake,
-  own: Verdict,
-  { scale }: Evaluation,
-): boolean {
-  const shown = (points: Stake["need"]) =>
-    neededFigure(points, scale, own.tally.onlyLeft?.maxScore);
-  return (
-    compareNeeds(need, own.pass.need) > 0 &&
-    shown(need) !== shown(own.pass.need)
-  );
+/** Only where it asks for more than `own`, and by the figures shown, so that no row gives 12.20 twice. */
+function stakeOver(
+  own: Verdict | undefined,
+  stake: Stake | null | undefined,
+  { pass }: NodeResult,
+  evaluation: Evaluation,
+): FromAbove | undefined {
+  const ask = stake && askOf(stake.need, pass, evaluation, true);
+  if (!stake || !ask) return undefined;
+  const { level, need } = stake;
+  const asksMore =
+    !own ||
+    (compareNeeds(need, own.pass.need) > 0 &&
+      ask.grade !==
+        neededFigure(own.pass.need, evaluation.scale, ask.maxScore));
+  return asksMore
+    ? { level, remark: { code: "level.stake", level: levelName(level), ask } }
+    : undefined;
 }
 
 function cover(
@@ -66,17 +72,8 @@ function fromAbove(
   const { stake, heldBy } = rankOf(result, ancestors, evaluation);
   // Where its aim is out of reach, the figure to beat is that of its pass.
   const own = [aim, result].find(({ outlook }) => outlook !== "unreachable");
-  const ask =
-    stake &&
-    (!own || asksMore(stake, own, evaluation)) &&
-    askOf(stake.need, result.pass, evaluation, true);
-  if (stake && ask) {
-    const { level } = stake;
-    return {
-      level,
-      remark: { code: "level.stake", level: levelName(level), ask },
-    };
-  }
+  const higher = stakeOver(own, stake, result, evaluation);
+  if (higher) return higher;
   const yearly = yearlyAbove(result, evaluation);
   if (yearly?.outlook === "unreachable" && result.outlook !== "unreachable")
     return lost(yearly);
@@ -85,7 +82,10 @@ function fromAbove(
   const lostAbove =
     isSecured(result.pass.need) &&
     ancestors.filter(({ outlook }) => outlook === "unreachable").pop();
-  return lostAbove ? lost(lostAbove) : cover(result, ancestors, evaluation);
+  if (lostAbove) return lost(lostAbove);
+  const covering = cover(result, ancestors, evaluation);
+  // One level may make up for it while another is lost without it.
+  return covering && stake ? about(stake.level, "depends") : covering;
 }
 
 /** All that can be said of what is ahead of a node. */
@@ -94,29 +94,58 @@ export function aheadOf(
   ancestors: NodeResult[],
   evaluation: Evaluation,
 ) {
-  const target = targetOf(result, evaluation);
-  const pass = aheadOfPass(
-    result,
-    levelsAbove(result, ancestors, evaluation),
-    evaluation,
-  );
-  const above = fromAbove(result, target ?? result, ancestors, evaluation);
+  const aim = targetOf(result, evaluation);
+  const levels = levelsAbove(result, ancestors, evaluation);
   return {
-    pass,
-    target: target ? aheadOfTarget(target, evaluation) : [],
-    isTargetLost: target?.outlook === "unreachable",
-    above: above ? [above.remark] : [],
-    isStake: above?.remark.code === "level.stake",
-    simulated: above?.level.tally.simulated === true && !result.tally.simulated,
+    aim,
+    pass: aheadOfPass(result, levels, evaluation),
+    target: aim ? aheadOfTarget(aim, evaluation) : [],
+    above: fromAbove(result, aim ?? result, ancestors, evaluation),
   };
 }
 
-function twoOf(remarks: Remark[], ahead: ReturnType<typeof aheadOf>): Lines {
+type Ahead = ReturnType<typeof aheadOf>;
+
+const isStake = (above?: FromAbove) => above?.remark.code === "level.stake";
+const remarksOf = (above?: FromAbove) => (above ? [above.remark] : []);
+
+/** Its own line, for the target while that can be met and else for the pass, and then what is worth adding. */
+function inOrder(
+  result: NodeResult,
+  { aim, pass, target, above }: Ahead,
+): Remark[] {
+  if (!aim) return [...pass, ...remarksOf(above)];
+  const isLost =
+    aim.outlook === "unreachable" ||
+    (aim.outlook === "final" && aim.pass.isMissed);
+  if (isLost && (result.outlook !== "secured" || isStake(above))) {
+    const isObvious = result.outlook === "unreachable";
+    return [...pass, ...(above || isObvious ? remarksOf(above) : target)];
+  }
+  // What makes up for its pass does nothing for the target.
+  const isCover = above?.remark.code.startsWith("level.covers");
+  return [...target, ...(isCover ? [] : remarksOf(above))];
+}
+
+/** Whether a line on a level above rests on an imagined grade that the node's own figure does not. */
+export function isImaginedAbove(
+  { tally }: NodeResult,
+  above?: FromAbove,
+): boolean {
+  return above?.level.tally.simulated === true && !tally.simulated;
+}
+
+function twoOf(
+  remarks: Remark[],
+  result: NodeResult,
+  above?: FromAbove,
+): Lines {
   const shown = remarks.slice(0, 2);
   return {
     remarks: shown,
     simulated:
-      ahead.simulated && shown.some((remark) => ahead.above.includes(remark)),
+      isImaginedAbove(result, above) &&
+      shown.some((remark) => remark === above?.remark),
   };
 }
 
@@ -128,11 +157,28 @@ export function cardLines(
 ): Lines {
   const reason = reasonsFor(result, evaluation, true);
   const ahead = aheadOf(result, ancestors, evaluation);
-  const { pass, target, above } = ahead;
-  if (ahead.isStake) return twoOf([...reason, ...above], ahead);
-  const own = target.length > 0 ? target : pass;
-  const next = ahead.isTargetLost && result.outlook === "open" ? pass : above;
-  return twoOf([...reason, ...own, ...next], ahead);
+  const { above } = ahead;
+  const lines = isStake(above) ? remarksOf(above) : inOrder(result, ahead);
+  return twoOf([...reason, ...lines], result, above);
+}
+
+const gradeAsked = (remark: Remark) => "ask" in remark && remark.ask.grade;
+
+/** Beside the target's figure, a pass that is in danger has its own, or the stake of a pass above. */
+function inDanger(
+  result: NodeResult,
+  ahead: Ahead,
+  evaluation: Evaluation,
+): Lines {
+  const stake = stakesOf(evaluation).forPass.get(result.tally);
+  const above = stakeOver(result, stake, result, evaluation);
+  const more = above
+    ? [above.remark]
+    : [...inOrder(result, ahead).slice(1), ...ahead.pass];
+  const target = ahead.target.filter(
+    (line) => gradeAsked(line) !== gradeAsked(more[0]!),
+  );
+  return twoOf([...target, more[0]!], result, above ?? ahead.above);
 }
 
 /** Its own figure, and at most one more line. With nothing left, its reason takes the figure's place. */
@@ -142,15 +188,16 @@ export function rowLines(
   evaluation: Evaluation,
 ): Lines {
   const ahead = aheadOf(result, ancestors, evaluation);
-  const { pass, target, above } = ahead;
+  const { aim, above } = ahead;
   if (result.outlook === "final") {
-    return twoOf([...reasonsFor(result, evaluation, true), ...above], ahead);
+    const reason = reasonsFor(result, evaluation, true);
+    return twoOf([...reason, ...remarksOf(above)], result, above);
   }
-  if (target.length === 0) return twoOf([...pass, ...above], ahead);
   const showsPass =
-    !ahead.isStake &&
-    result.outlook !== "secured" &&
-    (ahead.isTargetLost ||
-      rankOf(result, ancestors, evaluation).isPassInDanger);
-  return twoOf([...target, ...(showsPass ? pass : above)], ahead);
+    aim?.outlook === "open" &&
+    !isStake(above) &&
+    rankOf(result, ancestors, evaluation).isPassInDanger;
+  return showsPass
+    ? inDanger(result, ahead, evaluation)
+    : twoOf(inOrder(result, ahead), result, above);
 }

@@ -2,10 +2,11 @@
 import { isReach, type Condition, type Owner } from "../conditions";
 import { isTarget } from "../levels";
 import { routeTo } from "../lookup";
-import { isSecured, type Need } from "../need";
+import type { Need } from "../need";
 import type { Evaluation, NodeResult, Verdict } from "../result";
 import { averageFigure, figureAgainst, neededFigure } from "../rounding";
 import type { Scale } from "../scale";
+import { isOnAverage } from "./on-average";
 import type { Ask, Cause, LevelName } from "./remark";
 
 /** Seen from the year, a node follows its period, since names repeat. */
@@ -55,17 +56,6 @@ export function levelName(level: Verdict): LevelName {
     : { name };
 }
 
-/** Any grades with the average that it needs will do only if nothing else is open, and no resit bends it. */
-export function isOnAverage({ tally, members }: Condition): boolean {
-  return (
-    tally.bends.length === 0 &&
-    members.every(
-      (member) =>
-        isSecured(member.need) || (isReach(member) && member.tally === tally),
-    )
-  );
-}
-
 /** `need`, as a grade on what is left under a pass. Null where it has no figure. */
 export function askOf(
   need: Need,
@@ -80,7 +70,7 @@ export function askOf(
   const grade = neededFigure(need, scale, maxScore);
   if (grade === null) return null;
   if (!left) {
-    const on = isOnAverage(pass) ? "average" : "each";
+    const on = isOnAverage(pass, evaluation) ? "average" : "each";
     return { grade, maxScore, on: isHere ? `${on}Here` : on, path: [] };
   }
   const holder: NodeResult | undefined = routeTo(

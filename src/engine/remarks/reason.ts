@@ -30,12 +30,16 @@ function naming(
 ): Remark {
   const isExcusing = code === "excused.allowed" || code === "excused.resits";
   const most = MOST_NAMED[isExcusing ? "excusing" : isBrief ? "brief" : "full"];
-  const causes = [...conditions]
+  const named = [...conditions]
     .sort(({ tally: a }, { tally: b }) =>
       a.average && b.average ? compare(a.average, b.average) : 0,
     )
     .slice(0, most)
     .map((condition) => causeOf(condition, verdict, evaluation));
+  // A card has no room for two names after their periods, and a count of the others.
+  const isCrowded =
+    isBrief && conditions.length > most && named[0]!.path.length > 1;
+  const causes = isCrowded ? named.slice(0, 1) : named;
   return {
     code,
     causes:

@@ -8,7 +8,7 @@ import type { Evaluation, NodeResult, Verdict } from "../result";
 import { nextTestWeight } from "../terms";
 import { lacksPeriods } from "../verdict";
 import { aheadOfPass } from "./ahead";
-import { aheadOf } from "./lines";
+import { aheadOf, isImaginedAbove } from "./lines";
 import { hardestCondition, reasonsFor } from "./reason";
 import type { Remark, Switch } from "./remark";
 
@@ -87,11 +87,7 @@ export function explain(
   ancestors: NodeResult[],
   evaluation: Evaluation,
 ): Explanation {
-  const { pass, target, above, simulated } = aheadOf(
-    result,
-    ancestors,
-    evaluation,
-  );
+  const { pass, target, above } = aheadOf(result, ancestors, evaluation);
   const credits = creditsIn(result, evaluation);
   const levels = levelsAbove(result, ancestors, evaluation);
   return {
@@ -100,8 +96,8 @@ export function explain(
       ...rulesOf(result, evaluation.profile),
       ...pass,
       ...hardestCondition(result, evaluation),
+      ...(above ? [above.remark] : []),
       ...target,
-      ...above,
       ...(credits?.entered
         ? [
             {
@@ -114,7 +110,9 @@ export function explain(
       ...factsOf(result, evaluation),
     ],
     simulated:
-      result.tally.simulated || simulated || credits?.simulated === true,
+      result.tally.simulated ||
+      isImaginedAbove(result, above) ||
+      credits?.simulated === true,
     above: levels.flatMap((level, index) =>
       isTarget(level)
         ? []
