@@ -1,29 +1,23 @@
+// What a change to a year may do to its results.
 import * as fc from "fast-check";
 import {
   bestPoints,
-  compare,
+  effectiveGrade,
   evaluate,
   evaluateExam,
-  forecastOf,
   isPass,
-  neededFigure,
-  resultAt,
+  missingPercent,
   scaleOf,
-  targetForecast,
-  toPoints,
   turn,
 } from "@/engine";
+import { compare } from "@/engine/exact";
 import {
-  changeRules,
-  clearImagined,
-  itemsIn,
-  moveBranch,
-  putAssessment,
-  putBranch,
-  removeAssessment,
-  removeBranch,
-  rulesDraftOf,
-  underDraft,
+  BLANK,
+  carryOut,
+  changeScale,
+  entriesIn,
+  inOrder,
+  putSitting,
 } from "@/gradebook";
 import { describeEvaluation } from "../../scripts/cases/case-form";
 import {
@@ -33,112 +27,191 @@ import {
   subject,
   year,
 } from "../../scripts/years/builders";
-import { makeYear } from "../../scripts/years/generated";
 import {
   anyMirrorableYear,
   anyYear,
   anyYearEitherWay,
   mapItems,
   mapNodes,
+  mapSittings,
   mirrored,
-  nodesOf,
   pick,
+  resultsOf,
   typed,
   withRules,
 } from "../support/arbitrary-years";
-import { scoreOnAllLeft, scored } from "../support/play-out";
+
+fc.configureGlobal({ ...fc.readConfigureGlobal(), numRuns: 200 });
 
 const answers = (profile, showImagined = true) =>
   describeEvaluation(evaluate(profile, showImagined));
-const effective = (item) => item.imaginedGrade ?? item.realGrade;
+const isGraded = (sitting) => effectiveGrade(sitting, true) !== null;
+const counted = (items) => items.filter(({ excluded }) => !excluded);
 
-/** The status and average of every node, and then of the exam. */
-function standings(profile) {
+/** Every node that counts, each yearly average, and the exam. */
+function verdictsOf(profile) {
   const evaluation = evaluate(profile, true);
-  const exam = evaluateExam(evaluation);
   return [
-    ...nodesOf(profile).map(({ path }) => resultAt(evaluation, path)),
-    { status: exam.status, tally: exam.overall },
-  ].map(({ status, tally }) => ({ status, average: tally.average }));
+    ...resultsOf(evaluation.year).map(({ result }) => result),
+    ...evaluation.yearly,
+    evaluateExam(evaluation),
+  ];
 }
 
 function expectNoPassLost(before, after) {
-  const lost = before.filter(
-    ({ status }, index) => isPass(status) && !isPass(after[index].status),
+  const lost = before.flatMap(({ status }, index) =>
+    isPass(status) && !isPass(after[index].status) ? index : [],
   );
   expect(lost).toEqual([]);
+}
+
+function expectSameStandings(before, after) {
+  const [was, is] = [before, after].map(verdictsOf);
+  const differing = was.flatMap(({ status, tally: { average } }, index) =>
+    status !== is[index].status ||
+    (average && compare(average, is[index].tally.average) !== 0)
+      ? index
+      : [],
+  );
+  expect(differing).toEqual([]);
 }
 
 test("raising a grade never lowers an average, or turns a pass into a fail", () => {
   const tenths = fc.integer({ min: 1, max: 100 });
   fc.assert(
     fc.property(anyYearEitherWay, fc.nat(), tenths, (profile, index, rise) => {
-      const graded = itemsIn(profile).filter(
-        (item) => effective(item) !== null,
+      const graded = entriesIn(profile).filter(({ sitting }) =>
+        isGraded(sitting),
       );
       fc.pre(graded.length > 0);
-      const chosen = pick(graded, index);
+      const { slot, sitting, maxScore } = pick(graded, index);
       const scale = scaleOf(profile);
       const points = Math.min(
-        bestPoints(scale, chosen.maxScore),
-        typed(turn(scale, effective(chosen)) + rise / 10),
+        bestPoints(scale, maxScore),
+        typed(turn(scale, effectiveGrade(sitting, true)) + rise / 10),
       );
-      const before = standings(profile);
-      const after = standings(
-        mapItems(profile, (item) =>
-          item === chosen
-            ? { ...item, imaginedGrade: turn(scale, points) }
-            : item,
-        ),
-      );
+      const raise = putSitting(slot, { imaginedGrade: turn(scale, points) });
+      const [before, after] = [profile, raise(profile)].map(verdictsOf);
       expectNoPassLost(before, after);
-      before.forEach(({ average }, level) => {
-        if (average === null) return;
-        expect(compare(after[level].average, average)).toBeGreaterThanOrEqual(
-          0,
-        );
-      });
+      const lowered = before.flatMap(({ tally: { average } }, level) =>
+        average && compare(after[level].tally.average, average) < 0
+          ? level
+          : [],
+      );
+      expect(lowered).toEqual([]);
     }),
   );
+});
+
+function isAllGraded(node) {
+  if (node.overall) return isGraded(node.overall);
+  const items = counted(node.assessments ?? []);
+  return (
+    items.length > 0 && items.every(isGraded) && missingPercent(node) === 0
+  );
+}
+
+test("an ungraded resit on graded work changes no average and no status", () => {
+  fc.assert(
+    fc.property(anyYearEitherWay, fc.boolean(), (profile, isWhole) => {
+      const resit = { ...BLANK, maxScore: profile.scale };
+      const resat = isWhole
+        ? mapNodes(profile, (node) =>
+            isAllGraded(node) ? { resit, ...node } : node,
+          )
+        : mapItems(profile, (item) =>
+            isGraded(item) ? { resit: { ...BLANK }, ...item } : item,
+          );
+      expectSameStandings(profile, resat);
+    }),
+  );
+});
+
+test("the grades of what does not count change no result", () => {
+  fc.assert(
+    fc.property(anyYearEitherWay, (profile) => {
+      const excluded = entriesIn(profile).filter(({ nodes, item }) =>
+        [...nodes, item].some((each) => each?.excluded),
+      );
+      fc.pre(excluded.length > 0);
+      const swaps = excluded.map(({ slot, sitting }) =>
+        putSitting(slot, isGraded(sitting) ? BLANK : { realGrade: 1 }),
+      );
+      expect(answers(inOrder(...swaps)(profile))).toEqual(answers(profile));
+    }),
+  );
+});
+
+test("an overall grade equals one assessment at 100 %, in one subject for a unit", () => {
+  const added = new Set();
+  function spelledOut({ overall, ...node }) {
+    if (!overall) return node;
+    const assessments = [assessment("A", null, { ...overall, weight: 100 })];
+    if (node.kind === "subject")
+      return { ...node, assessments, weightMode: "percent" };
+    const { resit, ...unit } = node;
+    const only = subject("S", assessments, { weightMode: "percent", resit });
+    added.add(only.id);
+    return { ...unit, children: [only] };
+  }
+  const isOwn = ([id]) => !added.has(id);
+  function ownAnswers(profile) {
+    const { results, stakes, priorities, ...others } = answers(profile);
+    const lists = [Object.entries(results), Object.entries(stakes), priorities];
+    return [others, ...lists.map((list) => list.filter(isOwn))];
+  }
+  fc.assert(
+    fc.property(anyYearEitherWay, (profile) => {
+      expect(ownAnswers(mapNodes(profile, spelledOut))).toEqual(
+        ownAnswers(profile),
+      );
+    }),
+  );
+  expect(added.size).toBeGreaterThan(20);
 });
 
 const changeSiblings = (profile, change) =>
   mapNodes(profile, (node) => {
     const key = node.kind === "subject" ? "assessments" : "children";
-    return { ...node, [key]: change(node[key]) };
+    return { ...node, [key]: change(node[key], node) };
   });
 
-test("the order of siblings changes no result", () => {
+test("the order of siblings changes no result, but for that of a pupil's terms", () => {
   fc.assert(
     fc.property(anyYearEitherWay, fc.nat(3), (profile, cut) => {
-      const shuffled = changeSiblings(profile, (items) =>
-        [...items.slice(cut), ...items.slice(0, cut)].reverse(),
+      const shuffled = changeSiblings(profile, (items, { type }) =>
+        type === "secondary"
+          ? items
+          : [...items.slice(cut), ...items.slice(0, cut)].reverse(),
       );
       expect(answers(shuffled).results).toEqual(answers(profile).results);
     }),
   );
 });
 
-const byCoefficients = (profile) =>
-  mapNodes(profile, (node) =>
-    node.kind === "subject" ? { ...node, weightMode: "coef" } : node,
-  );
+const byCoefficients = (node) =>
+  node.kind === "subject" ? { ...node, weightMode: "coef" } : node;
 
-test("the weight mode changes no average and no status", () => {
-  const shown = (profile) =>
-    Object.values(answers(profile).results).map(({ average, status }) => [
-      average,
-      status,
-    ]);
+test("the weight mode changes no average and no status, unless a resit covers a missing percentage", () => {
+  // A subject in which nothing counts is kept in by what it lacks of 100.
+  const isPlain = ({ resit, assessments = [] }) =>
+    !resit && counted(assessments).length > 0;
   fc.assert(
     fc.property(anyYearEitherWay, (profile) => {
-      expect(shown(byCoefficients(profile))).toEqual(shown(profile));
+      expectSameStandings(
+        profile,
+        mapNodes(profile, (node) =>
+          isPlain(node) ? byCoefficients(node) : node,
+        ),
+      );
     }),
   );
 });
 
 test("multiplying all sibling coefficients changes no result but the credits", () => {
-  const start = anyYearEitherWay.map(byCoefficients);
+  const start = anyYearEitherWay.map((profile) =>
+    mapNodes(withRules(profile, { creditsToMoveUp: null }), byCoefficients),
+  );
   fc.assert(
     fc.property(start, fc.constantFrom(2, 3), (profile, factor) => {
       const scaled = changeSiblings(profile, (items) =>
@@ -158,93 +231,9 @@ test("multiplying all sibling coefficients changes no result but the credits", (
   );
 });
 
-/** Holds a forecast against `isMetWith`, which plays the year out with some points on what is left. */
-function expectForecastHolds({ outlook, needed }, scale, isMetWith) {
-  if (outlook === "secured") expect(isMetWith(0)).toBe(true);
-  if (outlook === "unreachable")
-    expect(isMetWith(bestPoints(scale))).toBe(false);
-  if (outlook !== "open") return;
-  const points = turn(scale, Number(neededFigure(needed, scale)));
-  expect(isMetWith(points)).toBe(true);
-  expect(isMetWith(typed(points - 0.01))).toBe(false);
-}
-
-test("the needed average that is shown passes, and 0.01 less does not", () => {
-  const seen = new Set();
-  fc.assert(
-    fc.property(anyYearEitherWay, (profile) => {
-      const evaluation = evaluate(profile, true);
-      const { scale } = evaluation;
-      for (const { path } of nodesOf(profile)) {
-        const result = resultAt(evaluation, path);
-        const endsWith = (points) =>
-          resultAt(evaluate(scoreOnAllLeft(profile, points), true), path);
-        seen.add(result.outlook).add(result.need?.rule);
-        expectForecastHolds(forecastOf(result, scale), scale, (points) =>
-          isPass(endsWith(points).status),
-        );
-        if (result.outlook === "final")
-          expect(result.need === null).toBe(isPass(result.status));
-
-        const target = targetForecast(result, evaluation);
-        if (!target) continue;
-        seen.add(`target ${target.outlook}`);
-        const aim = toPoints(scale, profile.rules.target);
-        expectForecastHolds(target, scale, (points) => {
-          const { status, tally } = endsWith(points);
-          return isPass(status) && compare(tally.average, aim) >= 0;
-        });
-      }
-    }),
-  );
-  expect([...seen]).toEqual(
-    expect.arrayContaining([
-      "open",
-      "secured",
-      "unreachable",
-      "floor",
-      "minimum",
-      "yearly",
-      "target open",
-      "target secured",
-    ]),
-  );
-});
-
-test("the average that a band needs reaches it, and 0.01 less does not", () => {
-  const seen = new Set();
-  fc.assert(
-    fc.property(anyYearEitherWay, (profile) => {
-      const evaluation = evaluate(profile, true);
-      const { scale } = evaluation;
-      fc.pre(profile.papers.length > 0);
-      const isHeld = evaluation.year.tally.average !== null;
-      const endsWith = (points) => {
-        const score = (items) =>
-          items.map((item) => scored(item, points, scale));
-        const ended = {
-          ...(isHeld ? profile : scoreOnAllLeft(profile, points)),
-          papers: score(profile.papers),
-          continuous: score(profile.continuous),
-        };
-        return evaluateExam(evaluate(ended, true));
-      };
-      evaluateExam(evaluation).bands.forEach((band, index) => {
-        seen.add(band.verdict).add(band.isSetByFloor);
-        expectForecastHolds(
-          band,
-          scale,
-          (points) => endsWith(points).bands[index].isReached,
-        );
-      });
-    }),
-  );
-  expect(seen.size).toBe(7);
-});
-
 test("a target changes no status and no needed average", () => {
   const apartFromTarget = (profile) => {
-    const { results, priorities: _, ...others } = answers(profile);
+    const { results, priorities, stakes, ...others } = answers(profile);
     return [
       Object.values(results).map((result) => ({ ...result, target: null })),
       others,
@@ -262,16 +251,22 @@ test("a target changes no status and no needed average", () => {
 
 test("a year where lower is better has the statuses, outlooks and priorities of its mirror image", () => {
   function verdicts(profile) {
-    const { results, priorities, credits, exam } = answers(profile);
+    const { results, priorities, credits, reprieve, exam } = answers(profile);
     return {
       nodes: Object.values(results).map(({ status, outlook, target }) => [
         status,
         outlook,
         target?.outlook,
       ]),
-      exam: exam && [exam.status, exam.band, exam.bands[10].outlook],
+      exam: exam && [
+        exam.status,
+        exam.band,
+        exam.bands[10].outlook,
+        exam.reprieve,
+      ],
       priorities,
       credits,
+      reprieve,
     };
   }
   fc.assert(
@@ -281,8 +276,7 @@ test("a year where lower is better has the statuses, outlooks and priorities of 
   );
 });
 
-const onScale = (scale) => (profile) =>
-  underDraft(profile, { ...rulesDraftOf(profile), scale: String(scale) });
+const onScale = (scale) => carryOut(changeScale(scale, false));
 
 test("converting to another scale, and on to another, never turns a pass into a fail", () => {
   const scale = fc.oneof(
@@ -293,8 +287,8 @@ test("converting to another scale, and on to another, never turns a pass into a 
     fc.property(anyYear, scale, scale, (profile, first, second) => {
       const once = onScale(first)(profile);
       expect(once.scale).toBe(first);
-      expectNoPassLost(standings(profile), standings(once));
-      expectNoPassLost(standings(once), standings(onScale(second)(once)));
+      expectNoPassLost(verdictsOf(profile), verdictsOf(once));
+      expectNoPassLost(verdictsOf(once), verdictsOf(onScale(second)(once)));
     }),
   );
 });
@@ -318,14 +312,10 @@ test.each([3, 7, 13.37, 1000])(
         papers: [paper("P", 10.1)],
       },
     );
-    const statuses = (each) => standings(each).map(({ status }) => status);
-    expect(statuses(profile)).toEqual([
-      "passed",
-      "passedByCompensation",
-      "failed",
-      "passed",
-      "passed",
-    ]);
+    const statuses = (each) => verdictsOf(each).map(({ status }) => status);
+    expect(statuses(profile).join(" ")).toBe(
+      "passed passedByCompensation failed passed failed passed passed",
+    );
     expect(statuses(onScale(scale)(profile))).toEqual(statuses(profile));
   },
 );
@@ -333,77 +323,11 @@ test.each([3, 7, 13.37, 1000])(
 test("'Real only' equals the same year with no imagined grades", () => {
   fc.assert(
     fc.property(anyYearEitherWay, (profile) => {
-      const stripped = mapItems(profile, (item) => ({
-        ...item,
+      const stripped = mapSittings(profile, (sitting) => ({
+        ...sitting,
         imaginedGrade: null,
       }));
       expect(answers(profile, false)).toEqual(answers(stripped, true));
     }),
   );
-});
-
-function someEdit(profile, [kind, index, value]) {
-  const { node, path } = pick(nodesOf(profile), index);
-  const parent = path.slice(0, -1);
-  if (node.kind === "year") {
-    return pick(
-      [
-        clearImagined(),
-        changeRules({ compensateInUnit: value > 10 }),
-        (each) => onScale(pick([20, 100], value))(each) ?? each,
-      ],
-      kind,
-    );
-  }
-  if (kind === 0) return removeBranch(parent, node.id);
-  if (kind === 1) return moveBranch(parent, node.id, value % 2 ? 1 : -1);
-  if (node.kind !== "subject" || kind === 5) {
-    const own = node.kind === "unit" && { passThreshold: 8 + value / 2 };
-    return putBranch(parent, node, { name: "Art", weight: value + 1, ...own });
-  }
-  const item = pick(node.assessments, value) ?? assessment("A", null);
-  return kind === 2
-    ? removeAssessment(path, item.id)
-    : putAssessment(path, { ...item, realGrade: value / 4 });
-}
-
-test("results after a run of edits equal those computed afresh", () => {
-  const step = fc.tuple(
-    fc.nat(5),
-    fc.nat(),
-    fc.nat(20),
-    fc.constantFrom(true, true, true, false),
-  );
-  fc.assert(
-    fc.property(anyYear, fc.array(step, { maxLength: 8 }), (start, steps) => {
-      let profile = start;
-      let latest = evaluate(profile, true);
-      for (const [kind, index, value, showImagined] of steps) {
-        profile = someEdit(profile, [kind, index, value])(profile);
-        latest = evaluate(profile, showImagined, latest);
-        expect(latest).toEqual(evaluate(profile, showImagined));
-      }
-    }),
-    { numRuns: 150 },
-  );
-});
-
-test("an edit recomputes its own path, and nothing else", () => {
-  const profile = makeYear([2, 3, 3, 3], 1);
-  const { node, path } = nodesOf(profile).at(-1);
-  const before = evaluate(profile, true);
-  const edited = putAssessment(path, {
-    ...node.assessments[0],
-    realGrade: 1.25,
-  })(profile);
-  const after = evaluate(edited, true, before);
-  const recomputed = nodesOf(profile).filter(
-    (each) => resultAt(before, each.path) !== resultAt(after, each.path),
-  );
-  expect(recomputed.map((each) => each.node.kind)).toEqual([
-    "year",
-    "period",
-    "unit",
-    "subject",
-  ]);
 });

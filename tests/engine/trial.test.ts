@@ -2,156 +2,135 @@ import * as fc from "fast-check";
 import {
   bestPoints,
   evaluate,
-  evaluateExam,
   gradeRange,
+  isInReach,
   isPass,
-  leastExamGrade,
   leastGrades,
-  resultAt,
+  neededFigure,
   scaleOf,
   turn,
+  verdictsAt,
 } from "@/engine";
 import {
+  entriesIn,
+  entryAt,
   gradeToTry,
   isGrade,
-  putItem,
+  putSitting,
   readNumber,
   sliderStops,
-  tryItem,
 } from "@/gradebook";
-import { describeEvaluation } from "../../scripts/cases/case-form";
-import { assessment } from "../../scripts/years/builders";
 import {
   anyYearEitherWay,
-  nodesOf,
   pick,
   typed,
+  withRules,
 } from "../support/arbitrary-years";
 
-const subjectPaths = (profile) =>
-  nodesOf(profile)
-    .filter(({ node }) => node.kind === "subject")
-    .map(({ path }) => path);
-const examLists = ({ type }) =>
-  type === "secondary" ? ["papers", "continuous"] : [];
-const isExam = (place) => typeof place === "string";
+const anyYearWithResitPaper = anyYearEitherWay
+  .filter(({ papers }) => papers.length > 0)
+  .map((profile) => {
+    const slot = {
+      place: "papers",
+      itemId: profile.papers[0].id,
+      isResit: true,
+    };
+    return putSitting(slot, {})(withRules(profile, { examModeEnabled: true }));
+  });
 
-/** An item as its editor holds it: one that is saved, or a new one. */
-function anyTrial(placesIn) {
-  return fc
-    .tuple(anyYearEitherWay, fc.nat(), fc.nat(), fc.boolean())
-    .filter(([profile]) => placesIn(profile).length > 0)
-    .map(([profile, where, which, showImagined]) => {
-      const place = pick(placesIn(profile), where);
-      const evaluation = evaluate(profile, showImagined);
-      const items = isExam(place)
-        ? profile[place]
-        : resultAt(evaluation, place).node.assessments;
-      const added = assessment("New", null, {
-        weight: 2,
-        maxScore: profile.scale,
-      });
-      return { evaluation, place, item: pick([...items, added], which) };
-    });
+const counts = ({ nodes, item }) =>
+  ![...nodes, item].some((each) => each?.excluded);
+
+/** Each rung of a sitting's ladder: its least grade, and its verdict once a grade is saved. */
+function rungsOf(start, { slot, maxScore }, showImagined) {
+  const scale = scaleOf(start);
+  const withGrade = (realGrade) =>
+    putSitting(slot, { realGrade, imaginedGrade: null })(start);
+  // A real grade can end an earlier term, so the editor asks with one in place.
+  const graded = evaluate(withGrade(gradeRange(scale).worst), showImagined);
+  const { sitting } = entryAt(graded.profile, slot);
+  return leastGrades(graded, slot.place, sitting).map((least, rung) => ({
+    least,
+    scale,
+    maxScore,
+    verdictWith: (grade) =>
+      verdictsAt(evaluate(withGrade(grade), showImagined, graded), slot.place)[
+        rung
+      ],
+  }));
 }
 
-function saved({ evaluation, place, item }, grades) {
-  const { profile, showImagined } = evaluation;
-  return evaluate(
-    putItem(place, { ...item, ...grades })(profile),
-    showImagined,
-  );
-}
-
-const withGrade = (trial, realGrade) =>
-  saved(trial, { realGrade, imaginedGrade: null });
-
-function expectLeastHolds(least, { evaluation: { scale }, item }, passesWith) {
-  const grade = gradeToTry(least, scale, item.maxScore);
-  const { worst, best } = gradeRange(scale, item.maxScore);
-  expect(isGrade(scale, item.maxScore)(grade)).toBeNull();
-  expect(passesWith(grade)).toBe(least.outlook !== "unreachable");
-  if (least.outlook === "open") {
-    const less = Math.max(0, typed(turn(scale, grade) - 0.01));
-    expect(passesWith(turn(scale, less))).toBe(false);
-  } else {
-    expect(grade).toBe(least.outlook === "secured" ? worst : best);
+/** Says which kind of least grade it was. */
+function expectLeastHolds({ least, scale, maxScore, verdictWith }) {
+  const { worst, best } = gradeRange(scale, maxScore);
+  if (least === null) {
+    expect(verdictWith(worst).tally.average).toEqual(
+      verdictWith(best).tally.average,
+    );
+    return "no say";
   }
+  const passesWith = (grade) => isPass(verdictWith(grade).status);
+  const grade = gradeToTry(least, scale, maxScore);
+  expect(isGrade(scale, maxScore)(grade)).toBeNull();
+  if (!isInReach(least, scale)) {
+    expect([grade, passesWith(grade)]).toEqual([best, false]);
+    return "none";
+  }
+  expect(passesWith(grade)).toBe(true);
+  if (neededFigure(least, scale, maxScore) === null) {
+    expect(grade).toBe(worst);
+    return "any";
+  }
+  const less = Math.max(0, typed(turn(scale, grade) - 0.01));
+  expect(passesWith(turn(scale, less))).toBe(false);
+  return "grade";
 }
 
-test("a level's least grade passes it, and 0.01 less does not", () => {
+function kindOf({ slot: { place, itemId, isResit } }) {
+  const first = itemId === null ? "overall" : "assessment";
+  return `${typeof place === "string" ? place : first}${isResit ? " resit" : ""}`;
+}
+
+test("a level's least grade passes it, and 0.01 less does not, on either sitting and for the exam too", () => {
   const seen = new Set();
   fc.assert(
-    fc.property(anyTrial(subjectPaths), (trial) => {
-      const { evaluation, place, item } = trial;
-      const rungs = leastGrades(
-        tryItem(evaluation, place, item),
-        place,
-        item.id,
-      );
-      expect(rungs).toHaveLength(place.length + 1);
-      rungs.forEach((least, rung) => {
-        const path = place.slice(0, place.length - rung);
-        seen.add(least.outlook);
-        expectLeastHolds(least, trial, (grade) =>
-          isPass(resultAt(withGrade(trial, grade), path).status),
-        );
-      });
-    }),
-    { numRuns: 1000 },
+    fc.property(
+      fc.oneof(anyYearEitherWay, anyYearWithResitPaper),
+      fc.nat(),
+      fc.boolean(),
+      (profile, index, showImagined) => {
+        const entries = entriesIn(profile).filter(counts);
+        for (const kind of new Set(entries.map(kindOf))) {
+          const entry = pick(
+            entries.filter((each) => kindOf(each) === kind),
+            index,
+          );
+          const { place } = entry.slot;
+          rungsOf(profile, entry, showImagined).forEach((rung, level) => {
+            const isExam = typeof place === "string" || level > place.length;
+            const outcome = expectLeastHolds(rung);
+            seen
+              .add(outcome)
+              .add(`${kind}, ${isExam ? "exam" : "tree"}: ${outcome}`);
+          });
+        }
+      },
+    ),
   );
-  expect([...seen].sort()).toEqual(["open", "secured", "unreachable"]);
-});
-
-test("an exam item's least grade passes the exam, and it has none only if it cannot decide", () => {
-  const seen = new Set();
-  fc.assert(
-    fc.property(anyTrial(examLists), (trial) => {
-      const { evaluation, place, item } = trial;
-      const least = leastExamGrade(
-        tryItem(evaluation, place, item),
-        place,
-        item.id,
-      );
-      const examWith = (grade) => evaluateExam(withGrade(trial, grade));
-      seen.add(least?.outlook ?? "none");
-      if (least) {
-        return expectLeastHolds(least, trial, (grade) =>
-          isPass(examWith(grade).status),
-        );
-      }
-      const { worst, best } = gradeRange(evaluation.scale, item.maxScore);
-      expect(examWith(worst).overall.average).toEqual(
-        examWith(best).overall.average,
-      );
-    }),
-    { numRuns: 600 },
-  );
-  expect([...seen].sort()).toEqual(["none", "open", "secured", "unreachable"]);
-});
-
-test("the ladder equals the results after Save, and its grade counts under 'Real only' too", () => {
-  const anywhere = (profile) => [
-    ...subjectPaths(profile),
-    ...examLists(profile),
-  ];
-  const stop = fc.option(fc.nat(100), { freq: 3 });
-  fc.assert(
-    fc.property(anyTrial(anywhere), stop, stop, (trial, real, imagined) => {
-      const { evaluation, place, item } = trial;
-      const { gradeAt } = sliderStops(evaluation.scale, item.maxScore);
-      const [realGrade, imaginedGrade] = [real, imagined].map((at) =>
-        at === null ? null : gradeAt(at),
-      );
-      const grades = { realGrade, imaginedGrade };
-      const untouched = JSON.stringify(evaluation.profile);
-      const ladder = tryItem(evaluation, place, { ...item, ...grades });
-      const afterSave = evaluation.showImagined
-        ? saved(trial, grades)
-        : withGrade(trial, imaginedGrade ?? realGrade);
-      expect(describeEvaluation(ladder)).toEqual(describeEvaluation(afterSave));
-      expect(JSON.stringify(evaluation.profile)).toBe(untouched);
-    }),
+  expect([...seen]).toEqual(
+    expect.arrayContaining([
+      "any",
+      "none",
+      "no say",
+      "assessment, tree: grade",
+      "assessment, exam: grade",
+      "assessment resit, tree: grade",
+      "overall, tree: grade",
+      "overall resit, tree: grade",
+      "papers, exam: grade",
+      "papers resit, exam: grade",
+      "continuous, exam: grade",
+    ]),
   );
 });
 

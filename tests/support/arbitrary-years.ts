@@ -272,3 +272,13 @@ export function nodesOf(node, path = []) {
     ),
   ];
 }
+
+/** Every result that counts, with the path to it and the results above it. */
+export function resultsOf(result, path = [], ancestors = []) {
+  return [
+    { result, path, ancestors },
+    ...result.children.flatMap((child) =>
+      resultsOf(child, [...path, child.node.id], [...ancestors, result]),
+    ),
+  ];
+}

@@ -1,0 +1,105 @@
+// An evaluation that is given an earlier one.
+import * as fc from "fast-check";
+import { evaluate, explain, resultAt, standingOf } from "@/engine";
+import {
+  changeRules,
+  changeScale,
+  carryOut,
+  clearAllImagined,
+  entriesAt,
+  moveBranch,
+  putAssessment,
+  putBranch,
+  putSitting,
+  removeBranch,
+  removeItem,
+  resitSlots,
+} from "@/gradebook";
+import { describeEvaluation } from "../../scripts/cases/case-form";
+import { assessment, period } from "../../scripts/years/builders";
+import { makeYear } from "../../scripts/years/generated";
+import { anyYear, nodesOf, pick, resultsOf } from "../support/arbitrary-years";
+
+function editsAt(profile, { node, path }, value) {
+  if (node.kind === "year") {
+    return [
+      clearAllImagined,
+      changeRules({ compensateInUnit: value > 10 }),
+      carryOut(changeScale(pick([20, 100], value), false)),
+      putBranch([], period("P", [])),
+    ];
+  }
+  const parent = path.slice(0, -1);
+  const change = (fields) => putBranch(parent, node, fields);
+  const grade = { realGrade: value % 5 ? value / 4 : null };
+  const slots = [...entriesAt(profile, path), ...resitSlots(profile, path)];
+  const ownEdits = {
+    period: () => [change({ isOver: !node.isOver })],
+    unit: () => [change({ passThreshold: 8 + value / 2 })],
+    subject: () => [
+      putAssessment(path, assessment("A", grade.realGrade)),
+      removeItem(path, node.assessments[0]?.id),
+    ],
+  };
+  return [
+    removeBranch(parent, node.id),
+    moveBranch(parent, node.id, value % 2 ? 1 : -1),
+    change({ name: "Art", weight: value + 1 }),
+    change({ excluded: !node.excluded }),
+    ...ownEdits[node.kind](),
+    ...slots.map(({ slot }) => putSitting(slot, grade)),
+  ];
+}
+
+/** Remarks find their way by the identity of nodes and tallies, so they would show a stale one. */
+const allTold = (evaluation) => [
+  describeEvaluation(evaluation),
+  resultsOf(evaluation.year).map(({ result, ancestors }) => [
+    standingOf(result, evaluation),
+    explain(result, ancestors, evaluation).remarks,
+  ]),
+];
+
+test("results after a run of edits equal those computed afresh", () => {
+  const step = fc.tuple(
+    fc.nat(),
+    fc.nat(),
+    fc.nat(20),
+    fc.constantFrom(true, true, true, false),
+  );
+  fc.assert(
+    fc.property(anyYear, fc.array(step, { maxLength: 6 }), (start, steps) => {
+      let profile = start;
+      let latest = evaluate(profile, true);
+      for (const [where, which, value, showImagined] of steps) {
+        const edits = editsAt(profile, pick(nodesOf(profile), where), value);
+        profile = pick(edits, which)(profile);
+        latest = evaluate(profile, showImagined, latest);
+        expect(JSON.stringify(allTold(latest))).toBe(
+          JSON.stringify(allTold(evaluate(profile, showImagined))),
+        );
+      }
+    }),
+    { numRuns: 150 },
+  );
+});
+
+test("an edit recomputes its own path, and nothing else", () => {
+  const profile = makeYear([2, 3, 3, 3], 1);
+  const { node, path } = nodesOf(profile).at(-1);
+  const before = evaluate(profile, true);
+  const edited = putAssessment(path, {
+    ...node.assessments[0],
+    realGrade: 1.25,
+  })(profile);
+  const after = evaluate(edited, true, before);
+  const recomputed = nodesOf(profile).filter(
+    (each) => resultAt(before, each.path) !== resultAt(after, each.path),
+  );
+  expect(recomputed.map((each) => each.node.kind)).toEqual([
+    "year",
+    "period",
+    "unit",
+    "subject",
+  ]);
+});
