@@ -10,15 +10,28 @@ const paramsIn = (text) =>
     ...new Set([...text.matchAll(/\{(\w+)\}/g)].map((match) => match[1])),
   ].sort();
 const LOWER = ":lower";
-const baseKeys = Object.keys(english).filter((key) => !key.endsWith(LOWER));
+const baseKeys = Object.keys(english).filter((key) => !key.includes(":"));
+// A status may have a short form, and one that agrees with each level's noun.
+const OPTIONAL = new RegExp(
+  `^(status\\.\\w+):(${[
+    "short",
+    ...baseKeys.flatMap((key) => key.match(/^level\.(\w+)$/)?.[1] ?? []),
+  ].join("|")})$`,
+);
+const required = (messages) =>
+  Object.keys(messages).filter((key) => !OPTIONAL.test(key));
 const paramsOf = (key) => paramsIn(formsOf(english[key]).other);
 
 describe.each(LANGUAGES)("%s", (language) => {
   const { messages } = LANGUAGE_PACKS[language];
-  const entries = Object.entries(messages);
+  const entries = Object.entries(messages).map(([key, message]) => [
+    key.replace(OPTIONAL, "$1"),
+    message,
+  ]);
 
-  test("has English's keys", () => {
-    expect(Object.keys(messages)).toEqual(Object.keys(english));
+  test("has English's keys, and no other but variants of a status", () => {
+    expect(required(messages)).toEqual(required(english));
+    expect(entries.filter(([key]) => !(key in english))).toEqual([]);
   });
 
   test("has English's parameters in every form", () => {

@@ -60,9 +60,14 @@ test("a missing message falls back to English, with English plurals", () => {
 test.each(["{count}", "{limit}", "$&", "$1", "<b>", "__proto__", "🎓"])(
   "the name %s stays as typed",
   (name) => {
-    expect(translatorFor("en").t("need.floor", { name, limit: 8 })).toBe(
-      `\u2068${name}\u2069 must reach the floor of 8.`,
-    );
+    expect(
+      translatorFor("en").t("ask.item", {
+        name,
+        grade: "8.00",
+        count: 1,
+        limit: 2,
+      }),
+    ).toBe(`8.00 on \u2068${name}\u2069`);
   },
 );
 
@@ -88,8 +93,7 @@ test.each(LANGUAGES)(
   "in %s, nothing in a name can turn the sentence around it",
   (language) => {
     const { t } = translatorFor(language);
-    const sentence = (name) =>
-      t("why.underFloor", { name, average: "7.25", limit: 8 });
+    const sentence = (name) => t("ask.item", { name, grade: "7.25" });
     const basicPlane = Array.from({ length: 0x10000 }, (_, code) =>
       String.fromCharCode(code),
     );
@@ -138,11 +142,17 @@ test.each([
 
 test("where lower is better, a message takes its own wording if it has one, and a grade no maximum", () => {
   const { t, outOf } = translatorFor("en", { max: 5, lowerIsBetter: true });
-  expect(t("why.underThreshold", { limit: 4 })).toBe(
-    "The average is worse than the pass mark of 4.",
+  expect(t("say.justUnder", { limit: 4, average: "4.004" })).toBe(
+    "Just worse than 4 (4.004).",
   );
-  expect(t("why.reached", { limit: 4 })).toBe(
-    "The average reaches the pass mark of 4.",
-  );
+  expect(t("say.threshold", { limit: 4 })).toBe("The average must reach 4.");
   expect(outOf("3.66", 5)).toBe("3.66");
+});
+
+test("a message takes the first of its variants that the language has", () => {
+  const { t } = translatorFor("en");
+  const status = (...variants) =>
+    t("status.passedByCompensation", {}, variants);
+  expect(status("unit", "short")).toBe("Compensated");
+  expect(status("unit")).toBe("Passed by compensation");
 });

@@ -1,0 +1,88 @@
+// What the exam's card, its summary and its table of bands say.
+import { paper } from "../../scripts/years/builders";
+import { aboutExam, graded, school } from "../support/said";
+
+const IF_HELD = "That is if your continuous average holds.";
+
+function examOf(terms, papers, rules = {}, fields = {}) {
+  return aboutExam(
+    school(
+      terms.map((grade) => [graded("Maths", grade)]),
+      { examModeEnabled: true, ...rules },
+      { papers, ...fields },
+    ),
+  );
+}
+
+const withOwnList = (papers, rules = {}) =>
+  examOf([], papers, rules, { continuous: [paper("Year", 20)] });
+
+test("a result shown as 14.00 that misses the band says so", () => {
+  expect(examOf([13.99], [paper("Paper", 14)])).toMatchObject({
+    band: "Fairly good (12)",
+    card: ["Just under 14 (13.996)."],
+  });
+});
+
+test("the pass starts at the pass mark", () => {
+  expect(
+    examOf([8], [paper("Paper", 8)], { passThreshold: 40 }, { scale: 100 })
+      .band,
+  ).toBe("Pass (40)");
+});
+
+test("a paper still to sit has what it needs, with the terms held", () => {
+  expect(
+    examOf(
+      [7, 7, 7],
+      [paper("Maths", 6), paper("Oral", null, { maxScore: 50 })],
+    ),
+  ).toMatchObject({
+    badge: "6.40 Failed, so far",
+    summary: ["To pass, you need 45.00 / 50 on Oral.", IF_HELD],
+    bands: [IF_HELD],
+  });
+});
+
+test("once the pass is secured, the summary goes on to the next band", () => {
+  expect(withOwnList([paper("Maths", 8), paper("Oral", null)]).summary).toEqual(
+    ["For “Fairly good”, you need 5.34 on Oral."],
+  );
+});
+
+test("with no next band, it says that the diploma is secured", () => {
+  expect(
+    withOwnList([paper("Maths", 8), paper("Oral", null)], { bands: "none" })
+      .summary,
+  ).toEqual(["Your diploma is secured."]);
+});
+
+test("the floor on the papers is named, ahead and once missed", () => {
+  const floored = (...grades) =>
+    withOwnList(
+      grades.map((grade) => paper("Oral", grade)),
+      { finalFloor: 8 },
+    );
+  expect(floored(null, null)).toMatchObject({
+    card: ["Each side that counts needs a grade."],
+    bands: [
+      "Needed on the papers that are left.",
+      "Each figure is needed on every grade.",
+      "The papers must reach their floor of 8.",
+    ],
+  });
+  expect(floored(7.999)).toMatchObject({
+    badge: "12.80 Blocked by floor",
+    card: ["The papers miss their floor of 8."],
+  });
+});
+
+test("a missed floor puts the pass out of reach, whatever the terms bring", () => {
+  expect(
+    examOf([12, 12, null], [paper("Essay", 3)], { finalFloor: 4 }).summary,
+  ).toEqual(["The papers miss their floor of 4.", "A pass is out of reach."]);
+});
+
+test("it is not settled while terms are to come", () => {
+  expect(examOf([8], [paper("Essay", 11)]).badge).toBe("9.80 Failed, so far");
+});

@@ -1,0 +1,227 @@
+// How the remarks of generated years read.
+import {
+  bandRows,
+  evaluate,
+  evaluateExam,
+  hasExam,
+  lacksPeriods,
+  runningTerms,
+  standingOf,
+} from "@/engine";
+import { levelOf } from "@/gradebook";
+import { LANGUAGES, describeRemark, translatorFor } from "@/i18n";
+import {
+  inEnglish,
+  readable,
+  sampleYears,
+  tellingsOf,
+} from "../support/tellings";
+
+const EVALUATIONS = sampleYears(1000).map((profile) => evaluate(profile, true));
+const TELLINGS = EVALUATIONS.flatMap((evaluation) =>
+  tellingsOf(evaluation).map((telling) => ({
+    ...telling,
+    evaluation,
+    lines: inEnglish(telling.remarks, evaluation),
+  })),
+);
+
+const quoted = ({ where, verdict, lines }) =>
+  `${where} of ${verdict.pass.owner.kind}: ${lines.join(" ")}`;
+
+function expectNone(isFaulty) {
+  expect(TELLINGS.filter(isFaulty).slice(0, 5).map(quoted)).toEqual([]);
+}
+
+/** One remark of each shape, since its numbers and names change no wording. */
+const SHAPES = new Map(
+  TELLINGS.flatMap(({ remarks, lines, evaluation: { scale } }) =>
+    remarks.map((remark, index) => [
+      scale.lowerIsBetter +
+        lines[index].replace(/[\d.]+|Maths|Art|Law|Latin/gi, ""),
+      { remark, scale },
+    ]),
+  ),
+);
+
+test.each(LANGUAGES)(
+  "in %s, no remark has an empty or unfilled parameter",
+  (language) => {
+    const faulty = [...SHAPES.values()]
+      .map(({ remark, scale }) =>
+        describeRemark(translatorFor(language, scale), remark),
+      )
+      .filter(
+        (text) =>
+          /[{}—]|undefined|null|NaN|[\u2066-\u2068]\u2069|[a-z]\.[a-z]|\(\)|  /.test(
+            text.replaceAll("——", ""),
+          ) ||
+          text.split(/[\u2066-\u2068]/).length !== text.split("\u2069").length,
+      );
+    expect(faulty.slice(0, 5)).toEqual([]);
+  },
+);
+
+test("where lower is better, no remark says above, under, more or at least, or shows a maximum", () => {
+  const says =
+    (words) =>
+    ({ evaluation, lines }) =>
+      evaluation.scale.lowerIsBetter && words.test(lines.join(" "));
+  expectNone(says(/\b(above|under|more|at least|minimum)\b|\//i));
+  expect(TELLINGS.some(says(/or better/))).toBe(true);
+});
+
+describe("while more may follow than is entered", () => {
+  const SETTLING = /secured|sure to|out of reach|is reached|makes up for it\./i;
+
+  /** It is in or above a running term, or speaks for a year that lacks periods. */
+  function isUnsettled(kind, termId, { profile, year }) {
+    const isRunning = runningTerms(profile);
+    const running = year.children
+      .map(({ node }) => node)
+      .filter((term) => isRunning[profile.children.indexOf(term)]);
+    if (termId) return running.some(({ id }) => id === termId);
+    const isApart =
+      kind === "exam" &&
+      (profile.rules.ccWeightPct === 0 ||
+        profile.continuous.some(({ excluded }) => !excluded));
+    return !isApart && (running.length > 0 || lacksPeriods(profile));
+  }
+
+  const periodOf = (name, { profile }) =>
+    profile.children.find(
+      (period) =>
+        period.id === name || period.children.some(({ id }) => id === name),
+    )?.id;
+
+  const isAboutUnsettled = ({ level }, { verdict, path, evaluation }) => {
+    const { kind, id } = verdict.pass.owner;
+    if (level)
+      return isUnsettled(level, periodOf(level.name, evaluation), evaluation);
+    return isUnsettled(kind, path?.[0] ?? periodOf(id, evaluation), evaluation);
+  };
+
+  const settles = (isAbout) => (telling) =>
+    telling.remarks.some(
+      (remark, index) =>
+        SETTLING.test(telling.lines[index]) &&
+        isAboutUnsettled(remark, telling) === isAbout,
+    );
+
+  test("no remark calls it secured, reached or out of reach", () => {
+    expectNone(settles(true));
+    expect(TELLINGS.some(settles(false))).toBe(true);
+  });
+
+  test("its badge says 'so far'", () => {
+    expectNone(
+      (telling) =>
+        isAboutUnsettled({}, telling) &&
+        !standingOf(telling.verdict, telling.evaluation).isProvisional,
+    );
+  });
+
+  test("a band is enough or not enough so far", () => {
+    const states = EVALUATIONS.filter(
+      (evaluation) =>
+        hasExam(evaluation.profile) && isUnsettled("exam", null, evaluation),
+    )
+      .flatMap((evaluation) => bandRows(evaluateExam(evaluation), evaluation))
+      .flatMap(({ state }) => (state.on ? [] : state));
+    expect(new Set(states)).toEqual(new Set(["enough", "short"]));
+  });
+});
+
+test("'whatever you score' is said only when no level above is open, or may yet be", () => {
+  const isSaid = ({ lines }) => /whatever you score/.test(lines.join(" "));
+  expect(TELLINGS.some(isSaid)).toBe(true);
+  expectNone(
+    (telling) =>
+      isSaid(telling) &&
+      telling.levels.some(
+        ({ outlook, isOpenEnded }) => outlook === "open" || isOpenEnded,
+      ),
+  );
+});
+
+test("nothing is said twice", () => {
+  const hasTwins = (items) => new Set(items).size < items.length;
+  expectNone(({ where, lines, remarks }) => {
+    if (where === "why") return hasTwins(lines);
+    const figures = remarks.flatMap(
+      ({ ask, average }) => ask?.grade ?? average ?? [],
+    );
+    return hasTwins(remarks.map(({ code }) => code)) || hasTwins(figures);
+  });
+});
+
+test("a card and a row have at most two lines", () => {
+  expectNone(
+    ({ where, lines }) =>
+      where !== "why" && where !== "bands" && lines.length > 2,
+  );
+});
+
+describe("in English no card passes 35 words", () => {
+  const NAME = /\u2068[^\u2069]*\u2069/g;
+  const wordsIn = (text) =>
+    readable(text.replace(NAME, "name"))
+      .split(" ")
+      .filter((word) => /[\p{L}\d—]/u.test(word));
+
+  /** All its text but its buttons and the real-only figure, in the order of its component. */
+  function textOf(card, { verdict, remarks, simulated, evaluation }) {
+    const translator = translatorFor("en", evaluation.scale);
+    const { t, average, scale } = translator;
+    const { kind } = verdict.pass.owner;
+    const level =
+      kind === "exam" ? kind : levelOf(kind, evaluation.profile.type);
+    const standing = standingOf(verdict, evaluation);
+    const { honours, bands } = verdict;
+    const headings = {
+      result: [t(`average.${level}`), t("result.outOf", { scale: scale.max })],
+      outlook: [t(`level.${level}`)],
+      summary: [t("exam.title")],
+    };
+    return [
+      ...headings[card],
+      average(verdict.tally.average),
+      t(`status.${standing.word}`, {}, [level]),
+      standing.word !== "incomplete" &&
+        t(standing.isProvisional ? "result.soFar" : "result.onGradesEntered"),
+      standing.simulated && t("result.simulated"),
+      honours &&
+        bands.length > 1 &&
+        t("exam.band", {
+          label: t(`band.${honours.name}`),
+          from: honours.from,
+        }),
+      ...remarks.map((remark) => describeRemark(translator, remark)),
+      simulated && t("result.simulated"),
+    ]
+      .filter(Boolean)
+      .join(" ");
+  }
+
+  test.each([
+    [
+      "a year, period, unit or subject",
+      "result",
+      ({ where }) => where === "card",
+    ],
+    [
+      "the year in Priorities",
+      "outlook",
+      ({ where, path }) => where === "card" && path.length === 0,
+    ],
+    ["the exam", "result", ({ where }) => where === "examCard"],
+    ["the exam's summary", "summary", ({ where }) => where === "summary"],
+  ])("%s", (_, card, isShown) => {
+    const texts = TELLINGS.filter(isShown).map((telling) =>
+      textOf(card, telling),
+    );
+    expect(texts.length).toBeGreaterThan(100);
+    const long = texts.filter((text) => wordsIn(text).length > 35);
+    expect(long.slice(0, 5).map(readable)).toEqual([]);
+  });
+});
