@@ -152,7 +152,7 @@ describe("for its pass", () => {
   test.each([
     ["Y", [20, 20, null], 1, "Your year is secured."],
     ["Maths", [20, 20, null], 1, "Its pass is secured, whatever you score."],
-    ["Y", [20, 20, null], 2, "What is entered is enough to pass."],
+    ["Y", [20, 20, null], 2, "What is entered so far is enough to pass."],
     ["Y", [2, 2, null], 2, "What is left so far is not enough to pass."],
   ])("%s with %j in one semester of %d", (name, grades, usualPeriods, line) => {
     expect(
@@ -242,12 +242,12 @@ describe("for a target of 12", () => {
       about("Sciences", withUnit(subjects, { target: 12, floorGrade: 8 })).card,
     ).toEqual([
       "Floor of 8 missed: Maths (7.50).",
-      "Your target takes a pass too.",
+      "For your target, you must also pass.",
     ]);
   });
 
   test.each([
-    [[20, 20, null], "What is entered is enough for your target."],
+    [[20, 20, null], "What is entered so far is enough for your target."],
     [[3, null], "What is left so far falls short of your target."],
   ])(
     "a year of one semester with %j has neither secured nor lost it",

@@ -36,7 +36,7 @@ describe("a subject beside another in its unit", () => {
       [20, 20, null],
       [0, 0, 0, null],
       { floorGrade: 8 },
-      [OWN, "Sciences is out of reach."],
+      [OWN, "Sciences: a pass is out of reach."],
     ],
     // Art's pass, and then its floor, are Art's to show.
     [
@@ -123,7 +123,7 @@ describe("a pupil's subject that must pass over the year", () => {
     [
       [[null], [0], [2]],
       {},
-      [toPass("10.00"), "Its yearly average is out of reach."],
+      [toPass("10.00"), "Its yearly average: a pass is out of reach."],
     ],
     [
       [[2, null], [0]],

@@ -133,7 +133,7 @@ describe("'Why?' gives what the card leaves out", () => {
       "Credits earned: 24 of 24.",
     ]);
     expect(about("Y", university([units])).why.at(-1)).toBe(
-      "This covers only S1. In your rules, a whole year has 2.",
+      "This covers only S1. Periods in a whole year: 2.",
     );
   });
 
