@@ -43,13 +43,13 @@ describe("a subject beside another in its unit", () => {
       [20, null],
       [4, null],
       { compensateInUnit: false },
-      [OWN, "Sciences still depends on it."],
+      [OWN, "Sciences is not safe yet."],
     ],
     [
       [20, null],
       [0, null],
       { floorGrade: 8 },
-      [OWN, "Sciences still depends on it."],
+      [OWN, "Sciences is not safe yet."],
     ],
     [[7], [15], {}, ["Sciences makes up for it."]],
     [[7, null], [18], {}, [toPass("13.00"), "Sciences makes up for it."]],
@@ -76,7 +76,7 @@ test("its unit is not said to make up for a subject that the semester still need
   ];
   expect(about("Maths", university([units])).row).toEqual([
     toPass("13.00"),
-    "S1 still depends on it.",
+    "S1 is not safe yet.",
   ]);
 });
 
@@ -103,7 +103,7 @@ test("a subject that has reached the target says what the year's still needs of 
     about("Maths", withUnit([maths, graded("Art", 8.5)], { target: 12 })).row,
   ).toEqual([
     "Its average is sure to reach your target.",
-    "Your target needs at least 13.50 on Exam.",
+    "The year's target needs at least 13.50 on Exam.",
   ]);
 });
 
