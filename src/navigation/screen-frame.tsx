@@ -16,8 +16,14 @@ function FocusedFirst<Value>({
   children,
 }: FocusedFirstProps<Value>) {
   const latest = use(Shared);
-  const deferred = useDeferredValue(latest);
-  return <Shared value={useIsFocused() ? latest : deferred}>{children}</Shared>;
+  const isFocused = useIsFocused();
+  // None while in view, so that a screen which is left just after a change does not go back to before it.
+  const deferred = useDeferredValue(isFocused ? null : latest);
+  return (
+    <Shared value={isFocused ? latest : (deferred ?? latest)}>
+      {children}
+    </Shared>
+  );
 }
 
 interface FramedScreen {
