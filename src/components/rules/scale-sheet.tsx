@@ -101,7 +101,9 @@ function ScaleSheet({ close }: { close: () => void }) {
         onChange={(text) => choose({ system: null, scale: text })}
       />
       <SystemPicker
-        startsOpen
+        // Typing a scale closes the list too, which would hide what changes.
+        key={form.draft.scale}
+        startsOpen={!("scale" in form.changes)}
         type={profile.type}
         value={system ?? scale}
         onChange={(chosen) =>
