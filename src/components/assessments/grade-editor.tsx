@@ -35,7 +35,7 @@ export function GradeEditor({
   if ("slot" in target)
     return <SittingEditor slot={target.slot} close={close} {...shared} />;
 
-  const { isOption = false } = target;
+  const { isOption = false, previousId } = target;
   const session = sessionOf(
     itemsAt(profile, place),
     kindAt(place),
@@ -45,7 +45,8 @@ export function GradeEditor({
   return (
     <ItemEditor
       place={place}
-      session={session}
+      // After "Save and add another", something was saved however she leaves.
+      session={previousId ? { ...session, close: shared.onSaved } : session}
       isOption={isOption}
       {...shared}
     />
