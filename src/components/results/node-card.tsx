@@ -54,6 +54,7 @@ export function NodeCard({ node, path, children }: NodeCardProps) {
   return (
     <ResultCard
       level={level}
+      term={level === "subject" ? ancestors.at(-1)?.node.name : undefined}
       standing={standingOf(result, evaluation)}
       average={result.tally.average}
       realAverage={(real && resultAt(real, path)?.tally.average) ?? null}

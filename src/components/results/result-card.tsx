@@ -9,6 +9,8 @@ import { StatusLine } from "./status-line";
 
 interface ResultCardProps {
   level: Level | "exam";
+  /** A pupil has the same subject in each term. */
+  term?: string;
   standing: Standing;
   average: Exact | null;
   /** The same average without imagined grades. */
@@ -27,21 +29,29 @@ function describeGain({ t, signed, figure, scale }: Translator, gain: Figure) {
 
 export function ResultCard({
   level,
+  term,
   standing,
   average,
   realAverage,
   children,
 }: ResultCardProps) {
   const translator = useTranslator();
-  const { t, scale, average: spell } = translator;
+  const { t, name, scale, average: spell } = translator;
   const label = t(`average.${level}`);
   return (
     <Card label={label}>
       <View className="flex-row gap-2">
         <View className="flex-1">
-          <AppText variant="caption" colour="muted">
-            {label}
-          </AppText>
+          <View className="flex-row flex-wrap gap-x-2">
+            <AppText variant="caption" colour="muted" className="shrink">
+              {label}
+            </AppText>
+            {term !== undefined && (
+              <AppText variant="tag" className="shrink">
+                {name(term)}
+              </AppText>
+            )}
+          </View>
           <View className="flex-row flex-wrap items-baseline gap-x-2">
             <AppText
               variant="figure"
