@@ -35,6 +35,8 @@ interface StatusLineProps extends Standing {
   level: Level | "exam";
   /** Only a card says that a final result is "on the grades entered". */
   isOnCard?: boolean;
+  /** Takes the short wording, where the status has one. */
+  isTight?: boolean;
   /** What the line starts with. */
   children?: ReactNode;
 }
@@ -45,6 +47,7 @@ export function StatusLine({
   isProvisional,
   simulated,
   isOnCard = false,
+  isTight = false,
   children,
 }: StatusLineProps) {
   const { t } = useTranslator();
@@ -52,7 +55,7 @@ export function StatusLine({
     <BadgeLine>
       {children}
       <Badge
-        label={t(`status.${word}`, {}, [level])}
+        label={t(`status.${word}`, {}, isTight ? ["short", level] : [level])}
         tone={TONE_BY_STATUS[word]}
       />
       {word !== "incomplete" && (isProvisional || isOnCard) && (

@@ -88,7 +88,7 @@ export function BranchRow({
   const openNode = useOpenNode();
   const { id, kind, name } = branch;
   const weightNote = weight !== "none" && (
-    <Note text={describeWeight(translator, branch, weight)} />
+    <Note text={describeWeight(translator, branch, result ? weight : "own")} />
   );
   return (
     <Row
@@ -123,7 +123,14 @@ export function BranchRow({
       }
     >
       {standing ? (
-        <StatusLine level={level} {...standing}>
+        <StatusLine
+          level={level}
+          // One line each, so that two periods fit under the year's card on a small phone.
+          isTight={
+            kind === "period" && standing.isProvisional && standing.simulated
+          }
+          {...standing}
+        >
           {weightNote}
         </StatusLine>
       ) : (
