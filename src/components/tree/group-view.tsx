@@ -9,7 +9,13 @@ import {
   Screen,
   TextButton,
 } from "@/components/ui";
-import { resultAt, standingOf, type YearlySubject } from "@/engine";
+import {
+  hasExam,
+  hasOwnList,
+  resultAt,
+  standingOf,
+  type YearlySubject,
+} from "@/engine";
 import {
   branchLevel,
   childKind,
@@ -67,6 +73,7 @@ export function GroupView({
   const [wantsReorder, setWantsReorder] = useState(false);
   const count = group.children.length;
   const isYear = group.kind === "year";
+  const needsNoTerm = isYear && hasExam(profile) && hasOwnList(profile);
   const isReordering = wantsReorder && count > 1;
   const results = resultAt(evaluation, path)?.children ?? [];
   const weight = weightShown(group, profile);
@@ -140,19 +147,18 @@ export function GroupView({
         renderItem={renderItem}
         closing={
           count === 0 &&
-          !mainAction && (
-            <>
-              <EmptyState
-                title={t(`empty.${level}`)}
-                hint={t(`emptyHint.${level}`)}
-              />
-              {group.kind === "unit" && (
-                <ResitOffer place={path} onOpen={entries.open} />
-              )}
-            </>
+          !mainAction &&
+          !needsNoTerm && (
+            <EmptyState
+              title={t(`empty.${level}`)}
+              hint={t(`emptyHint.${level}`)}
+            />
           )
         }
       >
+        {group.kind === "unit" && count === 0 && (
+          <ResitOffer place={path} onOpen={entries.open} />
+        )}
         {count > 0 && level !== "semester" && level !== "term" && (
           <View className="min-h-11 flex-row flex-wrap items-center justify-between gap-x-2">
             <Heading title={t(`list.${level}`)} />
