@@ -31,7 +31,8 @@ export function AddGradeScreen({
   const translator = useTranslator();
   const { t, name, language } = translator;
   const evaluation = useEvaluation();
-  const [before] = useState(evaluation);
+  // Set as an editor opens, since another tab can change the year while this list waits.
+  const [before, setBefore] = useState(evaluation);
   const { open, add, editor } = useEntries({
     focusesGrade: true,
     onSaved(place) {
@@ -65,7 +66,11 @@ export function AddGradeScreen({
         figure={
           <Icon name={isPlanned ? "create-outline" : "add"} colour="muted" />
         }
-        onPress={() => (isPlanned ? open(item.slot) : add(item.path))}
+        onPress={() => {
+          setBefore(evaluation);
+          if (isPlanned) open(item.slot);
+          else add(item.path);
+        }}
       >
         {where !== "" && <Note text={where} />}
       </Row>
