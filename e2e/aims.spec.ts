@@ -6,6 +6,7 @@ import {
   unit,
   year,
 } from "../scripts/years/builders";
+import { expectWhy } from "./support/reading";
 import { containing } from "./support/student";
 import { expect, test } from "./support/test";
 
@@ -15,25 +16,28 @@ const withMaths = (assessments, fields?) => [
   ]),
 ];
 
-async function setTarget(student, button, target) {
-  await student.press(button);
+async function setTarget(student, target, current?) {
+  await student.press(current ? "target.current" : "target.set", {
+    target: current,
+  });
   await student.saveSheet({ "rules.target": target });
 }
 
-test("a target set from the Year card adds a line to every card, and changes no status", async ({
+test("a target set from the Year card takes the line of what is ahead, and changes no status", async ({
   student,
 }) => {
-  const line = "For your target of 12: 12.92 / 20 on average on what is left.";
+  const line = /For your target, you need 12.92 on .*Exam/;
   await student.launch(
     withMaths([assessment("Quiz", 11.08), assessment("Exam", null)]),
   );
-  await setTarget(student, "target.set", "12");
-  await student.expectCard("11.08", "Passed", line);
+  await setTarget(student, "12");
+  await expect(student.card).toContainText(line);
   for (const name of ["S1", "Sciences", "Maths"]) {
     await student.open(name);
-    await student.expectCard("11.08", "Passed", line);
+    await student.expectCard("11.08", "Passed");
+    await expect(student.card).toContainText(line);
   }
-  await student.expectCard("You need 8.92 / 20 on Exam.");
+  await expectWhy(student, "To pass, you need 8.92 on Exam.");
   await student.tab("Rules");
   await expect(student.field("rules.target")).toHaveValue("12");
   await expect(student.button("Save")).toBeDisabled();
@@ -48,19 +52,19 @@ test("Priorities follows the target, until that is cleared", async ({
       assessment("Exam", null),
     ]),
   );
-  await setTarget(student, "target.set", "17");
+  await setTarget(student, "17");
   await student.tab("Priorities");
   const maths = student.row("Maths");
   await expect(maths).toContainText("Focus");
   await expect(maths).toContainText(
-    containing("For your target of 17: 19.00 / 20 on average"),
+    containing("For your target, you need 19.00 on Exam."),
   );
 
   await student.tab("Year");
-  await setTarget(student, "target.change", "");
+  await setTarget(student, "", 17);
   await expect(student.card).not.toContainText("For your target");
   await student.tab("Priorities");
-  await expect(maths).toContainText(/Relax.*Secured/);
+  await expect(maths).toContainText(/Relax.*secured/);
 });
 
 test("a target under the pass mark or over the scale is refused", async ({
@@ -78,7 +82,7 @@ test("a target under the pass mark or over the scale is refused", async ({
     await expect(page.getByRole("alert")).toHaveText(message);
   }
   await student.saveSheet({ "rules.target": "12" });
-  await student.expectCard("Passed", "Your target of 12 is not reached.");
+  await student.expectCard("Passed", "Your target is not reached.");
 });
 
 test("an exam with a minimum of 8 needs 8.00, and under it blocks every level by name", async ({
@@ -94,29 +98,28 @@ test("an exam with a minimum of 8 needs 8.00, and under it blocks every level by
     ),
   );
   await student.open("S1", "Sciences", "Maths");
-  await student.expectCard("Secured, whatever you score on what is left.");
+  await student.expectCard("Its own pass is secured.");
   await student.open("Exam");
   await expect(student.rung("course")).toContainText("passes with any mark");
   await student.press("field.addMinimum");
   await student.fill({ "field.minimum": "8" });
   await expect(student.rungs).toContainText(Array(4).fill("passes from 8.00"));
   await student.saveSheet();
-  await student.expectCard(
-    "You need 8.00 / 20 on Exam.",
-    "Exam must reach its minimum of 8 / 20.",
-  );
+  await student.expectCard("To pass, you need 8.00 on Exam.");
+  await expectWhy(student, "Exam must reach the required 8.");
   await expect(student.row("Exam")).toContainText("Minimum 8");
 
   await student.open("Exam");
   await student.saveSheet({ "field.realGrade": "7.99" });
   await student.expectCard(
     "13.95",
-    "Blocked by floor",
-    "Exam is under its minimum of 8 / 20.",
+    "Minimum missed",
+    "Minimum of 8 missed: Exam.",
   );
   await student.tab("Year");
-  await student.expectCard("Year average", "Blocked by floor");
-  await expect(student.card).toContainText(
-    containing("Maths › Exam is under its minimum"),
+  await student.expectCard(
+    "Year average",
+    "Minimum missed",
+    "Minimum of 8 missed: Maths › Exam.",
   );
 });

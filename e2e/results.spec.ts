@@ -13,6 +13,9 @@ const withSubjects = (...subjects) => [
   year("L2", [period("S1", [unit("Sciences", subjects)])]),
 ];
 
+const bandRows = ({ page }) =>
+  page.getByRole("list").last().getByRole("listitem");
+
 async function enterGrades(student, weightMode, ...rows) {
   await student.launch(withSubjects(subject("Maths", [], { weightMode })));
   await student.open("S1", "Sciences", "Maths");
@@ -42,7 +45,7 @@ test("an ungraded subject is not a zero", async ({ student }) => {
     "14.00",
     "Passed",
     "so far",
-    "You need 6.00 / 20 on average on what is left.",
+    "To pass, you need 6.00 on average on what is left.",
   );
   await expect(student.row("Subject 2")).toContainText("Incomplete");
 });
@@ -103,17 +106,19 @@ test("9.2 and 17.2 at 40 / 60 earn band 14", async ({ student }) => {
     }),
   ]);
   await student.openExam();
-  await expect(student.page.getByRole("listitem")).toHaveText([
+  await expect(bandRows(student)).toHaveText([
     /Needs 10.54/,
     /Needs 13.87/,
     /Good \(14\)Needs 17.20/,
-    /Out of reach/,
-    /Out of reach/,
+    /Not enough so far/,
+    /Not enough so far/,
   ]);
-  await expect(student.text(student.t("exam.left.papersIfHeld"))).toBeVisible();
+  await expect(
+    student.text("That is if your continuous average holds."),
+  ).toBeVisible();
   await student.open("Essay");
   await student.saveSheet({ "field.realGrade": "17.2" });
-  await student.expectCard("14.00", "Honours band 14: Good");
+  await student.expectCard("14.00", "Good (14)");
 });
 
 test("an imagined grade reaches the year at once, shows the real one, and clears in one tap", async ({
@@ -137,7 +142,7 @@ test("an imagined grade reaches the year at once, shows the real one, and clears
 
 test("no negative mark is ever asked for", async ({ student }) => {
   await enterGrades(student, "coef", ["20", "9"], [""]);
-  await student.expectCard("Secured, whatever you score on what is left.");
+  await student.expectCard("Its own pass is secured.");
   await student.tab("Priorities");
   await expect(student.row("Maths")).toContainText("Relax");
   await expect(student.row("Maths")).not.toContainText(/need|[-−]\d/);
@@ -151,12 +156,12 @@ test("the banner adds the missing weight as an assessment still to come", async 
   await student.expectCard(
     "Failed",
     "so far",
-    "You need 12.00 / 20 on average on what is left.",
+    "To pass, you need 12.00 on average on what is left.",
   );
   await student.tap(
     student.button("Add the missing 60% as an assessment to come"),
   );
-  await student.expectCard("You need 12.00 / 20 on Assessment 2.");
+  await student.expectCard("To pass, you need 12.00 on Assessment 2.");
   await expect(page.getByRole("alert")).toBeHidden();
 });
 
@@ -177,37 +182,33 @@ test("Priorities ranks what is left, then what is finished, and opens each", asy
   await expect(
     page.getByRole("button").or(page.getByRole("heading", { level: 2 })),
   ).toHaveText([
-    /Add the next semester$/,
+    "Why?",
+    /Add semester$/,
     "Where to work first",
-    /^.Sciences.*Focus.*You need 16.00/,
-    /^.Maths.*Relax.*Secured on its own; its unit still needs 16.00.*Simulated/,
+    /^.Sciences.*Focus.*To pass, you need 16.00/,
+    /^.Maths.*Focus.*Its own pass is secured.*needs at least 16.00.*Simulated/,
     "Nothing left to grade",
     /^.Art.*Focus.*2.00Failed/,
   ]);
-  await expect(student.text(student.t("note.addToCome"))).toBeVisible();
+  await expect(student.text(student.t("priorities.addToCome"))).toBeVisible();
   await student.open("Art");
   await student.expectCard("Subject average", "2.00");
   await student.press("action.back");
   await expect(student.text("Where to work first")).toBeVisible();
 });
 
-test("a year with one semester offers the next, and then says what it needs", async ({
+test("a year with one semester offers the next in Priorities, and then says what it needs", async ({
   student,
 }) => {
   await student.launch(withSubjects(subject("Maths", [assessment("Exam", 9)])));
-  await student.expectCard("Failed", "on the grades entered");
-  await student.press("addNext.semester");
-  await student.saveSheet();
-  await student.expectCard(
-    "Failed",
-    "so far",
-    "You need 11.00 / 20 on average on what is left.",
-  );
   await student.tab("Priorities");
-  await student.expectCard(
-    "The year",
-    "You need 11.00 / 20 on average on what is left.",
-  );
+  await student.expectCard("Failed", "so far");
+  await student.add("semester");
+  const need = "To pass, you need 11.00 on average on what is left.";
+  await student.expectCard(need);
+  await expect(student.button("Add semester")).toBeHidden();
+  await student.tab("Year");
+  await student.expectCard("Year average", "Failed", "so far", need);
 });
 
 test("a row at 10.00 that fails says by how little", async ({ student }) => {
@@ -225,7 +226,7 @@ test("no band starts under the pass mark", async ({ student }) => {
   const rules = { examModeEnabled: true, passThreshold: 12 };
   await student.launch([year("Bac", [], { type: "secondary", rules })]);
   await student.openExam();
-  await expect(student.page.getByRole("listitem")).toContainText([
+  await expect(bandRows(student)).toContainText([
     "Pass (12)Needs 12.00",
     "Fairly good (12)Needs 12.00",
     "Good (14)",

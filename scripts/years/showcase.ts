@@ -1,6 +1,12 @@
-// A believable January for the screenshots and for the walk through every screen.
+// Believable years, in January and in June, for the screenshots and for the walk through every screen.
+import { DIPLOMAS } from "@/constants/diplomas";
 import { SYSTEMS } from "@/constants/systems";
-import type { Profile } from "@/types/gradebook";
+import type {
+  Profile,
+  ProfileType,
+  RuleSet,
+  SystemId,
+} from "@/types/gradebook";
 import { assessment, paper, period, subject, unit, year } from "./builders";
 
 export const ENGLISH_NAMES = {
@@ -9,18 +15,31 @@ export const ENGLISH_NAMES = {
   first: "Semester 1",
   second: "Semester 2",
   term: "Term 1",
+  lastTerm: "Term 2",
   sciences: "Sciences",
   languages: "Languages",
+  placement: "Placement",
   maths: "Maths",
   physics: "Physics",
   chemistry: "Chemistry",
   spanish: "Spanish",
+  history: "History",
   test: "Midterm",
   lab: "Lab report",
   exam: "Final exam",
 };
 
 export type Names = typeof ENGLISH_NAMES;
+
+/** The fields of a year in a ready-made system. */
+export function inSystem(
+  type: ProfileType,
+  system: SystemId,
+  own: Partial<RuleSet> = {},
+) {
+  const { scale, rules } = SYSTEMS[type].find(({ id }) => id === system)!;
+  return { type, system, scale, rules: { ...rules, ...own } };
+}
 
 export function universityYear(names: Names): Profile {
   const maths = subject(
@@ -72,10 +91,8 @@ export function schoolYear(names: Names): Profile {
 
 /** From 1, the best, to 5. */
 export function germanYear(names: Names): Profile {
-  const { scale, rules } = SYSTEMS.university.find(
-    ({ id }) => id === "germanyFive",
-  )!;
-  const maxScore = scale;
+  const grading = inSystem("university", "germanyFive");
+  const maxScore = grading.scale;
   const maths = subject(
     names.maths,
     [
@@ -91,6 +108,86 @@ export function germanYear(names: Names): Profile {
   return year(
     names.year,
     [period(names.first, [unit(names.sciences, [maths, physics])])],
-    { system: "germanyFive", scale, rules },
+    grading,
   );
+}
+
+/** It moves up with debts, and has an absence, a validated placement and a resit to sit. */
+export function algerianYear(names: Names): Profile {
+  const maths = subject(
+    names.maths,
+    [
+      assessment(names.test, 3, { excluded: true }),
+      assessment(names.lab, 4, { imaginedGrade: 5 }),
+      assessment(names.exam, 4, {
+        resit: { realGrade: null, imaginedGrade: null },
+      }),
+    ],
+    { credits: 14 },
+  );
+  const physics = subject(names.physics, [assessment(names.exam, 11)], {
+    credits: 6,
+  });
+  const overall = (realGrade: number) => ({
+    realGrade,
+    imaginedGrade: null,
+    maxScore: 20,
+  });
+  return year(
+    names.year,
+    [
+      period(names.first, [
+        unit(names.languages, [], { weight: 30, overall: overall(11.5) }),
+      ]),
+      period(names.second, [
+        unit(names.sciences, [maths, physics], { weight: 20, coefficient: 5 }),
+        unit(names.languages, [], { weight: 4, overall: overall(7) }),
+        unit(names.placement, [], {
+          weight: 6,
+          excluded: true,
+          validated: true,
+        }),
+      ]),
+    ],
+    inSystem("university", "algeria", { target: 10.2 }),
+  );
+}
+
+/** Two subjects are under 6 over the year. The last term still runs, with one oral ungraded. */
+export function italianYear(names: Names): Profile {
+  const grading = inSystem("secondary", "italyTen");
+  const graded = (name: string, grade: number) =>
+    subject(name, [assessment(names.test, grade, { maxScore: grading.scale })]);
+  const term = (name: string, maths: number) =>
+    period(name, [
+      graded(names.maths, maths),
+      graded(names.physics, 5.5),
+      graded(names.chemistry, 7),
+      graded(names.spanish, 8),
+      graded(names.history, 6),
+    ]);
+  const last = term(names.lastTerm, 5);
+  last.children[4]!.assessments.push(
+    assessment(names.lab, null, { maxScore: grading.scale }),
+  );
+  return year(names.schoolYear, [term(names.term, 4), last], grading);
+}
+
+/** No term, and a bac at 9.29. */
+export function bacYear(names: Names): Profile {
+  const { id, rules, papers, continuous } = DIPLOMAS.find(
+    ({ id }) => id === "bacGeneral",
+  )!;
+  const grades = [8, 11, 7, 6, 7, 9, 12];
+  return year(names.schoolYear, [], {
+    type: "secondary",
+    diploma: id,
+    rules: { ...rules, examModeEnabled: true },
+    papers: papers.map(([name, weight], index) =>
+      paper(name, grades[index]!, { weight }),
+    ),
+    continuous: continuous.map(([name, weight]) =>
+      paper(name, 10.5, { weight }),
+    ),
+  });
 }
