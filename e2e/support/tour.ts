@@ -1,12 +1,20 @@
 import { expect } from "@playwright/test";
+import { DIPLOMAS } from "@/constants/diplomas";
 import { LANGUAGE_PACKS } from "@/i18n";
 import { backupOfTexts } from "@/services/backup";
 import { profileFormat } from "@/services/stored-format";
+import { paper, year } from "../../scripts/years/builders";
 import {
+  algerianYear,
+  bacYear,
   germanYear,
+  inSystem,
+  italianYear,
   schoolYear,
   universityYear,
 } from "../../scripts/years/showcase";
+import { scrollTo, scrollToTop } from "./newcomer";
+import { switchTo } from "./reading";
 
 const confirm = (student) =>
   student.tap(
@@ -35,11 +43,10 @@ async function tourTarget(student, { refused, accepted }, look) {
   await look("year-target");
 }
 
-/** A new period, unit or subject, as it opens and as a copy. */
+/** A new period or subject, as a copy. */
 async function tourCopy(student, button, look) {
   await student.press(button);
-  await look(button);
-  await student.tap(student.sheet.getByRole("switch"));
+  await student.tap(student.sheet.getByRole("switch").first());
   await look(`${button}-copy`);
   await student.press("action.close");
 }
@@ -47,14 +54,12 @@ async function tourCopy(student, button, look) {
 async function tourLadder(student, names, look) {
   await student.open(names.exam);
   await student.tap(student.rung("unit"));
-  await look("ladder");
   await student.press("field.addMinimum");
   await student.fill({ "field.minimum": "30" });
   await look("ladder-minimum");
   await student.saveSheet();
   await look("subject-minimum");
   await student.press("add.assessment");
-  await look("new-assessment");
   await student.fill({ "field.name": names.lab, "field.weight.percent": "5" });
   await student.press("action.saveAndAdd");
   await expect(student.field("field.name")).not.toHaveValue(names.lab);
@@ -63,13 +68,10 @@ async function tourLadder(student, names, look) {
 }
 
 async function tourSubject(student, names, look) {
-  const { page } = student;
   await student.open(names.maths);
-  await look("subject");
   await tourLadder(student, names, look);
   await student.open(names.test);
-  await look("editor");
-  await student.tap(page.getByRole("button", { expanded: false }));
+  await student.tap(student.sheet.getByRole("button", { expanded: false }));
   await look("calendar");
   await student.press("date.clear");
   await student.fill({
@@ -107,6 +109,7 @@ async function tourSubject(student, names, look) {
 
 async function tourRules(student, look) {
   await student.tab("Rules");
+  await student.press("rules.more");
   await look("rules");
   await student.open(student.t("system.label"));
   await look("systems");
@@ -114,8 +117,12 @@ async function tourRules(student, look) {
   await student.choose(student.t("rescale.keep", { scale: 10 }));
   await expectErrors(student, 1);
   await look("rescale-error");
-  await student.press("action.discard");
-  await student.fill({ "rules.scale": "100", "rules.floor": "35" });
+  await student.fill({ "rules.scale": "100" });
+  await student.choose(student.t("rescale.keep", { scale: 100 }));
+  await look("rescale-changes");
+  await student.saveSheet();
+  await look("undo-offer");
+  await student.fill({ "rules.floor": "7" });
   await look("rules-unsaved");
   await student.saveRules();
   await student.tab("Priorities");
@@ -129,7 +136,6 @@ async function tourSettings(student, names, look) {
   await look("clear-imagined");
   await student.press("action.cancel");
   await student.press("add.profile");
-  await look("new-profile");
   await student.tap(student.sheet.getByRole("switch"));
   await look("new-profile-copy");
   await student.press("action.close");
@@ -154,84 +160,150 @@ async function tourUniversity(student, language, names, look) {
   await student.open(names.first);
   await student.press("action.reorder");
   await look("period");
-  await student.press("add.unit");
-  await student.press("field.addCoefficient");
-  await look("unit-editor");
-  await student.press("action.close");
   await student.open(names.sciences);
-  await look("unit");
   await tourCopy(student, "add.course", look);
   await tourSubject(student, names, look);
   await tourRules(student, look);
   await tourSettings(student, names, look);
 }
 
-/** A long list draws its rows as they come near. */
-async function scrollToRow(student, name) {
-  await expect(async () => {
-    await student
-      .text(student.t("result.footnote"))
-      .last()
-      .scrollIntoViewIfNeeded();
-    await expect(student.row(name)).toBeVisible({ timeout: 300 });
-  }).toPass();
+/** Its papers miss their floor. */
+function pauYear(names) {
+  const { id, rules } = DIPLOMAS.find(({ id }) => id === "pau");
+  const item = (name, grade) => paper(name, grade, { maxScore: 10 });
+  return year(names.year, [], {
+    ...inSystem("secondary", "spain", { ...rules, examModeEnabled: true }),
+    diploma: id,
+    papers: [item(names.history, 3), item(names.spanish, null)],
+    continuous: [item(names.maths, 7)],
+  });
 }
 
-async function tourSchool(student, language, names, look) {
-  await student.launch([schoolYear(names)], language);
-  await expect(student.card).toBeVisible();
-  await look("school-year");
-  await tourCopy(student, "addNext.term", look);
-  await student.press("addNext.term");
-  await student.tap(student.sheet.getByRole("switch"));
-  await student.saveSheet();
-  await student.text(student.t("list.yearly")).scrollIntoViewIfNeeded();
-  await look("yearly");
-  await student.tab("Priorities");
-  await look("priorities-exam");
-  await student.openExam();
-  await look("exam");
-  await student.open(names.spanish);
-  await look("paper-editor");
-  await student.press("action.close");
-  await student.tab("Rules");
-  await student.fill({ "rules.ccWeight": "50" });
-  await look("rules-error");
-  await student.press("action.discard");
-
-  await student.press("exam.title");
-  await student.press("exam.empty");
-  await look("empty-exam");
-  await confirm(student);
-  await expect(student.text(student.t("diploma.offer"))).toBeInViewport();
-  await look("diplomas");
+async function tourBac(student, look) {
   await student.open("Baccalauréat général");
   await look("bac");
+  await scrollTo(student, student.row("Français écrit"));
   await student.open("Français écrit");
   await student.saveSheet({ "field.imaginedGrade": "13" });
-  await scrollToRow(student, "EPS (terminale)");
-  await student.open("EPS (terminale)");
+  await scrollTo(student, student.row("EPS (terminale)"));
+  await student.press("add.option");
   await student.fill({ "field.realGrade": "13" });
-  await look("continuous-editor");
+  await look("option-editor");
   await student.saveSheet();
   await expect(
     student.page.getByRole("status", { name: student.t("average.exam") }),
   ).toBeInViewport();
   await look("bac-pinned");
+}
 
+async function tourSchool(student, language, names, look) {
+  await student.launch([schoolYear(names), pauYear(names)], language);
+  await expect(student.card).toBeVisible();
+  await look("school-year");
+  await tourCopy(student, "add.term", look);
+  await student.tab("Priorities");
+  await look("priorities-exam");
+  await student.openExam();
+  await look("exam");
+  await scrollTo(student, student.row(names.spanish));
+  await student.open(names.spanish);
+  await look("paper-editor");
+  await student.press("action.close");
   await student.press("exam.empty");
+  await look("empty-exam");
   await confirm(student);
-  await student.open("PAU, nota de acceso");
-  await scrollToRow(student, "Media de Bachillerato");
-  await student.open("Media de Bachillerato");
-  await student.saveSheet({ "field.realGrade": "7" });
-  await student.open("Historia");
-  await student.saveSheet({ "field.realGrade": "3" });
-  await student.card.scrollIntoViewIfNeeded();
+  await expect(student.text(student.t("diploma.offer"))).toBeInViewport();
+  await look("diplomas");
+  await tourBac(student, look);
+
+  await student.tab("Year");
+  await switchTo(student, names.year);
+  await look("only-a-diploma");
+  await student.openExam("PAU, nota de acceso");
   await look("pau");
   await student.tab("Rules");
-  await student.fill({ "rules.finalFloor": "3" });
+  await student.press("rules.more");
+  await student.fill({ "rules.ccWeight": "50", "rules.finalFloor": "3" });
   await look("rules-pau");
+}
+
+async function tourWhy(student, screen, look) {
+  await student.press("action.why");
+  await look(screen);
+  await student.press("action.gotIt");
+}
+
+async function tourDebts(student, names, look) {
+  await look("debts");
+  await tourWhy(student, "why-year", look);
+  await student.open(names.second);
+  await look("validated-row");
+  await student.press("action.edit", { name: names.placement });
+  await look("validated-editor");
+  await student.press("action.close");
+  await student.open(names.languages);
+  await look("overall-grade");
+  await student.press("add.course");
+  await look("replaces-overall");
+  await student.press("action.close");
+  await student.press("action.back");
+  await student.open(names.sciences);
+  await look("credits");
+  await student.open(names.maths);
+  await student.press("add.resit");
+  await look("resit-choices");
+  await tourWhy(student, "why-subject", look);
+
+  await student.tab("Year");
+  await student.press("add.grade");
+  await look("add-a-grade");
+  await student.open(
+    `${names.maths} › ${student.t("resit.of", { name: names.exam })}`,
+  );
+  await student.saveSheet({ "field.realGrade": "19" });
+  await look("graded");
+}
+
+async function tourEndOfTerm(student, names, look) {
+  await student.tab("Priorities");
+  await look("next-test");
+  await student.press("term.end", { name: names.lastTerm });
+  await look("end-of-term");
+  await student.press("action.close");
+  await student.tab("Year");
+  await scrollTo(student, student.row(names.maths));
+  await look("yearly");
+  await student.open(names.maths);
+  await student.press("add.resit");
+  await student.press("resit.forAll", { name: names.maths });
+  await look("yearly-resit");
+  await student.flip("term.end", { name: names.lastTerm });
+  await student.saveSheet();
+  await look("pupils-subject");
+  await student.press("action.back");
+  await scrollToTop(student);
+  await student.open(names.lastTerm);
+  await look("term-over");
+  await student.press("action.back");
+}
+
+async function tourJune(student, language, names, look) {
+  await student.launch(
+    [
+      algerianYear(names),
+      italianYear(names),
+      { ...bacYear(names), name: names.exam },
+    ],
+    language,
+  );
+  await expect(student.card).toBeVisible();
+  await tourDebts(student, names, look);
+  await switchTo(student, names.schoolYear);
+  await tourEndOfTerm(student, names, look);
+  await switchTo(student, names.exam);
+  await student.openExam("Baccalauréat général");
+  await student.press("add.resit");
+  await look("bac-resits");
 }
 
 async function tourRestore(student, names, look) {
@@ -309,6 +381,7 @@ async function tourFirstLaunch(student, language, names, look) {
 export const TOURS = {
   "a university year": tourUniversity,
   "a school year and its diplomas": tourSchool,
+  "resits and the end of a year": tourJune,
   "the first launch, a restore and a restart": tourFirstLaunch,
 };
 
@@ -322,10 +395,8 @@ export async function tourLowerIsBetter(student, language, names, look) {
   await student.tab("Priorities");
   await look("priorities");
   await student.tab("Year");
-  for (const level of ["first", "sciences", "physics"]) {
-    await student.open(names[level]);
-    await look(level);
-  }
+  await student.open(names.first, names.sciences, names.physics);
+  await look("subject");
   await student.open(names.exam);
   await student.fill({ "field.imaginedGrade": "4" });
   await look("ladder");
