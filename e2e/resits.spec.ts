@@ -142,7 +142,12 @@ test("an Italian pupil's September resits decide her yearly averages, and her ye
   await student.press("action.back");
   // The mean of the terms would be 5.
   await expect(student.row(names.maths)).toContainText(/6.00.*Passed/);
-  await student.expectCard("Goes to the resits", "To resit: Physics (5.50).");
+  await student.expectCard(
+    "Goes to the resits",
+    "To resit: Physics (5.50).",
+    // Not "out of reach": its resit is only not entered yet.
+    "What is left so far is not enough to pass.",
+  );
 
   await openResit(names.physics);
   await student.saveSheet({ "field.realGrade": "7" });

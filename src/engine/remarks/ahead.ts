@@ -1,6 +1,7 @@
 // What is ahead of one level: for its pass, for the target, for a band.
 import { isReach } from "../conditions";
 import type { ExamResult } from "../exam";
+import { reprieveOf } from "../reprieve";
 import type { Evaluation, Verdict } from "../result";
 import { askOf } from "./naming";
 import { justUnder, reasonsFor } from "./reason";
@@ -12,6 +13,12 @@ const isNextTest = ({ tally, pass }: Verdict) =>
 /** A level that may still ask for more. */
 const isUndecided = ({ outlook, isOpenEnded }: Verdict) =>
   outlook === "open" || isOpenEnded;
+
+/** More can come than what is entered: a next test, another period, or the resits that she goes to. */
+export function mayGetMore(verdict: Verdict, evaluation: Evaluation): boolean {
+  const rule = reprieveOf(verdict, evaluation)?.rule;
+  return verdict.isOpenEnded || rule === "resitUpTo" || rule === "resitFrom";
+}
 
 function secured(verdict: Verdict, above: Verdict[]): Remark {
   const { kind } = verdict.pass.owner;
@@ -28,10 +35,10 @@ export function aheadOfPass(
   above: Verdict[],
   evaluation: Evaluation,
 ): Remark[] {
-  const { outlook, pass, isOpenEnded } = verdict;
+  const { outlook, pass } = verdict;
   if (outlook === "final") return [];
   if (outlook === "secured") return [secured(verdict, above)];
-  if (outlook === "unreachable" && isOpenEnded) {
+  if (outlook === "unreachable" && mayGetMore(verdict, evaluation)) {
     return [{ code: isNextTest(verdict) ? "pass.shortNext" : "pass.short" }];
   }
   const ask = askOf(pass.need, pass, evaluation);

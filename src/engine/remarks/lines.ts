@@ -6,7 +6,7 @@ import type { Evaluation, NodeResult, Verdict } from "../result";
 import { neededFigure } from "../rounding";
 import { stakesOf, type Stake } from "../stakes";
 import { isSettled } from "../verdict";
-import { aheadOfPass, aheadOfTarget } from "./ahead";
+import { aheadOfPass, aheadOfTarget, mayGetMore } from "./ahead";
 import { askOf, levelName } from "./naming";
 import { reasonsFor } from "./reason";
 import type { Lines, Remark } from "./remark";
@@ -24,8 +24,8 @@ function about(
   return { level, remark: { code: `level.${code}`, level: levelName(level) } };
 }
 
-const lost = (level: Verdict) =>
-  about(level, level.isOpenEnded ? "short" : "lost");
+const lost = (level: Verdict, evaluation: Evaluation) =>
+  about(level, mayGetMore(level, evaluation) ? "short" : "lost");
 
 /** Only where it asks for more than `own`, and by the figures shown, so that no row gives 12.20 twice. */
 function stakeOver(
@@ -76,13 +76,15 @@ function fromAbove(
   if (higher) return higher;
   const yearly = yearlyAbove(result, evaluation);
   if (yearly?.outlook === "unreachable" && result.outlook !== "unreachable")
-    return lost(yearly);
+    return lost(yearly, evaluation);
   if (heldBy)
-    return heldBy.outlook === "open" ? about(heldBy, "depends") : lost(heldBy);
+    return heldBy.outlook === "open"
+      ? about(heldBy, "depends")
+      : lost(heldBy, evaluation);
   const lostAbove =
     isSecured(result.pass.need) &&
     ancestors.filter(({ outlook }) => outlook === "unreachable").pop();
-  if (lostAbove) return lost(lostAbove);
+  if (lostAbove) return lost(lostAbove, evaluation);
   const covering = cover(result, ancestors, evaluation);
   // One level may make up for it while another is lost without it.
   return covering && stake ? about(stake.level, "depends") : covering;
