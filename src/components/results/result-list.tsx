@@ -1,5 +1,11 @@
 import { useState, type ReactNode } from "react";
-import { FlatList, View, type ListRenderItem } from "react-native";
+import {
+  FlatList,
+  ScrollView,
+  View,
+  type ListRenderItem,
+  type ScrollViewProps,
+} from "react-native";
 import { AppText } from "@/components/ui";
 import { hasImagined } from "@/gradebook";
 import { useProfile } from "@/hooks/use-profile";
@@ -26,6 +32,19 @@ interface ResultListProps<Item> {
   renderItem: ListRenderItem<Item>;
   /** What stands between the rows and the footnote. */
   closing?: ReactNode;
+}
+
+/** In a browser, a list that is covered just after a scroll reports an offset of 0, and would come back blank. */
+function scrollWhileShown(props: ScrollViewProps) {
+  return (
+    <ScrollView
+      {...props}
+      onScroll={(event) => {
+        if (event.nativeEvent.layoutMeasurement.height > 0)
+          props.onScroll?.(event);
+      }}
+    />
+  );
 }
 
 /** The body of every result screen: the card, the toggle, a virtualised list and the footnote. */
@@ -55,6 +74,7 @@ export function ResultList<Item>({
         data={items}
         keyExtractor={keyOf}
         renderItem={renderItem}
+        renderScrollComponent={scrollWhileShown}
         initialNumToRender={6}
         maxToRenderPerBatch={4}
         windowSize={3}
