@@ -27,6 +27,7 @@ import { useForm } from "@/hooks/use-form";
 import { useEditProfile, useProfile } from "@/hooks/use-profile";
 import { useTranslator } from "@/hooks/use-translator";
 import { describeProblem, translatorFor } from "@/i18n";
+import { changeTypedRules } from "@/stores/rules-store";
 import { ScaleChanges } from "./scale-changes";
 import { SystemPicker, SystemRow } from "./system-picker";
 
@@ -152,12 +153,20 @@ export function ScaleButton({ isBlocked }: { isBlocked: boolean }) {
   const [isOpen, setOpen] = useState(false);
   const [wasRefused, setRefused] = useState(false);
   if (wasRefused && !isBlocked) setRefused(false);
+
+  function open(): void {
+    if (isBlocked) return setRefused(true);
+    // A value that was typed and put back would stay behind on the old scale.
+    changeTypedRules(profile.id, () => ({}));
+    setOpen(true);
+  }
+
   return (
     <>
       <SystemRow
         value={systemInUse(profile) ?? profile.scale}
         icon="chevron-forward"
-        onPress={() => (isBlocked ? setRefused(true) : setOpen(true))}
+        onPress={open}
       />
       {wasRefused && (
         <AppText role="alert" variant="small" colour="fail">
