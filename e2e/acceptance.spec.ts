@@ -42,7 +42,7 @@ test("2. unit pass example", async ({ student }) => {
     "11.80",
     "Passed by compensation",
     "on the grades entered",
-    "Maths (7.00) is offset by the unit's average.",
+    "Offset by the average: Maths (7.00).",
   );
 });
 
@@ -55,7 +55,7 @@ test("3. compensation off", async ({ student }) => {
   await student.expectCard(
     "11.80",
     "Failed",
-    "Compensation within a unit is off. Maths is under 10.",
+    "Not passed, and not offset: Maths (7.00).",
   );
 });
 
@@ -67,7 +67,7 @@ test("4. floor grade", async ({ student }) => {
   await student.tab("Year");
   await student.expectCard(
     "Blocked by floor",
-    "Maths (7.00) is under the floor of 8.",
+    "Floor of 8 missed: Maths (7.00).",
   );
 });
 
@@ -94,7 +94,7 @@ test("7. needed average", async ({ student }) => {
   await enterHalfGradedSubject(student, "6");
   await student.tab("Priorities");
   await expect(student.row("Maths")).toContainText(
-    containing("You need 14.00 / 20 on Final."),
+    containing("To pass, you need 14.00 on Final."),
   );
   await expect(student.row("Maths")).toContainText("Focus");
 });
@@ -111,7 +111,7 @@ test("8. exam mode", async ({ student }) => {
   await student.saveRules();
   await student.press("exam.title");
   await student.add("paper", { "field.imaginedGrade": "14" });
-  await student.expectCard("13.20", "Honours band 12: Fairly good");
+  await student.expectCard("13.20", "Fairly good (12)");
 });
 
 test("9. exam weight sum", async ({ student, page }) => {
@@ -135,7 +135,7 @@ test("10. Arabic layout", async ({ student, page }) => {
   await student.open("S1", "Sciences");
   await student.expectCard(
     "11.80",
-    student.t("status.unit.passedByCompensation"),
+    student.status("passedByCompensation", "unit"),
   );
   await expect(page.locator("html")).toHaveAttribute("dir", "rtl");
   const back = await student.button(student.t("action.back")).boundingBox();

@@ -74,6 +74,55 @@ test("a downloaded backup gives a fresh install the same averages", async ({
   await expectAverages(student);
 });
 
+test("a restore from Settings, after Start, opens what was restored", async ({
+  student,
+}) => {
+  await student.launch([universityYear(ENGLISH_NAMES)]);
+  const file = await (await download(student, "backup.save")).path();
+  await reinstall(student);
+  await student.start("university");
+  await student.tab("Settings");
+  await pick(student, file);
+  await student.press("restore.confirm");
+  await expect(student.text("1 profile restored.")).toBeVisible();
+  await student.expectCard("11.95");
+});
+
+test.describe("a profile that cannot be read", () => {
+  const CUT_OFF = '{"version":3,"data":{"name":"Old year","children":[';
+
+  async function damageOne({ page }: Student) {
+    await page.evaluate(
+      (text) => localStorage.setItem("grade-simulation/profile/old", text),
+      CUT_OFF,
+    );
+    await page.reload();
+  }
+
+  test("is saved to a file and deleted from Welcome", async ({ student }) => {
+    await student.launch();
+    await damageOne(student);
+    const started = student.page.waitForEvent("download");
+    await student.press("unread.save");
+    expect(readFileSync(await (await started).path(), "utf8")).toContain(
+      "Old year",
+    );
+    await student.press("action.delete");
+    await student.press("action.delete");
+    await expect(student.text(/could not be read/)).toHaveCount(0);
+    expect(await student.stored()).not.toContain("Old year");
+  });
+
+  test("is said to be left out of a backup", async ({ student }) => {
+    await student.launch([universityYear(ENGLISH_NAMES)]);
+    await damageOne(student);
+    const file = await (await download(student, "backup.save")).path();
+    await expect(student.text(/^Left out of the backup/)).toBeVisible();
+    expect(readFileSync(file, "utf8")).toContain(ENGLISH_NAMES.year);
+    expect(readFileSync(file, "utf8")).not.toContain("Old year");
+  });
+});
+
 test("a classmate gets the subjects and no grade", async ({ student }) => {
   await student.launch([universityYear(ENGLISH_NAMES)]);
   const file = await (await download(student, "backup.withoutGrades")).path();

@@ -3,6 +3,7 @@ import {
   schoolYear,
   universityYear,
 } from "../scripts/years/showcase";
+import { changeSystem, chooseSystem, scrollTo } from "./support/newcomer";
 import { expect, test } from "./support/test";
 
 const save = (student) => student.press("action.save");
@@ -66,6 +67,34 @@ const WRITES = {
       await student.fill({ "rules.floor": "8" });
     },
     save,
+  ],
+  "a change of system": [
+    async (student) => {
+      await student.tab("Rules");
+      await chooseSystem(student, "spain");
+    },
+    save,
+  ],
+  "an Undo": [
+    (student) => changeSystem(student, "spain"),
+    (student) => student.press("action.undo"),
+  ],
+  "an overall grade": [
+    async (student) => {
+      await student.open(names.second);
+      await student.add("unit");
+      await student.open("Unit 1", "Overall grade");
+      await student.fill({ "field.realGrade": "12,5" });
+    },
+    save,
+  ],
+  "emptying the exam": [
+    async (student) => {
+      await openSchool(student);
+      await scrollTo(student, student.button(student.t("exam.empty")));
+      await student.press("exam.empty");
+    },
+    confirm,
   ],
   "a switch of profile": [
     (student) => student.press("profile.switch"),

@@ -1,5 +1,13 @@
 // What the list shows just after an editor has saved or deleted.
+import {
+  assessment,
+  period,
+  subject,
+  unit,
+  year,
+} from "../scripts/years/builders";
 import { makeYear } from "../scripts/years/generated";
+import { scrollTo } from "./support/newcomer";
 import { containing } from "./support/student";
 import { expect, test } from "./support/test";
 
@@ -32,8 +40,61 @@ test("so does a subject, and the last of several added in a row", async ({
   await student.press("add.course");
   await student.press("action.saveAndAdd");
   await expect(student.field("field.name")).toHaveValue("Subject 22");
+  await student.saveSheet({ "field.name": "Latin" });
+  await expect(student.row("Latin")).toBeInViewport({ ratio: 0.99 });
+});
+
+for (const [noun, path, key] of [
+  ["assessment", ["Semester 1", "Unit 1", "Subject 1"], "field.realGrade"],
+  ["course", ["Semester 1", "Unit 1"], "field.overallGrade"],
+]) {
+  test(`"Save and add another", then Save, adds no blank ${noun}`, async ({
+    student,
+  }) => {
+    const name = (position) => student.t(`default.${noun}`, { position });
+    await student.launch([makeYear([1, 1, 1, 1], 1)]);
+    await student.open(...path);
+    await student.press(`add.${noun}`);
+    await student.fill({ [key]: "12" });
+    await student.press("action.saveAndAdd");
+    await expect(student.field("field.name")).toHaveValue(name(3));
+    await student.saveSheet();
+    await expect(student.row(name(2))).toContainText("12");
+    expect(await student.stored()).not.toContain(name(3));
+  });
+}
+
+test('from "Add a grade", those two taps lead back to the year too', async ({
+  student,
+}) => {
+  await student.launch([
+    year("L2", [
+      period("S1", [
+        unit("Sciences", [subject("Maths", [assessment("Test", 8)])]),
+      ]),
+    ]),
+  ]);
+  await student.press("add.grade");
+  await student.open("Maths");
+  await student.fill({ "field.realGrade": "14" });
+  await student.press("action.saveAndAdd");
+  await expect(student.field("field.name")).toHaveValue("Assessment 3");
   await student.saveSheet();
-  await expect(student.row("Subject 22")).toBeInViewport({ ratio: 0.99 });
+  await student.expectCard("Year average", "11.00");
+  await expect(student.page.getByRole("status")).toContainText(
+    containing("was 8.00"),
+  );
+});
+
+test("a unit of 30 subjects still shows its rows after Back", async ({
+  student,
+}) => {
+  await student.launch([makeYear([1, 1, 30, 1], 1)]);
+  await student.open("Semester 1", "Unit 1");
+  await scrollTo(student, student.row("Subject 30"));
+  await student.open("Subject 30");
+  await student.press("action.back");
+  await expect(student.row("Subject 30")).toBeInViewport();
 });
 
 test("two quick deletions through the editor keep both Undos", async ({

@@ -8,7 +8,12 @@ import {
   year,
 } from "../scripts/years/builders";
 import { watchEffort } from "./support/effort";
-import { expectAlert, expectIn, storedProfiles } from "./support/newcomer";
+import {
+  expectAlert,
+  expectIn,
+  scrollTo,
+  storedProfiles,
+} from "./support/newcomer";
 import { containing } from "./support/student";
 import { expect, test as base } from "./support/test";
 
@@ -211,13 +216,15 @@ const maths = () =>
 const university = (units = [unit("Sciences", [maths()], { weight: 9 })]) =>
   year("Law", [period("S1", units)]);
 const school = () =>
-  year("School", [period("S1", [maths()])], { type: "secondary" });
+  year("School", [{ ...period("S1", [maths()]), isOver: true }], {
+    type: "secondary",
+  });
 
 const revised = (node, revise) => JSON.parse(JSON.stringify(node), revise);
 const withoutIds = (node) =>
   revised(node, (key, value) => (key === "id" ? undefined : value));
 const blanked = (node) =>
-  revised(node, (key, value) =>
+  revised({ ...node, isOver: undefined }, (key, value) =>
     ["realGrade", "imaginedGrade", "date"].includes(key) ? null : value,
   );
 
@@ -225,15 +232,17 @@ for (const [noun, build] of Object.entries({
   semester: university,
   term: school,
 })) {
-  for (const button of ["add", "addNext"]) {
-    test(`the next ${noun} is a copy in 3 taps, from ${button}`, async ({
+  for (const tab of ["Year", "Priorities"]) {
+    test(`the next ${noun} is a copy in 3 taps, from ${tab}`, async ({
       student,
       effortOf,
     }) => {
       const profile = build();
+      profile.children[0].weight = 30;
       await student.launch([profile]);
+      await student.tab(tab);
       const effort = await effortOf(async () => {
-        await student.press(`${button}.${noun}`);
+        await student.press(`add.${noun}`);
         await student.flip("copy.period", { name: "S1" });
         await save(student);
       });
@@ -323,6 +332,7 @@ test.describe("limits", () => {
     await student.press("add.unit");
     await save(student, true, "Unit 29");
     await expect(student.button("Save and add another")).toBeHidden();
+    await type(student, "field.name", "Latin");
     await save(student);
     await student.press("add.unit");
     await expect(
@@ -338,6 +348,7 @@ test.describe("limits", () => {
       period(name, [unit("Sciences", [maths()])]),
     );
     await student.launch([year("Law", periods)]);
+    await scrollTo(student, student.button("Add semester"));
     await student.press("add.semester");
     await expect(
       student.text("Limit reached: a year holds at most 20 periods."),
@@ -351,7 +362,7 @@ test.describe("limits", () => {
     const full = () => many(50, (name) => assessment(name, 12));
     const subjects = () => many(30, (name) => subject(name, full()));
     await student.launch([
-      university(many(5, (name) => unit(name, subjects()))),
+      university(many(7, (name) => unit(name, subjects()))),
     ]);
     await student.press("add.semester");
     const before = await student.stored();
@@ -368,6 +379,7 @@ test.describe("limits", () => {
     await student.fill({ "field.overallGrade": "21" });
     await student.press("action.save");
     await expectAlert(student, "It cannot be above");
+    await student.fill({ "field.overallGrade": "" });
     await student.flip("copy.subject", { name: "Maths" });
     const final = student.field("field.gradeOf", { name: "Final" });
     await final.fill("41");

@@ -82,23 +82,26 @@ export async function openEmptyExam(student: Student) {
   await student.press("exam.title");
 }
 
-function pointAtList({ page }: Student) {
-  const { width, height } = page.viewportSize()!;
-  return page.mouse.move(width / 2, height / 2);
+/** Not by the wheel, under which Chromium can put off the idle work that draws a list's next rows. */
+function scrollBy({ page }: Student, distance: number) {
+  return page.evaluate((top) => {
+    let list = document.elementFromPoint(innerWidth / 2, innerHeight / 2);
+    while (list && getComputedStyle(list).overflowY !== "auto")
+      list = list.parentElement;
+    list?.scrollBy({ top });
+  }, distance);
 }
 
 /** A list draws only the rows near the screen. */
 export async function scrollTo(student: Student, target: Locator) {
-  await pointAtList(student);
   await expect(async () => {
-    if ((await target.count()) === 0) await student.page.mouse.wheel(0, 300);
+    if ((await target.count()) === 0) await scrollBy(student, 300);
     await target.scrollIntoViewIfNeeded({ timeout: 500 });
   }).toPass({ intervals: [100], timeout: 15_000 });
 }
 
 export async function scrollToTop(student: Student) {
-  await pointAtList(student);
-  await student.page.mouse.wheel(0, -5000);
+  await scrollBy(student, -5000);
   await expect(student.card).toBeInViewport();
 }
 
@@ -110,6 +113,10 @@ export async function gradeExam(student: Student, grades) {
     await student.saveSheet({ "field.realGrade": grade });
   }
 }
+
+/** The last list of the Exam screen. The first has its two sides. */
+export const bandRows = ({ page }: Student) =>
+  page.getByRole("list").last().getByRole("listitem");
 
 export function bandRow({ page, t }: Student, band: string, from: number) {
   const label = t("exam.band", { label: t(`band.${band}`), from });

@@ -28,7 +28,11 @@ export class Student {
     readonly url: string,
   ) {}
 
-  t = (key, params?) => translatorFor(this.language, this.scale).t(key, params);
+  t = (key, params?, variants?) =>
+    translatorFor(this.language, this.scale).t(key, params, variants);
+
+  /** A status, in the form that agrees with its level. */
+  status = (word, level) => this.t(`status.${word}`, {}, [level]);
 
   /** In place of `click`, which is quick enough to pass for a double tap. */
   tap = tap;
