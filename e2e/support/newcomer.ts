@@ -100,9 +100,12 @@ export async function scrollTo(student: Student, target: Locator) {
   }).toPass({ intervals: [100], timeout: 15_000 });
 }
 
+/** A list may still be scrolling to a row that was just added. */
 export async function scrollToTop(student: Student) {
-  await scrollBy(student, -5000);
-  await expect(student.card).toBeInViewport();
+  await expect(async () => {
+    await scrollBy(student, -5000);
+    await expect(student.card).toBeInViewport({ timeout: 500 });
+  }).toPass({ timeout: 15_000 });
 }
 
 /** In the order of the screen. */
