@@ -137,7 +137,6 @@ test("an Italian pupil's September resits decide her yearly averages, and her ye
     await expectIn(student.sheet, student.t("resit.yearly"));
   }
   await openResit(names.maths);
-  await student.flip("term.end", { name: names.lastTerm });
   await student.saveSheet({ "field.realGrade": "6" });
   await student.press("action.back");
   // The mean of the terms would be 5.

@@ -114,7 +114,7 @@ test("9.2 and 17.2 at 40 / 60 earn band 14", async ({ student }) => {
     /Not enough so far/,
   ]);
   await expect(
-    student.text("That is if your continuous average holds."),
+    student.text("This assumes that your continuous average holds."),
   ).toBeVisible();
   await student.open("Essay");
   await student.saveSheet({ "field.realGrade": "17.2" });

@@ -277,7 +277,6 @@ async function tourEndOfTerm(student, names, look) {
   await student.press("add.resit");
   await student.press("resit.forAll", { name: names.maths });
   await look("yearly-resit");
-  await student.flip("term.end", { name: names.lastTerm });
   await student.saveSheet();
   await look("pupils-subject");
   await student.press("action.back");

@@ -2,7 +2,7 @@
 import { paper } from "../../scripts/years/builders";
 import { aboutExam, graded, school } from "../support/said";
 
-const IF_HELD = "That is if your continuous average holds.";
+const IF_HELD = "This assumes that your continuous average holds.";
 
 function examOf(terms, papers, rules = {}, fields = {}) {
   return aboutExam(

@@ -7,7 +7,7 @@ import {
   SwitchRow,
   TextField,
 } from "@/components/ui";
-import { decidingTerm } from "@/engine";
+import { decidingTerm, reprieveOf } from "@/engine";
 import {
   coversBlank,
   entryAt,
@@ -61,7 +61,8 @@ export function SittingEditor({
   close,
   onSaved,
 }: SittingEditorProps) {
-  const { profile, year } = useEvaluation();
+  const evaluation = useEvaluation();
+  const { profile, year } = evaluation;
   const editProfile = useEditProfile();
   const translator = useTranslator();
   const { t, scale } = translator;
@@ -73,7 +74,11 @@ export function SittingEditor({
   const hasOwnMax = itemId === null && !scale.lowerIsBetter;
   const term = decidingTerm(profile, year.children);
   const isYearly = isResit && itemId === null && term?.node.id === place[0];
-  const [offersEnd] = useState(isYearly && term?.isOpenEnded);
+  const [offersEnd] = useState(isYearly && term?.isOpenEnded === true);
+  // Where the year goes to the resits, this is one of them.
+  const [endsTerm] = useState(
+    offersEnd && reprieveOf(year, evaluation) !== null,
+  );
 
   const form = useForm({
     initial: {
@@ -84,12 +89,13 @@ export function SittingEditor({
       ),
       resitKeepsLatest: profile.rules.resitKeepsLatest,
       resitCapped: profile.rules.resitCapped,
-      endsTerm: false,
+      endsTerm,
     },
     order: ["realGrade", "imaginedGrade"],
     eager: isGradeField,
     read: (draft) => readSittingDraft(draft, scale),
-    save: (_all, typed) => editProfile(putSittingForm(slot, typed)),
+    save: ({ endsTerm }, typed) =>
+      editProfile(putSittingForm(slot, { ...typed, endsTerm })),
     onSaved,
   });
   const shape = useShape(slot, form.draft);
