@@ -1,9 +1,17 @@
 import { getDocumentAsync } from "expo-document-picker";
-import { File, Paths } from "expo-file-system";
+import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { Platform } from "react-native";
 
 export type PickedText = { text: string } | "tooLarge" | "notText";
+
+/** "handedOver" where a share sheet or a browser took the file, and says no more of it. */
+export type Delivery = "saved" | "handedOver" | "cancelled";
+
+/** Android's share sheet has no "Save to Files", so there saving and sharing are two things. */
+export const SAVES_TO_FOLDER = Platform.OS === "android";
+
+const MIME_TYPE = "application/json";
 
 let isSheetOpen = false;
 
@@ -18,17 +26,40 @@ async function alone<Result>(open: () => Promise<Result>) {
   }
 }
 
-/** Resolves whether or not the student goes through with the share sheet, so it proves no save. */
-export async function shareFile(name: string, text: string): Promise<void> {
-  await alone(() => {
+export async function shareFile(name: string, text: string): Promise<Delivery> {
+  const delivery = await alone<Delivery>(async () => {
     // It stays in the cache, since the app that takes it may read it later.
     const file = new File(Paths.cache, name);
     file.write(text);
-    return shareAsync(file.uri, {
-      mimeType: "application/json",
-      UTI: "public.json",
-    });
+    await shareAsync(file.uri, { mimeType: MIME_TYPE, UTI: "public.json" });
+    return "handedOver";
   });
+  return delivery ?? "cancelled";
+}
+
+async function pickFolder(): Promise<Directory | null> {
+  try {
+    return await Directory.pickDirectoryAsync();
+  } catch (error) {
+    if ((error as { code?: string }).code === "ERR_PICKER_CANCELLED")
+      return null;
+    throw error;
+  }
+}
+
+export async function saveFile(name: string, text: string): Promise<Delivery> {
+  if (!SAVES_TO_FOLDER) return shareFile(name, text);
+  const folder = await alone(pickFolder);
+  if (!folder) return "cancelled";
+  const file = folder.createFile(name, MIME_TYPE);
+  try {
+    file.write(text);
+  } catch (error) {
+    // An empty file would pass for a backup.
+    file.delete();
+    throw error;
+  }
+  return "saved";
 }
 
 /** Null if the student cancels. Any type, since chat apps pass JSON on under others. */

@@ -1,10 +1,12 @@
 import { getDocumentAsync } from "expo-document-picker";
-import type { PickedText } from "./files";
+import type { Delivery, PickedText } from "./files";
+
+export const SAVES_TO_FOLDER = false;
 
 /** Safari reads the address only once the student has allowed the download. */
 const DOWNLOAD_MS = 60_000;
 
-export async function shareFile(name: string, text: string): Promise<void> {
+export async function shareFile(name: string, text: string): Promise<Delivery> {
   const link = document.createElement("a");
   link.download = name;
   link.href = URL.createObjectURL(
@@ -12,7 +14,10 @@ export async function shareFile(name: string, text: string): Promise<void> {
   );
   link.click();
   setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_MS);
+  return "handedOver";
 }
+
+export const saveFile = shareFile;
 
 export async function pickText(maxBytes: number): Promise<PickedText | null> {
   const { assets } = await getDocumentAsync({ base64: false });

@@ -19,7 +19,7 @@ import {
   type BackupFault,
 } from "@/services/backup";
 import { deviceStorage } from "@/services/device-storage";
-import { pickText, shareFile } from "@/services/files";
+import { pickText, saveFile, shareFile } from "@/services/files";
 import { newId } from "@/services/new-id";
 import type { Profile } from "@/types/gradebook";
 import { commit, useSnapshotStore } from "./snapshot-store";
@@ -46,43 +46,53 @@ export const useBackupStore = create<BackupState>(() => ({
 
 const savedProfiles = () => useSnapshotStore.getState().saved.profiles;
 
-async function share(
+async function giveOut(
+  deliver: typeof saveFile,
   label: string,
   write: () => string | null | Promise<string>,
-  afterwards?: Notice,
+  leftOut: (string | null)[] = [],
 ): Promise<void> {
   try {
     const text = await write();
     if (text === null) return showNotice({ kind: "backupTooLarge" });
-    await shareFile(`grade-simulation-${label}-${today()}.json`, text);
-    // Only now, since the phone's own sheet would hide it.
-    if (afterwards) showNotice(afterwards);
+    const name = `grade-simulation-${label}-${today()}.json`;
+    // A notice waits for this, since the phone's own sheet would hide it.
+    const delivery = await deliver(name, text);
+    if (delivery === "cancelled") return;
+    const isSaved = delivery === "saved";
+    if (leftOut.length > 0)
+      showNotice({
+        kind: "leftOut",
+        names: leftOut,
+        ...(isSaved && { isSaved }),
+      });
+    else if (isSaved) showNotice({ kind: "backupSaved" });
   } catch {
     showNotice({ kind: "fileFailed" });
   }
 }
 
-export function saveBackup(): Promise<void> {
+function backUp(deliver: typeof saveFile): Promise<void> {
   const profiles = savedProfiles().filter(isRestorable);
-  const names = [
+  const leftOut = [
     ...useSnapshotStore.getState().unread,
     ...savedProfiles().filter((profile) => !profiles.includes(profile)),
   ].map(({ name }) => name);
-  return share(
-    "backup",
-    () => backupOf(profiles),
-    names.length > 0 ? { kind: "leftOut", names } : undefined,
-  );
+  return giveOut(deliver, "backup", () => backupOf(profiles), leftOut);
 }
+
+export const saveBackup = () => backUp(saveFile);
+
+export const shareBackup = () => backUp(shareFile);
 
 /** For a classmate, so the student's own target stays behind too. */
 export function saveWithoutGrades(profile: Profile): Promise<void> {
   const curriculum = changeRules({ target: null })(withoutResults(profile));
-  return share("no-grades", () => backupOf([curriculum]));
+  return giveOut(shareFile, "no-grades", () => backupOf([curriculum]));
 }
 
 export function saveUnread(id: string): Promise<void> {
-  return share("unread", async () =>
+  return giveOut(saveFile, "unread", async () =>
     backupOfTexts([(await deviceStorage.textOfUnread(id)) ?? ""]),
   );
 }

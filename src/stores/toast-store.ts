@@ -10,12 +10,13 @@ export type Notice =
         | "fileFailed"
         | "rulesSaved"
         | "rulesUnsaved"
+        | "backupSaved"
         | "backupTooLarge";
     }
   | { kind: "refused"; reason: RefusalReason }
   | { kind: "backupRefused"; fault: BackupFault }
   | { kind: "restored"; count: number }
-  | { kind: "leftOut"; names: (string | null)[] }
+  | { kind: "leftOut"; names: (string | null)[]; isSaved?: true }
   | { kind: "graded"; changes: LevelChange[] };
 
 interface ToastState {
@@ -29,7 +30,11 @@ export const useToastStore = create<ToastState>(() => ({
   hosts: [],
 }));
 
-const CONFIRMATIONS: Notice["kind"][] = ["rulesSaved", "restored"];
+const CONFIRMATIONS: Notice["kind"][] = [
+  "rulesSaved",
+  "backupSaved",
+  "restored",
+];
 
 let timer: ReturnType<typeof setTimeout> | undefined;
 

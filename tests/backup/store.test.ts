@@ -1,6 +1,6 @@
 import { activeProfile, withoutResults } from "@/gradebook";
 import { backupOf, readBackup } from "@/services/backup";
-import { pickText, shareFile } from "@/services/files";
+import { pickText, saveFile, shareFile } from "@/services/files";
 import {
   openBackup,
   restoreBackup,
@@ -18,6 +18,7 @@ import { storedEntries } from "../support/memory-storage";
 
 jest.mock("@/services/files", () => ({
   pickText: jest.fn(),
+  saveFile: jest.fn(),
   shareFile: jest.fn(),
 }));
 jest.useFakeTimers();
@@ -50,7 +51,10 @@ test("a backup says which profile it leaves out", async () => {
     '{"version":3,"data":{"name":"Licence 1","chil',
   ]);
   await saveBackup();
-  expect(readBackup(sharedText())).toEqual({ profiles: [bac], leftOut: [] });
+  expect(readBackup(saveFile.mock.lastCall[1])).toEqual({
+    profiles: [bac],
+    leftOut: [],
+  });
   expect(useToastStore.getState().notice).toEqual({
     kind: "leftOut",
     names: ["Licence 1"],

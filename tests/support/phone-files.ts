@@ -3,6 +3,8 @@ import { isUtf8 } from "node:buffer";
 import { Platform } from "react-native";
 
 const CACHE = "file:///cache/";
+const FOLDER =
+  "content://com.android.externalstorage.documents/tree/Documents/";
 const isAndroid = Platform.OS === "android";
 
 /** What the phone holds, and the system sheets that are open, which a test answers as a student. */
@@ -12,6 +14,14 @@ export const phone = {
   isFull: false,
   shareSheets: [],
   picker: null,
+  folderPicker: null,
+  inFolder: () =>
+    [...phone.files]
+      .filter(([uri]) => uri.startsWith(FOLDER))
+      .map(([uri, bytes]) => ({
+        name: uri.slice(FOLDER.length),
+        text: bytes.toString(),
+      })),
   cached: () => [...phone.files.keys()].filter((uri) => uri.startsWith(CACHE)),
   reset() {
     Object.assign(phone, {
@@ -20,6 +30,7 @@ export const phone = {
       isFull: false,
       shareSheets: [],
       picker: null,
+      folderPicker: null,
     });
   },
 };
@@ -52,6 +63,26 @@ export class File {
 
   delete() {
     if (!phone.files.delete(this.uri)) throw new Error("No such file");
+  }
+}
+
+/** A folder that Android's picker gave, where only `createFile` can make a file. */
+export class Directory {
+  static pickDirectoryAsync() {
+    return new Promise((resolve, reject) => {
+      const refuse = (code) => () =>
+        reject(Object.assign(new Error(code), { code }));
+      phone.folderPicker = {
+        pick: () => resolve(new Directory()),
+        cancel: refuse("ERR_PICKER_CANCELLED"),
+        fail: refuse("ERR_UNEXPECTED"),
+      };
+    }).finally(() => (phone.folderPicker = null));
+  }
+
+  createFile(name) {
+    phone.files.set(FOLDER + name, Buffer.from(""));
+    return new File(FOLDER, name);
   }
 }
 

@@ -1,10 +1,12 @@
 import { Button, Note, Section } from "@/components/ui";
 import { useProfile } from "@/hooks/use-profile";
 import { useTranslator } from "@/hooks/use-translator";
+import { SAVES_TO_FOLDER } from "@/services/files";
 import {
   openBackup,
   saveBackup,
   saveWithoutGrades,
+  shareBackup,
 } from "@/stores/backup-store";
 
 export function BackupSection() {
@@ -19,6 +21,14 @@ export function BackupSection() {
         label={t("backup.save")}
         onPress={() => void saveBackup()}
       />
+      {SAVES_TO_FOLDER && (
+        <Button
+          variant="secondary"
+          icon="share-social-outline"
+          label={t("backup.share")}
+          onPress={() => void shareBackup()}
+        />
+      )}
       <Button
         variant="secondary"
         icon="folder-open-outline"

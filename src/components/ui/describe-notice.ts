@@ -50,14 +50,15 @@ export function describeNotice(translator: Translator, notice: Notice): string {
       return t(`backup.fault.${notice.fault}`, BACKUP_LIMITS);
     case "backupTooLarge":
       return t("toast.backupTooLarge", BACKUP_LIMITS);
-    case "leftOut":
-      return t("toast.leftOut", {
-        names: translator.list(
-          notice.names.map((name) =>
-            translator.name(name ?? t("unread.unnamed")),
-          ),
+    case "leftOut": {
+      const names = translator.list(
+        notice.names.map((name) =>
+          translator.name(name ?? t("unread.unnamed")),
         ),
-      });
+      );
+      const leftOut = t("toast.leftOut", { names });
+      return notice.isSaved ? `${t("toast.backupSaved")}\n${leftOut}` : leftOut;
+    }
     case "graded":
       return notice.changes
         .map((change) => describeChange(translator, change))
