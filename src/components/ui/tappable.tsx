@@ -22,11 +22,15 @@ interface Activation {
   timestamp?: number;
 }
 
-const timeOf = ({ nativeEvent, timeStamp }: GestureResponderEvent): number =>
-  (nativeEvent as Activation).timestamp ?? timeStamp;
+/** For Enter on anything but a button, a browser passes its own bare event. */
+const activationOf = (event: GestureResponderEvent): Activation =>
+  event.nativeEvent ?? {};
+
+const timeOf = (event: GestureResponderEvent): number =>
+  activationOf(event).timestamp ?? event.timeStamp;
 
 function readTap(control: string, event: GestureResponderEvent): Tap | null {
-  const { pageX: x, pageY: y, detail }: Activation = event.nativeEvent;
+  const { pageX: x, pageY: y, detail } = activationOf(event);
   if (x === undefined || y === undefined || detail === 0) return null;
   const time = timeOf(event);
   return { control, x, y, startedAt: time, endedAt: time };
