@@ -10,4 +10,5 @@ jest.mock(
 jest.mock("expo", () => ({
   ...jest.requireActual("expo"),
   reloadAppAsync: jest.fn(),
+  isRunningInExpoGo: jest.fn(),
 }));

@@ -1,5 +1,12 @@
 import NativeSlider from "@react-native-community/slider";
-import { I18nManager, Platform, View } from "react-native";
+import { isRunningInExpoGo } from "expo";
+import { useRef } from "react";
+import {
+  I18nManager,
+  Platform,
+  View,
+  type GestureResponderEvent,
+} from "react-native";
 import { usePalette } from "@/hooks/use-palette";
 import { useTranslator } from "@/hooks/use-translator";
 import { LANGUAGE_PACKS } from "@/i18n";
@@ -18,14 +25,19 @@ export interface SliderProps {
   onChange: (stop: number) => void;
 }
 
-const ACTIONS = [{ name: "increment" }, { name: "decrement" }];
-const THUMB_HIGH = { height: 44 };
+// The style goes to a wrapper. Only in a row does Android's own bar stretch to its height.
+const THUMB_HIGH = { height: 44, flexDirection: "row" } as const;
+/** A finger that goes further is scrolling the form. */
+const TAP_SLOP = 8;
 
-/** Android mirrors it by its launch flags, then by its layout, so `Directed` makes those agree. iOS goes by the phone's language. */
+/**
+ * Android mirrors it by its launch flags, then by its layout, so `Directed` makes those agree.
+ * iOS goes by the language that it chose for the host app, and Expo Go has no Arabic.
+ */
 function isMirroredByPhone(): boolean {
   return Platform.OS === "android"
     ? I18nManager.isRTL
-    : LANGUAGE_PACKS[phoneLanguage()].isRtl;
+    : !isRunningInExpoGo() && LANGUAGE_PACKS[phoneLanguage()].isRtl;
 }
 
 export function Slider({
@@ -36,10 +48,22 @@ export function Slider({
   isSet,
   onChange,
 }: SliderProps) {
-  const { isRtl } = useTranslator();
+  const { t, isRtl } = useTranslator();
   const { imagined, outline } = usePalette();
   const colour = isSet ? imagined : outline;
   const isMirrored = isMirroredByPhone();
+  const touchedAt = useRef<{ pageX: number; pageY: number } | null>(null);
+
+  // In place of `onSlidingComplete`, which iOS also calls when a scroll takes the touch away.
+  function setIfTapped({
+    nativeEvent: { pageX, pageY },
+  }: GestureResponderEvent) {
+    const from = touchedAt.current;
+    if (isSet || !from) return;
+    if (Math.hypot(pageX - from.pageX, pageY - from.pageY) < TAP_SLOP)
+      onChange(stop);
+  }
+
   return (
     // The library's own speaks of stops and percentages, so this view stands in for it.
     <View
@@ -47,11 +71,18 @@ export function Slider({
       accessibilityRole="adjustable"
       aria-label={label}
       aria-valuetext={valueText}
-      accessibilityActions={ACTIONS}
+      accessibilityActions={[
+        { name: "increment", label: t("slider.better") },
+        { name: "decrement", label: t("slider.worse") },
+      ]}
       onAccessibilityAction={({ nativeEvent: { actionName } }) => {
         const next = stop + (actionName === "increment" ? 1 : -1);
         onChange(Math.min(Math.max(next, 0), last));
       }}
+      onTouchStart={({ nativeEvent: { pageX, pageY } }) => {
+        touchedAt.current = { pageX, pageY };
+      }}
+      onTouchEnd={setIfTapped}
     >
       <Directed isRtl={isMirrored} aria-hidden>
         <NativeSlider
@@ -60,8 +91,10 @@ export function Slider({
           maximumValue={last}
           value={stop}
           inverted={isRtl !== isMirrored}
-          onValueChange={onChange}
-          onSlidingComplete={isSet ? undefined : onChange}
+          onValueChange={(next) => {
+            touchedAt.current = null;
+            onChange(next);
+          }}
           minimumTrackTintColor={colour}
           maximumTrackTintColor={outline}
           thumbTintColor={colour}
