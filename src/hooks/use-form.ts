@@ -28,6 +28,8 @@ export interface FieldState<Value> {
   error?: string;
   /** Changes each time this field should take the focus. */
   focusRequest: number;
+  /** How often Save has been refused, where this field has a problem. */
+  refusals?: number;
   /** Whether the keyboard's Enter key moves on. */
   hasNext?: boolean;
   onEnter?: () => void;
@@ -60,7 +62,7 @@ export function useForm<Draft extends object, Value extends object>({
   const translator = useTranslator();
   const own = useState<Partial<Draft>>({});
   const [changes, setChanges] = kept ?? own;
-  const [wasRefused, setRefused] = useState(false);
+  const [refusals, setRefusals] = useState(0);
   const [focus, setFocus] = useState({ count: 0, field: "" as PropertyKey });
   const isSaving = useRef(false);
 
@@ -68,7 +70,7 @@ export function useForm<Draft extends object, Value extends object>({
   const form = read(draft);
   const shown = form.ok
     ? []
-    : form.problems.filter(([key]) => wasRefused || eager(key));
+    : form.problems.filter(([key]) => refusals > 0 || eager(key));
 
   const change = useLatestCallback((fields: Partial<Draft>) =>
     setChanges((earlier) => ({ ...earlier, ...fields })),
@@ -79,7 +81,7 @@ export function useForm<Draft extends object, Value extends object>({
   /** Resolves to whether it was saved. */
   async function trySave(): Promise<boolean> {
     if (!form.ok) {
-      setRefused(true);
+      setRefusals((count) => count + 1);
       focusOn(form.problems[0]?.[0] ?? "");
       return false;
     }
@@ -92,7 +94,7 @@ export function useForm<Draft extends object, Value extends object>({
     );
     isSaving.current = false;
     if (!isSaved) return false;
-    setRefused(false);
+    setRefusals(0);
     // What was typed during the write is still unsaved, and stays.
     setChanges((latest) => (latest === changes ? {} : latest));
     return true;
@@ -129,6 +131,7 @@ export function useForm<Draft extends object, Value extends object>({
     return steady(key, {
       value: draft[key],
       error: problem && describeProblem(translator, problem),
+      refusals: problem && refusals,
       focusRequest: focus.field === key ? focus.count : 0,
       hasNext: fieldAfter(key) !== undefined,
     }) as FieldState<Draft[Key]>;

@@ -8,6 +8,8 @@ import { useEffect } from "react";
 import { usePalette } from "@/hooks/use-palette";
 import { useTranslator } from "@/hooks/use-translator";
 import { WelcomeScreen } from "@/screens/welcome-screen";
+import { watchScreenReader } from "@/services/screen-reader";
+import { setScreenReader } from "@/stores/screen-reader-store";
 import { useSnapshotStore } from "@/stores/snapshot-store";
 import { useToastStore } from "@/stores/toast-store";
 import { writePendingDeletions } from "@/stores/undo-store";
@@ -27,6 +29,7 @@ export function RootNavigator() {
   useEffect(() => {
     if (isJustRestored) navigation.navigate("Tabs", { screen: "Year" });
   }, [isJustRestored, navigation]);
+  useEffect(() => watchScreenReader(setScreenReader), []);
   return (
     <NavigationContainer
       ref={navigation}

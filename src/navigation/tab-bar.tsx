@@ -1,6 +1,12 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import { View } from "react-native";
-import { AppText, Icon, Tappable, type IconName } from "@/components/ui";
+import {
+  AppText,
+  BAR_TEXT_LIMIT,
+  Icon,
+  Tappable,
+  type IconName,
+} from "@/components/ui";
 import { useTranslator } from "@/hooks/use-translator";
 import type { TabRoutes } from "@/types/navigation";
 
@@ -65,7 +71,7 @@ export function TabBar({
               centred
               variant="tag"
               colour={colour}
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={BAR_TEXT_LIMIT}
             >
               {t(`tab.${name}`)}
             </AppText>

@@ -1,9 +1,8 @@
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import { useState } from "react";
-import { FlatList } from "react-native";
 import { useEntries } from "@/components/assessments";
 import { ListHeading, type ListHeadingProps } from "@/components/results";
-import { Icon, Note, Row, Screen } from "@/components/ui";
+import { Icon, List, Note, Row, Screen } from "@/components/ui";
 import {
   currentPeriods,
   dateOf,
@@ -79,7 +78,7 @@ export function AddGradeScreen({
 
   return (
     <Screen title={t("add.grade")} onBack={navigation.goBack}>
-      <FlatList
+      <List
         data={items}
         keyExtractor={(item, index) =>
           "slot" in item ? slotKey(item.slot) : String(index)

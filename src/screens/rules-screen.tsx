@@ -1,6 +1,5 @@
 import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import { useEffect } from "react";
-import { View } from "react-native";
 import {
   CompensationRules,
   DraftResult,
@@ -9,14 +8,7 @@ import {
   ScaleButton,
   ThresholdRules,
 } from "@/components/rules";
-import {
-  AppText,
-  Button,
-  FormScroll,
-  Note,
-  Screen,
-  Section,
-} from "@/components/ui";
+import { AppText, Button, FormScreen, Note, Section } from "@/components/ui";
 import { useProfile } from "@/hooks/use-profile";
 import { useRulesForm } from "@/hooks/use-rules-form";
 import { useTranslator } from "@/hooks/use-translator";
@@ -50,45 +42,46 @@ export function RulesScreen({
   }, [isDirty, discard, navigation]);
 
   return (
-    <Screen
+    <FormScreen
+      key={id}
       title={t("tab.Rules")}
-      footer={
-        <>
-          {isDirty && (
+      notes={
+        isDirty && (
+          <>
             <AppText role="status" variant="label" colour="warn">
               {t(form.value ? "rules.unsaved" : "rules.invalid")}
             </AppText>
-          )}
-          {isDirty && form.drafted && <DraftResult profile={form.drafted} />}
-          <View className="flex-row flex-wrap gap-2">
-            {isDirty && (
-              <Button
-                variant="secondary"
-                label={t("action.discard")}
-                onPress={discard}
-                className="grow"
-              />
-            )}
+            {form.drafted && <DraftResult profile={form.drafted} />}
+          </>
+        )
+      }
+      buttons={
+        <>
+          {isDirty && (
             <Button
-              label={t("action.save")}
-              disabled={!isDirty || !form.value}
-              onPress={form.submit}
-              className="grow-[3]"
+              variant="secondary"
+              label={t("action.discard")}
+              onPress={discard}
+              className="grow"
             />
-          </View>
+          )}
+          <Button
+            label={t("action.save")}
+            disabled={!isDirty || !form.value}
+            onPress={form.submit}
+            className="grow-[3]"
+          />
         </>
       }
     >
-      <FormScroll key={id} showsMore>
-        <Note text={t("rules.for", { name })} />
-        {type === "secondary" && <ExamRules form={form} />}
-        <Section title={t("rules.grades")}>
-          <ScaleButton isBlocked={isDirty} />
-          <ThresholdRules form={form} />
-        </Section>
-        <CompensationRules form={form} />
-        <MoreRules form={form} />
-      </FormScroll>
-    </Screen>
+      <Note text={t("rules.for", { name })} />
+      {type === "secondary" && <ExamRules form={form} />}
+      <Section title={t("rules.grades")}>
+        <ScaleButton isBlocked={isDirty} />
+        <ThresholdRules form={form} />
+      </Section>
+      <CompensationRules form={form} />
+      <MoreRules form={form} />
+    </FormScreen>
   );
 }

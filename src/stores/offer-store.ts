@@ -8,6 +8,7 @@ import {
   type ProfileEdit,
 } from "@/gradebook";
 import type { Profile } from "@/types/gradebook";
+import { timeToUndo } from "./screen-reader-store";
 import { commit, useSnapshotStore } from "./snapshot-store";
 
 export type Done =
@@ -57,7 +58,7 @@ export async function commitWithOffer(
   );
   if (isSaved && offer && offer.after !== offer.before) {
     clearTimeout(timer);
-    timer = setTimeout(withdrawOffer, OFFER_MS);
+    timer = setTimeout(withdrawOffer, timeToUndo(OFFER_MS));
     useOfferStore.setState({ offer });
   }
   return isSaved;

@@ -2,6 +2,7 @@ import { create } from "zustand";
 import { UNDO_WINDOW_MS } from "@/constants/defaults";
 import type { Edit } from "@/gradebook";
 import { commitBeneathOffer, withdrawOffer } from "./offer-store";
+import { timeToUndo } from "./screen-reader-store";
 
 /** A row that is hidden but still in the saved snapshot, where Undo finds it in its place. */
 export interface Deletion {
@@ -65,7 +66,10 @@ export function deleteWithUndo({
     name,
     slot: lowestFreeSlot(undoable),
     edit,
-    timer: setTimeout(() => void writeDeletion(deletion), UNDO_WINDOW_MS),
+    timer: setTimeout(
+      () => void writeDeletion(deletion),
+      timeToUndo(UNDO_WINDOW_MS),
+    ),
   };
   useUndoStore.setState({
     hidden: [...hidden, deletion],

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { View } from "react-native";
 import { contentsOf } from "@/components/tree";
-import { AppText, Dialog, Note, Tappable } from "@/components/ui";
+import { AppText, Dialog, ErrorLine, Note, Tappable } from "@/components/ui";
 import type { Diploma } from "@/constants/diplomas";
 import {
   carryOut,
@@ -52,11 +52,7 @@ export function DiplomaPicker({ onTaken }: { onTaken: () => void }) {
   return (
     <View className="gap-2 pt-2">
       <Note text={t("diploma.offer")} />
-      {refusal !== null && (
-        <AppText role="alert" variant="small" colour="fail">
-          {refusal}
-        </AppText>
-      )}
+      {refusal !== null && <ErrorLine message={refusal} />}
       {diplomas.map((diploma) => (
         <Tappable
           key={diploma.id}

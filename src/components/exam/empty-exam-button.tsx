@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { contentsOf } from "@/components/tree";
-import { AppText, Dialog, TextButton } from "@/components/ui";
+import { Dialog, ErrorLine, TextButton } from "@/components/ui";
 import { carryOut, changedRules, emptyExam } from "@/gradebook";
 import { useEditProfile, useProfile } from "@/hooks/use-profile";
 import { useTranslator } from "@/hooks/use-translator";
@@ -27,9 +27,7 @@ export function EmptyExamButton({ onEmptied }: { onEmptied: () => void }) {
         onPress={() => setAsking(true)}
       />
       {after?.ok === false && (
-        <AppText role="alert" variant="small" colour="fail">
-          {describeProblem(translator, after.problem)}
-        </AppText>
+        <ErrorLine message={describeProblem(translator, after.problem)} />
       )}
       {after?.ok && (
         <Dialog

@@ -55,8 +55,6 @@ export function ResultCard({
           <View className="flex-row flex-wrap items-baseline gap-x-2">
             <AppText
               variant="figure"
-              numberOfLines={1}
-              adjustsFontSizeToFit
               colour={standing.simulated ? "imagined" : "ink"}
             >
               {spell(average)}

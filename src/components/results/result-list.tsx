@@ -1,12 +1,6 @@
 import { useState, type ReactNode } from "react";
-import {
-  FlatList,
-  ScrollView,
-  View,
-  type ListRenderItem,
-  type ScrollViewProps,
-} from "react-native";
-import { AppText } from "@/components/ui";
+import { View, type ListRenderItem } from "react-native";
+import { AppText, List } from "@/components/ui";
 import { hasImagined } from "@/gradebook";
 import { useProfile } from "@/hooks/use-profile";
 import { useRevealAdded } from "@/hooks/use-reveal-added";
@@ -34,19 +28,6 @@ interface ResultListProps<Item> {
   closing?: ReactNode;
 }
 
-/** In a browser, a list that is covered just after a scroll reports an offset of 0, and would come back blank. */
-function scrollWhileShown(props: ScrollViewProps) {
-  return (
-    <ScrollView
-      {...props}
-      onScroll={(event) => {
-        if (event.nativeEvent.layoutMeasurement.height > 0)
-          props.onScroll?.(event);
-      }}
-    />
-  );
-}
-
 /** The body of every result screen: the card, the toggle, a virtualised list and the footnote. */
 export function ResultList<Item>({
   card,
@@ -69,12 +50,11 @@ export function ResultList<Item>({
   );
   return (
     <>
-      <FlatList
+      <List
         {...revealing}
         data={items}
         keyExtractor={keyOf}
         renderItem={renderItem}
-        renderScrollComponent={scrollWhileShown}
         initialNumToRender={6}
         maxToRenderPerBatch={4}
         windowSize={3}

@@ -1,9 +1,9 @@
 import { useState } from "react";
 import { View } from "react-native";
 import {
-  AppText,
   Button,
   Choice,
+  ErrorLine,
   Heading,
   Note,
   Sheet,
@@ -132,9 +132,7 @@ function ScaleSheet({ close }: { close: () => void }) {
         </View>
       )}
       {outcome?.ok === false && (
-        <AppText role="alert" variant="small" colour="fail">
-          {describeProblem(onNewScale, outcome.problem)}
-        </AppText>
+        <ErrorLine message={describeProblem(onNewScale, outcome.problem)} />
       )}
       {outcome?.ok && outcome.value !== profile && (
         <View>
@@ -168,11 +166,7 @@ export function ScaleButton({ isBlocked }: { isBlocked: boolean }) {
         icon="chevron-forward"
         onPress={open}
       />
-      {wasRefused && (
-        <AppText role="alert" variant="small" colour="fail">
-          {t("rules.saveFirst")}
-        </AppText>
-      )}
+      {wasRefused && <ErrorLine message={t("rules.saveFirst")} />}
       {isOpen && <ScaleSheet close={() => setOpen(false)} />}
     </>
   );

@@ -6,11 +6,18 @@ import { useTranslator } from "@/hooks/use-translator";
 interface GradeSliderProps {
   grade: number | null;
   maxScore: number;
+  /** What that grade leads to, which a screen reader says after it. */
+  verdicts: string[];
   onChange: (grade: number) => void;
 }
 
 /** Runs from the worst grade to the best, in the direction of reading. */
-export function GradeSlider({ grade, maxScore, onChange }: GradeSliderProps) {
+export function GradeSlider({
+  grade,
+  maxScore,
+  verdicts,
+  onChange,
+}: GradeSliderProps) {
   const { t, number, outOf, scale } = useTranslator();
   const { last, gradeAt, stopAt } = sliderStops(scale, maxScore);
   const end = (stop: number) => (
@@ -26,7 +33,9 @@ export function GradeSlider({ grade, maxScore, onChange }: GradeSliderProps) {
           <Slider
             label={t("slider.label")}
             valueText={
-              grade === null ? t("slider.none") : outOf(number(grade), maxScore)
+              grade === null
+                ? t("slider.none")
+                : [outOf(number(grade), maxScore), ...verdicts].join(", ")
             }
             stop={grade === null ? Math.round(last / 2) : stopAt(grade)}
             isSet={grade !== null}

@@ -1,3 +1,4 @@
+import { View } from "react-native";
 import useLatestCallback from "use-latest-callback";
 import { AppText, FieldPair, FormTop, Note, TextField } from "@/components/ui";
 import { effectiveGrade } from "@/engine";
@@ -14,6 +15,8 @@ import { dotted } from "@/i18n";
 import type { Sitting, Slot } from "@/types/gradebook";
 import { GradeSlider } from "./grade-slider";
 import { Ladder } from "./ladder";
+import { spokenVerdicts } from "./rung-words";
+import { useHeldHeight } from "./use-held-height";
 import { useLadder } from "./use-ladder";
 
 interface GradesForm {
@@ -52,7 +55,8 @@ export function GradeTrial({
   form,
   focusesGrade,
 }: GradeTrialProps) {
-  const { t, number, scale } = useTranslator();
+  const translator = useTranslator();
+  const { t, number, scale } = translator;
   const showImagined = useShowImagined();
   const {
     realGrade,
@@ -74,39 +78,48 @@ export function GradeTrial({
     shape,
     showImagined ? typed : typed && { realGrade: grade, imaginedGrade: null },
   );
-  const tryGrade = useLatestCallback((tried: number) =>
-    form.change({ imaginedGrade: unambiguous(number(tried), maxScore) }),
-  );
+  // A try mends a mistyped grade, and the slider must not rise into the place of its message.
+  const { holder, hold } = useHeldHeight(form.draft.imaginedGrade);
+  const tryGrade = useLatestCallback((tried: number) => {
+    const text = unambiguous(number(tried), maxScore);
+    if (!imaginedGrade.ok || holder.style) hold(text);
+    form.change({ imaginedGrade: text });
+  });
   const realField = useRealGradeField(form);
 
   return (
-    <FormTop>
-      <Ladder
-        rungs={rungs}
-        maxScore={maxScore}
-        isImagined={isImagined}
-        onTry={tryGrade}
-      />
-      <FieldPair>
-        <TextField
-          isNumber
-          label={t("field.realGrade")}
-          placeholder={t("field.optional")}
-          autoFocus={focusesGrade}
-          {...realField}
+    <View className="gap-1">
+      <FormTop>
+        <Ladder
+          rungs={rungs}
+          maxScore={maxScore}
+          isImagined={isImagined}
+          onTry={tryGrade}
         />
-        <TextField
-          isNumber
-          label={t("field.imaginedGrade")}
-          placeholder={t("field.optional")}
-          {...form.field("imaginedGrade")}
+        <View {...holder} className="gap-1">
+          <FieldPair>
+            <TextField
+              isNumber
+              label={t("field.realGrade")}
+              placeholder={t("field.optional")}
+              autoFocus={focusesGrade}
+              {...realField}
+            />
+            <TextField
+              isNumber
+              label={t("field.imaginedGrade")}
+              placeholder={t("field.optional")}
+              {...form.field("imaginedGrade")}
+            />
+          </FieldPair>
+        </View>
+        <GradeSlider
+          grade={grade ?? (imaginedGrade.ok ? imaginedGrade.value : null)}
+          maxScore={maxScore}
+          verdicts={spokenVerdicts(translator, rungs)}
+          onChange={tryGrade}
         />
-      </FieldPair>
-      <GradeSlider
-        grade={grade ?? (imaginedGrade.ok ? imaginedGrade.value : null)}
-        maxScore={maxScore}
-        onChange={tryGrade}
-      />
+      </FormTop>
       <AppText variant="caption" colour="imagined">
         {dotted([
           (isImagined ||
@@ -120,6 +133,6 @@ export function GradeTrial({
         ])}
       </AppText>
       {!shape && <Note text={t("ladder.needsNumbers")} />}
-    </FormTop>
+    </View>
   );
 }

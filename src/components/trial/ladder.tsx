@@ -1,20 +1,20 @@
-import { View } from "react-native";
+import { View, useWindowDimensions } from "react-native";
 import { TONE_BY_STATUS } from "@/components/results";
-import { AppText, Tappable } from "@/components/ui";
-import {
-  figureAgainst,
-  isInReach,
-  neededFigure,
-  toPoints,
-  type Need,
-} from "@/engine";
+import { AppText, Tappable, TextLimit, useIsRoomShort } from "@/components/ui";
 import { gradeToTry } from "@/gradebook";
 import { useTranslator } from "@/hooks/use-translator";
-import { dotted, type Translator } from "@/i18n";
+import { describeLeast, rungFigure, rungLabel, rungStatus } from "./rung-words";
 import type { Rung } from "./use-ladder";
 
-// A rung always has its three lines, so that nothing moves under the finger.
+// A rung keeps room for all that a grade can change in it, so that nothing moves under the finger.
+// These are at ordinary text size.
 const BLANK_LINE = "\u00a0";
+const FIGURE_WIDTH = 40;
+const STATUS_LINE = 19;
+/** The narrowest window where half a line holds the longest status, and a whole one a status and its band. */
+const WIDE_ENOUGH = 320;
+/** Beyond it, a status would not fit a whole line of that window. */
+const TEXT_LIMIT = 2;
 
 interface LadderProps {
   rungs: Rung[];
@@ -24,77 +24,43 @@ interface LadderProps {
   onTry: (grade: number) => void;
 }
 
-function describeLeast(
-  { t, needed, scale }: Translator,
-  least: Need,
-  maxScore: number,
-): string {
-  if (!isInReach(least, scale)) return t("least.none");
-  const grade = neededFigure(least, scale, maxScore);
-  return grade === null
-    ? t("least.any")
-    : t("least.from", { grade: needed(grade, maxScore) });
-}
-
-export function rungFigure(
-  { figure, average: spell, scale }: Translator,
-  { result }: Rung,
-): string {
-  const average = result?.verdict.tally.average;
-  return average
-    ? figure(
-        figureAgainst(
-          average,
-          toPoints(scale, result.verdict.threshold),
-          scale,
-        ),
-      )
-    : spell(null);
-}
-
-export function rungStatus(
-  { t }: Translator,
-  { level, result }: Rung,
-  isAlone: boolean,
-): string {
-  if (!result) return result === null ? t("status.excluded") : BLANK_LINE;
-  const { verdict, standing } = result;
-  const band =
-    isAlone &&
-    "bands" in verdict &&
-    verdict.bands.length > 1 &&
-    verdict.honours;
-  return dotted([
-    t(`status.${standing.word}`, {}, ["short", level]),
-    band && t(`band.${band.name}`),
-  ]);
+interface RungProps extends Omit<LadderProps, "rungs"> {
+  rung: Rung;
+  isAlone: boolean;
+  textScale: number;
+  isNarrow: boolean;
 }
 
 function RungButton({
   rung,
   isAlone,
+  textScale,
+  isNarrow,
   maxScore,
   isImagined,
   onTry,
-}: Omit<LadderProps, "rungs"> & { rung: Rung; isAlone: boolean }) {
+}: RungProps) {
   const translator = useTranslator();
   const { t, scale } = translator;
-  const { level, result, least, isSoFar } = rung;
+  const { result, least } = rung;
+  const statusLines = isAlone && isNarrow ? 2 : 1;
+  const padding = useIsRoomShort() ? "px-2" : "px-2 py-0.5";
   return (
     <Tappable
       role="button"
       accessibilityHint={t("least.try")}
       disabled={!least}
       onPress={() => least && onTry(gradeToTry(least, scale, maxScore))}
-      className="min-h-11 grow basis-[45%] rounded-xl border border-line bg-surface px-2 py-0.5 active:opacity-60"
+      className={`min-h-11 grow rounded-xl border border-line bg-surface active:opacity-60 ${padding} ${isNarrow ? "basis-full" : "basis-[45%]"}`}
     >
       <View className="flex-row items-baseline gap-x-1">
         <AppText variant="caption" colour="muted" className="min-w-0 flex-1">
-          {isSoFar
-            ? t("ladder.soFar", { level: t(`level.${level}`) })
-            : t(`level.${level}`)}
+          {rungLabel(translator, rung)}
         </AppText>
-        <View className="min-w-10 items-end">
+        <View
+          className="items-end"
+          style={{ minWidth: FIGURE_WIDTH * textScale }}
+        >
           <AppText
             variant="label"
             colour={
@@ -105,14 +71,14 @@ function RungButton({
           </AppText>
         </View>
       </View>
-      <AppText
-        variant="tag"
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        colour={result ? TONE_BY_STATUS[result.standing.word] : "muted"}
-      >
-        {rungStatus(translator, rung, isAlone)}
-      </AppText>
+      <View style={{ minHeight: statusLines * STATUS_LINE * textScale }}>
+        <AppText
+          variant="tag"
+          colour={result ? TONE_BY_STATUS[result.standing.word] : "muted"}
+        >
+          {rungStatus(translator, rung, isAlone) || BLANK_LINE}
+        </AppText>
+      </View>
       <AppText
         variant="caption"
         colour="imagined"
@@ -124,23 +90,29 @@ function RungButton({
   );
 }
 
-/** Two rungs to a line, so that they and the grade fields fit above a keyboard. */
+/** Two rungs to a line, so that they and the grade fields fit above a keyboard. Large text has one. */
 export function Ladder({ rungs, ...shared }: LadderProps) {
   const { t } = useTranslator();
+  const { width, fontScale } = useWindowDimensions();
+  const textScale = Math.min(fontScale, TEXT_LIMIT);
   return (
-    <View
-      role="group"
-      aria-label={t("ladder.label")}
-      className="flex-row flex-wrap gap-1"
-    >
-      {rungs.map((rung) => (
-        <RungButton
-          key={rung.level}
-          rung={rung}
-          isAlone={rungs.length === 1}
-          {...shared}
-        />
-      ))}
-    </View>
+    <TextLimit value={TEXT_LIMIT}>
+      <View
+        role="group"
+        aria-label={t("ladder.label")}
+        className="flex-row flex-wrap gap-1"
+      >
+        {rungs.map((rung) => (
+          <RungButton
+            key={rung.level}
+            rung={rung}
+            isAlone={rungs.length === 1}
+            textScale={textScale}
+            isNarrow={width < WIDE_ENOUGH * textScale}
+            {...shared}
+          />
+        ))}
+      </View>
+    </TextLimit>
   );
 }

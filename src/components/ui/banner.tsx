@@ -1,5 +1,6 @@
-import type { ReactNode } from "react";
+import { useEffect, type ReactNode } from "react";
 import { View } from "react-native";
+import { announce } from "@/services/screen-reader";
 import { AppText } from "./app-text";
 import { Button } from "./button";
 import { Icon } from "./icon";
@@ -18,6 +19,9 @@ export function Banner({
   children,
 }: BannerProps) {
   const colour = isWarning ? "warn" : "muted";
+  useEffect(() => {
+    if (isWarning) announce(message);
+  }, [isWarning, message]);
   return (
     <View
       className={`gap-2 rounded-xl p-3 ${isWarning ? "bg-warn-tint" : "border border-line bg-surface"}`}

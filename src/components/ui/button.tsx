@@ -1,15 +1,14 @@
 import { AppText } from "./app-text";
 import { Icon, type IconName } from "./icon";
+import { useIsRoomShort } from "./room";
 import { Tappable } from "./tappable";
 
-const LARGE = "min-h-[52px] px-4 py-2";
-
 const VARIANTS = {
-  primary: { box: `${LARGE} bg-accent`, colour: "on-accent" },
-  secondary: { box: `${LARGE} border border-line bg-surface`, colour: "ink" },
-  danger: { box: `${LARGE} bg-fail-tint`, colour: "fail" },
+  primary: { box: "bg-accent px-4", colour: "on-accent" },
+  secondary: { box: "border border-line bg-surface px-4", colour: "ink" },
+  danger: { box: "bg-fail-tint px-4", colour: "fail" },
   compact: {
-    box: "min-h-11 min-w-11 border border-line bg-raised px-3 py-1",
+    box: "min-w-11 border border-line bg-raised px-3",
     colour: "ink",
   },
 } as const;
@@ -32,12 +31,13 @@ export function Button({
   className = "",
 }: ButtonProps) {
   const { box, colour } = VARIANTS[variant];
+  const isLow = useIsRoomShort() || variant === "compact";
   return (
     <Tappable
       role="button"
       disabled={disabled}
       onPress={onPress}
-      className={`flex-row items-center justify-center gap-2 rounded-xl active:opacity-70 ${box} ${disabled ? "opacity-40" : ""} ${className}`}
+      className={`max-w-full flex-row items-center justify-center gap-2 rounded-xl active:opacity-70 ${box} ${isLow ? "min-h-11 py-1" : "min-h-[52px] py-2"} ${disabled ? "opacity-40" : ""} ${className}`}
     >
       {icon && <Icon name={icon} colour={colour} />}
       <AppText

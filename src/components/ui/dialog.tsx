@@ -3,6 +3,7 @@ import { Button } from "./button";
 import { Overlay } from "./overlay";
 import { Heading, Note } from "./section";
 import { ToastHost } from "./toast-host";
+import { useTitleFocus } from "./use-title-focus";
 
 export interface Question {
   title: string;
@@ -24,6 +25,7 @@ export function QuestionLayer({
   onConfirm,
   onCancel,
 }: Question) {
+  const heading = useTitleFocus();
   return (
     <View className="absolute inset-0 justify-center bg-black/50 px-4 py-16">
       <View
@@ -33,7 +35,7 @@ export function QuestionLayer({
         className="w-full max-w-md shrink gap-2 self-center rounded-2xl border border-line bg-raised p-4"
       >
         <ScrollView className="grow-0" contentContainerClassName="gap-1 pb-2">
-          <Heading title={title} />
+          <Heading ref={heading} title={title} />
           {lines.map((line) => (
             <Note key={line} text={line} />
           ))}

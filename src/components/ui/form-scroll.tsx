@@ -1,13 +1,14 @@
 import { createContext, use, useRef, useState, type ReactNode } from "react";
-import { ScrollView, View } from "react-native";
+import { ScrollView, View, useWindowDimensions } from "react-native";
 import { Icon } from "./icon";
+import { useIsRoomShort } from "./room";
 
 const MARGIN = 8;
 const LABEL_AND_BOX = 80;
 /** The body's own padding is not "more". */
 const END_PADDING = 16;
 
-type Reveal = (field: View | null, fromTop?: boolean) => void;
+type Reveal = (field: View | null, group?: View | null) => void;
 
 /** Asks the form to keep one field, with its label and its message, in view. */
 export const RevealContext = createContext<Reveal>(() => undefined);
@@ -15,21 +16,43 @@ export const RevealContext = createContext<Reveal>(() => undefined);
 /** The head of a form. While one of its fields has the focus, as much of it as fits stays in view. */
 export function FormTop({ children }: { children: ReactNode }) {
   const reveal = use(RevealContext);
+  const group = useRef<View>(null);
   return (
-    <RevealContext value={(field) => reveal(field, true)}>
-      <View className="gap-1">{children}</View>
+    <RevealContext value={(field) => reveal(field, group.current)}>
+      <View
+        ref={group}
+        collapsable={false}
+        className={useIsRoomShort() ? "gap-0.5" : "gap-1"}
+      >
+        {children}
+      </View>
     </RevealContext>
   );
 }
 
+function spanOf(view: View, content: View) {
+  return new Promise<{ top: number; bottom: number }>((resolve) =>
+    view.measureLayout(content, (_x, top, _width, height) =>
+      resolve({ top, bottom: top + height }),
+    ),
+  );
+}
+
 interface FormScrollProps {
+  /** Scrolls with the body, and takes the whole width. */
+  header?: ReactNode;
   /** Shows an arrow under the body while there is more below. */
   showsMore?: boolean;
   children: ReactNode;
 }
 
 /** A form's scrolling body. When the keyboard shrinks it, the focused field stays in view. */
-export function FormScroll({ showsMore = false, children }: FormScrollProps) {
+export function FormScroll({
+  header,
+  showsMore = false,
+  children,
+}: FormScrollProps) {
+  const { fontScale } = useWindowDimensions();
   const scroll = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const revealed = useRef<Parameters<Reveal>>([null]);
@@ -44,20 +67,27 @@ export function FormScroll({ showsMore = false, children }: FormScrollProps) {
       setHasMore(!isTyping && content - END_PADDING > top + height + 1);
   }
 
-  function reveal(field: View | null, fromTop = false): void {
-    revealed.current = [field, fromTop];
+  async function scrollTo(body: View, field: View, group?: View | null) {
+    const [own, whole] = await Promise.all([
+      spanOf(field, body),
+      group && spanOf(group, body),
+    ]);
+    const { top, height: visible } = frame.current;
+    const wanted = whole ? Math.min(whole.top, whole.bottom - visible) : top;
+    const lowestTop = own.bottom + MARGIN - visible;
+    // With no room for both, the label gives way to the box.
+    const highestTop =
+      own.top + Math.max(-MARGIN, LABEL_AND_BOX * fontScale - visible);
+    const next = Math.max(0, Math.min(Math.max(wanted, lowestTop), highestTop));
+    if (visible > 0 && next !== top) {
+      scroll.current?.scrollTo({ y: next, animated: false });
+    }
+  }
+
+  function reveal(field: View | null, group?: View | null): void {
+    revealed.current = [field, group];
     measured({});
-    if (!field || !content.current) return;
-    field.measureLayout(content.current, (_x, y, _width, height) => {
-      const { top, height: visible } = frame.current;
-      const lowestTop = y + height + MARGIN - visible;
-      // With no room for both, the label gives way to the box.
-      const highestTop = Math.max(y - MARGIN, y + LABEL_AND_BOX - visible);
-      const next = Math.min(Math.max(fromTop ? 0 : top, lowestTop), highestTop);
-      if (visible > 0 && next !== top) {
-        scroll.current?.scrollTo({ y: next, animated: false });
-      }
-    });
+    if (field && content.current) void scrollTo(content.current, field, group);
   }
 
   return (
@@ -77,12 +107,11 @@ export function FormScroll({ showsMore = false, children }: FormScrollProps) {
           reveal(...revealed.current);
         }}
       >
-        <View
-          ref={content}
-          collapsable={false}
-          className="gap-3 px-4 pb-4 pt-1"
-        >
-          <RevealContext value={reveal}>{children}</RevealContext>
+        <View ref={content} collapsable={false}>
+          {header}
+          <View className="gap-3 px-4 pb-4 pt-1">
+            <RevealContext value={reveal}>{children}</RevealContext>
+          </View>
         </View>
       </ScrollView>
       {hasMore && (

@@ -1,8 +1,9 @@
-import { useState, type ReactNode } from "react";
+import { useEffect, useState, type ReactNode } from "react";
 import { Keyboard } from "react-native";
 import type { EditorSession } from "@/hooks/use-editor";
 import { useTranslator } from "@/hooks/use-translator";
 import { dotted } from "@/i18n";
+import { announce } from "@/services/screen-reader";
 import { Button } from "./button";
 import type { Question } from "./dialog";
 import { Sheet } from "./sheet";
@@ -43,6 +44,12 @@ export function FormSheet({
   const { t } = useTranslator();
   const [asking, setAsking] = useState<"discard" | "remove" | null>(null);
   const onCancel = () => setAsking(null);
+  const added = justAdded && t("action.added", { name: justAdded.name });
+
+  // By the form's id, since two items in a row can have one name.
+  useEffect(() => {
+    if (added) announce(added);
+  }, [added, id]);
 
   function ask(about: "discard" | "remove"): void {
     Keyboard.dismiss();
@@ -72,10 +79,7 @@ export function FormSheet({
   return (
     <Sheet
       title={title}
-      note={dotted([
-        justAdded && t("action.added", { name: justAdded.name }),
-        note,
-      ])}
+      note={dotted([added, note])}
       isTall={isTall}
       question={question}
       onClose={isDirty ? () => ask("discard") : onClose}

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { useTranslator } from "@/hooks/use-translator";
 import { AppText } from "./app-text";
@@ -19,6 +19,7 @@ interface RowProps {
   children?: ReactNode;
 }
 
+/** A name with a word too long to stand beside the figure takes the line, and the figure goes under it. */
 export function Row({
   name,
   figure,
@@ -29,6 +30,9 @@ export function Row({
   children,
 }: RowProps) {
   const translator = useTranslator();
+  const text = translator.name(name);
+  const [crampedText, setCrampedText] = useState<string | null>(null);
+  const isStacked = text === crampedText;
   return (
     <View className="flex-row items-center border-b border-line bg-page">
       <Tappable
@@ -36,13 +40,16 @@ export function Row({
         onPress={onPress}
         className={`min-h-11 min-w-0 flex-1 justify-center py-1.5 ps-4 active:opacity-60 ${actions ? "" : "pe-4"}`}
       >
-        <View className="flex-row items-center gap-2">
+        <View
+          className={`flex-row items-center gap-x-2 ${isStacked ? "flex-wrap" : ""}`}
+        >
           <AppText
             variant="strong"
             colour={isMuted ? "muted" : "ink"}
-            className="min-w-0 flex-1"
+            className={isStacked ? "w-full" : "min-w-0 flex-1"}
+            onCramped={isStacked ? undefined : () => setCrampedText(text)}
           >
-            {translator.name(name)}
+            {text}
           </AppText>
           {figure}
           {hasChevron && (

@@ -3,25 +3,21 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useTranslator } from "@/hooks/use-translator";
-import { AppText } from "./app-text";
-import { IconButton } from "./icon-button";
+import { FormLayout } from "./form-layout";
+import { Room } from "./room";
+import { ScreenHeader, type ScreenHeaderProps } from "./screen-header";
 import { ToastHost } from "./toast-host";
 
-// Longer titles are set smaller, or they would break in mid-word on a small phone.
-const LONGEST_LARGE_TITLE = { betweenButtons: 12, otherwise: 16 };
-
-interface ScreenProps {
-  title: string;
-  onBack?: () => void;
-  action?: ReactNode;
-  /** Stays under the thumb, and above the keyboard. */
-  footer?: ReactNode;
-  children: ReactNode;
-}
+const COLUMN = "w-full max-w-xl flex-1 self-center";
 
 function FocusedToasts() {
   return useIsFocused() ? <ToastHost /> : null;
+}
+
+interface ScreenProps extends ScreenHeaderProps {
+  /** Stays under the thumb. */
+  footer?: ReactNode;
+  children: ReactNode;
 }
 
 export function Screen({
@@ -31,39 +27,59 @@ export function Screen({
   footer,
   children,
 }: ScreenProps) {
-  const { t, name } = useTranslator();
   const insets = useSafeAreaInsets();
-  const longest =
-    LONGEST_LARGE_TITLE[onBack && action ? "betweenButtons" : "otherwise"];
   return (
-    <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
-      <View
-        className="w-full max-w-xl flex-1 self-center"
-        style={{ paddingTop: insets.top }}
-      >
-        <View className="min-h-[56px] flex-row items-center gap-2 px-4 py-1">
-          {onBack && (
-            <IconButton
-              filled
-              icon="arrow-back"
-              label={t("action.back")}
-              onPress={onBack}
-            />
-          )}
-          <AppText
-            role="heading"
-            variant={title.length > longest ? "heading" : "title"}
-            maxFontSizeMultiplier={1.3}
-            className="min-w-0 flex-1"
+    <View className={COLUMN} style={{ paddingTop: insets.top }}>
+      <ScreenHeader title={title} onBack={onBack} action={action} />
+      <View className="flex-1">{children}</View>
+      <FocusedToasts />
+      {footer && <View className="gap-2 px-4 py-2">{footer}</View>}
+    </View>
+  );
+}
+
+interface FormScreenProps {
+  title: string;
+  /** A few lines over the buttons. */
+  notes: ReactNode;
+  buttons: ReactNode;
+  /** Where no tab bar keeps it clear of the home bar. */
+  reachesBottom?: boolean;
+  children: ReactNode;
+}
+
+/** A screen that is typed in. Its buttons stay above the keyboard. */
+export function FormScreen({
+  title,
+  notes,
+  buttons,
+  reachesBottom = false,
+  children,
+}: FormScreenProps) {
+  const insets = useSafeAreaInsets();
+  const bottom = reachesBottom ? insets.bottom : 0;
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the home bar, so that inset is not kept above it.
+      keyboardVerticalOffset={-bottom}
+      style={StyleSheet.absoluteFill}
+    >
+      <Room inset={insets.top + bottom}>
+        <View
+          className={COLUMN}
+          style={{ paddingTop: insets.top, paddingBottom: bottom }}
+        >
+          <FormLayout
+            header={<ScreenHeader title={title} />}
+            toasts={<FocusedToasts />}
+            notes={notes}
+            buttons={buttons}
           >
-            {name(title)}
-          </AppText>
-          {action}
+            {children}
+          </FormLayout>
         </View>
-        <View className="flex-1">{children}</View>
-        <FocusedToasts />
-        {footer && <View className="gap-2 px-4 py-2">{footer}</View>}
-      </View>
+      </Room>
     </KeyboardAvoidingView>
   );
 }

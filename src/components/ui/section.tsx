@@ -1,10 +1,12 @@
-import type { ReactNode } from "react";
-import { View } from "react-native";
+import type { ReactNode, Ref } from "react";
+import { View, type Text } from "react-native";
 import { AppText } from "./app-text";
 
-export function Heading({ title }: { title: string }) {
+export function Heading({ title, ref }: { title: string; ref?: Ref<Text> }) {
   return (
     <AppText
+      ref={ref}
+      accessible
       role="heading"
       aria-level={2}
       variant="heading"

@@ -5,12 +5,14 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useTranslator } from "@/hooks/use-translator";
 import { AppText } from "./app-text";
 import { QuestionLayer, type Question } from "./dialog";
-import { FormScroll } from "./form-scroll";
+import { FormLayout } from "./form-layout";
 import { IconButton } from "./icon-button";
 import { Overlay } from "./overlay";
+import { Room } from "./room";
 import { Heading } from "./section";
 import { Tappable } from "./tappable";
 import { ToastHost } from "./toast-host";
+import { useTitleFocus } from "./use-title-focus";
 
 interface SheetProps {
   title: string;
@@ -31,15 +33,55 @@ function Body() {
   return use(BodyContext);
 }
 
-function Frame({
-  title,
-  note,
-  isTall,
-  onClose,
-  footer,
-  question,
-}: Omit<SheetProps, "children">) {
+type FrameProps = Omit<SheetProps, "children">;
+
+function Panel({ title, note, isTall, onClose, footer, question }: FrameProps) {
   const { t } = useTranslator();
+  const insets = useSafeAreaInsets();
+  const heading = useTitleFocus(question === undefined);
+  const header = (
+    <View className="flex-row items-center justify-between gap-2 pe-2 ps-4 pt-1">
+      <View className="min-w-0 flex-1">
+        <Heading ref={heading} title={title} />
+        {note ? (
+          <AppText role="status" variant="caption" colour="muted">
+            {note}
+          </AppText>
+        ) : null}
+      </View>
+      <IconButton icon="close" label={t("action.close")} onPress={onClose} />
+    </View>
+  );
+  return (
+    <Room inset={insets.top + insets.bottom}>
+      <Tappable
+        aria-hidden
+        tabIndex={-1}
+        onPress={onClose}
+        className={isTall ? "" : "grow"}
+        style={{ minHeight: insets.top + 4 }}
+      />
+      {/* A toast goes where it moves no field while there is room. */}
+      {!isTall && <ToastHost />}
+      <View
+        className={`w-full max-w-xl shrink self-center overflow-hidden rounded-t-3xl border-t border-line bg-raised ${isTall ? "grow" : ""}`}
+        style={{ paddingBottom: insets.bottom }}
+      >
+        <FormLayout
+          isSheet
+          header={header}
+          toasts={isTall && <ToastHost />}
+          buttons={footer}
+        >
+          <Body />
+        </FormLayout>
+      </View>
+    </Room>
+  );
+}
+
+function Frame(props: FrameProps) {
+  const { title, onClose, question } = props;
   const insets = useSafeAreaInsets();
   return (
     <Overlay
@@ -54,42 +96,7 @@ function Frame({
           keyboardVerticalOffset={-insets.bottom}
           style={StyleSheet.absoluteFill}
         >
-          <Tappable
-            aria-hidden
-            tabIndex={-1}
-            onPress={onClose}
-            className={isTall ? "" : "grow"}
-            style={{ minHeight: insets.top + 4 }}
-          />
-          {/* A toast goes where it moves no field while there is room. */}
-          {!isTall && <ToastHost />}
-          <View
-            className={`w-full max-w-xl shrink self-center rounded-t-3xl border-t border-line bg-raised ${isTall ? "grow" : ""}`}
-            style={{ paddingBottom: insets.bottom }}
-          >
-            <View className="flex-row items-center justify-between gap-2 pe-2 ps-4 pt-1">
-              <View className="min-w-0 flex-1">
-                <Heading title={title} />
-                {note ? (
-                  <AppText role="status" variant="caption" colour="muted">
-                    {note}
-                  </AppText>
-                ) : null}
-              </View>
-              <IconButton
-                icon="close"
-                label={t("action.close")}
-                onPress={onClose}
-              />
-            </View>
-            <FormScroll>
-              <Body />
-            </FormScroll>
-            <View className="mt-auto">{isTall && <ToastHost />}</View>
-            <View className="flex-row flex-wrap gap-2 border-t border-line px-4 py-1.5">
-              {footer}
-            </View>
-          </View>
+          <Panel {...props} />
         </KeyboardAvoidingView>
       </View>
       {question && <QuestionLayer {...question} />}

@@ -16,11 +16,12 @@ import type { FieldState } from "@/hooks/use-form";
 import { usePalette } from "@/hooks/use-palette";
 import { useTranslator } from "@/hooks/use-translator";
 import { forgetTap } from "@/stores/tap-store";
-import { AppText } from "./app-text";
+import { ErrorLine } from "./error-line";
 import { FieldLabel } from "./field-pair";
 import { RevealContext } from "./form-scroll";
 import { selectAll } from "./select-all";
 import { CanFocusContext } from "./overlay";
+import { useIsRoomShort } from "./room";
 import { Note } from "./section";
 import { TapGuard } from "./tappable";
 
@@ -44,14 +45,26 @@ export function TextField({
   onChange,
   error,
   focusRequest,
+  refusals,
 }: TextFieldProps) {
-  const { isRtl } = useTranslator();
+  const { t, isRtl } = useTranslator();
   const palette = usePalette();
   const reveal = use(RevealContext);
   const canFocus = use(CanFocusContext);
   const box = useRef<View>(null);
   const input = useRef<TextInput>(null);
   const [isFocused, setFocused] = useState(false);
+  const isShort = useIsRoomShort();
+
+  // An iPhone's number pad has a toolbar, which is in English unless it is given its word.
+  const toolbarLabel =
+    isNumber && Platform.OS === "ios"
+      ? t(hasNext ? "action.next" : "action.done")
+      : undefined;
+  const keepFocus = useEffectEvent(() => {
+    if (isFocused) input.current?.focus();
+  });
+  useLayoutEffect(() => keepFocus(), [toolbarLabel]);
 
   // What is typed then replaces a pre-filled value.
   const selectValue = useEffectEvent(() => {
@@ -77,13 +90,16 @@ export function TextField({
 
   const idleBorder = isFocused ? "border-ink" : "border-line";
   return (
-    <View ref={box} collapsable={false} className="gap-1">
+    <View ref={box} collapsable={false} className={isShort ? "" : "gap-1"}>
       <FieldLabel text={label} />
       <TapGuard onTap={() => input.current?.focus()}>
         <TextInput
+          // The toolbar is made once for an input, and never relabelled.
+          key={toolbarLabel}
           ref={input}
           aria-label={label}
           aria-invalid={error !== undefined}
+          accessibilityHint={error}
           value={value}
           onChangeText={(text) => {
             forgetTap();
@@ -91,6 +107,7 @@ export function TextField({
           }}
           onSubmitEditing={onEnter}
           enterKeyHint={hasNext ? "next" : "done"}
+          inputAccessoryViewButtonLabel={toolbarLabel}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
           // On Android a single line aligned right keeps any drag, so its form would not scroll.
@@ -100,22 +117,15 @@ export function TextField({
           keyboardType={isNumber ? "decimal-pad" : "default"}
           placeholder={placeholder}
           placeholderTextColor={palette.muted}
-          className={`min-h-[52px] rounded-xl border bg-surface px-4 py-2 text-[16px] text-ink ${error ? "border-fail" : idleBorder}`}
+          className={`${isShort ? "min-h-11" : "min-h-[52px]"} rounded-xl border bg-surface px-4 py-2 text-[16px] text-ink ${error ? "border-fail" : idleBorder}`}
           // In a field, left and right are physical on every platform.
           // eslint-disable-next-line no-restricted-syntax
           style={{ textAlign: isRtl ? "right" : "left" }}
         />
       </TapGuard>
       {error !== undefined && (
-        <AppText
-          role="alert"
-          aria-live="polite"
-          variant="small"
-          colour="fail"
-          className="pe-2"
-        >
-          {error}
-        </AppText>
+        // A new one for each refusal, so that Save is never silent.
+        <ErrorLine key={refusals} label={label} message={error} />
       )}
       {hint !== undefined && <Note text={hint} />}
     </View>

@@ -1,23 +1,33 @@
 import { useEffect, useId, useState, type ReactNode } from "react";
-import { AccessibilityInfo, View } from "react-native";
+import { View } from "react-native";
 import { useTranslator } from "@/hooks/use-translator";
+import { announce } from "@/services/screen-reader";
 import { takeOffer, useStandingOffer } from "@/stores/offer-store";
 import { addToastHost, useToastStore } from "@/stores/toast-store";
 import { undoDeletion, useUndoStore, type Deletion } from "@/stores/undo-store";
 import { AppText } from "./app-text";
 import { describeNotice } from "./describe-notice";
+import { Pinned } from "./room";
 import { Tappable } from "./tappable";
 
+interface ToastProps {
+  /** The notice, offer or deletion that it tells of. */
+  about: object;
+  message: string;
+}
+
+/** A toast is drawn anew by each host that it passes to, and is said only once. */
+const announced = new WeakSet<object>();
+
 function Toast({
+  about,
   message,
   children,
-}: {
-  message: string;
-  children?: ReactNode;
-}) {
+}: ToastProps & { children?: ReactNode }) {
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+    if (!announced.has(about)) announce(message);
+    announced.add(about);
+  }, [about, message]);
   return (
     <View
       role="status"
@@ -31,16 +41,10 @@ function Toast({
   );
 }
 
-function UndoToast({
-  message,
-  onUndo,
-}: {
-  message: string;
-  onUndo: () => void;
-}) {
+function UndoToast({ onUndo, ...toast }: ToastProps & { onUndo: () => void }) {
   const { t } = useTranslator();
   return (
-    <Toast message={message}>
+    <Toast {...toast}>
       <Tappable
         role="button"
         onPress={onUndo}
@@ -66,6 +70,7 @@ function UndoSlot({ deletion }: { deletion?: Deletion }) {
       {deletion && (
         <UndoToast
           key={deletion.id}
+          about={deletion}
           message={t("toast.deleted", { name: deletion.name })}
           onUndo={() => undoDeletion(deletion)}
         />
@@ -96,15 +101,20 @@ export function ToastHost() {
 
   if (!isOnTop || (!notice && !offer && deletions.length === 0)) return null;
   return (
-    <View className="w-full max-w-xl gap-2 self-center px-4 py-2">
-      {notice && <Toast message={describeNotice(translator, notice)} />}
-      {offer && (
-        <UndoToast
-          message={translator.t(`toast.done.${offer.done}`)}
-          onUndo={() => void takeOffer(offer)}
-        />
-      )}
-      {deletions.length > 0 && <UndoToasts deletions={deletions} />}
-    </View>
+    <Pinned>
+      <View className="w-full max-w-xl gap-2 self-center px-4 py-2">
+        {notice && (
+          <Toast about={notice} message={describeNotice(translator, notice)} />
+        )}
+        {offer && (
+          <UndoToast
+            about={offer}
+            message={translator.t(`toast.done.${offer.done}`)}
+            onUndo={() => void takeOffer(offer)}
+          />
+        )}
+        {deletions.length > 0 && <UndoToasts deletions={deletions} />}
+      </View>
+    </Pinned>
   );
 }

@@ -1,0 +1,45 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { FormScroll } from "./form-scroll";
+import { Pinned, useIsRoomShort } from "./room";
+
+interface FormLayoutProps {
+  header: ReactNode;
+  toasts: ReactNode;
+  /** A few lines over the buttons. */
+  notes?: ReactNode;
+  buttons: ReactNode;
+  isSheet?: boolean;
+  children: ReactNode;
+}
+
+/** While room is short only the buttons stay put. The header and the notes then scroll with the form. */
+export function FormLayout({
+  header,
+  toasts,
+  notes,
+  buttons,
+  isSheet = false,
+  children,
+}: FormLayoutProps) {
+  const isShort = useIsRoomShort();
+  const roomy = isSheet ? "py-1.5" : "py-2";
+  return (
+    <>
+      {!isShort && header}
+      <FormScroll header={isShort && header} showsMore={!isSheet}>
+        {children}
+        {isShort && notes}
+      </FormScroll>
+      <View className="mt-auto">{toasts}</View>
+      <Pinned>
+        <View
+          className={`gap-2 px-4 ${isShort ? "py-0.5" : roomy} ${isSheet || isShort ? "border-t border-line" : ""}`}
+        >
+          {!isShort && notes}
+          <View className="flex-row flex-wrap gap-2">{buttons}</View>
+        </View>
+      </Pinned>
+    </>
+  );
+}

@@ -1,0 +1,18 @@
+import type { Ref } from "react";
+import { FlatList, Platform, type FlatListProps } from "react-native";
+
+export function List<Item>(
+  props: FlatListProps<Item> & { ref?: Ref<FlatList<Item>> },
+) {
+  return (
+    <FlatList
+      {...props}
+      // In a browser a hidden screen measures 0, and a list that dropped rows by that came back blank.
+      // So there it draws rows as they come near, one screen ahead, and keeps them.
+      disableVirtualization={Platform.OS === "web"}
+      onEndReachedThreshold={1}
+      // Touches go through the React tree. Without this, the list takes the first tap of any sheet inside it.
+      keyboardShouldPersistTaps="handled"
+    />
+  );
+}
