@@ -91,12 +91,14 @@ describe("a deletion", () => {
   });
 
   test("is undone into its place, and keeps an edit made meanwhile", async () => {
-    await tap("Percentages", "radio");
+    await openRow("Quiz 3");
+    type("Coefficient", "7");
+    await tap("Save");
     expect(rows()).toEqual(["Quiz 1", "Quiz 3"]);
     await tap("Undo");
     await pass(6000);
     expect(rows()).toEqual(["Quiz 1", "Quiz 2", "Quiz 3"]);
-    expect(onDisk()).toMatch(/Quiz 2.*"percent"/);
+    expect(onDisk()).toMatch(/Quiz 2.*Quiz 3.*"weight":7/);
   });
 
   test("that cannot be written brings the row back, with the toast", async () => {

@@ -1,5 +1,15 @@
-import { fireEvent, screen } from "@testing-library/react-native";
-import { I18nManager, Platform, StyleSheet } from "react-native";
+import NativeSlider from "@react-native-community/slider";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { isRunningInExpoGo } from "expo";
+import {
+  I18nManager,
+  Modal,
+  Platform,
+  ScrollView,
+  StyleSheet,
+  TextInput,
+} from "react-native";
+import { SYSTEMS } from "@/constants/systems";
 import { itemsIn } from "@/gradebook";
 import {
   assessment,
@@ -11,10 +21,12 @@ import disk from "../support/async-storage";
 import { phoneLanguages } from "../support/localization";
 import { launch, openRow, saved, t, tap } from "../support/phone-app";
 
-const ONE_TO_SIX = {
-  scale: 6,
-  rules: { lowerIsBetter: true, passThreshold: 4, bands: "none" },
-};
+const {
+  id: system,
+  scale,
+  rules,
+} = SYSTEMS.secondary.find((each) => each.rules.lowerIsBetter);
+const ONE_TO_SIX = { system, scale, rules };
 
 async function openEditor(fields = {}, { language = "en", ...grading } = {}) {
   const maths = subject("Maths", [assessment("Quiz", null, fields)]);
@@ -36,24 +48,38 @@ const adjust = (actionName) =>
 const dragTo = (value) =>
   fireEvent(native(), "onRNCSliderValueChange", { nativeEvent: { value } });
 
-afterEach(() => (I18nManager.isRTL = false));
+afterEach(() => {
+  I18nManager.isRTL = false;
+  isRunningInExpoGo.mockReset();
+});
 
 describe("a screen reader", () => {
-  test("finds one slider, hears the grade, and moves it a step at a time", async () => {
+  test("finds one slider, hears the grade and its verdicts, and moves it a step at a time", async () => {
     await openEditor({ realGrade: 12 });
     expect(screen.getAllByRole("adjustable")).toHaveLength(1);
     expect(native()).not.toBeVisible();
     expect(spoken().props.accessibilityActions).toEqual([
-      { name: "increment" },
-      { name: "decrement" },
+      { name: "increment", label: "Try a better grade" },
+      { name: "decrement", label: "Try a worse grade" },
     ]);
     adjust("increment");
     expect(tried()).toBe("12.25");
-    expect(spoken()).toHaveAccessibilityValue({ text: /12\.25.*20/ });
+    expect(spoken()).toHaveAccessibilityValue({
+      text: /^12\.25\s\/\s20, Subject.* 12\.25 Passed, Term.* 12\.25 Passed, Year so far 12\.25 Passed$/,
+    });
     adjust("decrement");
     adjust("decrement");
     expect(tried()).toBe("11.75");
     expect(disk.written).toEqual([]);
+  });
+
+  test("hears its actions and a fail in the app's language", async () => {
+    await openEditor({ realGrade: 10 }, { language: "de" });
+    adjust("decrement");
+    expect(spoken()).toHaveAccessibilityValue({ text: /9,75 Nicht bestanden/ });
+    expect(
+      spoken().props.accessibilityActions.map(({ label }) => label),
+    ).toEqual(["Bessere Note ausprobieren", "Schlechtere Note ausprobieren"]);
   });
 
   test("hears that there is no grade yet", async () => {
@@ -103,9 +129,49 @@ test.each([
   },
 );
 
+test("the native bar is stretched to 44 dp", async () => {
+  await openEditor();
+  const wrapper = screen.UNSAFE_getByType(NativeSlider).children[0];
+  expect(StyleSheet.flatten(wrapper.props.style)).toMatchObject({
+    height: 44,
+    flexDirection: "row",
+  });
+});
+
+describe("a finger on the grey slider", () => {
+  const finger = (phase, pageY) =>
+    fireEvent(spoken(), phase, { nativeEvent: { pageX: 180, pageY } });
+  const complete = () =>
+    native().props.onRNCSliderSlidingComplete?.({ nativeEvent: { value: 40 } });
+
+  beforeEach(async () => {
+    await openEditor();
+    finger("touchStart", 300);
+  });
+
+  test.each([
+    ["a tap on its thumb", "touchEnd", 302, "10"],
+    ["a scroll", "touchEnd", 200, ""],
+    ["a touch that is taken away", "touchCancel", 302, ""],
+  ])("after %s (%s at %i) has tried '%s'", (_, ending, pageY, grade) => {
+    // iOS reports a completed slide in all three.
+    act(() => complete());
+    finger(ending, pageY);
+    expect(tried()).toBe(grade);
+  });
+
+  test("keeps the grade of a tap on its track, though the finger lifts before the redraw", () => {
+    act(() => {
+      dragTo(60);
+      finger("touchEnd", 300);
+    });
+    expect(tried()).toBe("15");
+  });
+});
+
 /**
  * Android gives the native view the direction of its layout. On iOS the UISlider is a
- * subview that React Native does not set, so it follows the language that the system chose.
+ * subview that React Native does not set, so it follows the language that the system chose for the host app.
  */
 function isMirroredNatively(systemLanguage) {
   if (Platform.OS === "ios") return systemLanguage === "ar";
@@ -116,11 +182,12 @@ function isMirroredNatively(systemLanguage) {
 }
 
 describe.each([
-  ["fr-FR", "fr"],
-  ["ar-DZ", "ar"],
-  ["he-IL", "en"],
-  ["fa-IR,ar-EG", "ar"],
-])("on a phone in %s", (tags, systemLanguage) => {
+  ["fr-FR", "its own build", "fr"],
+  ["ar-DZ", "its own build", "ar"],
+  ["ar-DZ", "Expo Go", "en"],
+  ["he-IL", "its own build", "en"],
+  ["fa-IR,ar-EG", "its own build", "ar"],
+])("on a phone in %s, in %s", (tags, host, systemLanguage) => {
   test.each([
     ["en", false],
     ["en", true],
@@ -130,6 +197,7 @@ describe.each([
     "in %s, launched with isRTL %s, it runs the way the app reads",
     async (language, isRTL) => {
       phoneLanguages.tags = tags.split(",");
+      isRunningInExpoGo.mockReturnValue(host === "Expo Go");
       I18nManager.isRTL = isRTL;
       await openEditor({}, { language });
       const runsFromRight =
@@ -137,4 +205,19 @@ describe.each([
       expect(runsFromRight).toBe(language === "ar");
     },
   );
+});
+
+test("a step redraws one field, and not the sheet around it", async () => {
+  await openEditor({ realGrade: 12 });
+  dragTo(50);
+  const drawn = () =>
+    [Modal, ScrollView, TextInput].flatMap((type) =>
+      screen.UNSAFE_getAllByType(type),
+    );
+  const before = drawn().map(({ props }) => props);
+  dragTo(51);
+  const redrawn = drawn().filter(({ props }) => !before.includes(props));
+  expect(redrawn.map(({ props }) => props["aria-label"])).toEqual([
+    "Imagined grade",
+  ]);
 });

@@ -1,0 +1,233 @@
+// A 360 × 640 phone with its keyboard up, large text, and long words.
+import { LANGUAGES, LANGUAGE_PACKS } from "@/i18n";
+import {
+  assessment,
+  period,
+  subject,
+  unit,
+  year,
+} from "../scripts/years/builders";
+import { ENGLISH_NAMES as names, schoolYear } from "../scripts/years/showcase";
+import { inspect } from "./support/inspect";
+import { setTextSize } from "./support/large-text";
+import { exactly } from "./support/student";
+import { expect, test } from "./support/test";
+
+const [STATUS_BAR, KEYBOARD] = [24, 318];
+const WINDOW = { width: 360, height: 640 - STATUS_BAR };
+const TEXT_SIZES = [1, 1.3, 2];
+const LONG = "Wirtschaftswissenschaften";
+
+// The tallest ladder: four rungs that say "so far", and least grades with a maximum.
+const licence = (name = "Maths") =>
+  year("L2", [
+    period("S1", [
+      unit("Sciences", [
+        subject(name, [
+          assessment("Quiz", 3, {
+            resit: { realGrade: null, imaginedGrade: null },
+          }),
+          assessment("Exam", null, { maxScore: 100, imaginedGrade: 45 }),
+          assessment("Oral", null),
+        ]),
+        subject("Physics", [assessment("Lab", 14)]),
+      ]),
+    ]),
+  ]);
+
+/** The keyboard covers the tabs, which here stay under the room that it leaves. */
+async function raiseKeyboard({ page }, { overTabs = false } = {}) {
+  const tabs = overTabs
+    ? (await page.getByRole("tablist").boundingBox()).height
+    : 0;
+  await page.setViewportSize({
+    ...WINDOW,
+    height: WINDOW.height - KEYBOARD + Math.floor(tabs),
+  });
+}
+
+const lowerKeyboard = ({ page }) => page.setViewportSize(WINDOW);
+
+async function expectWhole(...parts) {
+  // Scroll offsets are whole pixels, and large lines are not.
+  for (const part of parts) await expect(part).toBeInViewport({ ratio: 0.99 });
+}
+
+/** Focuses a field, which must then be whole with its label and the main button. */
+async function expectRoomFor(student, key, button = "action.save") {
+  await student.field(key).focus();
+  await expectWhole(
+    student.field(key),
+    student.inFront(student.text(student.t(key))),
+    student.button(student.t(button)),
+  );
+}
+
+async function expectNoFault({ page }) {
+  await expect
+    .poll(async () => (await page.evaluate(inspect)).faults)
+    .toEqual([]);
+}
+
+test.describe("with the keyboard up", () => {
+  test.use({ viewport: WINDOW });
+
+  for (const language of LANGUAGES) {
+    for (const textSize of TEXT_SIZES) {
+      test(`in ${language} at text ${textSize}, the field and Save stay whole`, async ({
+        student,
+        page,
+      }) => {
+        await setTextSize(page, textSize);
+
+        await test.step("Welcome", async () => {
+          await student.launch(undefined, language);
+          await student.choose(LANGUAGE_PACKS[language].ownName);
+          await student.field("field.yearName").focus();
+          await raiseKeyboard(student);
+          await expectRoomFor(student, "field.yearName", "welcome.start");
+          await expectNoFault(student);
+          await lowerKeyboard(student);
+          await page.evaluate(() => localStorage.clear());
+        });
+
+        async function expectEditor() {
+          await student.field("field.realGrade").focus();
+          await raiseKeyboard(student);
+          for (const key of ["field.realGrade", "field.imaginedGrade"]) {
+            await expectRoomFor(student, key);
+            if (textSize === 1) await expectWhole(student.ladder);
+          }
+          await expectNoFault(student);
+          await student.slider.scrollIntoViewIfNeeded();
+          await expectWhole(student.slider);
+        }
+
+        await test.step("an assessment, a new one and a resit", async () => {
+          await student.launch([licence(), schoolYear(names)], language);
+          await student.open("S1", "Sciences", "Maths", "Exam");
+          await expect(student.rungs).toHaveCount(4);
+          await expectEditor();
+          await expectRoomFor(student, "field.maxScore");
+          await student.saveSheet();
+          await lowerKeyboard(student);
+
+          await student.press("add.assessment");
+          await expectEditor();
+          await student.saveSheet();
+          await lowerKeyboard(student);
+
+          await student.open(student.t("resit.of", { name: "Quiz" }));
+          await expectEditor();
+          await student.fill({ "field.realGrade": "25" });
+          await expectWhole(student.sheet.getByRole("alert"));
+          await expectRoomFor(student, "field.realGrade");
+          await student.saveSheet({ "field.realGrade": "12" });
+          await lowerKeyboard(student);
+        });
+
+        await test.step("Rules, in exam mode", async () => {
+          await student.tab("Settings");
+          await student.choose(names.schoolYear);
+          await student.tab("Rules");
+          await student.fill({ "rules.threshold": "12" });
+          await raiseKeyboard(student, { overTabs: true });
+          for (const key of [
+            "rules.threshold",
+            "rules.ccWeight",
+            "rules.floor",
+          ])
+            await expectRoomFor(student, key);
+          await expectNoFault(student);
+        });
+      });
+    }
+  }
+
+  test("what gives way is still there, and comes back without taking the focus", async ({
+    student,
+    page,
+  }) => {
+    await student.launch([schoolYear(names)]);
+    await student.tab("Rules");
+    await student.fill({ "rules.threshold": "12" });
+    const title = page.getByRole("heading", { name: exactly("Rules") });
+    const preview = page.getByRole("group", {
+      name: student.t("rules.preview"),
+    });
+    await raiseKeyboard(student, { overTabs: true });
+    await expect(preview).not.toBeInViewport();
+    for (const part of [title, preview]) {
+      await part.scrollIntoViewIfNeeded();
+      await expectWhole(part);
+    }
+    await lowerKeyboard(student);
+    await expectWhole(title, preview, student.field("rules.threshold"));
+    await expect(student.field("rules.threshold")).toBeFocused();
+  });
+
+  test("where no rung's label wraps, the slider is in view with the ladder", async ({
+    student,
+  }) => {
+    await student.launch([licence()]);
+    await student.open("S1", "Sciences", "Maths");
+    await student.press("add.assessment");
+    await raiseKeyboard(student);
+    await expectWhole(student.ladder, student.slider);
+    await student.press("action.saveAndAdd");
+    await expect(student.sheet.getByRole("status")).toContainText("Added");
+    await expectWhole(student.ladder, student.slider);
+  });
+});
+
+test.describe("at 320 px", () => {
+  test.use({ viewport: { width: 320, height: 640 } });
+
+  for (const [language, textSize] of [
+    ...LANGUAGES.map((each) => [each, 2]),
+    ["de", 1],
+    ["de", 1.3],
+  ]) {
+    test(`in ${language} at text ${textSize}, no word breaks in the middle`, async ({
+      student,
+      page,
+    }) => {
+      await setTextSize(page, textSize);
+      await student.launch([{ ...licence(LONG), name: LONG }], language);
+      for (const step of [
+        () => expect(student.card).toBeVisible(),
+        () => student.open("S1", "Sciences"),
+        () => student.open(LONG),
+        () => student.press("action.edit", { name: LONG }),
+        () => student.press("action.close"),
+        () => student.tab("Priorities"),
+        () => student.tab("Rules"),
+        () => student.tab("Settings"),
+        () => student.press("add.profile"),
+      ]) {
+        await step();
+        await expectNoFault(student);
+      }
+    });
+  }
+
+  test("at text 2, a diploma's status and band are whole on their rung, which keeps its height", async ({
+    student,
+    page,
+  }) => {
+    await setTextSize(page, 2);
+    await student.launch([schoolYear(names)], "fr");
+    await student.openExam();
+    await student.open(names.spanish);
+    const { height } = await student.rungs.boundingBox();
+    for (const [grade, status] of [
+      ["0", "Admis"],
+      ["40", "Admis · Assez bien"],
+    ]) {
+      await student.fill({ "field.imaginedGrade": grade });
+      await expect(student.rungs).toContainText(status);
+      await expectNoFault(student);
+      expect((await student.rungs.boundingBox()).height).toBe(height);
+    }
+  });
+});
