@@ -92,6 +92,13 @@ const bareControls = {
   })),
 };
 
+const bareLists = {
+  name: "react-native",
+  importNames: ["FlatList", "SectionList", "ScrollView"],
+  allowTypeImports: true,
+  message: "Use List or FormScroll, which leave a sheet its first tap.",
+};
+
 module.exports = defineConfig([
   { ignores: ["dist", ".expo", "android", "ios", "test-results"] },
   expo,
@@ -123,6 +130,16 @@ module.exports = defineConfig([
             from: LAYERS.slice(0, index + 1).map((above) => `./src/${above}`),
           })),
         },
+      ],
+    },
+  },
+  {
+    files: ["src/**/*.{ts,tsx}"],
+    ignores: ["src/components/ui/**"],
+    rules: {
+      "no-restricted-imports": [
+        "error",
+        { paths: [...bareControls.paths, bareLists] },
       ],
     },
   },

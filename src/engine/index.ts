@@ -8,20 +8,14 @@ export {
   hasExam,
   hasOwnList,
   sharesByCoefficient,
-  type BandResult,
   type ExamResult,
 } from "./exam";
 export { effectiveGrade, isSimulated } from "./items";
 export { isResitDue, leastGrades, verdictsAt } from "./least";
 export { levelsAbove, targetOf } from "./levels";
-export { ancestorsOf, branchesAlong, resultAt, routeTo } from "./lookup";
+export { ancestorsOf, resultAt, routeTo } from "./lookup";
 export { compareNeeds, isInReach, type Need } from "./need";
-export {
-  WHOLE_FROM_PERCENT,
-  missingPercent,
-  restOfHundred,
-  totalWeight,
-} from "./percent";
+export { missingPercent, restOfHundred, totalWeight } from "./percent";
 export { rankPriorities, type Priority, type Tag } from "./priorities";
 export * from "./remarks";
 export { reprieveOf } from "./reprieve";

@@ -2,7 +2,7 @@ import type { Subject } from "@/types/gradebook";
 import { fromMillionths, toMillionths } from "./exact";
 
 /** Three thirds are typed as 33 or 33.33, so from here up nothing is missing. */
-export const WHOLE_FROM_PERCENT = 99;
+const WHOLE_FROM_PERCENT = 99;
 
 /** Adds typed numbers exactly: 33.4 + 33.3 + 33.3 is 100. */
 export function totalWeight(items: readonly { weight: number }[]): number {

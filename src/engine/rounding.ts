@@ -63,7 +63,7 @@ export function neededFigure(
 }
 
 /** An average that misses `limit`, in points, with enough decimals to show that it does. */
-export function missFigure(average: Exact, limit: Exact, scale: Scale): Figure {
+function missFigure(average: Exact, limit: Exact, scale: Scale): Figure {
   const grade = toGrade(scale, average);
   for (let decimals = SHOWN_DECIMALS; decimals < MOST_DECIMALS; decimals++) {
     const shown: Exact = {

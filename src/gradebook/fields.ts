@@ -68,7 +68,7 @@ export function invalid(problem: Problem): Field<never> {
 export const aboveZero: Check = (value) =>
   value > 0 ? null : { code: "zero" };
 
-export function atMost(limit: number, code: LimitCode = "tooHigh"): Check {
+function atMost(limit: number, code: LimitCode = "tooHigh"): Check {
   return (value) => (value > limit ? { code, limit } : null);
 }
 

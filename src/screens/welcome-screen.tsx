@@ -27,6 +27,7 @@ export function WelcomeScreen() {
       }
     >
       <LoadProblems />
+      <UnreadProfiles />
       <LanguagePicker />
       <ProfileFields form={form} isNew />
       <TextButton
@@ -34,7 +35,6 @@ export function WelcomeScreen() {
         label={t("backup.restore")}
         onPress={() => void openBackup()}
       />
-      <UnreadProfiles />
     </FormScreen>
   );
 }

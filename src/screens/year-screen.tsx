@@ -1,6 +1,6 @@
 import { useNavigation, type NavigationProp } from "@react-navigation/native";
 import { ExamSummary } from "@/components/exam";
-import { LoadProblems } from "@/components/feedback";
+import { LoadProblems, UnreadNotices } from "@/components/feedback";
 import { NodeCard } from "@/components/results";
 import { TargetButton } from "@/components/rules";
 import { ProfileSwitcher } from "@/components/settings";
@@ -38,6 +38,7 @@ export function YearScreen() {
       card={
         <>
           <LoadProblems />
+          <UnreadNotices />
           {!isOnlyDiploma && (
             <NodeCard node={profile} path={YEAR_PATH}>
               <TargetButton />

@@ -65,3 +65,15 @@ test("a control that would escape the double-tap rule is rejected", () => {
     rejected("src/components/ui/sample.tsx", "no-restricted-imports", lines),
   ).toEqual(bad);
 });
+
+test("a list that would take a sheet's first tap is rejected", () => {
+  const bad = [
+    'import { FlatList } from "react-native";',
+    'import { ScrollView } from "react-native";',
+    'import { Pressable } from "react-native";',
+  ];
+  const lines = [...bad, 'import { View } from "react-native";'];
+  expect(
+    rejected("src/screens/sample.tsx", "no-restricted-imports", lines),
+  ).toEqual(bad);
+});

@@ -1,3 +1,3 @@
 export { CrashGuard } from "./crash-guard";
-export { LoadProblems } from "./load-problems";
+export { LoadProblems, UnreadNotices } from "./load-problems";
 export { RestartPrompt } from "./restart-prompt";

@@ -14,34 +14,50 @@ function markReported(id: string): Edit {
     })(snapshot);
 }
 
-/** Says what could not be read at launch. An unread profile is told of once, and then waits in Settings. */
-export function LoadProblems() {
+function Notice({
+  message,
+  onPress,
+}: {
+  message: string;
+  onPress: () => void;
+}) {
   const { t } = useTranslator();
-  const problems = useSnapshotStore((state) => state.problems);
-  const unread = useSnapshotStore((state) => state.unread);
-  const reported = useSnapshotStore(
-    ({ saved }) => saved.settings.reportedUnread,
-  );
-  const banners = [
-    ...problems.map((problem) => ({
-      key: problem,
-      message: t(`load.${problem}`),
-      onPress: () => dismissLoadProblem(problem),
-    })),
-    ...unread
-      .filter(({ id }) => !reported.includes(id))
-      .map(({ id, name, cause }) => ({
-        key: id,
-        message: t(`load.${cause}`, { name: name ?? t("unread.unnamed") }),
-        onPress: () => void commit(markReported(id)),
-      })),
-  ];
-  return banners.map(({ key, message, onPress }) => (
+  return (
     <Banner
-      key={key}
       isWarning
       message={message}
       action={{ label: t("action.gotIt"), onPress }}
     />
+  );
+}
+
+/** Says what could not be read at launch, apart from single profiles. */
+export function LoadProblems() {
+  const { t } = useTranslator();
+  const problems = useSnapshotStore((state) => state.problems);
+  return problems.map((problem) => (
+    <Notice
+      key={problem}
+      message={t(`load.${problem}`)}
+      onPress={() => dismissLoadProblem(problem)}
+    />
   ));
+}
+
+/** An unread profile is told of once, and then waits in Settings. */
+export function UnreadNotices() {
+  const { t } = useTranslator();
+  const unread = useSnapshotStore((state) => state.unread);
+  const reported = useSnapshotStore(
+    ({ saved }) => saved.settings.reportedUnread,
+  );
+  return unread
+    .filter(({ id }) => !reported.includes(id))
+    .map(({ id, name, cause }) => (
+      <Notice
+        key={id}
+        message={t(`load.${cause}`, { name: name ?? t("unread.unnamed") })}
+        onPress={() => void commit(markReported(id))}
+      />
+    ));
 }

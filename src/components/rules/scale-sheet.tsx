@@ -83,6 +83,7 @@ function ScaleSheet({ close }: { close: () => void }) {
   return (
     <Sheet
       isTall
+      showsMore
       title={t("rules.grades")}
       onClose={close}
       footer={

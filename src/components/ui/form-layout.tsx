@@ -10,6 +10,8 @@ interface FormLayoutProps {
   notes?: ReactNode;
   buttons: ReactNode;
   isSheet?: boolean;
+  /** For a sheet that must be read to its end. A screen always shows when there is more below. */
+  showsMore?: boolean;
   children: ReactNode;
 }
 
@@ -20,6 +22,7 @@ export function FormLayout({
   notes,
   buttons,
   isSheet = false,
+  showsMore = false,
   children,
 }: FormLayoutProps) {
   const isShort = useIsRoomShort();
@@ -27,7 +30,7 @@ export function FormLayout({
   return (
     <>
       {!isShort && header}
-      <FormScroll header={isShort && header} showsMore={!isSheet}>
+      <FormScroll header={isShort && header} showsMore={!isSheet || showsMore}>
         {children}
         {isShort && notes}
       </FormScroll>

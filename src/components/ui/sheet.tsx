@@ -20,6 +20,7 @@ interface SheetProps {
   note?: string;
   /** It takes the whole height, so that what changes lower down moves nothing above it. */
   isTall?: boolean;
+  showsMore?: boolean;
   onClose: () => void;
   /** Stays above the keyboard, under the scrolling body. */
   footer: ReactNode;
@@ -35,7 +36,15 @@ function Body() {
 
 type FrameProps = Omit<SheetProps, "children">;
 
-function Panel({ title, note, isTall, onClose, footer, question }: FrameProps) {
+function Panel({
+  title,
+  note,
+  isTall,
+  showsMore,
+  onClose,
+  footer,
+  question,
+}: FrameProps) {
   const { t } = useTranslator();
   const insets = useSafeAreaInsets();
   const heading = useTitleFocus(question === undefined);
@@ -69,6 +78,7 @@ function Panel({ title, note, isTall, onClose, footer, question }: FrameProps) {
       >
         <FormLayout
           isSheet
+          showsMore={showsMore}
           header={header}
           toasts={isTall && <ToastHost />}
           buttons={footer}
@@ -109,6 +119,7 @@ export function Sheet({
   title,
   note,
   isTall,
+  showsMore,
   onClose,
   footer,
   question,
@@ -120,6 +131,7 @@ export function Sheet({
         title={title}
         note={note}
         isTall={isTall}
+        showsMore={showsMore}
         onClose={onClose}
         footer={footer}
         question={question}
