@@ -1,6 +1,7 @@
 /**
  * Exact fractions. They stay in safe integers, which are fast on Hermes, and
  * move to BigInt on overflow. Denominators are positive, and not always reduced.
+ * `(x | 0) === x` tests for a small integer, several times faster there than `x % 1`.
  * fraction.js does every step in BigInt and reduces it: some 20 times slower there.
  */
 export type Exact = Small | Big;
@@ -60,15 +61,22 @@ export function fromMillionths(millionths: number): number {
 
 /** The decimal that was typed: 13.2 is 132/10, not the double nearest to it. */
 export function exact(typed: number): Exact {
-  return typed % 1 === 0
+  return (typed | 0) === typed
     ? { big: false, n: typed, d: 1 }
     : ratio(toMillionths(typed), MILLION);
 }
 
+// Weights, limits and their denominators are small, and making a BigInt is slow on Hermes.
+const SMALL_BIGINTS = Array.from({ length: 1_024 }, (_, value) =>
+  BigInt(value),
+);
+const bigOf = (value: number) =>
+  (value & 1_023) === value ? SMALL_BIGINTS[value]! : BigInt(value);
+
 export function toBig(value: Exact): Big {
   return value.big
     ? value
-    : { big: true, n: BigInt(value.n), d: BigInt(value.d), isRounded: false };
+    : { big: true, n: bigOf(value.n), d: bigOf(value.d), isRounded: false };
 }
 
 /** Euclid's algorithm, cut short. If `rest` is 0, `common` is the greatest common divisor. */
@@ -176,7 +184,7 @@ export function emptySum(): Sum {
 /** `total + weight × value` in one step, since on Hermes each BigInt made is a large part of an edit. */
 function plusWeighted(total: Big | null, weight: number, value: Exact): Big {
   const x = value.big ? value : toBig(value);
-  const n = weight === 1 ? x.n : BigInt(weight) * x.n;
+  const n = weight === 1 ? x.n : bigOf(weight) * x.n;
   return total === null
     ? { big: true, n, d: x.d, isRounded: x.isRounded }
     : bigRatio(total.n * x.d + n * total.d, total.d * x.d, total, x);
@@ -217,8 +225,9 @@ export function addPart(
   whole: number,
 ): void {
   // Most grades are whole, half or quarter points out of a whole maximum.
-  if ((part * 4) % 1 === 0 && whole % 1 === 0) {
-    addSafeTerm(sum, weight * part * 4, whole * 4);
+  const quarters = part * 4;
+  if ((quarters | 0) === quarters && (whole | 0) === whole) {
+    addSafeTerm(sum, weight * quarters, whole * 4);
   } else {
     addWeighted(sum, weight, ratio(toMillionths(part), toMillionths(whole)));
   }
@@ -235,7 +244,7 @@ export function over(value: Exact, divisor: number): Exact {
     return { big: false, n: value.n, d: value.d * divisor };
   }
   const x = toBig(value);
-  return bigRatio(x.n, x.d * BigInt(divisor), x, x);
+  return bigRatio(x.n, x.d * bigOf(divisor), x, x);
 }
 
 /** In lowest terms, where that is cheap. It keeps the sums above it out of BigInt. */

@@ -40,7 +40,9 @@ function gather(
   for (let index = 0; index < children.length; index++) {
     const child = children[index]!;
     const member = rule === "floors" ? child.floors : child.minimums;
-    if (member !== null) (members ??= []).push(member);
+    if (member === null) continue;
+    members ??= [];
+    members[members.length] = member;
   }
   return members && allOf(rule, node, tally, members);
 }

@@ -57,7 +57,7 @@ export function tallyFirstSittings(
     if (item.excluded) continue;
     if (item.resit) return null;
     const product = item.weight * factor;
-    const weight = product % 1 === 0 ? product : Math.round(product);
+    const weight = (product | 0) === product ? product : Math.round(product);
     const imagined = showImagined ? item.imaginedGrade : null;
     const grade = imagined === null ? item.realGrade : imagined;
     if (grade === null || item === tried) {

@@ -8,6 +8,7 @@ import {
   tallyFirstSittings,
   type Rest,
 } from "./items";
+import { totalWeight } from "./percent";
 import type { Context } from "./result";
 import { scoredPoints, toPoints } from "./scale";
 import {
@@ -115,28 +116,39 @@ export function tallyItem(
   return first && { first, counted: retaken(first, second ?? null, context) };
 }
 
-/** A list from its first sittings alone, and with its items' resits. `isCovered`: it has a resit as a whole. */
+/** A list with its items' resits or, for a cap, without them. `isCovered`: it has a resit as a whole. */
 export function tallySittings(
   items: readonly GradedItem[],
   context: Context,
   rest: Rest | null,
   isCovered: boolean,
-): { first: Tally; counted: Tally } {
-  const first: Weighed[] = [];
-  const counted: Weighed[] = [];
-  for (const item of items) {
-    const tallies = !item.excluded && tallyItem(item, context, isCovered);
-    if (!tallies) continue;
-    first.push({ weight: item.weight, tally: tallies.first });
-    counted.push({ weight: item.weight, tally: tallies.counted });
+  which: "first" | "counted",
+): Tally {
+  const { showImagined, tried } = context;
+  const plain: GradedItem[] = [];
+  const parts: Weighed[] = [];
+  for (let index = 0; index < items.length; index++) {
+    const item = items[index]!;
+    if (item.excluded) continue;
+    if (
+      !item.resit &&
+      item !== tried &&
+      effectiveGrade(item, showImagined) !== null
+    ) {
+      plain.push(item);
+      continue;
+    }
+    const tallies = tallyItem(item, context, isCovered);
+    if (tallies) parts.push({ weight: item.weight, tally: tallies[which] });
   }
-  if (rest || first.length === 0) {
+  // Those that are simply graded are one part, which is far quicker.
+  const graded = plain.length > 0 && tallyFirstSittings(plain, context, null);
+  if (graded) parts.push({ weight: totalWeight(plain), tally: graded });
+  if (rest || parts.length === 0) {
     const tally = isCovered ? fixedAt(ZERO) : allAhead(rest?.sitting);
-    const part = { weight: rest?.weight ?? 1, tally };
-    first.push(part);
-    counted.push(part);
+    parts.push({ weight: rest?.weight ?? 1, tally });
   }
-  return { first: tallyParts(first), counted: tallyParts(counted) };
+  return tallyParts(parts);
 }
 
 /** A list of the exam, which no cap applies to. */
@@ -146,6 +158,6 @@ export function tallyItems(
 ): Tally {
   return (
     tallyFirstSittings(items, context, null) ??
-    tallySittings(items, context, null, false).counted
+    tallySittings(items, context, null, false, "counted")
   );
 }

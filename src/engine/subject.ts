@@ -115,9 +115,16 @@ function tallySubject(
   const rest = restOf(subject, isRunning, context);
   const plain = !resit && tallyFirstSittings(assessments, context, rest);
   if (plain) return plain;
-  const { first, counted } = tallySittings(assessments, context, rest, !!resit);
-  const lifted = retaken(counted, tallyWholeResit(resit, context), context);
-  return capped(lifted, first, threshold, context);
+  const sittings = (which: "first" | "counted") =>
+    tallySittings(assessments, context, rest, !!resit, which);
+  const lifted = retaken(
+    sittings("counted"),
+    tallyWholeResit(resit, context),
+    context,
+  );
+  return context.profile.rules.resitCapped
+    ? capped(lifted, sittings("first"), threshold, context)
+    : lifted;
 }
 
 function minimumOn(

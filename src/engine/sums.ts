@@ -3,7 +3,7 @@ import { addWeighted, emptySum, totalOf, type Exact } from "./exact";
 import type { Left, Weighed } from "./tally";
 
 /** Up to here, halving costs more than it saves. */
-const SUMMED_WHOLE = 5;
+const SUMMED_WHOLE = 3;
 
 export interface Sums {
   averages: Exact;
@@ -38,7 +38,8 @@ function sumWhole(
   for (let index = from; index < to; index++) {
     const part = parts[index]!;
     const { tally } = part;
-    const weight = Math.round(part.weight * factor);
+    const product = part.weight * factor;
+    const weight = (product | 0) === product ? product : Math.round(product);
     totalWeight += weight;
     if (tally.average !== null) {
       gradedWeight += weight;

@@ -4,10 +4,9 @@ import {
   ONE,
   ZERO,
   compare,
+  exact,
   multiply,
   over,
-  ratio,
-  reduced,
   toMillionths,
   type Exact,
 } from "./exact";
@@ -78,28 +77,35 @@ export function integerFactor(items: readonly { weight: number }[]): number {
   let factor = 1;
   for (let index = 0; index < items.length; index++) {
     const { weight } = items[index]!;
-    if ((weight * factor) % 1 === 0) continue;
+    const product = weight * factor;
+    if ((product | 0) === product) continue;
     const millionths = toMillionths(weight);
     while ((millionths * factor) % 1_000_000 !== 0) factor *= 10;
   }
   return factor;
 }
 
+/** Each is put in its place as it comes, since `sort` is slow on Hermes and there are few. */
 function bendsOf(
   parts: readonly Weighed[],
   factor: number,
   total: number,
 ): Bend[] {
-  return parts
-    .flatMap(({ weight, tally }) =>
-      tally.bends.map(({ at, turn }) => ({
+  const all: Bend[] = [];
+  for (let index = 0; index < parts.length; index++) {
+    const { weight, tally } = parts[index]!;
+    for (let own = 0; own < tally.bends.length; own++) {
+      const { at, turn } = tally.bends[own]!;
+      let place = all.length;
+      for (; place > 0 && compare(all[place - 1]!.at, at) > 0; place--)
+        all[place] = all[place - 1]!;
+      all[place] = {
         at,
-        turn: reduced(
-          multiply(turn, ratio(Math.round(weight * factor), total)),
-        ),
-      })),
-    )
-    .sort((a, b) => compare(a.at, b.at));
+        turn: over(multiply(turn, exact(Math.round(weight * factor))), total),
+      };
+    }
+  }
+  return all;
 }
 
 /** The one place where two lists differ, with the same weight there. Otherwise -1. */

@@ -65,7 +65,12 @@ function listOf<Item extends object>(
 
 const named = { id: v.string(), name: v.pipe(v.string(), v.check(fitsAsName)) };
 const weight = typedNumber(RANGE.weight);
-const flag = v.optional(v.boolean());
+/** Read as a key that is undefined, since on Hermes a missing key is slow to look up. It is not written. */
+function unset<Value>(schema: v.GenericSchema<unknown, Value>) {
+  return v.optional(schema, () => undefined);
+}
+
+const flag = unset(v.boolean());
 const listed = { ...named, weight, excluded: flag };
 
 const day = v.pipe(
@@ -99,7 +104,7 @@ function profileSchema(
     maxScore: scale ? v.literal(scale.max) : typedNumber(RANGE.maxScore),
     ...sitting,
   };
-  const item = { ...listed, ...score, resit: v.optional(v.object(sitting)) };
+  const item = { ...listed, ...score, resit: unset(v.object(sitting)) };
   const examItem = v.pipe(
     v.object(item),
     v.check((each) => fitsItsMaximum(each)),
@@ -108,11 +113,11 @@ function profileSchema(
     v.object({
       ...item,
       date: v.nullable(day),
-      minimum: v.optional(grade.wrapped),
+      minimum: unset(grade.wrapped),
     }),
     v.check((each) => fitsItsMaximum(each)),
   );
-  const whole = v.optional(
+  const whole = unset(
     v.pipe(
       v.object(score),
       v.check((each) => fitsItsMaximum(each)),
@@ -139,7 +144,7 @@ function profileSchema(
       v.object({
         kind: v.literal("unit"),
         ...listed,
-        coefficient: v.optional(weight),
+        coefficient: unset(weight),
         passThreshold: v.nullable(pass),
         validated: flag,
         overall: whole,
