@@ -2,8 +2,8 @@
 import { addWeighted, emptySum, totalOf, type Exact } from "./exact";
 import type { Left, Weighed } from "./tally";
 
-/** Up to here, halving costs more than it saves. */
-const SUMMED_WHOLE = 3;
+/** Up to here, halving a list, or a piece of a longer one, costs more than it saves. */
+const SUMMED_WHOLE = { list: 5, piece: 3 };
 
 export interface Sums {
   averages: Exact;
@@ -86,7 +86,8 @@ export function sumParts(
   changed: number,
 ): Sums {
   if (earlier !== null && (changed < from || changed >= to)) return earlier;
-  if (to - from <= SUMMED_WHOLE) return sumWhole(parts, from, to, factor);
+  if (parts.length <= SUMMED_WHOLE.list || to - from <= SUMMED_WHOLE.piece)
+    return sumWhole(parts, from, to, factor);
   const middle = (from + to) >> 1;
   const first = sumParts(
     parts,
