@@ -30,8 +30,8 @@ const CASES = [
     row: ["Maths › Final exam", "Semester 1 › Sciences"],
     grade: "30",
     changes: [
-      "Maths 11.60 · was 6.50 · Passed",
-      "Year 13.31 · was 11.95 · Passed · so far · Simulated",
+      "Maths: 11.60 · was 6.50 · Passed",
+      "Year: 13.31 · was 11.95 · Passed · so far · Simulated",
     ],
   },
   {
@@ -39,7 +39,7 @@ const CASES = [
     profile: year("L2", [period("S1", [unit("Law", [])])]),
     row: ["Law › Overall grade", "S1"],
     grade: "8",
-    changes: ["Law 8.00 · Failed", "Year 8.00 · Failed · so far"],
+    changes: ["Law: 8.00 · Failed", "Year: 8.00 · Failed · so far"],
   },
   {
     what: "a test that was not planned, at school",
@@ -47,8 +47,8 @@ const CASES = [
     row: ["Spanish"],
     grade: "6",
     changes: [
-      "Spanish 9.00 · was 12.00 · Failed · so far",
-      "Year 11.25 · was 12.75 · Passed · so far",
+      "Spanish: 9.00 · was 12.00 · Failed · so far",
+      "Year: 11.25 · was 12.75 · Passed · so far",
     ],
   },
   {
@@ -56,7 +56,7 @@ const CASES = [
     profile: schoolYear(names),
     row: ["Spanish", "Diploma"],
     grade: "20",
-    changes: ["Diploma 12.76 · was 13.64 · Passed"],
+    changes: ["Diploma: 12.76 · was 13.64 · Passed"],
   },
 ];
 
@@ -128,5 +128,5 @@ test("what she reads is the change of this grade alone, though the list was left
   await student.choose("Real only");
   await student.tab("Year");
   await record(student, student.row("Maths › Oral"), "10");
-  await expectToast(student, "Year 9.00 · was 8.00");
+  await expectToast(student, "Year: 9.00 · was 8.00");
 });

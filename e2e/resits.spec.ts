@@ -76,7 +76,7 @@ test('a resit waits in "Add a grade" until it is graded, and then replaces the f
   await student.open("Maths › Resit: Exam");
   await expect(student.field("field.realGrade")).toBeFocused();
   await student.saveSheet({ "field.realGrade": "16" });
-  await expectToast(student, "Maths 12.00 · was 6.00 · Passed");
+  await expectToast(student, "Maths: 12.00 · was 6.00 · Passed");
   await student.press("add.grade");
   await expect(student.row("Maths")).toBeVisible();
   await expect(student.text("Still to come")).toBeHidden();
@@ -181,5 +181,5 @@ test("a bac at 9.29 has 71 points to find, and says what two orals need", async 
   await student.press("add.grade");
   await student.open("Resit: Spécialité 1");
   await student.saveSheet({ "field.realGrade": "12" });
-  await expectToast(student, "Diploma 10.09 · was 9.29 · Passed");
+  await expectToast(student, "Diploma: 10.09 · was 9.29 · Passed");
 });

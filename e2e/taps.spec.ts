@@ -26,7 +26,11 @@ async function type(student, key: string, text: string, params?) {
   await student.page.keyboard.type(text);
 }
 
-const next = ({ page }) => page.keyboard.press("Enter");
+async function next({ page }) {
+  await page.keyboard.press("Enter");
+  // In a browser, the field that was left gives up the focus in a timer.
+  await page.evaluate(() => new Promise((resolve) => setTimeout(resolve)));
+}
 
 async function save(student, hasAnother = false, name = "") {
   await student.press(hasAnother ? "action.saveAndAdd" : "action.save");

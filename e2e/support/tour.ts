@@ -49,6 +49,7 @@ async function tourCopy(student, button, look) {
   await student.tap(student.sheet.getByRole("switch").first());
   await look(`${button}-copy`);
   await student.press("action.close");
+  await confirm(student);
 }
 
 async function tourLadder(student, names, look) {

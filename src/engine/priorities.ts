@@ -41,9 +41,9 @@ export interface Priorities {
   finished: Priority[];
 }
 
-/** Out of reach, or a tenth of the scale past `mark`, which is in points. */
-function isHigh(need: Need, mark: number, scale: Scale): boolean {
-  const from = add(exact(mark), over(exact(bestPoints(scale)), 10));
+/** Out of reach, or a tenth of the scale past `aim`, which is in points. */
+function isHigh(need: Need, aim: number, scale: Scale): boolean {
+  const from = add(exact(aim), over(exact(bestPoints(scale)), 10));
   return !isInReach(need, scale) || compareNeeds(need, from) >= 0;
 }
 
@@ -82,10 +82,10 @@ export function rankOf(
   );
 
   const threshold = turn(scale, result.threshold);
-  const mark = Math.max(threshold, turn(scale, aim.threshold));
+  const limit = Math.max(threshold, turn(scale, aim.threshold));
   const isPassInDanger = isHigh(passFigure, threshold, scale);
   const rank = { figure, stake, isPassInDanger, heldBy: null };
-  if (isPassInDanger || isHigh(figure, mark, scale))
+  if (isPassInDanger || isHigh(figure, limit, scale))
     return { ...rank, tag: "focus" };
   if (!isSecured(figure)) return { ...rank, tag: "watch" };
 

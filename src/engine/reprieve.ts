@@ -20,8 +20,8 @@ import { isFail } from "./verdict";
 export type Reprieve =
   | { rule: "creditsToMoveUp"; credits: Credits; limit: number }
   | { rule: "resitUpTo"; subjects: YearlySubject[] }
-  /** What the papers must gain, each at its coefficient. */
-  | { rule: "resitFrom"; points: Exact };
+  /** What the papers must gain, each at its coefficient. Null until every first sitting is graded. */
+  | { rule: "resitFrom"; points: Exact | null };
 
 function ofYear(evaluation: Evaluation): Reprieve | null {
   const { profile, year, yearly } = evaluation;
@@ -49,17 +49,26 @@ function ofYear(evaluation: Evaluation): Reprieve | null {
 }
 
 function ofExam(
-  { status, tally: { average }, threshold, continuous, final }: ExamResult,
+  {
+    status,
+    tally: { average, leftCount },
+    threshold,
+    continuous,
+    final,
+  }: ExamResult,
   { profile, scale, showImagined }: Evaluation,
 ): Reprieve | null {
   const { resitFrom } = profile.rules;
   if (status !== "failed" || resitFrom === null || average === null)
     return null;
   const resits = papersResat(profile).flatMap(({ resit }) => resit ?? []);
-  const areSat =
-    resits.length > 0 &&
-    resits.every((resit) => effectiveGrade(resit, showImagined) !== null);
+  const toSit = resits.filter(
+    (resit) => effectiveGrade(resit, showImagined) === null,
+  );
+  const areSat = resits.length > 0 && toSit.length === 0;
   if (areSat || compare(average, toPoints(scale, resitFrom)) < 0) return null;
+
+  if (leftCount > toSit.length) return { rule: "resitFrom", points: null };
 
   const total = totalWeight([continuous, final]);
   const papers = totalWeight(

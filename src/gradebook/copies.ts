@@ -1,4 +1,5 @@
 // Copies of a period, of a subject's assessments and of a whole year: their shape, and nothing of how she did.
+import { MAX_COUNT } from "@/constants/limits";
 import type {
   Branch,
   GradeNode,
@@ -71,6 +72,26 @@ export function modelSubject(
       .slice(0, end + 1)
       .filter(hasShape)
       .pop() ?? subjectsIn(profile).find(hasShape)
+  );
+}
+
+/** A pupil's tests that she never named are those that she happened to have, and no plan for the next term. */
+export function withoutPastTests(
+  term: Period,
+  unnamed: (position: number) => string,
+): Period {
+  const names = new Set(
+    Array.from({ length: MAX_COUNT.assessment }, (_, index) =>
+      unnamed(index + 1),
+    ),
+  );
+  return changeAll(term, (node) =>
+    node.kind === "subject" && node.weightMode === "coef"
+      ? {
+          ...node,
+          assessments: node.assessments.filter(({ name }) => !names.has(name)),
+        }
+      : node,
   );
 }
 

@@ -40,6 +40,7 @@ export type Problem =
         | "numberRequired"
         | "zero"
         | "zeroWeight"
+        | "word"
         | "notWhole"
         | "notBoth"
         | "overallWithCopy"

@@ -3,6 +3,7 @@ import type { Assessment, Score } from "@/types/gradebook";
 import {
   RANGE,
   atLeast,
+  invalid,
   optionalGrade,
   orUnset,
   readForm,
@@ -49,9 +50,14 @@ export function readItemDraft(
   resit = BLANK,
 ): Form<ItemFields> {
   const { realGrade, imaginedGrade } = scoreFields(draft, scale);
+  // Such as "ABS", which a report prints in a grade's place.
+  const isWord =
+    !realGrade.ok &&
+    /^[^\d.,]{2,}$/.test(draft.realGrade.trim()) &&
+    realGrade.problem.code === "character";
   const held = Math.max(resit.realGrade ?? 0, resit.imaginedGrade ?? 0);
   return readForm<ItemFields>({
-    realGrade,
+    realGrade: isWord ? invalid({ code: "word" }) : realGrade,
     imaginedGrade,
     name: readName(draft.name),
     weight: requiredNumber(draft.weight, RANGE.weight),

@@ -66,7 +66,7 @@ export function levelChanges(
   return verdictsAt(after, place).flatMap((verdict, index) => {
     const was = earlier[index];
     const named = levelAt(after.profile, place, index);
-    if (!verdict || (index > 0 && !verdict.tally.average)) return [];
+    if (!verdict?.tally.average) return [];
     if (index > 0 && named.name !== null && was?.status === verdict.status)
       return [];
     return {

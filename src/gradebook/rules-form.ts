@@ -107,7 +107,9 @@ export function readRulesDraft(
 
   return readForm<RuleSet>({
     ...(Object.fromEntries(switches) as {
-      [Key in keyof RuleSet]: Field<RuleSet[Key]>;
+      [
+        Key in keyof RuleSet as number extends RuleSet[Key] ? never : Key
+      ]: Field<RuleSet[Key]>;
     }),
     passThreshold,
     floorGrade: grade(draft.floorGrade, withinThresholds),

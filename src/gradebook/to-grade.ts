@@ -2,6 +2,7 @@
 import {
   hasExam,
   hasRealGrade,
+  rankPriorities,
   type Evaluation,
   type NodeResult,
 } from "@/engine";
@@ -72,9 +73,34 @@ export function currentPeriods({ profile, year }: Evaluation) {
     periods.map(({ period }) => hasRealGrade(period)).lastIndexOf(true),
   );
   const running = periods.slice(latest).filter(({ period }) => !period.isOver);
-  return running.length > 0
-    ? running.slice(0, running[0] === periods[latest] ? 2 : 1)
-    : periods.slice(latest, latest + 1);
+  if (running.length > 0)
+    return running.slice(0, running[0] === periods[latest] ? 2 : 1);
+  // A term that has no subject yet comes before one that is over.
+  const next = year.children.find(
+    ({ children, isOpenEnded }) => isOpenEnded && children.length === 0,
+  )?.node;
+  return [
+    ...(next?.kind === "period" ? [{ period: next, subjects: [] }] : []),
+    ...periods.slice(latest, latest + 1),
+  ];
+}
+
+/** At university, what is finished and failed with nothing to make up for it, and has no resit yet. */
+export function toResit(evaluation: Evaluation) {
+  if (evaluation.profile.type !== "university") return [];
+  return rankPriorities(evaluation).finished.flatMap(
+    ({ result: { node, children }, ancestors, path, tag }) => {
+      const takesOne =
+        node.kind !== "period" && children.length === 0 && !node.resit;
+      const names = [
+        ...ancestors.slice(1).map((above) => above.node.name),
+        node.name,
+      ];
+      return tag === "focus" && takesOne
+        ? { kind: node.kind, path, names }
+        : [];
+    },
+  );
 }
 
 /** Whether "Add a grade" has anything to list. */

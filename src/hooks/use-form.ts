@@ -64,9 +64,13 @@ export function useForm<Draft extends object, Value extends object>({
   const [changes, setChanges] = kept ?? own;
   const [refusals, setRefusals] = useState(0);
   const [focus, setFocus] = useState({ count: 0, field: "" as PropertyKey });
+  const [isRestarted, setRestarted] = useState(false);
   const isSaving = useRef(false);
 
   const draft: Draft = { ...initial, ...changes };
+  const isDirty = (Object.keys(changes) as (keyof Draft)[]).some(
+    (key) => draft[key] !== initial[key],
+  );
   const form = read(draft);
   const shown = form.ok
     ? []
@@ -101,12 +105,14 @@ export function useForm<Draft extends object, Value extends object>({
   }
 
   const submit = useLatestCallback(async () => {
-    if (await trySave()) onSaved?.();
+    // After "Save and add another", an untouched form is no new item.
+    if ((isRestarted && !isDirty) || (await trySave())) onSaved?.();
   });
 
   /** Saves, and stays open on its first field. */
   const submitAndRestart = useLatestCallback(async (onRestart: () => void) => {
     if (!(await trySave())) return;
+    setRestarted(true);
     onRestart();
     focusOn(order[0] ?? "");
   });
@@ -141,9 +147,7 @@ export function useForm<Draft extends object, Value extends object>({
     draft,
     /** Null while a field has a problem. */
     value: form.ok ? form.value : null,
-    isDirty: (Object.keys(changes) as (keyof Draft)[]).some(
-      (key) => draft[key] !== initial[key],
-    ),
+    isDirty,
     /** The fields that have been typed in. */
     changes,
     field,

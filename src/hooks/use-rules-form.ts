@@ -1,5 +1,10 @@
 import { Keyboard } from "react-native";
-import { changeRules, readRulesDraft, rulesDraftOf } from "@/gradebook";
+import {
+  changeRules,
+  readRulesDraft,
+  rulesDraftOf,
+  underDraft,
+} from "@/gradebook";
 import {
   changeTypedRules,
   useRulesStore,
@@ -28,7 +33,7 @@ export function useRulesForm() {
       showNotice({ kind: "rulesSaved" });
     },
   });
-  const drafted = form.value && changeRules(form.value)(profile);
+  const drafted = underDraft(profile, form.draft);
   return {
     ...form,
     /** The profile under these rules. Null while they have a problem. */

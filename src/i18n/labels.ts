@@ -1,7 +1,7 @@
 // What a sitting and a rule are called.
 import { bandsOf } from "@/engine";
-import type { Entry } from "@/gradebook";
-import type { Profile, ProfileType, RuleSet } from "@/types/gradebook";
+import { nodesAlong, type Entry } from "@/gradebook";
+import type { Place, Profile, ProfileType, RuleSet } from "@/types/gradebook";
 import type { Translator } from "./translator";
 
 export function sittingName(
@@ -21,6 +21,17 @@ export function entryPath(
     ...nodes.map(({ name }) => name),
     sittingName(translator, item, slot.isResit),
   ];
+}
+
+/** A subject or unit, after its period, since names repeat. None for the exam. */
+export function placeName(
+  { name }: Translator,
+  profile: Profile,
+  place: Place,
+): string | undefined {
+  if (typeof place === "string") return undefined;
+  const names = nodesAlong(profile, place).map((node) => node.name);
+  return name([...names.slice(0, 1), ...names.slice(-1)]);
 }
 
 const RULE_LABELS = {

@@ -51,6 +51,9 @@ export function DetailScreen({
         </NodeCard>
       }
       group={node}
+      shortcut={
+        node.kind === "period" && <EditBranchButton offersCopy {...editing} />
+      }
       {...shared}
     />
   );

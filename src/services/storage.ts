@@ -63,7 +63,7 @@ const bytesIn = (json: string) =>
 function refuseIfTooLarge(text: string, value: Stored): void {
   // A UTF-16 unit takes at most 3 bytes, so most profiles need no counting.
   if (text.length * 3 <= MAX_PROFILE_BYTES || !("kind" in value)) return;
-  // Nor do these, which a migration adds to and a restore replaces.
+  // These do not count, since a migration adds to them and a restore replaces them.
   const { id, name, system, diploma, rules } = value;
   const uncounted = JSON.stringify({ id, name, system, diploma, rules });
   if (bytesIn(text) - bytesIn(uncounted) > MAX_PROFILE_BYTES)

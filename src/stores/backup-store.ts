@@ -22,6 +22,7 @@ import { deviceStorage } from "@/services/device-storage";
 import { pickText, saveFile, shareFile } from "@/services/files";
 import { newId } from "@/services/new-id";
 import type { Profile } from "@/types/gradebook";
+import type { UnreadProfile } from "@/types/snapshot";
 import { commit, useSnapshotStore } from "./snapshot-store";
 import {
   clearNotice,
@@ -72,14 +73,29 @@ async function giveOut(
   }
 }
 
-function backUp(deliver: typeof saveFile): Promise<void> {
-  const profiles = savedProfiles().filter(isRestorable);
-  const leftOut = [
-    ...useSnapshotStore.getState().unread,
-    ...savedProfiles().filter((profile) => !profiles.includes(profile)),
+/** Writes only what a restore would take, and names the rest. */
+async function giveProfiles(
+  deliver: typeof saveFile,
+  label: string,
+  wanted: Profile[],
+  unread: UnreadProfile[] = [],
+): Promise<void> {
+  const profiles = wanted.filter(isRestorable);
+  const names = [
+    ...unread,
+    ...wanted.filter((profile) => !profiles.includes(profile)),
   ].map(({ name }) => name);
-  return giveOut(deliver, "backup", () => backupOf(profiles), leftOut);
+  if (profiles.length === 0) return showNotice({ kind: "leftOut", names });
+  return giveOut(deliver, label, () => backupOf(profiles), names);
 }
+
+const backUp = (deliver: typeof saveFile) =>
+  giveProfiles(
+    deliver,
+    "backup",
+    savedProfiles(),
+    useSnapshotStore.getState().unread,
+  );
 
 export const saveBackup = () => backUp(saveFile);
 
@@ -88,7 +104,7 @@ export const shareBackup = () => backUp(shareFile);
 /** For a classmate, so the student's own target stays behind too. */
 export function saveWithoutGrades(profile: Profile): Promise<void> {
   const curriculum = changeRules({ target: null })(withoutResults(profile));
-  return giveOut(shareFile, "no-grades", () => backupOf([curriculum]));
+  return giveProfiles(shareFile, "no-grades", [curriculum]);
 }
 
 export function saveUnread(id: string): Promise<void> {

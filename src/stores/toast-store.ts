@@ -43,6 +43,11 @@ export function clearNotice(): void {
   useToastStore.setState({ notice: null });
 }
 
+/** What one grade changed would be misread over the next one's sheet. */
+export function clearResult(): void {
+  if (useToastStore.getState().notice?.kind === "graded") clearNotice();
+}
+
 export function showNotice(notice: Notice): void {
   clearTimeout(timer);
   const isDone = CONFIRMATIONS.includes(notice.kind);

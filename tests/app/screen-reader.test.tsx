@@ -109,10 +109,10 @@ describe("is told", () => {
   test("once of what a new grade changed", async () => {
     await launchSchool();
     await tap(t("add.grade"));
-    await tap(/Test/);
+    await tap(/Maths.*Test/);
     type("Real grade", "3");
     await tap("Save");
-    expect(heard()).toEqual([expect.stringMatching(/^Maths 9\.00 .*Failed/)]);
+    expect(heard()).toEqual([expect.stringMatching(/^Maths: 9\.00 .*Failed/)]);
   });
 
   test("of a toast once, though a sheet opens and closes over it, and of each failed save", async () => {

@@ -73,3 +73,13 @@ test.each([algerian, bac])(
     ]);
   },
 );
+
+test("no file is written that a restore would refuse", async () => {
+  const nameless = { ...bac, name: "" };
+  await launch(nameless);
+  jest.clearAllMocks();
+  await saveBackup();
+  await saveWithoutGrades(nameless);
+  expect([...saveFile.mock.calls, ...shareFile.mock.calls]).toEqual([]);
+  expect(useToastStore.getState().notice).toMatchObject({ kind: "leftOut" });
+});

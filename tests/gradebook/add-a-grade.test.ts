@@ -5,6 +5,7 @@ import {
   levelChanges,
   putSitting,
   stillToCome,
+  toResit,
 } from "@/gradebook";
 import {
   assessment,
@@ -232,4 +233,23 @@ describe("after Save she reads", () => {
       ["exam", null, "13.20", "passed"],
     ]);
   });
+});
+
+test("a resit is suggested for what is finished and failed, unless it is made up for or has one", () => {
+  const graded = (name, grade, fields) =>
+    subject(name, [assessment("Exam", grade)], fields);
+  const profile = year("Y", [
+    period("S1", [
+      unit("Lost", [
+        graded("Law", 5),
+        graded("Latin", 4, { resit: { ...BLANK, maxScore: 20 } }),
+        graded("Art", 11),
+      ]),
+      unit("Passed", [graded("Maths", 8), graded("Physics", 13)]),
+      unit("Whole", [], { overall: { ...BLANK, realGrade: 3, maxScore: 20 } }),
+    ]),
+  ]);
+  expect(
+    toResit(evaluate(profile, true)).map(({ names }) => names.join(" ")),
+  ).toEqual(["S1 Lost Law", "S1 Whole"]);
 });

@@ -355,3 +355,22 @@ test("the school year turns in August", () => {
   expect(schoolYearOf(new Date(2027, 6, 31))).toEqual({ from: 2026, to: 2027 });
   expect(schoolYearOf(new Date(2027, 7, 1))).toEqual({ from: 2027, to: 2028 });
 });
+
+test.each(["ABS", "غائب"])(
+  "%s, as a real grade, points to the switch",
+  (realGrade) => {
+    const draft = {
+      realGrade,
+      imaginedGrade: "",
+      name: "Exam",
+      weight: "1",
+      maxScore: "20",
+      minimum: "",
+      date: null,
+      excluded: false,
+    };
+    expect(readItemDraft(draft, TWENTY).problems).toEqual([
+      ["realGrade", { code: "word" }],
+    ]);
+  },
+);

@@ -86,3 +86,11 @@ test("a missed floor puts the pass out of reach, whatever the terms bring", () =
 test("it is not settled while terms are to come", () => {
   expect(examOf([8], [paper("Essay", 11)]).badge).toBe("9.80 Failed, so far");
 });
+
+test("the points for the resits are given only once every paper is graded", () => {
+  const cardWith = (oral) =>
+    examOf([9], [paper("Maths", 9), paper("Oral", oral)], { resitFrom: 8 })
+      .card;
+  expect(cardWith(null)).toEqual([]);
+  expect(cardWith(9)).toEqual(["Points to find at the resits: 3.34."]);
+});

@@ -164,3 +164,13 @@ describe("'Why?' gives what the card leaves out", () => {
     ]);
   });
 });
+
+test("a failed year says how many credits moving up takes", () => {
+  const units = [
+    unit("Law", [graded("Law", 4)]),
+    unit("Art", [graded("Art", 11)]),
+  ];
+  expect(
+    about("Y", university([units], { creditsToMoveUp: 30 })).why,
+  ).toContain("Credits earned: 6. Moving up takes 30.");
+});

@@ -13,7 +13,6 @@ export function deleteSitting(
   name: string,
 ): void {
   const { place, itemId, isResit } = slot;
-  const edit =
-    isResit || itemId === null ? removeResit(slot) : removeItem(place, itemId);
+  const edit = isResit ? removeResit(slot) : removeItem(place, itemId!);
   deleteWithUndo({ id: slotKey(slot), name, edit: inProfile(profileId, edit) });
 }

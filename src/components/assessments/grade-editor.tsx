@@ -1,4 +1,4 @@
-import { itemsAt, kindAt, type AnyItem } from "@/gradebook";
+import { holderAt, itemsAt, kindAt, type AnyItem } from "@/gradebook";
 import { sessionOf, type Target } from "@/hooks/use-editor";
 import { useProfile } from "@/hooks/use-profile";
 import type { Place, Slot } from "@/types/gradebook";
@@ -32,6 +32,13 @@ export function GradeEditor({
       onSaved?.(place);
     },
   };
+  // Another tab can delete what it belongs to.
+  const itemId = "slot" in target ? target.slot.itemId : null;
+  const isGone =
+    (typeof place !== "string" && !holderAt(profile, place)) ||
+    (itemId !== null &&
+      !itemsAt(profile, place).some(({ id }) => id === itemId));
+  if (isGone) return null;
   if ("slot" in target)
     return <SittingEditor slot={target.slot} close={close} {...shared} />;
 

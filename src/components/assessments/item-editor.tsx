@@ -5,6 +5,7 @@ import { DEFAULT_WEIGHT } from "@/constants/defaults";
 import {
   diplomaOf,
   holderAt,
+  isFull,
   itemsAt,
   kindAt,
   putItem,
@@ -21,7 +22,9 @@ import { useShowImagined } from "@/hooks/use-evaluation";
 import { useForm } from "@/hooks/use-form";
 import { useEditProfile, useProfile } from "@/hooks/use-profile";
 import { useTranslator } from "@/hooks/use-translator";
-import type { Place } from "@/types/gradebook";
+import { placeName } from "@/i18n";
+import { writePendingDeletions } from "@/stores/undo-store";
+import type { Place, Profile } from "@/types/gradebook";
 import { deleteSitting, hasUndo } from "./delete-sitting";
 import { ItemDetails } from "./item-details";
 import { ReplacesOverall, gradesReplaced } from "./replaces-overall";
@@ -77,7 +80,13 @@ function useShape(
       { ...blank, weight, maxScore, minimum, excluded },
       scale,
     );
-    return form.ok ? putItem(place, { id, ...form.value }) : null;
+    if (!form.ok) return null;
+    const put = putItem(place, { id, ...form.value });
+    // The list can fill up while this is open. It is Save that says so.
+    return (profile: Profile) => {
+      const others = itemsAt(profile, place).filter((item) => item.id !== id);
+      return isFull(others, kindAt(place)) ? profile : put(profile);
+    };
   }, [excluded, id, maxScore, minimum, place, scale, weight]);
 }
 
@@ -122,11 +131,14 @@ export function ItemEditor({
     order: scale.lowerIsBetter ? order : [...order, "maxScore"],
     eager: isGradeField,
     read: (draft) => readItemDraft(draft, scale, item?.resit),
-    save: (fields, typed) =>
-      editProfile(
+    save(fields, typed) {
+      // A resit that waits for Undo is still stored, and may not fit a new maximum.
+      if (typed.maxScore) void writePendingDeletions();
+      return editProfile(
         putItem(place, { id, ...fields }, typed),
         gradesReplaced(holder) ? "overall" : undefined,
-      ),
+      );
+    },
     onSaved,
   });
   const shape = useShape(place, id, form.draft);
@@ -156,7 +168,7 @@ export function ItemEditor({
       isTall
       title={t(item ? `edit.${kind}` : `new.${kind}`)}
       // From "Add a grade", no screen behind says which subject this is.
-      note={focusesGrade ? holder && translator.name(holder.name) : undefined}
+      note={focusesGrade ? placeName(translator, profile, place) : undefined}
       form={form}
       session={session}
       removal={item && removalOf(item)}

@@ -20,7 +20,7 @@ import { useEvaluation } from "@/hooks/use-evaluation";
 import { useForm } from "@/hooks/use-form";
 import { useEditProfile } from "@/hooks/use-profile";
 import { useTranslator } from "@/hooks/use-translator";
-import { sittingName } from "@/i18n";
+import { placeName, sittingName } from "@/i18n";
 import type { Slot } from "@/types/gradebook";
 import { deleteSitting } from "./delete-sitting";
 import { scoreDraft } from "./score-draft";
@@ -95,7 +95,10 @@ export function SittingEditor({
     eager: isGradeField,
     read: (draft) => readSittingDraft(draft, scale),
     save: ({ endsTerm }, typed) =>
-      editProfile(putSittingForm(slot, { ...typed, endsTerm })),
+      editProfile(
+        putSittingForm(slot, { ...typed, endsTerm }),
+        endsTerm ? "term" : undefined,
+      ),
     onSaved,
   });
   const shape = useShape(slot, form.draft);
@@ -109,7 +112,7 @@ export function SittingEditor({
     <FormSheet
       isTall
       title={translator.name(name)}
-      note={holder && translator.name(holder.name)}
+      note={placeName(translator, profile, place)}
       form={form}
       session={{ close }}
       removal={isResit && entry ? { onRemove: remove } : undefined}

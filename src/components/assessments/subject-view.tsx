@@ -55,10 +55,12 @@ export function SubjectView({
           <>
             {subject.assessments.length === 0 && (
               <>
-                <EmptyState
-                  title={t("empty.assessment")}
-                  hint={t("emptyHint.assessment")}
-                />
+                {!subject.overall && (
+                  <EmptyState
+                    title={t("empty.assessment")}
+                    hint={t("emptyHint.assessment")}
+                  />
+                )}
                 {shortcut}
               </>
             )}

@@ -1,7 +1,13 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Badge, Card } from "@/components/ui";
-import { ancestorsOf, cardLines, resultAt, standingOf } from "@/engine";
+import {
+  ancestorsOf,
+  cardLines,
+  creditRemarks,
+  resultAt,
+  standingOf,
+} from "@/engine";
 import { levelOf } from "@/gradebook";
 import { useEvaluation, useRealEvaluation } from "@/hooks/use-evaluation";
 import { useTranslator } from "@/hooks/use-translator";
@@ -44,6 +50,7 @@ export function NodeCard({ node, path, children }: NodeCardProps) {
         <BadgeLine>
           <LeftOutBadges node={node} />
         </BadgeLine>
+        <RemarkLines remarks={creditRemarks(node, evaluation)} />
         {children}
       </Card>
     );

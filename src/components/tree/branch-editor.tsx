@@ -3,6 +3,7 @@ import { useRealGradeField } from "@/components/trial";
 import {
   FieldPair,
   FormSheet,
+  Note,
   SwitchRow,
   TextButton,
   TextField,
@@ -18,7 +19,7 @@ import { useBranchForm, type BranchEditorProps } from "./use-branch-form";
 type BranchForm = ReturnType<typeof useBranchForm>;
 
 /** A grade that is typed stays in view, whichever way the switch is flipped. */
-function CopyFields({ form, model, copied, setWantsCopy }: BranchForm) {
+function CopyFields({ form, model, copied, flipCopy }: BranchForm) {
   const { t, outOf } = useTranslator();
   const { draft } = form;
   if (!model) return null;
@@ -27,7 +28,7 @@ function CopyFields({ form, model, copied, setWantsCopy }: BranchForm) {
       <SwitchRow
         label={t(`copy.${model.kind}`, { name: model.name })}
         value={draft.isCopy}
-        onChange={setWantsCopy}
+        onChange={flipCopy}
       />
       {copied.map(
         ({ name, maxScore }, index) =>
@@ -101,9 +102,9 @@ export function BranchEditor(props: BranchEditorProps) {
   } = branchForm;
   const { draft } = form;
   const realField = useRealGradeField(form);
-  const isLeftOutAnyway =
-    !item?.excluded &&
-    !resultAt(evaluation, item ? [...parentPath, id] : parentPath);
+  const isLeftOutAnyway = item
+    ? !item.excluded && !resultAt(evaluation, [...parentPath, id])
+    : parent.kind === "period" && parent.excluded;
 
   async function remove(): Promise<void> {
     if (await editProfile(removeBranch(parentPath, id))) close();
@@ -151,6 +152,9 @@ export function BranchEditor(props: BranchEditorProps) {
           />
         )}
       </FieldPair>
+      {takesOverall && level === "subject" && draft.realGrade !== "" && (
+        <Note text={t("field.overallHint")} />
+      )}
       {hasImagined && (
         <TextField
           isNumber

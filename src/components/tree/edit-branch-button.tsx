@@ -1,5 +1,5 @@
 import { IconButton, TextButton } from "@/components/ui";
-import { modelSubject } from "@/gradebook";
+import { modelPeriod, modelSubject } from "@/gradebook";
 import { useEditor } from "@/hooks/use-editor";
 import { useProfile } from "@/hooks/use-profile";
 import { useTranslator } from "@/hooks/use-translator";
@@ -10,7 +10,7 @@ interface EditBranchButtonProps {
   branch: Branch;
   parent: Group;
   path: NodePath;
-  /** For an empty subject: offers another's assessments, if one has any to copy. */
+  /** For an empty subject or period: offers what another holds, if there is one to copy. */
   offersCopy?: boolean;
 }
 
@@ -24,7 +24,11 @@ export function EditBranchButton({
   const { t } = useTranslator();
   const profile = useProfile();
   const { session, edit } = useEditor([branch], branch.kind);
-  const model = offersCopy && modelSubject(parent, profile);
+  const model =
+    offersCopy &&
+    (branch.kind === "period"
+      ? modelPeriod(profile)
+      : modelSubject(parent, profile));
   return (
     <>
       {!offersCopy && (
@@ -38,7 +42,7 @@ export function EditBranchButton({
       {model && (
         <TextButton
           icon="copy-outline"
-          label={t("copy.subject", { name: model.name })}
+          label={t(`copy.${model.kind}`, { name: model.name })}
           onPress={() => edit(branch)}
         />
       )}

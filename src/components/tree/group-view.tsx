@@ -49,6 +49,8 @@ interface GroupViewProps {
   onBack?: () => void;
   action: ReactNode;
   card: ReactNode;
+  /** What else it can start from while it is empty. */
+  shortcut?: ReactNode;
   /** With this as its main action, adding a child is a quiet link under the rows. */
   mainAction?: ReactNode;
 }
@@ -60,6 +62,7 @@ export function GroupView({
   onBack,
   action,
   card,
+  shortcut,
   mainAction,
 }: GroupViewProps) {
   const evaluation = useEvaluation();
@@ -74,6 +77,7 @@ export function GroupView({
   const count = group.children.length;
   const isYear = group.kind === "year";
   const needsNoTerm = isYear && hasExam(profile) && hasOwnList(profile);
+  const hasOverall = group.kind === "unit" && group.overall !== undefined;
   const isReordering = wantsReorder && count > 1;
   const results = resultAt(evaluation, path)?.children ?? [];
   const weight = weightShown(group, profile);
@@ -148,11 +152,15 @@ export function GroupView({
         closing={
           count === 0 &&
           !mainAction &&
-          !needsNoTerm && (
-            <EmptyState
-              title={t(`empty.${level}`)}
-              hint={t(`emptyHint.${level}`)}
-            />
+          !needsNoTerm &&
+          !hasOverall && (
+            <>
+              <EmptyState
+                title={t(`empty.${level}`)}
+                hint={t(`emptyHint.${level}`)}
+              />
+              {shortcut}
+            </>
           )
         }
       >

@@ -20,6 +20,7 @@ import {
   splitBranchValues,
   suggestedName,
   systemOf,
+  withoutPastTests,
   type BranchDraft,
   type BranchValues,
   type ProfileEdit,
@@ -70,12 +71,14 @@ export function useBranchForm({
   const subject = item?.kind === "subject" ? item : undefined;
   const overall = (unit ?? subject)?.overall;
   const overallMax = overall?.maxScore ?? profile.scale;
+  const isEmptyPeriod = item?.kind !== "period" || item.children.length === 0;
   const takesOverall = kind !== "period" && (!item || isBare(item));
 
-  // Outside the form, so that it stays on from one "add another" to the next.
   const [wantsCopy, setWantsCopy] = useState(startsAsCopy);
+  // It stays on from one "add another" to the next.
+  const [lastWasCopy, setLastWasCopy] = useState(startsAsCopy);
   const model =
-    (kind === "period" && !item && modelPeriod(profile)) ||
+    (kind === "period" && isEmptyPeriod && modelPeriod(profile)) ||
     (kind === "subject" && takesOverall && modelSubject(parent, profile)) ||
     undefined;
   const copy = wantsCopy ? model : undefined;
@@ -101,7 +104,12 @@ export function useBranchForm({
       ),
       putSitting({ place: path, itemId: null, isResit: false }, grades),
     ];
-    if (copy?.kind === "period") edits.push(copyPeriod(path, copy, newId));
+    if (copy?.kind === "period") {
+      const unnamed = (position: number) =>
+        plain("default.assessment", { position });
+      const shape = level === "term" ? withoutPastTests(copy, unnamed) : copy;
+      edits.push(copyPeriod(path, shape, newId));
+    }
     if (copy?.kind === "subject") {
       edits.push(
         copyAssessments(
@@ -138,7 +146,7 @@ export function useBranchForm({
       imaginedGrade,
       excluded: item?.excluded === true,
       validated: unit?.validated === true,
-      isCopy: copy !== undefined,
+      isCopy: lastWasCopy && model !== undefined,
       ...Object.fromEntries(gradeKeys.map((key) => [key, ""])),
     },
     order: [
@@ -151,11 +159,13 @@ export function useBranchForm({
     ],
     eager: isGradeField,
     read: (draft) => readBranchDraft(draft, kind, profile, overallMax, copied),
-    save: (values, typed) =>
-      editProfile(
+    save(values, typed) {
+      setLastWasCopy(wantsCopy);
+      return editProfile(
         editFor(values, typed),
         gradesReplaced(parent) ? "overall" : undefined,
-      ),
+      );
+    },
     onSaved: session.close,
   });
 
@@ -170,7 +180,10 @@ export function useBranchForm({
     hasImagined: imaginedGrade !== "",
     takesCoefficient,
     takesCredits,
-    setWantsCopy,
+    flipCopy(isCopy: boolean): void {
+      setWantsCopy(isCopy);
+      form.change({ isCopy });
+    },
     askForCoefficient: () => setWantsCoefficient(true),
   };
 }

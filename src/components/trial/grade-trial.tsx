@@ -1,3 +1,4 @@
+import { useRef } from "react";
 import { View } from "react-native";
 import useLatestCallback from "use-latest-callback";
 import { AppText, FieldPair, FormTop, Note, TextField } from "@/components/ui";
@@ -24,18 +25,23 @@ interface GradesForm {
   change: (fields: Partial<Record<keyof Sitting, string>>) => void;
 }
 
-/** A new real grade empties the imagined one, which would else go on hiding it. */
+/** A new real grade empties the imagined one, which would else go on hiding it. Taking that back brings it back. */
 export function useRealGradeField({
   field,
   change,
 }: GradesForm): FieldState<string> {
-  const onChange = useLatestCallback((realGrade: string) =>
-    change({
-      realGrade,
-      ...(realGrade.trim() !== "" && { imaginedGrade: "" }),
-    }),
-  );
-  return { ...field("realGrade"), onChange };
+  const before = useRef<Record<keyof Sitting, string> | null>(null);
+  const [real, imagined] = [field("realGrade"), field("imaginedGrade")];
+  const onChange = useLatestCallback((realGrade: string) => {
+    if (imagined.value !== "")
+      before.current = { realGrade: real.value, imaginedGrade: imagined.value };
+    const isTakenBack = realGrade === before.current?.realGrade;
+    const isNew = realGrade.trim() !== "";
+    if (isTakenBack) change({ ...before.current });
+    else change({ realGrade, ...(isNew && { imaginedGrade: "" }) });
+    if (isTakenBack) before.current = null;
+  });
+  return { ...real, onChange };
 }
 
 export const isGradeField = (field: string) => /grade/i.test(field);
@@ -48,7 +54,7 @@ interface GradeTrialProps {
   focusesGrade: boolean;
 }
 
-/** The head of every grade's editor. All that comes and goes is under the slider. */
+/** The head of every grade's editor. Its notes are under the slider, where they move nothing. */
 export function GradeTrial({
   slot,
   shape,

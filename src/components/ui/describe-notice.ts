@@ -21,7 +21,7 @@ function describeChange(
   const { level, standing, before, after } = change;
   const [was, is] = [average(before), average(after)];
   return dotted([
-    `${change.name === null ? t(`level.${level}`) : name(change.name)} ${is}`,
+    `${change.name === null ? t(`level.${level}`) : name(change.name)}: ${is}`,
     before && was !== is && t("result.was", { average: was }),
     t(`status.${standing.word}`, {}, [level]),
     standing.isProvisional && t("result.soFar"),

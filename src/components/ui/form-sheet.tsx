@@ -107,8 +107,7 @@ export function FormSheet({
           )}
           <Button
             label={t("action.save")}
-            // After "Save and add another", an untouched form is no new item.
-            onPress={justAdded && !isDirty ? onClose : submit}
+            onPress={submit}
             className={addAnother ? "min-w-[40%]" : "grow-[3]"}
           />
         </>

@@ -2,6 +2,7 @@ import { createContext, useEffect, useState, type ReactNode } from "react";
 import { Modal, Platform } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 import { useTranslator } from "@/hooks/use-translator";
+import { clearResult } from "@/stores/toast-store";
 import { Directed } from "./directed";
 
 // Android opens no keyboard for a window that has no focus yet, and gives it that just after `onShow`.
@@ -28,6 +29,8 @@ export function Overlay({
   const isMotionReduced = useReducedMotion();
   const [isShown, setShown] = useState(false);
   const [canFocus, setCanFocus] = useState(Platform.OS === "web");
+
+  useEffect(clearResult, []);
 
   useEffect(() => {
     if (!isShown) return;

@@ -5,4 +5,4 @@ export { levelName } from "./naming";
 export { justUnder, reasonsFor } from "./reason";
 export type * from "./remark";
 export { standingOf, type Standing, type StatusWord } from "./standing";
-export { explain, type Explanation } from "./why";
+export { creditRemarks, explain, type Explanation } from "./why";

@@ -105,7 +105,7 @@ function aboutCondition(condition: Condition, telling: Telling): Remark[] {
     : [naming("missed.floor", missed, limit, telling)];
 }
 
-function aboutReprieve(reprieve: Reprieve, telling: Telling): Remark {
+function aboutReprieve(reprieve: Reprieve, telling: Telling): Remark | null {
   switch (reprieve.rule) {
     case "creditsToMoveUp":
       return {
@@ -121,7 +121,12 @@ function aboutReprieve(reprieve: Reprieve, telling: Telling): Remark {
         telling,
       );
     case "resitFrom":
-      return { code: "points", points: round(reprieve.points, "up") };
+      return (
+        reprieve.points && {
+          code: "points",
+          points: round(reprieve.points, "up"),
+        }
+      );
   }
 }
 
@@ -136,6 +141,7 @@ export function reasonsFor(
     return "bands" in verdict ? [{ code: "sideMissing" }] : [];
   const telling = { verdict, evaluation, isBrief };
   const reprieve = reprieveOf(verdict, evaluation);
+  const reprieved = reprieve && aboutReprieve(reprieve, telling);
   const bearing = pass.members.filter((condition) =>
     isPass(status)
       ? !isReach(condition) && condition.isExcused
@@ -150,7 +156,7 @@ export function reasonsFor(
       ? (verdict.floors as Reach | null)
       : null;
   const remarks: Remark[] = [
-    ...(reprieve ? [aboutReprieve(reprieve, telling)] : []),
+    ...(reprieved ? [reprieved] : []),
     ...(ownFloor?.isMissed && status === "failed"
       ? [{ code: "missed.ownFloor" as const, limit: ownFloor.limit }]
       : []),

@@ -1,12 +1,12 @@
 // All that "Why?" opens.
-import type { Profile } from "@/types/gradebook";
+import type { GradeNode, Profile } from "@/types/gradebook";
 import { isReach, type Condition } from "../conditions";
 import { creditsOf } from "../credits";
 import { isTarget, levelsAbove } from "../levels";
 import { missingPercent } from "../percent";
 import type { Evaluation, NodeResult, Verdict } from "../result";
 import { nextTestWeight } from "../terms";
-import { lacksPeriods } from "../verdict";
+import { isFail, lacksPeriods } from "../verdict";
 import { aheadOfPass } from "./ahead";
 import { aheadOf, isImaginedAbove } from "./lines";
 import { hardestCondition, reasonsFor } from "./reason";
@@ -55,11 +55,25 @@ function rulesOf({ pass }: Verdict, profile: Profile): Remark[] {
   });
 }
 
-function creditsIn({ node }: NodeResult, evaluation: Evaluation) {
-  const hasCredits = node.kind === "year" || node.kind === "period";
-  return hasCredits
-    ? creditsOf(node.kind === "year" ? node.children : [node], evaluation)
-    : null;
+function creditsIn(node: GradeNode, evaluation: Evaluation) {
+  const periods =
+    node.kind === "year" ? node.children : node.kind === "period" ? [node] : [];
+  return creditsOf(periods, evaluation);
+}
+
+/** None where no credit is entered. A year that is failed also says what moving up takes. */
+export function creditRemarks(
+  node: GradeNode,
+  evaluation: Evaluation,
+): Remark[] {
+  const { earned, entered } = creditsIn(node, evaluation);
+  const { profile, year } = evaluation;
+  const limit = profile.rules.creditsToMoveUp;
+  if (entered === 0) return [];
+  const isShort =
+    node === profile && isFail(year.status) && limit !== null && earned < limit;
+  const credits: Remark = { code: "credits", earned, limit: entered };
+  return isShort ? [credits, { code: "debts", earned, limit }] : [credits];
 }
 
 function factsOf(
@@ -88,7 +102,6 @@ export function explain(
   evaluation: Evaluation,
 ): Explanation {
   const { pass, target, above } = aheadOf(result, ancestors, evaluation);
-  const credits = creditsIn(result, evaluation);
   const levels = levelsAbove(result, ancestors, evaluation);
   return {
     remarks: [
@@ -98,21 +111,13 @@ export function explain(
       ...hardestCondition(result, evaluation),
       ...(above ? [above.remark] : []),
       ...target,
-      ...(credits?.entered
-        ? [
-            {
-              code: "credits" as const,
-              earned: credits.earned,
-              limit: credits.entered,
-            },
-          ]
-        : []),
+      ...creditRemarks(result.node, evaluation),
       ...factsOf(result, evaluation),
     ],
     simulated:
       result.tally.simulated ||
       isImaginedAbove(result, above) ||
-      credits?.simulated === true,
+      creditsIn(result.node, evaluation).simulated,
     above: levels.flatMap((level, index) =>
       isTarget(level)
         ? []
