@@ -82,14 +82,13 @@ export function useForm<Draft extends object, Value extends object>({
   const focusOn = (field: PropertyKey) =>
     setFocus(({ count }) => ({ count: count + 1, field }));
 
-  /** Resolves to whether it was saved. */
-  async function trySave(): Promise<boolean> {
+  /** `then` runs in the turn that empties the form, so a form that it closes is not drawn again. */
+  async function trySave(then?: () => void): Promise<void> {
     if (!form.ok) {
       setRefusals((count) => count + 1);
-      focusOn(form.problems[0]?.[0] ?? "");
-      return false;
+      return focusOn(form.problems[0]?.[0] ?? "");
     }
-    if (isSaving.current) return false;
+    if (isSaving.current) return;
     const typed = Object.entries(form.value).filter(([key]) => key in changes);
     isSaving.current = true;
     const isSaved = await save(
@@ -97,25 +96,27 @@ export function useForm<Draft extends object, Value extends object>({
       Object.fromEntries(typed) as Partial<Value>,
     );
     isSaving.current = false;
-    if (!isSaved) return false;
+    if (!isSaved) return;
     setRefusals(0);
     // What was typed during the write is still unsaved, and stays.
     setChanges((latest) => (latest === changes ? {} : latest));
-    return true;
+    then?.();
   }
 
   const submit = useLatestCallback(async () => {
     // After "Save and add another", an untouched form is no new item.
-    if ((isRestarted && !isDirty) || (await trySave())) onSaved?.();
+    if (isRestarted && !isDirty) onSaved?.();
+    else await trySave(onSaved);
   });
 
   /** Saves, and stays open on its first field. */
-  const submitAndRestart = useLatestCallback(async (onRestart: () => void) => {
-    if (!(await trySave())) return;
-    setRestarted(true);
-    onRestart();
-    focusOn(order[0] ?? "");
-  });
+  const submitAndRestart = useLatestCallback((onRestart: () => void) =>
+    trySave(() => {
+      setRestarted(true);
+      onRestart();
+      focusOn(order[0] ?? "");
+    }),
+  );
 
   const fieldAfter = (key: keyof Draft) =>
     order.includes(key) ? order[order.indexOf(key) + 1] : undefined;
