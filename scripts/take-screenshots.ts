@@ -40,6 +40,12 @@ interface Shot {
 const { t } = translatorFor("en");
 const SHOTS: Shot[] = [
   {
+    language: "en",
+    colorScheme: "light",
+    profile: universityYear(ENGLISH_NAMES),
+    taps: [],
+  },
+  {
     language: "fr",
     colorScheme: "light",
     profile: universityYear(FRENCH_NAMES),
