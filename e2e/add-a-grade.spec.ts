@@ -114,8 +114,8 @@ test("the list has the soonest date first, then the subjects of the moment", asy
     /Maths.*Exam.*20 January 2027/,
     /Maths.*Oral/,
     containing("Another grade in S1"),
-    /Maths/,
-    /Physics/,
+    /Maths.*Still to come.*Exam/,
+    /Physics.*Still to come.*Lab/,
   ]);
 });
 

@@ -73,6 +73,7 @@ test('a resit waits in "Add a grade" until it is graded, and then replaces the f
 }) => {
   await student.launch([licence(8, 4, null)]);
   await student.press("add.grade");
+  await expect(student.row("Maths")).toContainText(/Still to come.*Resit/);
   await student.open("Maths › Resit: Exam");
   await expect(student.field("field.realGrade")).toBeFocused();
   await student.saveSheet({ "field.realGrade": "16" });

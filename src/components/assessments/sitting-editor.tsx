@@ -126,6 +126,9 @@ export function SittingEditor({
       {isResit && coversBlank(profile, slot) && (
         <Note text={t("resit.blankIsWorst")} />
       )}
+      {!isResit && profile.type === "secondary" && (
+        <Note text={t("field.overallHint")} />
+      )}
       {isYearly && <Note text={t("resit.yearly")} />}
       {offersEnd && term && (
         <SwitchRow

@@ -71,12 +71,13 @@ export function useWaysToGrade(
     names: string[];
     path: NodePath;
   }): WayToGrade {
-    const item = firstToCome.get(path.at(-1))?.item;
+    const entry = firstToCome.get(path.at(-1));
     return {
       name: names.slice(-1),
       note: dotted([
         name(names.slice(0, -1)),
-        item && `${t("list.toCome")}: ${name(item.name)}`,
+        entry &&
+          `${t("list.toCome")}: ${name(entryPath(translator, entry).slice(-1))}`,
       ]),
       icon: "add",
       take: () => add(path),

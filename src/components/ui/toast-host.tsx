@@ -33,7 +33,7 @@ function Toast({
       role="status"
       className="min-h-[52px] flex-row items-center gap-2 rounded-xl bg-ink px-4 py-1"
     >
-      <AppText variant="small" colour="page" className="min-w-0 flex-1">
+      <AppText variant="small" colour="page" className="min-w-0 flex-1 py-1">
         {message}
       </AppText>
       {children}
