@@ -10,7 +10,7 @@ import {
   subtract,
   type Exact,
 } from "./exact";
-import type { Need } from "./need";
+import { compareNeeds, type Need } from "./need";
 
 interface Line {
   earned: Exact;
@@ -53,15 +53,17 @@ export function valueAt(curve: Curve, x: Exact): Exact {
 /** The lowest x with which a curve reaches `points`, over all numbers. */
 export function lowestReaching(curve: Curve, points: Exact): Need {
   let line: Line = curve;
-  for (let index = 0; index < curve.bends.length; index++) {
+  for (let index = 0; ; index++) {
+    const need = isPositive(line.share)
+      ? divide(subtract(points, line.earned), line.share)
+      : compare(line.earned, points) < 0
+        ? "none"
+        : "any";
+    if (index === curve.bends.length) return need;
     const bend = curve.bends[index]!;
-    if (compare(onLine(line, bend.at), points) >= 0) break;
+    if (compareNeeds(need, bend.at) <= 0) return need;
     line = past(line, bend);
   }
-  if (isPositive(line.share)) {
-    return divide(subtract(points, line.earned), line.share);
-  }
-  return compare(line.earned, points) < 0 ? "none" : "any";
 }
 
 function crossing(a: Line, b: Line): Exact[] {

@@ -4,9 +4,9 @@ import {
   ONE,
   ZERO,
   compare,
-  exact,
   multiply,
   over,
+  ratio,
   toMillionths,
   type Exact,
 } from "./exact";
@@ -94,15 +94,14 @@ function bendsOf(
   const all: Bend[] = [];
   for (let index = 0; index < parts.length; index++) {
     const { weight, tally } = parts[index]!;
+    if (tally.bends.length === 0) continue;
+    const size = ratio(Math.round(weight * factor), total);
     for (let own = 0; own < tally.bends.length; own++) {
       const { at, turn } = tally.bends[own]!;
       let place = all.length;
       for (; place > 0 && compare(all[place - 1]!.at, at) > 0; place--)
         all[place] = all[place - 1]!;
-      all[place] = {
-        at,
-        turn: over(multiply(turn, exact(Math.round(weight * factor))), total),
-      };
+      all[place] = { at, turn: multiply(turn, size) };
     }
   }
   return all;
