@@ -11,7 +11,7 @@ import { totalWeight } from "./percent";
 import type { Context, NodeResult, YearlySubject } from "./result";
 import { floorOn, resultOf, tallyWhole } from "./subject";
 import { NONE, tallyParts, type Tally } from "./tally";
-import { lacksPeriods } from "./verdict";
+import { hasRunningTerm, lacksPeriods } from "./verdict";
 
 type Children = readonly NodeResult<Branch>[];
 
@@ -244,7 +244,5 @@ export function evaluateYear(
 }
 
 export function isYearOpenEnded(profile: Profile, periods: Children): boolean {
-  return (
-    lacksPeriods(profile) || periods.some(({ isOpenEnded }) => isOpenEnded)
-  );
+  return lacksPeriods(profile) || hasRunningTerm(periods);
 }

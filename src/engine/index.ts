@@ -41,4 +41,4 @@ export { stakesOf } from "./stakes";
 export type { Tally } from "./tally";
 export { hasRealGrade, runningTerms, usualWeight } from "./terms";
 export { decidingTerm } from "./yearly";
-export { isPass, lacksPeriods } from "./verdict";
+export { hasRunningTerm, isPass, lacksPeriods } from "./verdict";

@@ -13,7 +13,7 @@ import {
 import type { Evaluation, NodeResult, Verdict } from "./result";
 import { bestPoints, turn, type Scale } from "./scale";
 import { stakesOf, type Stake } from "./stakes";
-import { isPass, isSettled } from "./verdict";
+import { hasRunningTerm, isPass, isSettled } from "./verdict";
 
 export type Tag = "focus" | "watch" | "relax";
 
@@ -63,7 +63,7 @@ export function rankOf(
   evaluation: Evaluation,
 ): Rank {
   const { scale, year } = evaluation;
-  const isTermRunning = year.children.some(({ isOpenEnded }) => isOpenEnded);
+  const isTermRunning = hasRunningTerm(year.children);
   const { forPass, withTarget } = stakesOf(evaluation);
   const stake = withTarget.get(result.tally) ?? null;
   const yearly = yearlyAbove(result, evaluation);

@@ -52,6 +52,10 @@ export function lacksPeriods({ children, rules }: Profile): boolean {
   return children.length < rules.usualPeriods;
 }
 
+export function hasRunningTerm(periods: readonly Verdict[]): boolean {
+  return periods.some(({ isOpenEnded }) => isOpenEnded);
+}
+
 /** It passes whatever is scored on what is left. A year must have all its periods for that. */
 export function isSettled({
   pass: { owner },

@@ -6,7 +6,12 @@ import {
   type ListHeadingProps,
 } from "@/components/results";
 import { EmptyState, Screen } from "@/components/ui";
-import { hasExam, rankPriorities, type Priority } from "@/engine";
+import {
+  hasRunningTerm,
+  hasExam,
+  rankPriorities,
+  type Priority,
+} from "@/engine";
 import { useEvaluation } from "@/hooks/use-evaluation";
 import { useTranslator } from "@/hooks/use-translator";
 
@@ -20,9 +25,7 @@ export function PrioritiesScreen() {
   const { t } = useTranslator();
   const evaluation = useEvaluation();
   const { ahead, finished } = rankPriorities(evaluation);
-  const isTermRunning = evaluation.year.children.some(
-    ({ isOpenEnded }) => isOpenEnded,
-  );
+  const isTermRunning = hasRunningTerm(evaluation.year.children);
   const items = [
     ...section({ title: t("priorities.ahead") }, ahead),
     ...section(

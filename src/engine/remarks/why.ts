@@ -6,7 +6,7 @@ import { isTarget, levelsAbove } from "../levels";
 import { missingPercent } from "../percent";
 import type { Evaluation, NodeResult, Verdict } from "../result";
 import { nextTestWeight } from "../terms";
-import { isFail, lacksPeriods } from "../verdict";
+import { isBarrier, isFail, lacksPeriods } from "../verdict";
 import { aheadOfPass } from "./ahead";
 import { aheadOf, isImaginedAbove } from "./lines";
 import { hardestCondition, reasonsFor } from "./reason";
@@ -40,11 +40,7 @@ function rulesOf({ pass }: Verdict, profile: Profile): Remark[] {
     const { rule, allowed, members } = condition;
     if (rule === "subjects" && allowed > 0)
       return [{ code: "mayFail", limit: allowed }];
-    const isOff =
-      allowed === 0 &&
-      members.length > 0 &&
-      rule !== "floors" &&
-      rule !== "minimums";
+    const isOff = allowed === 0 && members.length > 0 && !isBarrier(condition);
     if (!isOff) return [];
     return [
       {
