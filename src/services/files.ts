@@ -13,6 +13,10 @@ export const SAVES_TO_FOLDER = Platform.OS === "android";
 
 const MIME_TYPE = "application/json";
 
+/** Android's folder picker would open on the storage's root, which it refuses. */
+const DOCUMENTS =
+  "content://com.android.externalstorage.documents/document/primary%3ADocuments";
+
 let isSheetOpen = false;
 
 /** The phone opens one sheet at a time, and fails a second request. A double tap makes one. */
@@ -30,7 +34,7 @@ export async function shareFile(name: string, text: string): Promise<Delivery> {
   const delivery = await alone<Delivery>(async () => {
     // It stays in the cache, since the app that takes it may read it later.
     const file = new File(Paths.cache, name);
-    file.write(text);
+    await file.write(text);
     await shareAsync(file.uri, { mimeType: MIME_TYPE, UTI: "public.json" });
     return "handedOver";
   });
@@ -39,7 +43,7 @@ export async function shareFile(name: string, text: string): Promise<Delivery> {
 
 async function pickFolder(): Promise<Directory | null> {
   try {
-    return await Directory.pickDirectoryAsync();
+    return await Directory.pickDirectoryAsync(DOCUMENTS);
   } catch (error) {
     if ((error as { code?: string }).code === "ERR_PICKER_CANCELLED")
       return null;
@@ -53,7 +57,7 @@ export async function saveFile(name: string, text: string): Promise<Delivery> {
   if (!folder) return "cancelled";
   const file = folder.createFile(name, MIME_TYPE);
   try {
-    file.write(text);
+    await file.write(text);
   } catch (error) {
     // An empty file would pass for a backup.
     file.delete();

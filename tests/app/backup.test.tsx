@@ -135,6 +135,13 @@ describe("saving", () => {
   });
 
   if (isAndroid) {
+    test("opens the folder's picker in Documents", async () => {
+      await openSettings([biology]);
+      await tap("Save a backup");
+      expect(phone.folderPicker.startsIn).toMatch(/primary%3ADocuments$/);
+      await keepFile();
+    });
+
     test.each([
       ["cancel", false],
       ["fail", true],

@@ -46,8 +46,9 @@ export class File {
     return phone.files.get(this.uri)?.length ?? null;
   }
 
-  /** Synchronous. It makes the file, or replaces all of it. */
-  write(text) {
+  /** It makes the file, or replaces all of it. Asynchronous, as it is from SDK 58. */
+  async write(text) {
+    await Promise.resolve();
     if (phone.isFull) throw new Error("No space left on device");
     phone.files.set(this.uri, Buffer.from(text));
   }
@@ -68,11 +69,12 @@ export class File {
 
 /** A folder that Android's picker gave, where only `createFile` can make a file. */
 export class Directory {
-  static pickDirectoryAsync() {
+  static pickDirectoryAsync(startsIn) {
     return new Promise((resolve, reject) => {
       const refuse = (code) => () =>
         reject(Object.assign(new Error(code), { code }));
       phone.folderPicker = {
+        startsIn,
         pick: () => resolve(new Directory()),
         cancel: refuse("ERR_PICKER_CANCELLED"),
         fail: refuse("ERR_UNEXPECTED"),
