@@ -8,6 +8,7 @@ import { Directed } from "@/components/ui";
 import { useLaunch } from "@/hooks/use-launch";
 import { TranslatorContext } from "@/hooks/use-translator";
 import { translatorFor } from "@/i18n";
+import { ProfileProvider } from "@/navigation/profile-provider";
 import { RootNavigator } from "@/navigation/root-navigator";
 
 export function App() {
@@ -22,7 +23,9 @@ export function App() {
             <Directed isRtl={translator.isRtl} className="flex-1 bg-page">
               <StatusBar style="auto" />
               <CrashGuard>
-                <RootNavigator />
+                <ProfileProvider>
+                  <RootNavigator />
+                </ProfileProvider>
               </CrashGuard>
               <RestoreSheet />
               <RestartPrompt />

@@ -1,14 +1,8 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { Platform } from "react-native";
 import { enableScreens } from "react-native-screens";
-import { scaleOf } from "@/engine";
-import { ShowImaginedContext } from "@/hooks/use-evaluation";
-import { ProfileContext, useVisibleProfile } from "@/hooks/use-profile";
-import { TranslatorContext, useTranslator } from "@/hooks/use-translator";
-import { translatorFor } from "@/i18n";
 import { RulesScreen } from "@/screens/rules-screen";
 import { SettingsScreen } from "@/screens/settings-screen";
-import { useSnapshotStore } from "@/stores/snapshot-store";
 import type { TabRoutes } from "@/types/navigation";
 import { frameScreen } from "./screen-frame";
 import { PrioritiesStack, YearStack } from "./results-stack";
@@ -20,28 +14,16 @@ if (Platform.OS === "web") enableScreens();
 const Tab = createBottomTabNavigator<TabRoutes>();
 
 export function Tabs() {
-  const profile = useVisibleProfile();
-  const showImagined = useSnapshotStore(
-    ({ saved }) => saved.settings.showImagined,
-  );
-  const { language } = useTranslator();
-  if (!profile) return null;
   return (
-    <TranslatorContext value={translatorFor(language, scaleOf(profile))}>
-      <ProfileContext value={profile}>
-        <ShowImaginedContext value={showImagined}>
-          <Tab.Navigator
-            screenOptions={{ headerShown: false }}
-            screenLayout={frameScreen}
-            tabBar={(props) => <TabBar {...props} />}
-          >
-            <Tab.Screen name="Year" component={YearStack} />
-            <Tab.Screen name="Priorities" component={PrioritiesStack} />
-            <Tab.Screen name="Rules" component={RulesScreen} />
-            <Tab.Screen name="Settings" component={SettingsScreen} />
-          </Tab.Navigator>
-        </ShowImaginedContext>
-      </ProfileContext>
-    </TranslatorContext>
+    <Tab.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={frameScreen}
+      tabBar={(props) => <TabBar {...props} />}
+    >
+      <Tab.Screen name="Year" component={YearStack} />
+      <Tab.Screen name="Priorities" component={PrioritiesStack} />
+      <Tab.Screen name="Rules" component={RulesScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
+    </Tab.Navigator>
   );
 }
