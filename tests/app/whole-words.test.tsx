@@ -33,6 +33,27 @@ test.each([
   expect(size()).toBe(16);
 });
 
+test("a Chinese list of Latin names keeps its size when a name's isolate stays on the line before", () => {
+  const lines = [
+    "\u2068Microeconomics\u2069、\u2068",
+    "Statistics\u2069未通过",
+  ];
+  render(<AppText>{lines.join("")}</AppText>);
+  layOut(...lines);
+  expect(size()).toBe(16);
+});
+
+test("a name is not parted from the comma after it", () => {
+  render(<AppText>{`\u2068${LONG}\u2069, 12`}</AppText>);
+  layOut(`\u2068${LONG}\u2069`, ", 12");
+  expect(size()).toBeLessThan(16);
+});
+
+test("its isolates do not make a short name a measured text", () => {
+  render(<Row name="Physics" onPress={jest.fn()} />);
+  expect(shown().props.onTextLayout).toBeUndefined();
+});
+
 test("a word that fits at no legible size goes back to its own", () => {
   render(<AppText>{LONG}</AppText>);
   for (const expected of [10, 16, 16]) {
@@ -46,7 +67,7 @@ test("a row gives its name the whole line before it shrinks it much", () => {
   layOut(`\u2068${LONG.slice(0, 15)}`, `${LONG.slice(15)}\u2069`);
   expect(size()).toBe(16);
   layOut(`\u2068${LONG.slice(0, 18)}`, `${LONG.slice(18)}\u2069`);
-  expect(size()).toBeCloseTo((16 * 19) / 27);
+  expect(size()).toBeCloseTo((16 * 18) / 25);
 });
 
 test("a word is measured only at a text size where it could break", () => {

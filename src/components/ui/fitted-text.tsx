@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { Text, useWindowDimensions, type TextProps } from "react-native";
 import { watchWords } from "./watch-words";
-import { wordsOf } from "./words";
+import { hasWordOver } from "./words";
 
 /** Letters times size. A word under this is about 80 px wide at most, and fits any box. */
 const SHORT_WORD = 140;
@@ -11,9 +11,7 @@ const LEAST_EASY_SHARE = 0.8;
 
 /** Measuring takes time, so only a text with a long word is measured. */
 export function mayBreak(text: string, shownSize: number): boolean {
-  return wordsOf(text).some(
-    ({ start, end }) => (end - start) * shownSize > SHORT_WORD,
-  );
+  return hasWordOver(SHORT_WORD / shownSize, text);
 }
 
 interface FittedTextProps extends TextProps {
