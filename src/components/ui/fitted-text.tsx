@@ -7,7 +7,7 @@ import { hasWordOver } from "./words";
 const SHORT_WORD = 140;
 const SMALLEST_SIZE = 10;
 /** Rather than shrink further than this, a text asks for a wider box. */
-const LEAST_EASY_SHARE = 0.8;
+const LEAST_EASY_ZOOM = 0.8;
 
 /** Measuring takes time, so only a text with a long word is measured. */
 export function mayBreak(text: string, shownSize: number): boolean {
@@ -34,16 +34,16 @@ export function FittedText({
 }: FittedTextProps) {
   const { width, fontScale } = useWindowDimensions();
   const setting = [text, width, fontScale, shownSize, !onCramped].join();
-  const whole = { setting, share: 1, isHopeless: false };
+  const whole = { setting, zoom: 1, isHopeless: false };
   const [found, setFound] = useState(whole);
-  const { share, isHopeless } = found.setting === setting ? found : whole;
+  const { zoom, isHopeless } = found.setting === setting ? found : whole;
 
   function shrink(fitting: number): void {
     if (isHopeless) return;
     const least = SMALLEST_SIZE / shownSize;
-    const next = Math.max(share * fitting, least);
-    if (onCramped && next < LEAST_EASY_SHARE) onCramped();
-    else if (share > least) setFound({ ...whole, share: next });
+    const next = Math.max(zoom * fitting, least);
+    if (onCramped && next < LEAST_EASY_ZOOM) onCramped();
+    else if (zoom > least) setFound({ ...whole, zoom: next });
     else setFound({ ...whole, isHopeless: true });
   }
 
@@ -54,9 +54,9 @@ export function FittedText({
       className={`min-w-0 max-w-full ${className}`}
       style={[
         style,
-        share < 1 && {
-          fontSize: size.fontSize * share,
-          lineHeight: size.lineHeight * share,
+        zoom < 1 && {
+          fontSize: size.fontSize * zoom,
+          lineHeight: size.lineHeight * zoom,
         },
       ]}
     />

@@ -1,10 +1,10 @@
 import type { TextProps } from "react-native";
 import { wordsOf } from "./words";
 
-/** Gives the props that make a text report a broken word, with the share of it that fits a line. */
+/** Gives the props that make a text report a broken word, with how much of it fits a line. */
 export function watchWords(
   own: TextProps,
-  onBroken: (share: number) => void,
+  onBroken: (fitting: number) => void,
 ): TextProps {
   return {
     ...own,

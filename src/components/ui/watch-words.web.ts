@@ -5,7 +5,7 @@ const widthOf = (pieces: DOMRect[]) =>
   pieces.reduce((sum, { width }) => sum + width, 0);
 
 /** For each word, how much of it is on the line where it starts. */
-function sharesIn(node: Node): number[] {
+function fittingParts(node: Node): number[] {
   const range = document.createRange();
   return wordsOf(node.nodeValue ?? "").map(({ start, end }) => {
     range.setStart(node, start);
@@ -21,17 +21,17 @@ function sharesIn(node: Node): number[] {
 /** A browser has no `onTextLayout`, but can measure each word. */
 export function watchWords(
   own: TextProps,
-  onBroken: (share: number) => void,
+  onBroken: (fitting: number) => void,
 ): TextProps {
   return {
     ...own,
     onLayout(event) {
       own.onLayout?.(event);
       const { target } = event.nativeEvent as { target?: Element };
-      const share = Math.min(
-        ...[...(target?.childNodes ?? [])].flatMap(sharesIn),
+      const fitting = Math.min(
+        ...[...(target?.childNodes ?? [])].flatMap(fittingParts),
       );
-      if (share < 1) onBroken(share);
+      if (fitting < 1) onBroken(fitting);
     },
   };
 }
