@@ -69,7 +69,7 @@ async function drag(student, from, to) {
     await onTrack(student, from),
     await onTrack(student, to),
   ];
-  await expect(student.sheet.getByTestId("tap-cover").first()).toHaveCSS(
+  await expect(student.sheet.getByTestId("tap-shield").first()).toHaveCSS(
     "pointer-events",
     "none",
   );

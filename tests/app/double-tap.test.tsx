@@ -164,15 +164,15 @@ test("a screen reader is never held back", async () => {
   expect(control("Rules", "tab")).toBeSelected();
 });
 
-test("fields are covered just after a tap on another control, and not after their own", async () => {
-  const covers = () =>
-    screen.getAllByTestId("tap-cover").map(({ props }) => props.pointerEvents);
+test("fields are shielded just after a tap on another control, and not after their own", async () => {
+  const shields = () =>
+    screen.getAllByTestId("tap-shield").map(({ props }) => props.pointerEvents);
   await openMaths();
   await touch(control(/^\u2068Quiz/));
   await pass(300);
-  expect(new Set(covers())).toEqual(new Set(["auto"]));
+  expect(new Set(shields())).toEqual(new Set(["auto"]));
   await pass(100);
-  expect(new Set(covers())).toEqual(new Set(["none"]));
+  expect(new Set(shields())).toEqual(new Set(["none"]));
 
   // The keyboard lifts the sheet, and Save can arrive under the finger.
   type("Name", "Resit");
@@ -180,7 +180,7 @@ test("fields are covered just after a tap on another control, and not after thei
     nativeEvent: { pageX: 100, pageY: 100, timestamp: Date.now() },
   });
   // The two grades, the slider, the name, the coefficient and the maximum.
-  expect(covers()).toEqual(["auto", "auto", "auto", "none", "auto", "auto"]);
+  expect(shields()).toEqual(["auto", "auto", "auto", "none", "auto", "auto"]);
   await touch(button("action.save"), 100);
   expect(screen.getByDisplayValue("Resit")).toBeOnTheScreen();
 });

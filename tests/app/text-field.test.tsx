@@ -1,6 +1,7 @@
 import { fireEvent, render, screen } from "@testing-library/react-native";
-import { Platform, TextInput } from "react-native";
-import { TextField } from "@/components/ui";
+import { Profiler } from "react";
+import { Dimensions, Platform, TextInput, View } from "react-native";
+import { FieldRow, TextField } from "@/components/ui";
 import { year } from "../../scripts/years/builders";
 import { ENGLISH_NAMES, schoolYear } from "../../scripts/years/showcase";
 import { launch, openRow, t, tap } from "../support/phone-app";
@@ -61,5 +62,77 @@ describe("an iPhone's number pad", () => {
     });
     expect(input() !== first).toBe(Platform.OS === "ios");
     expect(focus.mock.contexts.includes(input())).toBe(Platform.OS === "ios");
+  });
+});
+
+const emptyField = (label, props?) => (
+  <TextField
+    label={label}
+    value=""
+    onChange={jest.fn()}
+    focusRequest={0}
+    {...props}
+  />
+);
+
+test("a tap on a field's suffix focuses it", () => {
+  render(emptyField("Grade", { suffix: "/ 20", colour: "imagined" }));
+  const focus = jest.spyOn(TextInput.prototype, "focus").mockClear();
+  fireEvent.press(screen.getByText("/ 20"));
+  expect(focus).toHaveBeenCalled();
+  expect(screen.getByLabelText("Grade").props.className).toContain(
+    "text-imagined",
+  );
+});
+
+describe("a row of fields", () => {
+  const onRender = jest.fn();
+  const row = (hasSecond = true) => (
+    <Profiler id="row" onRender={onRender}>
+      <FieldRow>
+        {emptyField("A")}
+        {hasSecond && emptyField("B")}
+        {emptyField("C")}
+      </FieldRow>
+    </Profiler>
+  );
+  const setTextSize = (fontScale) =>
+    jest
+      .spyOn(Dimensions, "get")
+      .mockReturnValue({ width: 390, height: 844, scale: 1, fontScale });
+  const layOut = (label, height) =>
+    fireEvent(screen.getByText(label), "layout", {
+      nativeEvent: { layout: { height } },
+    });
+  const labelHeights = () =>
+    screen
+      .UNSAFE_getAllByType(View)
+      .flatMap(({ props }) => props.style?.minHeight ?? []);
+
+  test("is drawn once while each label has one line", () => {
+    setTextSize(1);
+    render(row());
+    onRender.mockClear();
+    for (const label of ["A", "B", "C"]) layOut(label, 22);
+    expect(onRender).not.toHaveBeenCalled();
+  });
+
+  test("keeps its boxes level for as long as a label wraps", () => {
+    setTextSize(1);
+    render(row());
+    layOut("B", 44);
+    expect(labelHeights()).toEqual([44, 44, 44]);
+    layOut("B", 22);
+    expect(labelHeights()).toEqual([22, 22, 22]);
+    layOut("B", 44);
+    screen.rerender(row(false));
+    expect(labelHeights()).toEqual([22, 22]);
+  });
+
+  test("is stacked with large text", () => {
+    setTextSize(1.3);
+    render(row());
+    expect(labelHeights()).toEqual([]);
+    expect(screen.UNSAFE_getAllByType(TextInput)).toHaveLength(3);
   });
 });

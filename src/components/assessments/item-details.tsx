@@ -1,4 +1,4 @@
-import { FieldPair, SwitchRow, TextField, Tucked } from "@/components/ui";
+import { FieldRow, SwitchRow, TextField, Tucked } from "@/components/ui";
 import type { FieldState } from "@/hooks/use-form";
 import { useTranslator } from "@/hooks/use-translator";
 import { DateField } from "./date-field";
@@ -28,7 +28,7 @@ export function ItemDetails({
   return (
     <>
       <TextField label={t("field.name")} {...name} />
-      <FieldPair>
+      <FieldRow>
         <TextField
           isNumber
           label={t(isPercent ? "field.weight.percent" : "field.weight.subject")}
@@ -37,7 +37,7 @@ export function ItemDetails({
         {!scale.lowerIsBetter && (
           <TextField isNumber label={t("field.maxScore")} {...maxScore} />
         )}
-      </FieldPair>
+      </FieldRow>
       {isAssessment && (
         <>
           <DateField {...date} />

@@ -54,7 +54,7 @@ export function ResultCard({
           </View>
           <View className="flex-row flex-wrap items-baseline gap-x-2">
             <AppText
-              variant="figure"
+              variant="display"
               colour={standing.simulated ? "imagined" : "ink"}
             >
               {spell(average)}

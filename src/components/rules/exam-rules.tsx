@@ -1,7 +1,7 @@
 import { DiplomaPicker } from "@/components/exam";
 import {
   Button,
-  FieldPair,
+  FieldRow,
   Note,
   Section,
   SwitchRow,
@@ -31,7 +31,7 @@ export function ExamRules({ form }: { form: RulesForm }) {
         />
       )}
       {showsShares(form.draft, profile) && (
-        <FieldPair>
+        <FieldRow>
           <TextField
             isNumber
             label={t("rules.ccWeight")}
@@ -42,7 +42,7 @@ export function ExamRules({ form }: { form: RulesForm }) {
             label={t("rules.finalWeight")}
             {...form.field("finalWeightPct")}
           />
-        </FieldPair>
+        </FieldRow>
       )}
       {hasExam(profile) && !form.isDirty && (
         <Button

@@ -1,4 +1,4 @@
-import { FieldPair, Note, TextField } from "@/components/ui";
+import { FieldRow, Note, TextField } from "@/components/ui";
 import { systemInUse } from "@/gradebook";
 import { useProfile } from "@/hooks/use-profile";
 import type { RulesForm } from "@/hooks/use-rules-form";
@@ -14,7 +14,7 @@ export function ThresholdRules({ form }: { form: RulesForm }) {
     : "rules.floorHintSchool";
   return (
     <>
-      <FieldPair>
+      <FieldRow>
         <TextField
           isNumber
           label={t("rules.threshold")}
@@ -26,7 +26,7 @@ export function ThresholdRules({ form }: { form: RulesForm }) {
           placeholder={t("field.optional")}
           {...form.field("target")}
         />
-      </FieldPair>
+      </FieldRow>
       {systemInUse(profile)?.roundsReports && (
         <Note text={t("rules.roundedHint")} />
       )}

@@ -1,7 +1,7 @@
 import { ReplacesOverall } from "@/components/assessments";
 import { useRealGradeField } from "@/components/trial";
 import {
-  FieldPair,
+  FieldRow,
   FormSheet,
   Note,
   SwitchRow,
@@ -128,7 +128,7 @@ export function BranchEditor(props: BranchEditorProps) {
         autoFocus={!item}
         {...form.field("name")}
       />
-      <FieldPair>
+      <FieldRow>
         <TextField
           isNumber
           label={t(`field.weight.${kind}`)}
@@ -151,7 +151,7 @@ export function BranchEditor(props: BranchEditorProps) {
             {...realField}
           />
         )}
-      </FieldPair>
+      </FieldRow>
       {takesOverall && level === "subject" && draft.realGrade !== "" && (
         <Note text={t("field.overallHint")} />
       )}

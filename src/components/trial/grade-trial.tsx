@@ -1,7 +1,7 @@
 import { useRef } from "react";
 import { View } from "react-native";
 import useLatestCallback from "use-latest-callback";
-import { AppText, FieldPair, FormTop, Note, TextField } from "@/components/ui";
+import { AppText, FieldRow, FormTop, Note, TextField } from "@/components/ui";
 import { effectiveGrade } from "@/engine";
 import {
   scoreFields,
@@ -103,7 +103,7 @@ export function GradeTrial({
           onTry={tryGrade}
         />
         <View {...holder} className="gap-1">
-          <FieldPair>
+          <FieldRow>
             <TextField
               isNumber
               label={t("field.realGrade")}
@@ -117,7 +117,7 @@ export function GradeTrial({
               placeholder={t("field.optional")}
               {...form.field("imaginedGrade")}
             />
-          </FieldPair>
+          </FieldRow>
         </View>
         <GradeSlider
           grade={grade ?? (imaginedGrade.ok ? imaginedGrade.value : null)}

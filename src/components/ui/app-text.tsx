@@ -10,14 +10,16 @@ import { useTranslator } from "@/hooks/use-translator";
 import { FittedText, mayBreak } from "./fitted-text";
 import { TEXT_COLOUR, type TextColour } from "./tone";
 
+export const LABEL_LINE = 22;
+
 // Lines are tall enough for Arabic's marks, and nothing is letter-spaced.
 const VARIANTS = StyleSheet.create({
-  figure: { fontSize: 32, lineHeight: 42, fontWeight: "700" },
+  display: { fontSize: 32, lineHeight: 42, fontWeight: "700" },
   title: { fontSize: 28, lineHeight: 42, fontWeight: "700" },
   heading: { fontSize: 18, lineHeight: 28, fontWeight: "700" },
   strong: { fontSize: 16, lineHeight: 25, fontWeight: "600" },
   body: { fontSize: 16, lineHeight: 25 },
-  label: { fontSize: 14, lineHeight: 22, fontWeight: "600" },
+  label: { fontSize: 14, lineHeight: LABEL_LINE, fontWeight: "600" },
   small: { fontSize: 14, lineHeight: 22 },
   tag: { fontSize: 12, lineHeight: 19, fontWeight: "600" },
   caption: { fontSize: 12, lineHeight: 19 },

@@ -8,7 +8,7 @@ export { Dialog } from "./dialog";
 export { Directed } from "./directed";
 export { EmptyState } from "./empty-state";
 export { ErrorLine } from "./error-line";
-export { FieldPair } from "./field-pair";
+export { FieldRow } from "./field-row";
 export { FormScroll, FormTop, RevealContext } from "./form-scroll";
 export { FormSheet, type Removal } from "./form-sheet";
 export { Icon, type IconName } from "./icon";

@@ -2,6 +2,7 @@ import { useId, useRef, type ReactNode } from "react";
 import {
   // eslint-disable-next-line no-restricted-imports -- Every other file presses through this one.
   Pressable,
+  StyleSheet,
   View,
   type GestureResponderEvent,
   type PressableProps,
@@ -14,7 +15,7 @@ import {
   type Tap,
 } from "@/stores/tap-store";
 
-/** What a phone's touch and a browser's click carry. A key or a screen reader has no place, or no clicks. */
+/** What a phone's touch and a browser's click carry. A key or a screen reader has no position, or no clicks. */
 interface Activation {
   pageX?: number;
   pageY?: number;
@@ -71,22 +72,36 @@ export function Tappable({ onPress, ...props }: TappableProps) {
   );
 }
 
+/** All that a tap elsewhere redraws of a guarded control. */
+function Shield({ control }: { control: string }) {
+  const isUp = useTapStore(
+    ({ justTapped }) => justTapped !== null && justTapped !== control,
+  );
+  return (
+    <View
+      testID="tap-shield"
+      cssInterop={false}
+      collapsable={false}
+      pointerEvents={isUp ? "auto" : "none"}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
+
 interface TapGuardProps {
-  /** Stands in for a deliberate tap that the cover kept from the control. */
+  /** Stands in for a deliberate tap that the shield kept from the control. */
   onTap?: () => void;
+  className?: string;
   children: ReactNode;
 }
 
 /**
  * The same rule for a control that takes its touches itself, such as a text field.
- * Those cannot be refused afterwards, so it is covered just after a tap on another control.
+ * Those cannot be refused afterwards, so it is shielded just after a tap on another control.
  */
-export function TapGuard({ onTap, children }: TapGuardProps) {
+export function TapGuard({ onTap, className, children }: TapGuardProps) {
   const control = useId();
   const rule = useTapRule(control, onTap);
-  const isCovered = useTapStore(
-    ({ justTapped }) => justTapped !== null && justTapped !== control,
-  );
 
   // On a phone the control keeps its press. In a browser its click reaches the Pressable.
   function noteOwnTouch(event: GestureResponderEvent): void {
@@ -96,13 +111,10 @@ export function TapGuard({ onTap, children }: TapGuardProps) {
 
   return (
     <Pressable accessible={false} tabIndex={-1} {...rule}>
-      <View onTouchEnd={noteOwnTouch}>{children}</View>
-      <View
-        testID="tap-cover"
-        collapsable={false}
-        pointerEvents={isCovered ? "auto" : "none"}
-        className="absolute inset-0"
-      />
+      <View className={className} onTouchEnd={noteOwnTouch}>
+        {children}
+      </View>
+      <Shield control={control} />
     </Pressable>
   );
 }

@@ -16,19 +16,25 @@ import type { FieldState } from "@/hooks/use-form";
 import { usePalette } from "@/hooks/use-palette";
 import { useTranslator } from "@/hooks/use-translator";
 import { forgetTap } from "@/stores/tap-store";
+import { AppText } from "./app-text";
 import { ErrorLine } from "./error-line";
-import { FieldLabel } from "./field-pair";
+import { FieldLabel } from "./field-row";
 import { RevealContext } from "./form-scroll";
 import { selectAll } from "./select-all";
 import { CanFocusContext } from "./overlay";
 import { useIsRoomShort } from "./room";
 import { Note } from "./section";
 import { TapGuard } from "./tappable";
+import { TEXT_COLOUR, type TextColour } from "./tone";
 
 interface TextFieldProps extends FieldState<string> {
   label: string;
   hint?: string;
   placeholder?: string;
+  /** Muted, at the end of the box, such as what a grade is out of. */
+  suffix?: string;
+  /** Of the value. */
+  colour?: TextColour;
   isNumber?: boolean;
   autoFocus?: boolean;
 }
@@ -37,6 +43,8 @@ export function TextField({
   label,
   hint,
   placeholder,
+  suffix,
+  colour = "ink",
   isNumber = false,
   autoFocus = false,
   hasNext = false,
@@ -92,7 +100,10 @@ export function TextField({
   return (
     <View ref={box} collapsable={false} className={isShort ? "" : "gap-1"}>
       <FieldLabel text={label} />
-      <TapGuard onTap={() => input.current?.focus()}>
+      <TapGuard
+        onTap={() => input.current?.focus()}
+        className={`flex-row items-center rounded-xl border bg-surface ${error ? "border-fail" : idleBorder}`}
+      >
         <TextInput
           // The toolbar is made once for an input, and never relabelled.
           key={toolbarLabel}
@@ -117,11 +128,16 @@ export function TextField({
           keyboardType={isNumber ? "decimal-pad" : "default"}
           placeholder={placeholder}
           placeholderTextColor={palette.muted}
-          className={`${isShort ? "min-h-11" : "min-h-[52px]"} rounded-xl border bg-surface px-4 py-2 text-[16px] text-ink ${error ? "border-fail" : idleBorder}`}
+          className={`${isShort ? "min-h-11" : "min-h-[52px]"} -m-px min-w-11 flex-1 px-3 py-2 text-[16px] web:outline-none ${TEXT_COLOUR[colour]}`}
           // In a field, left and right are physical on every platform.
           // eslint-disable-next-line no-restricted-syntax
           style={{ textAlign: isRtl ? "right" : "left" }}
         />
+        {suffix !== undefined && (
+          <AppText variant="small" colour="muted" className="-ms-2 pe-3">
+            {suffix}
+          </AppText>
+        )}
       </TapGuard>
       {error !== undefined && (
         // A new one for each refusal, so that Save is never silent.
