@@ -2,7 +2,6 @@ import { StatusBar } from "expo-status-bar";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
-import { RestoreSheet } from "@/components/backup";
 import { CrashGuard, RestartPrompt } from "@/components/feedback";
 import { Directed } from "@/components/ui";
 import { useLaunch } from "@/hooks/use-launch";
@@ -27,7 +26,6 @@ export function App() {
                   <RootNavigator />
                 </ProfileProvider>
               </CrashGuard>
-              <RestoreSheet />
               <RestartPrompt />
             </Directed>
           </TranslatorContext>

@@ -11,8 +11,13 @@ interface FormOptions<Draft, Value> {
   /** It may change while the form is open. Fields that were not typed in follow it. */
   initial: Draft;
   read: (draft: Draft) => Form<Value>;
-  /** `typed` has only the fields that were typed in. Resolves to false if nothing was saved. */
-  save: (value: Value, typed: Partial<Value>) => Promise<boolean>;
+  /** `typed` has only the fields that were typed in. `onSaved` is for the commit to call. */
+  save: (
+    value: Value,
+    typed: Partial<Value>,
+    onSaved: () => void,
+  ) => Promise<unknown>;
+  /** Closes the form, which is left as it was typed. Only one that is `kept` is emptied. */
   onSaved?: () => void;
   /** The text fields in view, in the order that the Next key takes them. The last one saves. */
   order?: (keyof Draft)[];
@@ -82,8 +87,13 @@ export function useForm<Draft extends object, Value extends object>({
   const focusOn = (field: PropertyKey) =>
     setFocus(({ count }) => ({ count: count + 1, field }));
 
-  /** `then` runs in the turn that empties the form, so a form that it closes is not drawn again. */
-  async function trySave(then?: () => void): Promise<void> {
+  function empty(): void {
+    setRefusals(0);
+    // What was typed during the write is still unsaved, and stays.
+    setChanges((latest) => (latest === changes ? {} : latest));
+  }
+
+  async function trySave(then: () => void): Promise<void> {
     if (!form.ok) {
       setRefusals((count) => count + 1);
       return focusOn(form.problems[0]?.[0] ?? "");
@@ -91,27 +101,23 @@ export function useForm<Draft extends object, Value extends object>({
     if (isSaving.current) return;
     const typed = Object.entries(form.value).filter(([key]) => key in changes);
     isSaving.current = true;
-    const isSaved = await save(
-      form.value,
-      Object.fromEntries(typed) as Partial<Value>,
-    );
+    await save(form.value, Object.fromEntries(typed) as Partial<Value>, then);
     isSaving.current = false;
-    if (!isSaved) return;
-    setRefusals(0);
-    // What was typed during the write is still unsaved, and stays.
-    setChanges((latest) => (latest === changes ? {} : latest));
-    then?.();
   }
 
   const submit = useLatestCallback(async () => {
     // After "Save and add another", an untouched form is no new item.
-    if (isRestarted && !isDirty) onSaved?.();
-    else await trySave(onSaved);
+    if (isRestarted && !isDirty) return onSaved?.();
+    await trySave(() => {
+      if (kept) empty();
+      onSaved?.();
+    });
   });
 
   /** Saves, and stays open on its first field. */
   const submitAndRestart = useLatestCallback((onRestart: () => void) =>
     trySave(() => {
+      empty();
       setRestarted(true);
       onRestart();
       focusOn(order[0] ?? "");

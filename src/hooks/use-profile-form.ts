@@ -78,9 +78,10 @@ export function useProfileForm(existing?: Profile, onSaved?: () => void) {
         name: readName(draft.name),
         draft: { ok: true, value: draft },
       }),
-    save: ({ name, draft }) =>
+    save: ({ name, draft }, _typed, onSaved) =>
       commit(
         existing ? inProfile(existing.id, rename(name)) : create(name, draft),
+        onSaved,
       ),
     onSaved,
   });

@@ -1,7 +1,11 @@
 import { createContext, use, useMemo } from "react";
 import { activeProfile, inProfile, type ProfileEdit } from "@/gradebook";
 import { commitWithOffer, type Done } from "@/stores/offer-store";
-import { commit, useSnapshotStore } from "@/stores/snapshot-store";
+import {
+  commit,
+  useSnapshotStore,
+  type CommitResult,
+} from "@/stores/snapshot-store";
 import { useUndoStore } from "@/stores/undo-store";
 import type { Profile } from "@/types/gradebook";
 
@@ -23,12 +27,19 @@ export function useProfile(): Profile {
   return profile;
 }
 
-/** An edit that replaces typed values says what it has done, and can then be undone. */
+interface EditOptions {
+  /** An edit that replaces typed values says what it has done, and can then be undone. */
+  done?: Done;
+  onSaved?: () => void;
+}
+
 export function useEditProfile(): (
   edit: ProfileEdit,
-  done?: Done,
-) => Promise<boolean> {
+  options?: EditOptions,
+) => Promise<CommitResult> {
   const { id } = useProfile();
-  return (edit, done) =>
-    done ? commitWithOffer(id, edit, done) : commit(inProfile(id, edit));
+  return (edit, { done, onSaved } = {}) =>
+    done
+      ? commitWithOffer(id, edit, done, onSaved)
+      : commit(inProfile(id, edit), onSaved);
 }

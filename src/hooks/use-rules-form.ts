@@ -27,7 +27,8 @@ export function useRulesForm() {
     kept: [typed, (update) => changeTypedRules(profile.id, update)],
     eager: () => true,
     read: (draft) => readRulesDraft(draft, profile),
-    save: (rules) => editProfile(changeRules(rules)),
+    save: (rules, _typed, onSaved) =>
+      editProfile(changeRules(rules), { onSaved }),
     onSaved: () => {
       Keyboard.dismiss();
       showNotice({ kind: "rulesSaved" });

@@ -1,17 +1,13 @@
-import {
-  DefaultTheme,
-  NavigationContainer,
-  useNavigationContainerRef,
-} from "@react-navigation/native";
+import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useEffect } from "react";
+import { RestoreSheet } from "@/components/backup";
 import { usePalette } from "@/hooks/use-palette";
 import { useTranslator } from "@/hooks/use-translator";
 import { WelcomeScreen } from "@/screens/welcome-screen";
 import { watchScreenReader } from "@/services/screen-reader";
 import { setScreenReader } from "@/stores/screen-reader-store";
 import { useSnapshotStore } from "@/stores/snapshot-store";
-import { useToastStore } from "@/stores/toast-store";
 import { writePendingDeletions } from "@/stores/undo-store";
 import type { RootRoutes } from "@/types/navigation";
 import { Tabs } from "./tabs";
@@ -22,17 +18,9 @@ export function RootNavigator() {
   const { isRtl } = useTranslator();
   const { page } = usePalette();
   const hasProfile = useSnapshotStore(({ saved }) => saved.profiles.length > 0);
-  const navigation = useNavigationContainerRef<RootRoutes>();
-  const isJustRestored = useToastStore(
-    ({ notice }) => notice?.kind === "restored",
-  );
-  useEffect(() => {
-    if (isJustRestored) navigation.navigate("Tabs", { screen: "Year" });
-  }, [isJustRestored, navigation]);
   useEffect(() => watchScreenReader(setScreenReader), []);
   return (
     <NavigationContainer
-      ref={navigation}
       direction={isRtl ? "rtl" : "ltr"}
       documentTitle={{ enabled: false }}
       theme={{
@@ -48,6 +36,7 @@ export function RootNavigator() {
           <Stack.Screen name="Welcome" component={WelcomeScreen} />
         )}
       </Stack.Navigator>
+      <RestoreSheet />
     </NavigationContainer>
   );
 }

@@ -24,12 +24,7 @@ import { newId } from "@/services/new-id";
 import type { Profile } from "@/types/gradebook";
 import type { UnreadProfile } from "@/types/snapshot";
 import { commit, useSnapshotStore } from "./snapshot-store";
-import {
-  clearNotice,
-  showNotice,
-  useToastStore,
-  type Notice,
-} from "./toast-store";
+import { clearNotice, showNotice, type Notice } from "./toast-store";
 
 interface BackupState {
   /** A file that has been read, under new ids, and waits for "Restore". */
@@ -149,8 +144,8 @@ export function closeBackup(): void {
 async function addEach(profiles: Profile[]): Promise<Notice | null> {
   let failure: Notice | null = null;
   for (const profile of profiles) {
-    const isSaved = await commit(addProfile(profile));
-    if (!isSaved) failure = useToastStore.getState().notice;
+    const result = await commit(addProfile(profile));
+    if (!result.ok) failure = result.problem;
   }
   return failure;
 }
@@ -168,7 +163,10 @@ async function showNewest(restored: Profile[]): Promise<void> {
 }
 
 /** After a failure, a second call adds only the profiles that are not back yet. */
-export async function restoreBackup(backup: Backup): Promise<void> {
+export async function restoreBackup(
+  backup: Backup,
+  onRestored?: () => void,
+): Promise<void> {
   if (useBackupStore.getState().isRestoring) return;
   useBackupStore.setState({ isRestoring: true });
   await keepProfileInView();
@@ -181,4 +179,5 @@ export async function restoreBackup(backup: Backup): Promise<void> {
     hasFailed: failure !== null,
   });
   showNotice(failure ?? { kind: "restored", count: backup.profiles.length });
+  if (!failure) onRestored?.();
 }

@@ -9,7 +9,7 @@ import {
 } from "@/gradebook";
 import type { Profile } from "@/types/gradebook";
 import { timeToUndo } from "./screen-reader-store";
-import { commit, useSnapshotStore } from "./snapshot-store";
+import { commit, useSnapshotStore, type CommitResult } from "./snapshot-store";
 
 export type Done =
   | "scale"
@@ -29,7 +29,7 @@ export interface Offer {
 
 const useOfferStore = create<{ offer: Offer | null }>(() => ({ offer: null }));
 
-/** An offer stands only while its result is the profile in view, so it lapses at her next edit. */
+/** An offer stands only while its result is the profile in view, so it lapses at the next edit. */
 export function useStandingOffer(): Offer | null {
   const offer = useOfferStore((state) => state.offer);
   return useSnapshotStore(({ saved }) =>
@@ -44,27 +44,28 @@ export function withdrawOffer(): void {
   useOfferStore.setState({ offer: null });
 }
 
-export async function commitWithOffer(
+export function commitWithOffer(
   id: string,
   edit: ProfileEdit,
   done: Done,
-): Promise<boolean> {
-  let offer = null as Offer | null;
-  const isSaved = await commit(
-    inProfile(id, (before) => {
-      offer = { done, before, after: edit(before) };
-      return offer.after;
-    }),
-  );
-  if (isSaved && offer && offer.after !== offer.before) {
-    clearTimeout(timer);
-    timer = setTimeout(withdrawOffer, timeToUndo(OFFER_MS));
-    useOfferStore.setState({ offer });
-  }
-  return isSaved;
+  onSaved?: () => void,
+): Promise<CommitResult> {
+  let offer: Offer | undefined;
+  const remembering: ProfileEdit = (before) => {
+    offer = { done, before, after: edit(before) };
+    return offer.after;
+  };
+  return commit(inProfile(id, remembering), () => {
+    if (offer && offer.after !== offer.before) {
+      clearTimeout(timer);
+      timer = setTimeout(withdrawOffer, timeToUndo(OFFER_MS));
+      useOfferStore.setState({ offer });
+    }
+    onSaved?.();
+  });
 }
 
-export function takeOffer({ before, after }: Offer): Promise<boolean> {
+export function takeOffer({ before, after }: Offer): Promise<CommitResult> {
   return commit(
     inProfile(after.id, (saved) => (saved === after ? before : saved)),
   );
@@ -73,7 +74,7 @@ export function takeOffer({ before, after }: Offer): Promise<boolean> {
 /** Saves an edit that she made before the offer. The offer stands, and its Undo leaves this edit in place. */
 export async function commitBeneathOffer(edit: Edit): Promise<void> {
   let moved = null as [Offer, Offer] | null;
-  const isSaved = await commit((saved) => {
+  const { ok } = await commit((saved) => {
     const next = edit(saved);
     const { offer } = useOfferStore.getState();
     if (offer && saved.profiles.includes(offer.after)) {
@@ -86,6 +87,6 @@ export async function commitBeneathOffer(edit: Edit): Promise<void> {
     }
     return next;
   });
-  if (isSaved && moved?.[0] === useOfferStore.getState().offer)
+  if (ok && moved?.[0] === useOfferStore.getState().offer)
     useOfferStore.setState({ offer: moved[1] });
 }

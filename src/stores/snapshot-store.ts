@@ -33,7 +33,7 @@ export const useSnapshotStore = create<SnapshotState>(() => ({
 let queue: Promise<unknown> = Promise.resolve();
 
 function inTurn<Result>(task: () => Promise<Result>): Promise<Result> {
-  const outcome = queue.then(task);
+  const outcome = queue.then(task, task);
   queue = outcome;
   return outcome;
 }
@@ -78,32 +78,36 @@ export function dismissLoadProblem(dismissed: LoadProblem): void {
   }));
 }
 
-async function saveEdit(
-  edit: Edit,
-  staleNotice: Notice | null,
-): Promise<boolean> {
-  const { saved } = useSnapshotStore.getState();
-  try {
-    const next = edit(saved);
-    if (next !== saved) {
-      await deviceStorage.save(next);
-      useSnapshotStore.setState({ saved: next });
-      if (useToastStore.getState().notice === staleNotice) clearNotice();
-    }
-    return true;
-  } catch (error) {
-    showNotice(
-      error instanceof Refusal
-        ? { kind: "refused", reason: error.reason }
-        : { kind: "saveFailed" },
-    );
-    return false;
-  }
-}
+export type CommitResult = { ok: true } | { ok: false; problem: Notice };
 
-/** Saves an edit on top of all earlier ones. False, with a toast, if it was not saved. */
-export function commit(edit: Edit): Promise<boolean> {
+/**
+ * Saves an edit on top of all earlier ones, and shows a toast if that fails.
+ * `onSaved` runs right after the store changes, so React draws both changes at once.
+ */
+export function commit(
+  edit: Edit,
+  onSaved?: () => void,
+): Promise<CommitResult> {
   // A toast that the student has seen goes with their next success. One raised meanwhile stays.
-  const { notice } = useToastStore.getState();
-  return inTurn(() => saveEdit(edit, notice));
+  const seen = useToastStore.getState().notice;
+  return inTurn(async () => {
+    const { saved } = useSnapshotStore.getState();
+    try {
+      const next = edit(saved);
+      if (next !== saved) {
+        await deviceStorage.save(next);
+        useSnapshotStore.setState({ saved: next });
+        if (useToastStore.getState().notice === seen) clearNotice();
+      }
+    } catch (error) {
+      const problem: Notice =
+        error instanceof Refusal
+          ? { kind: "refused", reason: error.reason }
+          : { kind: "saveFailed" };
+      showNotice(problem);
+      return { ok: false, problem };
+    }
+    onSaved?.();
+    return { ok: true };
+  });
 }

@@ -88,7 +88,7 @@ test("random edits, failed writes, undos and restarts lose no acknowledged edit"
   }
 
   async function save(edit, acknowledge) {
-    const isSaved = await commit(edit);
+    const { ok: isSaved } = await commit(edit);
     happened.add(isSaved ? "saved" : "save failed");
     if (!isFailing) expect(isSaved).toBe(true);
     if (isSaved) acknowledge();

@@ -257,7 +257,7 @@ test("no stored number changes unless it was named, and Undo gives the profile b
     const { plan, edit, listing, names } = ACTIONS[action](before, n) || {};
     if (!plan && !edit) return;
     const isPossible = !plan || plan(before).ok;
-    const isSaved = await commitWithOffer(
+    const { ok: isSaved } = await commitWithOffer(
       before.id,
       edit ?? edits.carryOut(plan),
       "scale",

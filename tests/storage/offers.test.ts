@@ -51,17 +51,17 @@ test("an offer stands for its time, and no longer", async () => {
 test("none is made for a change that changes nothing, or that was not saved", async () => {
   expect(
     await commitWithOffer(profile.id, carryOut(changeScale(20, true)), "scale"),
-  ).toBe(true);
+  ).toEqual({ ok: true });
   expect(standingOffer()).toBeNull();
   disk.failNextWrite();
-  expect(await clear()).toBe(false);
+  expect(await clear()).toMatchObject({ ok: false });
   expect([standingOffer(), savedProfile()]).toEqual([null, profile]);
 });
 
 test("an Undo whose write fails can be tried again", async () => {
   await clear();
   disk.failNextWrite();
-  expect(await takeOffer(standingOffer())).toBe(false);
+  expect(await takeOffer(standingOffer())).toMatchObject({ ok: false });
   await takeOffer(standingOffer());
   expect(savedProfile()).toEqual(profile);
 });

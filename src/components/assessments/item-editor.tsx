@@ -131,21 +131,19 @@ export function ItemEditor({
     order: scale.lowerIsBetter ? order : [...order, "maxScore"],
     eager: isGradeField,
     read: (draft) => readItemDraft(draft, scale, item?.resit),
-    save(fields, typed) {
+    save(fields, typed, onSaved) {
       // A resit that waits for Undo is still stored, and may not fit a new maximum.
       if (typed.maxScore) void writePendingDeletions();
-      return editProfile(
-        putItem(place, { id, ...fields }, typed),
-        gradesReplaced(holder) ? "overall" : undefined,
-      );
+      return editProfile(putItem(place, { id, ...fields }, typed), {
+        done: gradesReplaced(holder) ? "overall" : undefined,
+        onSaved,
+      });
     },
     onSaved,
   });
   const shape = useShape(place, id, form.draft);
 
-  async function remove(): Promise<void> {
-    if (await editProfile(removeItem(place, id))) close();
-  }
+  const remove = () => editProfile(removeItem(place, id), { onSaved: close });
 
   function removalOf({ name }: AnyItem): Removal {
     if (!hasUndo(slot)) {

@@ -94,11 +94,11 @@ export function SittingEditor({
     order: ["realGrade", "imaginedGrade"],
     eager: isGradeField,
     read: (draft) => readSittingDraft(draft, scale),
-    save: ({ endsTerm }, typed) =>
-      editProfile(
-        putSittingForm(slot, { ...typed, endsTerm }),
-        endsTerm ? "term" : undefined,
-      ),
+    save: ({ endsTerm }, typed, onSaved) =>
+      editProfile(putSittingForm(slot, { ...typed, endsTerm }), {
+        done: endsTerm ? "term" : undefined,
+        onSaved,
+      }),
     onSaved,
   });
   const shape = useShape(slot, form.draft);

@@ -45,7 +45,7 @@ export function PercentWarning({ subject, path }: WeightModeProps) {
   function mend(edit: ProfileEdit, done?: "weights"): void {
     // The weights must be worked out on the rows that the student sees.
     void writePendingDeletions();
-    void editProfile(edit, done);
+    void editProfile(edit, { done });
   }
 
   function addMissing(): void {

@@ -1,3 +1,4 @@
+import { useNavigation, type NavigationProp } from "@react-navigation/native";
 import { View } from "react-native";
 import { contentsOf } from "@/components/tree";
 import { AppText, Badge, Banner, Button, Note, Sheet } from "@/components/ui";
@@ -11,6 +12,7 @@ import {
 } from "@/stores/backup-store";
 import { useSnapshotStore } from "@/stores/snapshot-store";
 import type { Profile } from "@/types/gradebook";
+import type { RootRoutes } from "@/types/navigation";
 
 /** Keeps a count with its noun. */
 const unbroken = (fact: string) => fact.replace(/(\d) /, "$1\u00a0");
@@ -49,6 +51,8 @@ function BackedUpProfile({
 /** What a picked file holds. After a failure, it says which profiles came back. */
 export function RestoreSheet() {
   const { t } = useTranslator();
+  const navigation = useNavigation<NavigationProp<RootRoutes>>();
+  const showYear = () => navigation.navigate("Tabs", { screen: "Year" });
   const { opened, hasFailed } = useBackupStore();
   if (!opened) return null;
   const { profiles, leftOut } = opened;
@@ -59,7 +63,7 @@ export function RestoreSheet() {
       footer={
         <Button
           label={t("restore.confirm")}
-          onPress={() => void restoreBackup(opened)}
+          onPress={() => void restoreBackup(opened, showYear)}
           className="flex-1"
         />
       }

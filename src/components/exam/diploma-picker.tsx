@@ -14,7 +14,7 @@ import { useTranslator } from "@/hooks/use-translator";
 import { describeProblem, describeRuleChange } from "@/i18n";
 import { newId } from "@/services/new-id";
 
-/** Shown while the exam has no paper. It asks first if a diploma would replace what she set. */
+/** Shown while the exam has no paper. It asks first if a diploma would replace what the student set. */
 export function DiplomaPicker({ onTaken }: { onTaken: () => void }) {
   const translator = useTranslator();
   const { t, name } = translator;
@@ -28,12 +28,14 @@ export function DiplomaPicker({ onTaken }: { onTaken: () => void }) {
   const diplomas = diplomasFor(profile);
   if (diplomas.length === 0) return null;
 
-  async function take(diploma: Diploma): Promise<void> {
-    if (!(await editProfile(carryOut(takeDiploma(diploma, newId)), "diploma")))
-      return;
-    setAsking(null);
-    onTaken();
-  }
+  const take = (diploma: Diploma) =>
+    editProfile(carryOut(takeDiploma(diploma, newId)), {
+      done: "diploma",
+      onSaved() {
+        setAsking(null);
+        onTaken();
+      },
+    });
 
   function pick(diploma: Diploma): void {
     const after = takeDiploma(diploma, newId)(profile);

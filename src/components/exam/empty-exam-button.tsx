@@ -15,9 +15,11 @@ export function EmptyExamButton({ onEmptied }: { onEmptied: () => void }) {
   const [isAsking, setAsking] = useState(false);
   const after = isAsking ? emptyExam(profile) : null;
 
-  async function empty(): Promise<void> {
-    if (await editProfile(carryOut(emptyExam), "examEmptied")) onEmptied();
-  }
+  const empty = () =>
+    editProfile(carryOut(emptyExam), {
+      done: "examEmptied",
+      onSaved: onEmptied,
+    });
 
   return (
     <>

@@ -58,11 +58,11 @@ function ScaleSheet({ close }: { close: () => void }) {
         keepsNumbers: valid(keepsNumbers),
         scale: readScale(scale, (system ?? profile).rules.lowerIsBetter),
       }),
-    save: ({ scale, system, keepsNumbers }) =>
-      editProfile(
-        carryOut(changeScale(system ?? scale, keepsNumbers)),
-        "scale",
-      ),
+    save: ({ scale, system, keepsNumbers }, _typed, onSaved) =>
+      editProfile(carryOut(changeScale(system ?? scale, keepsNumbers)), {
+        done: "scale",
+        onSaved,
+      }),
     onSaved: close,
   });
   const { system, keepsNumbers } = form.draft;

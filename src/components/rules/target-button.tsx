@@ -16,7 +16,8 @@ function TargetEditor({ close }: { close: () => void }) {
       readForm({
         target: readTarget(target, profile, profile.rules.passThreshold),
       }),
-    save: (fields) => editProfile(changeRules(fields)),
+    save: (fields, _typed, onSaved) =>
+      editProfile(changeRules(fields), { onSaved }),
     onSaved: close,
   });
   return (

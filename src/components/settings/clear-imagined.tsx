@@ -11,10 +11,11 @@ export function ClearImagined() {
   const [isAsking, setAsking] = useState(false);
   const count = countImagined(profile);
 
-  async function clear(): Promise<void> {
-    if (!(await editProfile(clearAllImagined, "allImagined"))) return;
-    setAsking(false);
-  }
+  const clear = () =>
+    editProfile(clearAllImagined, {
+      done: "allImagined",
+      onSaved: () => setAsking(false),
+    });
 
   return (
     <Section title={t("clear.heading")}>

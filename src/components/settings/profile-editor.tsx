@@ -18,7 +18,7 @@ export function ProfileEditor({ profile, onClose }: ProfileEditorProps) {
   const form = useProfileForm(profile, onClose);
 
   async function remove(id: string): Promise<void> {
-    if (await commit(removeProfile(id))) onClose();
+    if ((await commit(removeProfile(id))).ok) onClose();
   }
 
   return (

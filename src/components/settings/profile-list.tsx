@@ -16,10 +16,6 @@ export function ProfileList({ onSwitched, onEdit }: ProfileListProps) {
   const profiles = useSnapshotStore(({ saved }) => saved.profiles);
   const active = useProfile();
 
-  async function choose(id: string): Promise<void> {
-    if (await commit(switchProfile(id))) onSwitched?.();
-  }
-
   return (
     <View
       role="radiogroup"
@@ -32,7 +28,7 @@ export function ProfileList({ onSwitched, onEdit }: ProfileListProps) {
             label={name(profile.name)}
             hint={t(`profile.${profile.type}`)}
             isChosen={profile.id === active.id}
-            onPress={() => void choose(profile.id)}
+            onPress={() => void commit(switchProfile(profile.id), onSwitched)}
             className="flex-1"
           />
           {onEdit && (

@@ -106,9 +106,8 @@ export function BranchEditor(props: BranchEditorProps) {
     ? !item.excluded && !resultAt(evaluation, [...parentPath, id])
     : parent.kind === "period" && parent.excluded;
 
-  async function remove(): Promise<void> {
-    if (await editProfile(removeBranch(parentPath, id))) close();
-  }
+  const remove = () =>
+    editProfile(removeBranch(parentPath, id), { onSaved: close });
 
   return (
     <FormSheet

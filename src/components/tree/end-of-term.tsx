@@ -10,9 +10,8 @@ function EndSheet({ term, onClose }: { term: Period; onClose: () => void }) {
   const editProfile = useEditProfile();
   const [excludes, setExcludes] = useState(false);
 
-  async function end(): Promise<void> {
-    if (await editProfile(endTerm(term.id, excludes), "term")) onClose();
-  }
+  const end = () =>
+    editProfile(endTerm(term.id, excludes), { done: "term", onSaved: onClose });
 
   return (
     <Sheet
@@ -46,7 +45,7 @@ export function EndOfTerm({
   const end = () =>
     hasUngraded(term)
       ? setAsking(true)
-      : void editProfile(endTerm(term.id, false), "term");
+      : void editProfile(endTerm(term.id, false), { done: "term" });
   return (
     <>
       {isRunning && (

@@ -159,12 +159,12 @@ export function useBranchForm({
     ],
     eager: isGradeField,
     read: (draft) => readBranchDraft(draft, kind, profile, overallMax, copied),
-    save(values, typed) {
+    save(values, typed, onSaved) {
       setLastWasCopy(wantsCopy);
-      return editProfile(
-        editFor(values, typed),
-        gradesReplaced(parent) ? "overall" : undefined,
-      );
+      return editProfile(editFor(values, typed), {
+        done: gradesReplaced(parent) ? "overall" : undefined,
+        onSaved,
+      });
     },
     onSaved: session.close,
   });
