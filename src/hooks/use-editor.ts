@@ -2,7 +2,6 @@ import { useState } from "react";
 import { isFull, type Countable } from "@/gradebook";
 import { newId } from "@/services/new-id";
 import { showNotice } from "@/stores/toast-store";
-import { writePendingDeletions } from "@/stores/undo-store";
 
 export interface EditorSession<Item> {
   /** A new item has its id from the start. */
@@ -30,8 +29,6 @@ export function newTarget(
     showNotice({ kind: "refused", reason: kind });
     return null;
   }
-  // A row that waits for Undo is still stored, and would count towards the limit.
-  void writePendingDeletions();
   return { id: newId() };
 }
 
@@ -66,8 +63,6 @@ export function useEditor<Item extends { id: string }>(
     session: target && sessionOf(items, kind, target, setTarget),
     add: () => setTarget(newTarget(items, kind)),
     edit(item: Item): void {
-      // An overall grade can be saved only once the last assessment is gone for good.
-      void writePendingDeletions();
       setTarget({ id: item.id, opened: item });
     },
   };

@@ -15,7 +15,8 @@ import {
 } from "@/gradebook";
 import { newId } from "@/services/new-id";
 import { phoneRegion } from "@/services/phone-locale";
-import { commit, useSnapshotStore } from "@/stores/snapshot-store";
+import { commit } from "@/stores/commit";
+import { useSnapshotStore } from "@/stores/snapshot-store";
 import type { Profile, ProfileType } from "@/types/gradebook";
 import { useForm } from "./use-form";
 import { useTranslator } from "./use-translator";

@@ -1,11 +1,8 @@
 import { createContext, use, useMemo } from "react";
 import { activeProfile, inProfile, type ProfileEdit } from "@/gradebook";
 import { commitWithOffer, type Done } from "@/stores/offer-store";
-import {
-  commit,
-  useSnapshotStore,
-  type CommitResult,
-} from "@/stores/snapshot-store";
+import { commit } from "@/stores/commit";
+import { useSnapshotStore, type CommitResult } from "@/stores/snapshot-store";
 import { useUndoStore } from "@/stores/undo-store";
 import type { Profile } from "@/types/gradebook";
 

@@ -23,7 +23,8 @@ import { pickText, saveFile, shareFile } from "@/services/files";
 import { newId } from "@/services/new-id";
 import type { Profile } from "@/types/gradebook";
 import type { UnreadProfile } from "@/types/snapshot";
-import { commit, useSnapshotStore } from "./snapshot-store";
+import { commit } from "./commit";
+import { useSnapshotStore } from "./snapshot-store";
 import { clearNotice, showNotice, type Notice } from "./toast-store";
 
 interface BackupState {

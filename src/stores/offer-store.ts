@@ -1,15 +1,11 @@
 // Undo for one tap that replaces typed values. The change is saved at once, and the profile before it is kept.
 import { create } from "zustand";
 import { OFFER_MS } from "@/constants/defaults";
-import {
-  activeProfile,
-  inProfile,
-  type Edit,
-  type ProfileEdit,
-} from "@/gradebook";
+import { activeProfile, inProfile, type ProfileEdit } from "@/gradebook";
 import type { Profile } from "@/types/gradebook";
 import { timeToUndo } from "./screen-reader-store";
-import { commit, useSnapshotStore, type CommitResult } from "./snapshot-store";
+import { commit } from "./commit";
+import { useSnapshotStore, type CommitResult } from "./snapshot-store";
 
 export type Done =
   | "scale"
@@ -69,24 +65,4 @@ export function takeOffer({ before, after }: Offer): Promise<CommitResult> {
   return commit(
     inProfile(after.id, (saved) => (saved === after ? before : saved)),
   );
-}
-
-/** Saves an edit that she made before the offer. The offer stands, and its Undo leaves this edit in place. */
-export async function commitBeneathOffer(edit: Edit): Promise<void> {
-  let moved = null as [Offer, Offer] | null;
-  const { ok } = await commit((saved) => {
-    const next = edit(saved);
-    const { offer } = useOfferStore.getState();
-    if (offer && saved.profiles.includes(offer.after)) {
-      const { id } = offer.after;
-      const undone = edit(inProfile(id, () => offer.before)(saved));
-      const [before, after] = [undone, next].map(({ profiles }) =>
-        profiles.find((profile) => profile.id === id),
-      );
-      if (before && after) moved = [offer, { ...offer, before, after }];
-    }
-    return next;
-  });
-  if (ok && moved?.[0] === useOfferStore.getState().offer)
-    useOfferStore.setState({ offer: moved[1] });
 }

@@ -32,7 +32,7 @@ export const useSnapshotStore = create<SnapshotState>(() => ({
 
 let queue: Promise<unknown> = Promise.resolve();
 
-function inTurn<Result>(task: () => Promise<Result>): Promise<Result> {
+function enqueue<Result>(task: () => Promise<Result>): Promise<Result> {
   const outcome = queue.then(task, task);
   queue = outcome;
   return outcome;
@@ -49,7 +49,7 @@ function keepingProfileInView(loaded: Snapshot): Snapshot {
 
 /** At launch, and whenever something else has written to the storage. */
 export function loadSnapshot(): Promise<void> {
-  return inTurn(async () => {
+  return enqueue(async () => {
     const { problems, unread, ...loaded } = await deviceStorage.load();
     const saved = keepingProfileInView(loaded);
     useSnapshotStore.setState({ isLoaded: true, saved, problems, unread });
@@ -58,7 +58,7 @@ export function loadSnapshot(): Promise<void> {
 
 /** False, with a toast, if it is still stored. */
 export function removeUnread(id: string): Promise<boolean> {
-  return inTurn(async () => {
+  return enqueue(async () => {
     try {
       await deviceStorage.removeUnread(id);
     } catch {
@@ -80,17 +80,14 @@ export function dismissLoadProblem(dismissed: LoadProblem): void {
 
 export type CommitResult = { ok: true } | { ok: false; problem: Notice };
 
-/**
- * Saves an edit on top of all earlier ones, and shows a toast if that fails.
- * `onSaved` runs right after the store changes, so React draws both changes at once.
- */
-export function commit(
+/** Queues one write. Use `commit`, which writes the pending deletions first. */
+export function writeEdit(
   edit: Edit,
   onSaved?: () => void,
 ): Promise<CommitResult> {
   // A toast that the student has seen goes with their next success. One raised meanwhile stays.
   const seen = useToastStore.getState().notice;
-  return inTurn(async () => {
+  return enqueue(async () => {
     const { saved } = useSnapshotStore.getState();
     try {
       const next = edit(saved);

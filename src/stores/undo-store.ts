@@ -1,15 +1,16 @@
 import { create } from "zustand";
 import { UNDO_WINDOW_MS } from "@/constants/defaults";
 import type { Edit } from "@/gradebook";
-import { commitBeneathOffer, withdrawOffer } from "./offer-store";
+import { withdrawOffer } from "./offer-store";
 import { timeToUndo } from "./screen-reader-store";
+import { writeEdit } from "./snapshot-store";
 
 /** A row that is hidden but still in the saved snapshot, where Undo finds it in its place. */
 export interface Deletion {
   id: string;
   name: string;
-  /** Its toast's place, counted from the foot of the screen. It never changes. */
-  slot: number;
+  /** Counted from the foot of the screen. It never changes. */
+  toastRow: number;
   edit: Edit;
   timer: ReturnType<typeof setTimeout>;
 }
@@ -28,11 +29,11 @@ export const useUndoStore = create<UndoState>(() => ({
 const except = (deletions: Deletion[], gone: Deletion) =>
   deletions.filter((deletion) => deletion !== gone);
 
-function lowestFreeSlot(deletions: Deletion[]): number {
-  const taken = new Set(deletions.map(({ slot }) => slot));
-  let slot = 0;
-  while (taken.has(slot)) slot++;
-  return slot;
+function lowestFreeRow(deletions: Deletion[]): number {
+  const taken = new Set(deletions.map(({ toastRow }) => toastRow));
+  let toastRow = 0;
+  while (taken.has(toastRow)) toastRow++;
+  return toastRow;
 }
 
 function closeWindow(deletion: Deletion): void {
@@ -48,7 +49,7 @@ function stopHiding(deletion: Deletion): void {
 
 async function writeDeletion(deletion: Deletion): Promise<void> {
   closeWindow(deletion);
-  await commitBeneathOffer(deletion.edit);
+  await writeEdit(deletion.edit);
   // If the write failed, this is what brings the row back.
   stopHiding(deletion);
 }
@@ -64,7 +65,7 @@ export function deleteWithUndo({
   const deletion: Deletion = {
     id,
     name,
-    slot: lowestFreeSlot(undoable),
+    toastRow: lowestFreeRow(undoable),
     edit,
     timer: setTimeout(
       () => void writeDeletion(deletion),

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { MAX_COUNT } from "@/constants/limits";
 import { inProfile, putAssessment, removeBranch } from "@/gradebook";
-import { commit } from "@/stores/snapshot-store";
+import { commit } from "@/stores/commit";
 import {
   assessment,
   period,

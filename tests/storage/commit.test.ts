@@ -1,5 +1,6 @@
 import { inProfile, rename } from "@/gradebook";
-import { commit, useSnapshotStore } from "@/stores/snapshot-store";
+import { commit } from "@/stores/commit";
+import { useSnapshotStore } from "@/stores/snapshot-store";
 import { pupil } from "../gradebook/profiles";
 import disk from "../support/async-storage";
 import { launch, savedProfile } from "./offer-app";

@@ -11,11 +11,8 @@ import {
   removeProfile,
   switchProfile,
 } from "@/gradebook";
-import {
-  commit,
-  loadSnapshot,
-  useSnapshotStore,
-} from "@/stores/snapshot-store";
+import { commit } from "@/stores/commit";
+import { loadSnapshot, useSnapshotStore } from "@/stores/snapshot-store";
 import {
   deleteWithUndo,
   undoDeletion,
@@ -89,6 +86,7 @@ test("random edits, failed writes, undos and restarts lose no acknowledged edit"
 
   async function save(edit, acknowledge) {
     const { ok: isSaved } = await commit(edit);
+    settle(() => true);
     happened.add(isSaved ? "saved" : "save failed");
     if (!isFailing) expect(isSaved).toBe(true);
     if (isSaved) acknowledge();

@@ -4,7 +4,7 @@ import { SYSTEMS } from "@/constants/systems";
 import * as edits from "@/gradebook";
 import { backupOf, readBackup } from "@/services/backup";
 import { commitWithOffer, takeOffer } from "@/stores/offer-store";
-import { commit } from "@/stores/snapshot-store";
+import { commit } from "@/stores/commit";
 import { assessment, subject } from "../../scripts/years/builders";
 import { newId } from "../gradebook/profiles";
 import { anyYearEitherWay, nodesOf, pick } from "../support/arbitrary-years";

@@ -1,4 +1,4 @@
-import { OFFER_MS, UNDO_WINDOW_MS } from "@/constants/defaults";
+import { OFFER_MS } from "@/constants/defaults";
 import {
   carryOut,
   changeScale,
@@ -9,7 +9,7 @@ import {
   switchProfile,
 } from "@/gradebook";
 import { commitWithOffer, takeOffer } from "@/stores/offer-store";
-import { commit } from "@/stores/snapshot-store";
+import { commit } from "@/stores/commit";
 import { deleteWithUndo, writePendingDeletions } from "@/stores/undo-store";
 import { assessment } from "../../scripts/years/builders";
 import { pathTo, pupil } from "../gradebook/profiles";
@@ -72,17 +72,16 @@ test("it is not shown over another profile", async () => {
   expect(standingOffer()).toBeNull();
 });
 
-test("a swipe is her next edit, though it is not written yet", async () => {
+test("a swipe is the next edit, though it is not written yet", async () => {
   await clear();
   expect(standingOffer()).not.toBeNull();
   swipe();
   expect(standingOffer()).toBeNull();
 });
 
-test("an earlier swipe that is written meanwhile leaves it standing, and stays deleted", async () => {
+test("an earlier swipe is written first, and stays deleted after its Undo", async () => {
   swipe();
   await clear();
-  await jest.advanceTimersByTimeAsync(UNDO_WINDOW_MS);
   expect(stored()).toEqual([["Exam", null]]);
   await takeOffer(standingOffer());
   expect(stored()).toEqual([["Exam", 15]]);

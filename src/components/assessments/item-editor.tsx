@@ -23,7 +23,6 @@ import { useForm } from "@/hooks/use-form";
 import { useEditProfile, useProfile } from "@/hooks/use-profile";
 import { useTranslator } from "@/hooks/use-translator";
 import { placeName } from "@/i18n";
-import { writePendingDeletions } from "@/stores/undo-store";
 import type { Place, Profile } from "@/types/gradebook";
 import { deleteSitting, hasUndo } from "./delete-sitting";
 import { ItemDetails } from "./item-details";
@@ -132,8 +131,6 @@ export function ItemEditor({
     eager: isGradeField,
     read: (draft) => readItemDraft(draft, scale, item?.resit),
     save(fields, typed, onSaved) {
-      // A resit that waits for Undo is still stored, and may not fit a new maximum.
-      if (typed.maxScore) void writePendingDeletions();
       return editProfile(putItem(place, { id, ...fields }, typed), {
         done: gradesReplaced(holder) ? "overall" : undefined,
         onSaved,

@@ -5,7 +5,6 @@ import { newTarget } from "@/hooks/use-editor";
 import { useProfile } from "@/hooks/use-profile";
 import { useTranslator } from "@/hooks/use-translator";
 import { dotted } from "@/i18n";
-import { writePendingDeletions } from "@/stores/undo-store";
 import type { Place, Slot } from "@/types/gradebook";
 import { EntryRow } from "./entry-row";
 import { GradeEditor, type GradeTarget } from "./grade-editor";
@@ -30,8 +29,6 @@ export function useEntries({
     const item = entryAt(profile, { ...slot, isResit: false })?.item;
     if (item && !slot.isResit)
       return setTarget({ place: slot.place, id: item.id, opened: item });
-    // What waits for Undo may be this very resit, or the last assessment.
-    void writePendingDeletions();
     setTarget({ slot });
   });
 

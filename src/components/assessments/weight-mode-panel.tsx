@@ -5,13 +5,11 @@ import {
   setWeightMode,
   suggestedName,
   weighInProportion,
-  type ProfileEdit,
 } from "@/gradebook";
 import { useEditProfile } from "@/hooks/use-profile";
 import { useTranslator } from "@/hooks/use-translator";
 import { dotted } from "@/i18n";
 import { newId } from "@/services/new-id";
-import { writePendingDeletions } from "@/stores/undo-store";
 import type { NodePath, Subject, WeightMode } from "@/types/gradebook";
 
 interface WeightModeProps {
@@ -42,17 +40,11 @@ export function PercentWarning({ subject, path }: WeightModeProps) {
   if (!warning) return null;
   const { total, missing, remedy, invitesMissing } = warning;
 
-  function mend(edit: ProfileEdit, done?: "weights"): void {
-    // The weights must be worked out on the rows that the student sees.
-    void writePendingDeletions();
-    void editProfile(edit, { done });
-  }
-
   function addMissing(): void {
     const name = suggestedName(subject.assessments, (position) =>
       plain("default.assessment", { position }),
     );
-    mend(addMissingPercent(path, newId(), name));
+    void editProfile(addMissingPercent(path, newId(), name));
   }
 
   return (
@@ -67,7 +59,7 @@ export function PercentWarning({ subject, path }: WeightModeProps) {
         <Button
           variant="compact"
           label={t("mode.useCoefficients")}
-          onPress={() => mend(setWeightMode(path, "coef"))}
+          onPress={() => void editProfile(setWeightMode(path, "coef"))}
         />
       )}
       {Array.isArray(remedy) && (
@@ -76,7 +68,9 @@ export function PercentWarning({ subject, path }: WeightModeProps) {
           label={t("mode.useProportions", {
             shares: dotted(remedy.map(percent)),
           })}
-          onPress={() => mend(weighInProportion(path), "weights")}
+          onPress={() =>
+            void editProfile(weighInProportion(path), { done: "weights" })
+          }
         />
       )}
       {invitesMissing && (

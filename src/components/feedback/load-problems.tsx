@@ -1,11 +1,8 @@
 import { Banner } from "@/components/ui";
 import { changeSettings, type Edit } from "@/gradebook";
 import { useTranslator } from "@/hooks/use-translator";
-import {
-  commit,
-  dismissLoadProblem,
-  useSnapshotStore,
-} from "@/stores/snapshot-store";
+import { commit } from "@/stores/commit";
+import { dismissLoadProblem, useSnapshotStore } from "@/stores/snapshot-store";
 
 function markReported(id: string): Edit {
   return (snapshot) =>

@@ -2,7 +2,7 @@ import { Segmented } from "@/components/ui";
 import { changeSettings } from "@/gradebook";
 import { useShowImagined } from "@/hooks/use-evaluation";
 import { useTranslator } from "@/hooks/use-translator";
-import { commit } from "@/stores/snapshot-store";
+import { commit } from "@/stores/commit";
 
 export function ImaginedToggle() {
   const { t } = useTranslator();

@@ -3,7 +3,7 @@ import { Choice } from "@/components/ui";
 import { changeSettings } from "@/gradebook";
 import { useTranslator } from "@/hooks/use-translator";
 import { LANGUAGES, LANGUAGE_PACKS } from "@/i18n";
-import { commit } from "@/stores/snapshot-store";
+import { commit } from "@/stores/commit";
 
 export function LanguagePicker() {
   const { t, language: current } = useTranslator();

@@ -3,7 +3,7 @@ import { FormSheet } from "@/components/ui";
 import { removeProfile } from "@/gradebook";
 import { useProfileForm } from "@/hooks/use-profile-form";
 import { useTranslator } from "@/hooks/use-translator";
-import { commit } from "@/stores/snapshot-store";
+import { commit } from "@/stores/commit";
 import type { Profile } from "@/types/gradebook";
 import { ProfileFields } from "./profile-fields";
 

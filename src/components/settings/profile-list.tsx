@@ -3,7 +3,8 @@ import { Choice, IconButton } from "@/components/ui";
 import { switchProfile } from "@/gradebook";
 import { useProfile } from "@/hooks/use-profile";
 import { useTranslator } from "@/hooks/use-translator";
-import { commit, useSnapshotStore } from "@/stores/snapshot-store";
+import { commit } from "@/stores/commit";
+import { useSnapshotStore } from "@/stores/snapshot-store";
 import type { Profile } from "@/types/gradebook";
 
 interface ProfileListProps {

@@ -59,7 +59,7 @@ function UndoToast({ onUndo, ...toast }: ToastProps & { onUndo: () => void }) {
 }
 
 /** When its toast goes, it stays as a gap of the same height, so that no Undo above it moves. */
-function UndoSlot({ deletion }: { deletion?: Deletion }) {
+function UndoRow({ deletion }: { deletion?: Deletion }) {
   const { t } = useTranslator();
   const [height, setHeight] = useState(0);
   return (
@@ -80,11 +80,12 @@ function UndoSlot({ deletion }: { deletion?: Deletion }) {
 }
 
 function UndoToasts({ deletions }: { deletions: Deletion[] }) {
-  const top = Math.max(...deletions.map(({ slot }) => slot));
-  return Array.from({ length: top + 1 }, (_, row) => top - row).map((slot) => (
-    <UndoSlot
-      key={slot}
-      deletion={deletions.find((waiting) => waiting.slot === slot)}
+  const top = Math.max(...deletions.map(({ toastRow }) => toastRow));
+  const rows = Array.from({ length: top + 1 }, (_, index) => top - index);
+  return rows.map((row) => (
+    <UndoRow
+      key={row}
+      deletion={deletions.find(({ toastRow }) => toastRow === row)}
     />
   ));
 }
