@@ -1,6 +1,7 @@
 import { chromium, type Browser, type Page } from "@playwright/test";
 import { createServer } from "node:http";
 import type { AddressInfo } from "node:net";
+import { join } from "node:path";
 import sirv from "sirv";
 import { defaultSettings } from "@/gradebook";
 import { createStorage } from "@/services/storage";
@@ -14,9 +15,9 @@ export const PHONE = {
   isMobile: true,
 };
 
-/** Serves `dist/` on a free port of this machine. */
-export async function serveBuild() {
-  const server = createServer(sirv("dist"));
+/** Serves a checkout's `dist/` on a free port of this machine. */
+export async function serveBuild(checkout = ".") {
+  const server = createServer(sirv(join(checkout, "dist")));
   await new Promise<void>((resolve) => server.listen(0, "127.0.0.1", resolve));
   const { port } = server.address() as AddressInfo;
   return { url: `http://127.0.0.1:${port}/`, close: () => server.close() };
@@ -24,8 +25,9 @@ export async function serveBuild() {
 
 export async function withBuiltApp<Result>(
   task: (browser: Browser, url: string) => Promise<Result>,
+  checkout?: string,
 ): Promise<Result> {
-  const server = await serveBuild();
+  const server = await serveBuild(checkout);
   const browser = await chromium.launch(launchOptions());
   try {
     return await task(browser, server.url);
@@ -40,6 +42,7 @@ export async function seed(
   page: Page,
   profiles: Profile[],
   language: Language,
+  rewriteProfile = (stored: string) => stored,
 ): Promise<void> {
   const entries: [string, string][] = [];
   const settings = defaultSettings(language);
@@ -47,7 +50,10 @@ export async function seed(
     getAllKeys: async () => [],
     getItem: async () => null,
     setItem: async (key: string, value: string) =>
-      void entries.push([key, value]),
+      void entries.push([
+        key,
+        key.includes("/profile/") ? rewriteProfile(value) : value,
+      ]),
     multiRemove: async () => undefined,
   };
   await createStorage(recorder, () => settings).save({ settings, profiles });
