@@ -10,60 +10,35 @@ export interface EditorSession<Item> {
   item?: Item;
   /** The item that "Save and add another" has just saved. */
   justAdded?: Item;
-  close: () => void;
   addAnother?: () => void;
 }
 
-export interface Target<Item> {
-  id: string;
-  opened?: Item;
-  previousId?: string;
+/** False, with a toast, if the list is full. */
+export function checkRoom(items: readonly unknown[], kind: Countable): boolean {
+  if (!isFull(items, kind)) return true;
+  showNotice({ kind: "refused", reason: kind });
+  return false;
 }
 
-/** Null, with a toast, if the list is full. */
-export function newTarget(
-  items: readonly unknown[],
-  kind: Countable,
-): { id: string } | null {
-  if (isFull(items, kind)) {
-    showNotice({ kind: "refused", reason: kind });
-    return null;
-  }
-  return { id: newId() };
-}
-
-export function sessionOf<Item extends { id: string }>(
-  items: readonly Item[],
-  kind: Countable,
-  target: Target<Item>,
-  setTarget: (next: Target<Item> | null) => void,
-): EditorSession<Item> {
-  const find = (id?: string) => items.find((item) => item.id === id);
-  const others = items.filter(({ id }) => id !== target.id);
-  return {
-    id: target.id,
-    // As it is now, since a write may land after the sheet has opened.
-    item: target.opened && (find(target.id) ?? target.opened),
-    justAdded: find(target.previousId),
-    close: () => setTarget(null),
-    addAnother:
-      target.opened || isFull([...others, target], kind)
-        ? undefined
-        : () => setTarget({ id: newId(), previousId: target.id }),
-  };
-}
-
-/** Which period, unit or subject of a list is open in its sheet. */
+/** Inside a sheet: which of `items` it edits. That is `opened`, or else a new one. */
 export function useEditor<Item extends { id: string }>(
   items: readonly Item[],
   kind: Countable,
-) {
-  const [target, setTarget] = useState<Target<Item> | null>(null);
+  opened?: Item,
+): EditorSession<Item> {
+  const [[id, previousId], setIds] = useState<[string, string?]>(() => [
+    opened?.id ?? newId(),
+  ]);
+  const find = (wanted?: string) => items.find((item) => item.id === wanted);
+  const others = items.filter((item) => item.id !== id);
   return {
-    session: target && sessionOf(items, kind, target, setTarget),
-    add: () => setTarget(newTarget(items, kind)),
-    edit(item: Item): void {
-      setTarget({ id: item.id, opened: item });
-    },
+    id,
+    // As it is now, since a write may land after the sheet has opened.
+    item: opened && (find(id) ?? opened),
+    justAdded: find(previousId),
+    addAnother:
+      opened || isFull([...others, id], kind)
+        ? undefined
+        : () => setIds([newId(), id]),
   };
 }

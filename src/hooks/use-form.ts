@@ -3,6 +3,7 @@ import useLatestCallback from "use-latest-callback";
 import { shallow } from "zustand/shallow";
 import type { Form } from "@/gradebook";
 import { describeProblem } from "@/i18n";
+import { closeSheet } from "@/stores/sheet-store";
 import { useTranslator } from "./use-translator";
 
 type Update<Draft> = (earlier: Partial<Draft>) => Partial<Draft>;
@@ -17,7 +18,7 @@ interface FormOptions<Draft, Value> {
     typed: Partial<Value>,
     onSaved: () => void,
   ) => Promise<unknown>;
-  /** Closes the form, which is left as it was typed. Only one that is `kept` is emptied. */
+  /** By default it closes the sheet. The form is left as it was typed, unless it is `kept`. */
   onSaved?: () => void;
   /** The text fields in view, in the order that the Next key takes them. The last one saves. */
   order?: (keyof Draft)[];
@@ -59,7 +60,7 @@ export function useForm<Draft extends object, Value extends object>({
   initial,
   read,
   save,
-  onSaved,
+  onSaved = closeSheet,
   order = [],
   eager = () => false,
   kept,

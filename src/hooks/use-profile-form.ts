@@ -30,7 +30,7 @@ interface ProfileDraft {
 }
 
 /** Renames `existing`, or creates a profile and makes it the active one. */
-export function useProfileForm(existing?: Profile, onSaved?: () => void) {
+export function useProfileForm(existing?: Profile) {
   const { plain, language } = useTranslator();
   const [{ id, schoolYear, others, current }] = useState(() => {
     const { saved } = useSnapshotStore.getState();
@@ -84,7 +84,6 @@ export function useProfileForm(existing?: Profile, onSaved?: () => void) {
         existing ? inProfile(existing.id, rename(name)) : create(name, draft),
         onSaved,
       ),
-    onSaved,
   });
   return { ...form, system: systemIn(form.draft), model: modelIn(form.draft) };
 }

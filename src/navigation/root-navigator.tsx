@@ -1,7 +1,6 @@
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useEffect } from "react";
-import { RestoreSheet } from "@/components/backup";
 import { usePalette } from "@/hooks/use-palette";
 import { useTranslator } from "@/hooks/use-translator";
 import { WelcomeScreen } from "@/screens/welcome-screen";
@@ -10,6 +9,7 @@ import { setScreenReader } from "@/stores/screen-reader-store";
 import { useSnapshotStore } from "@/stores/snapshot-store";
 import { writePendingDeletions } from "@/stores/undo-store";
 import type { RootRoutes } from "@/types/navigation";
+import { SheetHost } from "./sheet-host";
 import { Tabs } from "./tabs";
 
 const Stack = createNativeStackNavigator<RootRoutes>();
@@ -36,7 +36,7 @@ export function RootNavigator() {
           <Stack.Screen name="Welcome" component={WelcomeScreen} />
         )}
       </Stack.Navigator>
-      <RestoreSheet />
+      <SheetHost />
     </NavigationContainer>
   );
 }

@@ -7,8 +7,9 @@ import {
 } from "@/components/assessments";
 import { ListHeading, type ListHeadingProps } from "@/components/results";
 import { Icon, List, Note, Row, Screen } from "@/components/ui";
-import { levelChanges } from "@/gradebook";
+import { levelChanges, type LevelChange } from "@/gradebook";
 import { savedEvaluation, useEvaluation } from "@/hooks/use-evaluation";
+import { useLeaveWhen } from "@/hooks/use-leave-when";
 import { useTranslator } from "@/hooks/use-translator";
 import { showNotice } from "@/stores/toast-store";
 import type { ResultsRoutes } from "@/types/navigation";
@@ -19,15 +20,17 @@ export function AddGradeScreen({
 }: NativeStackScreenProps<ResultsRoutes, "AddGrade">) {
   const { t } = useTranslator();
   const evaluation = useEvaluation();
-  // Set as an editor opens, since another tab can change the year while this list waits.
-  const [before, setBefore] = useState(evaluation);
-  const { open, add, editor } = useEntries({
+  const [changes, setChanges] = useState<LevelChange[] | null>(null);
+  const { open, add } = useEntries({
     focusesGrade: true,
-    onSaved(place) {
-      const changes = levelChanges(before, savedEvaluation() ?? before, place);
-      navigation.goBack();
-      if (changes.length > 0) showNotice({ kind: "graded", changes });
-    },
+    // An editor keeps the function that it was opened with, and so the year as it was then.
+    onSaved: (place) =>
+      setChanges(
+        levelChanges(evaluation, savedEvaluation() ?? evaluation, place),
+      ),
+  });
+  useLeaveWhen(changes !== null, () => {
+    if (changes?.length) showNotice({ kind: "graded", changes });
   });
   const items = useWaysToGrade(open, add);
 
@@ -42,10 +45,7 @@ export function AddGradeScreen({
       <Row
         name={name}
         figure={<Icon name={icon} colour="muted" />}
-        onPress={() => {
-          setBefore(evaluation);
-          take();
-        }}
+        onPress={take}
       >
         {note !== "" && <Note text={note} />}
       </Row>
@@ -55,7 +55,6 @@ export function AddGradeScreen({
   return (
     <Screen title={t("add.grade")} onBack={navigation.goBack}>
       <List data={items} renderItem={renderItem} />
-      {editor}
     </Screen>
   );
 }

@@ -5,7 +5,7 @@ import { EditBranchButton, EndOfTerm, GroupView } from "@/components/tree";
 import { resultAt } from "@/engine";
 import { nodesAlong } from "@/gradebook";
 import { useEvaluation } from "@/hooks/use-evaluation";
-import { useLeaveWhenGone } from "@/hooks/use-leave-when-gone";
+import { useLeaveWhen } from "@/hooks/use-leave-when";
 import type { ResultsRoutes } from "@/types/navigation";
 
 /** Period Detail, Unit Detail and Subject Detail. */
@@ -17,7 +17,7 @@ export function DetailScreen({
   const evaluation = useEvaluation();
   const along = nodesAlong(evaluation.profile, path);
   const node = along[path.length - 1];
-  useLeaveWhenGone(!node);
+  useLeaveWhen(!node);
   if (!node) return null;
 
   const groups = along.filter((each) => each.kind !== "subject");

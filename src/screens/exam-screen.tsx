@@ -15,7 +15,7 @@ import { Button, EmptyState, Screen, TextButton } from "@/components/ui";
 import { evaluateExam, hasExam } from "@/engine";
 import { diplomaOf, entriesAt, slotKey, type Entry } from "@/gradebook";
 import { useEvaluation } from "@/hooks/use-evaluation";
-import { useLeaveWhenGone } from "@/hooks/use-leave-when-gone";
+import { useLeaveWhen } from "@/hooks/use-leave-when";
 import { useTranslator } from "@/hooks/use-translator";
 import type { ExamList } from "@/types/gradebook";
 import type { ResultsRoutes } from "@/types/navigation";
@@ -29,9 +29,9 @@ export function ExamScreen({
   const { t } = useTranslator();
   const evaluation = useEvaluation();
   const { profile } = evaluation;
-  const { open, add, row, editor } = useEntries();
+  const { open, add, row } = useEntries();
   const exam = evaluateExam(evaluation);
-  useLeaveWhenGone(!hasExam(profile));
+  useLeaveWhen(!hasExam(profile));
 
   // A new list starts from its top, where the diplomas and the result are.
   const [listKey, setListKey] = useState(0);
@@ -102,7 +102,6 @@ export function ExamScreen({
         <DiplomaPicker onTaken={startAgain} />
         <BandTable exam={exam} />
       </ResultList>
-      {editor}
     </Screen>
   );
 }

@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { BackupSection, UnreadProfiles } from "@/components/backup";
 import {
   ClearImagined,
@@ -15,24 +14,25 @@ import {
   Section,
 } from "@/components/ui";
 import { useTranslator } from "@/hooks/use-translator";
-import type { Profile } from "@/types/gradebook";
+import { openSheet } from "@/stores/sheet-store";
 import { version } from "../../package.json";
 
 export function SettingsScreen() {
   const { t } = useTranslator();
-  const [editing, setEditing] = useState<{ profile?: Profile } | null>(null);
   return (
     <Screen title={t("tab.Settings")}>
       <FormScroll>
         <Banner message={t("disclaimer")} />
         <Section title={t("settings.profiles")}>
-          <ProfileList onEdit={(profile) => setEditing({ profile })} />
+          <ProfileList
+            onEdit={(profile) => openSheet(<ProfileEditor profile={profile} />)}
+          />
           <UnreadProfiles />
           <Button
             variant="secondary"
             icon="add"
             label={t("add.profile")}
-            onPress={() => setEditing({})}
+            onPress={() => openSheet(<ProfileEditor />)}
           />
         </Section>
         <Section title={t("settings.language")}>
@@ -46,9 +46,6 @@ export function SettingsScreen() {
           })}
         </AppText>
       </FormScroll>
-      {editing && (
-        <ProfileEditor {...editing} onClose={() => setEditing(null)} />
-      )}
     </Screen>
   );
 }

@@ -1,10 +1,9 @@
-import { UnreadProfiles } from "@/components/backup";
+import { UnreadProfiles, pickAndRestore } from "@/components/backup";
 import { LoadProblems } from "@/components/feedback";
 import { LanguagePicker, ProfileFields } from "@/components/settings";
 import { AppText, Button, FormScreen, TextButton } from "@/components/ui";
 import { useProfileForm } from "@/hooks/use-profile-form";
 import { useTranslator } from "@/hooks/use-translator";
-import { openBackup } from "@/stores/backup-store";
 
 export function WelcomeScreen() {
   const { t } = useTranslator();
@@ -33,7 +32,7 @@ export function WelcomeScreen() {
       <TextButton
         icon="folder-open-outline"
         label={t("backup.restore")}
-        onPress={() => void openBackup()}
+        onPress={() => void pickAndRestore()}
       />
     </FormScreen>
   );

@@ -1,4 +1,3 @@
-import { create } from "zustand";
 import { MAX_BACKUP_BYTES } from "@/constants/limits";
 import {
   activeProfile,
@@ -26,20 +25,6 @@ import type { UnreadProfile } from "@/types/snapshot";
 import { commit } from "./commit";
 import { useSnapshotStore } from "./snapshot-store";
 import { clearNotice, showNotice, type Notice } from "./toast-store";
-
-interface BackupState {
-  /** A file that has been read, under new ids, and waits for "Restore". */
-  opened: Backup | null;
-  isRestoring: boolean;
-  hasFailed: boolean;
-}
-
-/** It outlives Welcome, which the first restored profile closes. */
-export const useBackupStore = create<BackupState>(() => ({
-  opened: null,
-  isRestoring: false,
-  hasFailed: false,
-}));
 
 const savedProfiles = () => useSnapshotStore.getState().saved.profiles;
 
@@ -119,11 +104,13 @@ async function pickBackup(): Promise<Backup | BackupFault | null> {
   }
 }
 
-export async function openBackup(): Promise<void> {
+/** What a picked file holds, under new ids. Null, with a toast if it was refused. */
+export async function openBackup(): Promise<Backup | null> {
   const backup = await pickBackup();
-  if (backup === null) return;
+  if (backup === null) return null;
   if (typeof backup === "string") {
-    return showNotice({ kind: "backupRefused", fault: backup });
+    showNotice({ kind: "backupRefused", fault: backup });
+    return null;
   }
   clearNotice();
   const profiles: Profile[] = [];
@@ -131,24 +118,7 @@ export async function openBackup(): Promise<void> {
     const name = unusedName(profile.name, [...savedProfiles(), ...profiles]);
     profiles.push({ ...profile, id: newId(), name });
   }
-  useBackupStore.setState({
-    opened: { ...backup, profiles },
-    hasFailed: false,
-  });
-}
-
-export function closeBackup(): void {
-  useBackupStore.setState({ opened: null });
-}
-
-/** One write for each, so that a profile that does not fit holds no other back. Null if all are saved. */
-async function addEach(profiles: Profile[]): Promise<Notice | null> {
-  let failure: Notice | null = null;
-  for (const profile of profiles) {
-    const result = await commit(addProfile(profile));
-    if (!result.ok) failure = result.problem;
-  }
-  return failure;
+  return { ...backup, profiles };
 }
 
 /** A profile may be in view only for being the oldest, and an older one would take its place. */
@@ -163,22 +133,16 @@ async function showNewest(restored: Profile[]): Promise<void> {
   if (newest) await commit(switchProfile(newest.id));
 }
 
-/** After a failure, a second call adds only the profiles that are not back yet. */
-export async function restoreBackup(
-  backup: Backup,
-  onRestored?: () => void,
-): Promise<void> {
-  if (useBackupStore.getState().isRestoring) return;
-  useBackupStore.setState({ isRestoring: true });
+/** False after a failure. A second call then adds only the profiles that are not back yet. */
+export async function restoreBackup({ profiles }: Backup): Promise<boolean> {
   await keepProfileInView();
-  const failure = await addEach(backup.profiles);
-  if (!failure) await showNewest(backup.profiles);
-  useBackupStore.setState({
-    // Even if the sheet was closed meanwhile, since it says which came back.
-    opened: failure ? backup : null,
-    isRestoring: false,
-    hasFailed: failure !== null,
-  });
-  showNotice(failure ?? { kind: "restored", count: backup.profiles.length });
-  if (!failure) onRestored?.();
+  let failure: Notice | null = null;
+  // One write for each, so that a profile that does not fit holds no other back.
+  for (const profile of profiles) {
+    const result = await commit(addProfile(profile));
+    if (!result.ok) failure = result.problem;
+  }
+  if (!failure) await showNewest(profiles);
+  showNotice(failure ?? { kind: "restored", count: profiles.length });
+  return failure === null;
 }

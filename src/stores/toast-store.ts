@@ -19,15 +19,8 @@ export type Notice =
   | { kind: "leftOut"; names: (string | null)[]; isSaved?: true }
   | { kind: "graded"; changes: LevelChange[] };
 
-interface ToastState {
-  notice: Notice | null;
-  /** Every place that can draw a toast. The last one is on top, and draws it. */
-  hosts: string[];
-}
-
-export const useToastStore = create<ToastState>(() => ({
+export const useToastStore = create<{ notice: Notice | null }>(() => ({
   notice: null,
-  hosts: [],
 }));
 
 const CONFIRMATIONS: Notice["kind"][] = [
@@ -53,13 +46,4 @@ export function showNotice(notice: Notice): void {
   const isDone = CONFIRMATIONS.includes(notice.kind);
   timer = setTimeout(clearNotice, isDone ? CONFIRMATION_MS : WARNING_MS);
   useToastStore.setState({ notice });
-}
-
-/** Returns the function that takes the host away again. */
-export function addToastHost(id: string): () => void {
-  useToastStore.setState(({ hosts }) => ({ hosts: [...hosts, id] }));
-  return () =>
-    useToastStore.setState(({ hosts }) => ({
-      hosts: hosts.filter((host) => host !== id),
-    }));
 }

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { readFileSync } from "node:fs";
-import { Modal, Platform } from "react-native";
+import { Platform } from "react-native";
 import { MAX_BACKUP_BYTES, MAX_BACKUP_PROFILES } from "@/constants/limits";
 import { activeProfile, itemsIn } from "@/gradebook";
 import { backupOf, readBackup } from "@/services/backup";
@@ -26,6 +26,7 @@ import {
   tap,
 } from "../support/phone-app";
 import { phone } from "../support/phone-files";
+import { modal } from "../support/phone-modal";
 
 const FIXTURE = readFileSync("tests/fixtures/backup-v1.json", "utf8");
 const biology = universityYear(ENGLISH_NAMES);
@@ -263,9 +264,13 @@ describe("restoring", () => {
     await launch();
     await tap("العربية", "radio");
     await pick(backupOf(three));
+    modal.isSlow = true;
     await restore();
-    expect(screen.UNSAFE_queryAllByType(Modal)).toEqual([]);
-    await pass(1000);
+    if (!isAndroid) {
+      expect(message("restart.title")).toBeNull();
+      act(modal.dismiss);
+    }
+    expect(names()).toHaveLength(3);
     expect(message("restart.title")).toBeOnTheScreen();
   });
 

@@ -1,9 +1,10 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { reloadAppAsync } from "expo";
-import { I18nManager, Modal, StyleSheet } from "react-native";
+import { I18nManager, Modal, Platform, StyleSheet } from "react-native";
 import { year } from "../../scripts/years/builders";
 import { phoneLanguages } from "../support/localization";
 import { launch, pass, t, tap, type } from "../support/phone-app";
+import { modal } from "../support/phone-modal";
 
 /** On a phone both flags persist, and are read once per load. Expo Go resets them. */
 function phoneIn(tag, { flagsStick = true } = {}) {
@@ -73,16 +74,18 @@ test("where the flags do not stick, the layout still mirrors and the prompt does
   expect(prompt()).toBeNull();
 });
 
-test("the dialog has had time to close before the reload", async () => {
+test("the dialog has gone before the reload", async () => {
   await phoneIn("fr-FR")([year("L2", [])], { language: "fr" });
   await tap(t("tab.Settings"), "tab");
   await tap("العربية", "radio");
   expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(1);
+  modal.isSlow = true;
   await tap(t("restart.now"));
+  if (Platform.OS === "ios") {
+    expect(reloadAppAsync).not.toHaveBeenCalled();
+    act(modal.dismiss);
+  }
   expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(0);
-  await pass(300);
-  expect(reloadAppAsync).not.toHaveBeenCalled();
-  await pass(1000);
   expect(reloadAppAsync).toHaveBeenCalledTimes(1);
   expect(prompt()).toBeNull();
 });

@@ -1,5 +1,5 @@
-import { fireEvent, screen } from "@testing-library/react-native";
-import { Modal, TextInput } from "react-native";
+import { screen } from "@testing-library/react-native";
+import { TextInput } from "react-native";
 import { ENGLISH_NAMES, schoolYear } from "../../scripts/years/showcase";
 import { launch, openRow, pass, tap, type } from "../support/phone-app";
 
@@ -55,7 +55,6 @@ test("a new assessment's grade takes the focus once its sheet is up", async () =
   const focus = jest.spyOn(TextInput.prototype, "focus").mockClear();
   await tap("Add assessment");
   expect(focus).not.toHaveBeenCalled();
-  fireEvent(screen.UNSAFE_getByType(Modal), "show");
   await pass(100);
   expect(focus.mock.contexts.map(({ props }) => props["aria-label"])).toEqual([
     "Real grade",

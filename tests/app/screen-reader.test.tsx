@@ -1,5 +1,5 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
-import { AccessibilityInfo, Modal } from "react-native";
+import { act, screen } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
 import { OFFER_MS, UNDO_WINDOW_MS } from "@/constants/defaults";
 import {
   assessment,
@@ -55,10 +55,7 @@ async function openMaths() {
   await openRow("Term", "Maths");
 }
 
-async function showModal() {
-  fireEvent(screen.UNSAFE_getByType(Modal), "show");
-  await pass(100);
-}
+const showModal = () => pass(100);
 
 describe("is told", () => {
   test("of 25 out of 20 once as it is typed, and once for each refused Save", async () => {

@@ -6,7 +6,6 @@ import {
   restoreBackup,
   saveBackup,
   saveWithoutGrades,
-  useBackupStore,
 } from "@/stores/backup-store";
 import { loadSnapshot, useSnapshotStore } from "@/stores/snapshot-store";
 import { useToastStore } from "@/stores/toast-store";
@@ -38,8 +37,7 @@ test("a restore after Start opens the latest year restored, and not the empty on
     year("Just started", [], { createdAt: "2027-09-01T00:00:00.000Z" }),
   );
   pickText.mockResolvedValue({ text: backupOf([bac, algerian]) });
-  await openBackup();
-  await restoreBackup(useBackupStore.getState().opened);
+  await restoreBackup(await openBackup());
   const { saved } = useSnapshotStore.getState();
   expect(saved.profiles).toHaveLength(3);
   expect(activeProfile(saved)).toEqual({ ...bac, id: expect.any(String) });

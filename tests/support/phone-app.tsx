@@ -7,8 +7,8 @@ import {
 } from "@testing-library/react-native";
 import { App } from "@/app";
 import { translatorFor } from "@/i18n";
-import { useBackupStore } from "@/stores/backup-store";
 import { useRulesStore } from "@/stores/rules-store";
+import { useSheetStore } from "@/stores/sheet-store";
 import { useSnapshotStore } from "@/stores/snapshot-store";
 import { DOUBLE_TAP_MS, forgetTap, useTapStore } from "@/stores/tap-store";
 import { clearNotice } from "@/stores/toast-store";
@@ -16,14 +16,16 @@ import { useUndoStore } from "@/stores/undo-store";
 import disk from "./async-storage";
 import { phoneLanguages } from "./localization";
 import { storedEntries } from "./memory-storage";
+import { modal } from "./phone-modal";
 
-const STORES = [useSnapshotStore, useUndoStore, useBackupStore, useRulesStore];
+const STORES = [useSnapshotStore, useUndoStore, useSheetStore, useRulesStore];
 
 const user = userEvent.setup({ advanceTimers: jest.advanceTimersByTime });
 
 beforeEach(() => {
   jest.useFakeTimers();
   disk.reset();
+  modal.isSlow = false;
   phoneLanguages.tags = ["en-GB"];
 });
 

@@ -7,6 +7,9 @@ jest.mock(
   "react-native-safe-area-context",
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
 );
+jest.mock("react-native/Libraries/Modal/Modal", () =>
+  jest.requireActual("./phone-modal"),
+);
 jest.mock("expo", () => ({
   ...jest.requireActual("expo"),
   reloadAppAsync: jest.fn(),

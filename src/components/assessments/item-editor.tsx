@@ -17,24 +17,26 @@ import {
   type AnyItem,
   type ItemDraft,
 } from "@/gradebook";
-import type { EditorSession } from "@/hooks/use-editor";
+import { useEditor } from "@/hooks/use-editor";
 import { useShowImagined } from "@/hooks/use-evaluation";
 import { useForm } from "@/hooks/use-form";
 import { useEditProfile, useProfile } from "@/hooks/use-profile";
 import { useTranslator } from "@/hooks/use-translator";
 import { placeName } from "@/i18n";
+import { closeSheet } from "@/stores/sheet-store";
 import type { Place, Profile } from "@/types/gradebook";
 import { deleteSitting, hasUndo } from "./delete-sitting";
 import { ItemDetails } from "./item-details";
 import { ReplacesOverall, gradesReplaced } from "./replaces-overall";
 import { scoreDraft } from "./score-draft";
 
-interface ItemEditorProps {
+export interface ItemEditorProps {
   place: Place;
-  session: EditorSession<AnyItem>;
-  isOption: boolean;
+  /** None for a new one. */
+  opened?: AnyItem;
+  isOption?: boolean;
   focusesGrade: boolean;
-  onSaved: () => void;
+  onSaved?: (place: Place) => void;
 }
 
 /** What a new item starts from. */
@@ -92,8 +94,8 @@ function useShape(
 /** The Assessment Editor. An item of the exam is the same, without a date or a minimum. */
 export function ItemEditor({
   place,
-  session,
-  isOption,
+  opened,
+  isOption = false,
   focusesGrade,
   onSaved,
 }: ItemEditorProps) {
@@ -101,8 +103,9 @@ export function ItemEditor({
   const editProfile = useEditProfile();
   const translator = useTranslator();
   const { t, number, scale } = translator;
-  const { id, item, close } = session;
   const kind = kindAt(place);
+  const session = useEditor(itemsAt(profile, place), kind, opened);
+  const { id, item } = session;
   const holder = holderAt(profile, place);
   const suggested = useSuggestion(place, isOption);
   const { name, weight } = item ?? suggested;
@@ -130,17 +133,20 @@ export function ItemEditor({
     order: scale.lowerIsBetter ? order : [...order, "maxScore"],
     eager: isGradeField,
     read: (draft) => readItemDraft(draft, scale, item?.resit),
-    save(fields, typed, onSaved) {
+    save(fields, typed, then) {
       return editProfile(putItem(place, { id, ...fields }, typed), {
         done: gradesReplaced(holder) ? "overall" : undefined,
-        onSaved,
+        onSaved() {
+          onSaved?.(place);
+          then();
+        },
       });
     },
-    onSaved,
   });
   const shape = useShape(place, id, form.draft);
 
-  const remove = () => editProfile(removeItem(place, id), { onSaved: close });
+  const remove = () =>
+    editProfile(removeItem(place, id), { onSaved: closeSheet });
 
   function removalOf({ name }: AnyItem): Removal {
     if (!hasUndo(slot)) {
@@ -152,7 +158,7 @@ export function ItemEditor({
     }
     return {
       onRemove() {
-        close();
+        closeSheet();
         deleteSitting(profile.id, slot, name);
       },
     };

@@ -21,15 +21,15 @@ import { useForm } from "@/hooks/use-form";
 import { useEditProfile } from "@/hooks/use-profile";
 import { useTranslator } from "@/hooks/use-translator";
 import { placeName, sittingName } from "@/i18n";
-import type { Slot } from "@/types/gradebook";
+import { closeSheet } from "@/stores/sheet-store";
+import type { Place, Slot } from "@/types/gradebook";
 import { deleteSitting } from "./delete-sitting";
 import { scoreDraft } from "./score-draft";
 
-interface SittingEditorProps {
+export interface SittingEditorProps {
   slot: Slot;
   focusesGrade: boolean;
-  close: () => void;
-  onSaved: () => void;
+  onSaved?: (place: Place) => void;
 }
 
 function useShape(
@@ -58,7 +58,6 @@ function useShape(
 export function SittingEditor({
   slot,
   focusesGrade,
-  close,
   onSaved,
 }: SittingEditorProps) {
   const evaluation = useEvaluation();
@@ -94,17 +93,19 @@ export function SittingEditor({
     order: ["realGrade", "imaginedGrade"],
     eager: isGradeField,
     read: (draft) => readSittingDraft(draft, scale),
-    save: ({ endsTerm }, typed, onSaved) =>
+    save: ({ endsTerm }, typed, then) =>
       editProfile(putSittingForm(slot, { ...typed, endsTerm }), {
         done: endsTerm ? "term" : undefined,
-        onSaved,
+        onSaved() {
+          onSaved?.(place);
+          then();
+        },
       }),
-    onSaved,
   });
   const shape = useShape(slot, form.draft);
 
   function remove(): void {
-    close();
+    closeSheet();
     deleteSitting(profile.id, slot, name);
   }
 
@@ -114,7 +115,6 @@ export function SittingEditor({
       title={translator.name(name)}
       note={placeName(translator, profile, place)}
       form={form}
-      session={{ close }}
       removal={isResit && entry ? { onRemove: remove } : undefined}
     >
       <GradeTrial

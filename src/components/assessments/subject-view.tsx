@@ -27,7 +27,7 @@ export function SubjectView({
 }: SubjectViewProps) {
   const profile = useProfile();
   const { t } = useTranslator();
-  const { open, add, row, editor } = useEntries();
+  const { open, add, row } = useEntries();
   return (
     <Screen
       title={subject.name}
@@ -70,7 +70,6 @@ export function SubjectView({
       >
         <PercentWarning subject={subject} path={path} />
       </ResultList>
-      {editor}
     </Screen>
   );
 }

@@ -1,17 +1,18 @@
-import { useState } from "react";
 import useLatestCallback from "use-latest-callback";
 import { entryAt, itemsAt, kindAt, type Entry } from "@/gradebook";
-import { newTarget } from "@/hooks/use-editor";
+import { checkRoom } from "@/hooks/use-editor";
 import { useProfile } from "@/hooks/use-profile";
 import { useTranslator } from "@/hooks/use-translator";
 import { dotted } from "@/i18n";
+import { openSheet } from "@/stores/sheet-store";
 import type { Place, Slot } from "@/types/gradebook";
 import { EntryRow } from "./entry-row";
-import { GradeEditor, type GradeTarget } from "./grade-editor";
+import { GradeEditor } from "./grade-editor";
 
 interface EntriesOptions {
   /** Whether an editor opens on its real grade, even for what exists. */
   focusesGrade?: boolean;
+  /** Also after "Save and add another". */
   onSaved?: (place: Place) => void;
 }
 
@@ -22,19 +23,19 @@ export function useEntries({
 }: EntriesOptions = {}) {
   const profile = useProfile();
   const { t } = useTranslator();
-  const [target, setTarget] = useState<GradeTarget | null>(null);
+  const options = { focusesGrade, onSaved };
   const { resitKeepsLatest, resitCapped } = profile.rules;
 
   const open = useLatestCallback((slot: Slot) => {
     const item = entryAt(profile, { ...slot, isResit: false })?.item;
-    if (item && !slot.isResit)
-      return setTarget({ place: slot.place, id: item.id, opened: item });
-    setTarget({ slot });
+    const edited =
+      item && !slot.isResit ? { place: slot.place, opened: item } : { slot };
+    openSheet(<GradeEditor {...edited} {...options} />);
   });
 
   function add(place: Place, isOption = false): void {
-    const added = newTarget(itemsAt(profile, place), kindAt(place));
-    setTarget(added && { ...added, place, isOption });
+    if (checkRoom(itemsAt(profile, place), kindAt(place)))
+      openSheet(<GradeEditor place={place} isOption={isOption} {...options} />);
   }
 
   function row({
@@ -65,13 +66,5 @@ export function useEntries({
     );
   }
 
-  const editor = target && (
-    <GradeEditor
-      target={target}
-      setTarget={setTarget}
-      focusesGrade={focusesGrade}
-      onSaved={onSaved}
-    />
-  );
-  return { open, add, row, editor };
+  return { open, add, row };
 }

@@ -1,17 +1,20 @@
+import { useNavigation, type NavigationProp } from "@react-navigation/native";
 import { Button, Note, Section } from "@/components/ui";
 import { useProfile } from "@/hooks/use-profile";
 import { useTranslator } from "@/hooks/use-translator";
 import { SAVES_TO_FOLDER } from "@/services/files";
 import {
-  openBackup,
   saveBackup,
   saveWithoutGrades,
   shareBackup,
 } from "@/stores/backup-store";
+import type { TabRoutes } from "@/types/navigation";
+import { pickAndRestore } from "./restore-sheet";
 
 export function BackupSection() {
   const { t } = useTranslator();
   const profile = useProfile();
+  const navigation = useNavigation<NavigationProp<TabRoutes>>();
   return (
     <Section title={t("settings.data")}>
       <Note text={t("settings.privacy")} />
@@ -33,7 +36,7 @@ export function BackupSection() {
         variant="secondary"
         icon="folder-open-outline"
         label={t("backup.restore")}
-        onPress={() => void openBackup()}
+        onPress={() => void pickAndRestore(() => navigation.navigate("Year"))}
       />
       <Button
         variant="secondary"

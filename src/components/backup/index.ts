@@ -1,3 +1,3 @@
 export { BackupSection } from "./backup-section";
-export { RestoreSheet } from "./restore-sheet";
+export { pickAndRestore } from "./restore-sheet";
 export { UnreadProfiles } from "./unread-profiles";

@@ -1,18 +1,15 @@
-import { useNavigation, type NavigationProp } from "@react-navigation/native";
+import { useState } from "react";
 import { View } from "react-native";
 import { contentsOf } from "@/components/tree";
 import { AppText, Badge, Banner, Button, Note, Sheet } from "@/components/ui";
 import { hasGrades } from "@/gradebook";
 import { useTranslator } from "@/hooks/use-translator";
 import { dotted } from "@/i18n";
-import {
-  closeBackup,
-  restoreBackup,
-  useBackupStore,
-} from "@/stores/backup-store";
+import type { Backup } from "@/services/backup";
+import { openBackup, restoreBackup } from "@/stores/backup-store";
+import { closeSheet, openSheet } from "@/stores/sheet-store";
 import { useSnapshotStore } from "@/stores/snapshot-store";
 import type { Profile } from "@/types/gradebook";
-import type { RootRoutes } from "@/types/navigation";
 
 /** Keeps a count with its noun. */
 const unbroken = (fact: string) => fact.replace(/(\d) /, "$1\u00a0");
@@ -48,22 +45,36 @@ function BackedUpProfile({
   );
 }
 
+interface RestoreSheetProps {
+  backup: Backup;
+  hasFailed?: boolean;
+  onRestored?: () => void;
+}
+
 /** What a picked file holds. After a failure, it says which profiles came back. */
-export function RestoreSheet() {
+function RestoreSheet(props: RestoreSheetProps) {
+  const { backup, hasFailed = false, onRestored } = props;
+  const { profiles, leftOut } = backup;
   const { t } = useTranslator();
-  const navigation = useNavigation<NavigationProp<RootRoutes>>();
-  const showYear = () => navigation.navigate("Tabs", { screen: "Year" });
-  const { opened, hasFailed } = useBackupStore();
-  if (!opened) return null;
-  const { profiles, leftOut } = opened;
+  const [isRestoring, setRestoring] = useState(false);
+
+  async function restore(): Promise<void> {
+    setRestoring(true);
+    const isRestored = await restoreBackup(backup);
+    // Even if the sheet was closed meanwhile, since it says which came back.
+    if (!isRestored) return openSheet(<RestoreSheet {...props} hasFailed />);
+    closeSheet();
+    onRestored?.();
+  }
+
   return (
     <Sheet
       title={t("backup.restore")}
-      onClose={closeBackup}
       footer={
         <Button
           label={t("restore.confirm")}
-          onPress={() => void restoreBackup(opened, showYear)}
+          disabled={isRestoring}
+          onPress={restore}
           className="flex-1"
         />
       }
@@ -87,4 +98,10 @@ export function RestoreSheet() {
       </View>
     </Sheet>
   );
+}
+
+export async function pickAndRestore(onRestored?: () => void): Promise<void> {
+  const backup = await openBackup();
+  if (backup)
+    openSheet(<RestoreSheet backup={backup} onRestored={onRestored} />);
 }

@@ -1,15 +1,28 @@
-import { useState } from "react";
 import { View } from "react-native";
 import { Banner, Button, Dialog } from "@/components/ui";
 import { useTranslator } from "@/hooks/use-translator";
 import { saveUnread } from "@/stores/backup-store";
+import { closeSheet, openSheet } from "@/stores/sheet-store";
 import { removeUnread, useSnapshotStore } from "@/stores/snapshot-store";
 import type { UnreadProfile } from "@/types/snapshot";
 
 function UnreadEntry({ id, name: stored, cause }: UnreadProfile) {
   const { t } = useTranslator();
-  const [isAsking, setAsking] = useState(false);
   const name = stored ?? t("unread.unnamed");
+
+  async function remove(): Promise<void> {
+    if (await removeUnread(id)) closeSheet();
+  }
+  const ask = () =>
+    openSheet(
+      <Dialog
+        title={t("delete.title", { name })}
+        lines={[t("delete.final")]}
+        confirmLabel={t("action.delete")}
+        onConfirm={remove}
+      />,
+    );
+
   return (
     <Banner message={t(`unread.${cause}`, { name })}>
       <View className="flex-row flex-wrap gap-2">
@@ -22,20 +35,10 @@ function UnreadEntry({ id, name: stored, cause }: UnreadProfile) {
         <Button
           variant="compact"
           label={t("action.delete")}
-          onPress={() => setAsking(true)}
+          onPress={ask}
           className="grow"
         />
       </View>
-      {isAsking && (
-        <Dialog
-          title={t("delete.title", { name })}
-          lines={[t("delete.final")]}
-          confirmLabel={t("action.delete")}
-          cancelLabel={t("action.cancel")}
-          onConfirm={() => void removeUnread(id)}
-          onCancel={() => setAsking(false)}
-        />
-      )}
     </Banner>
   );
 }

@@ -13,6 +13,7 @@ import { useEditProfile, useProfile } from "@/hooks/use-profile";
 import { useTranslator } from "@/hooks/use-translator";
 import { describeProblem, describeRuleChange } from "@/i18n";
 import { newId } from "@/services/new-id";
+import { closeSheet, openSheet } from "@/stores/sheet-store";
 
 /** Shown while the exam has no paper. It asks first if a diploma would replace what the student set. */
 export function DiplomaPicker({ onTaken }: { onTaken: () => void }) {
@@ -20,10 +21,6 @@ export function DiplomaPicker({ onTaken }: { onTaken: () => void }) {
   const { t, name } = translator;
   const profile = useProfile();
   const editProfile = useEditProfile();
-  const [asking, setAsking] = useState<{
-    diploma: Diploma;
-    lines: string[];
-  } | null>(null);
   const [refusal, setRefusal] = useState<string | null>(null);
   const diplomas = diplomasFor(profile);
   if (diplomas.length === 0) return null;
@@ -32,7 +29,7 @@ export function DiplomaPicker({ onTaken }: { onTaken: () => void }) {
     editProfile(carryOut(takeDiploma(diploma, newId)), {
       done: "diploma",
       onSaved() {
-        setAsking(null);
+        closeSheet();
         onTaken();
       },
     });
@@ -47,8 +44,15 @@ export function DiplomaPicker({ onTaken }: { onTaken: () => void }) {
       ),
       ...contentsOf(translator, { ...profile, children: [] }, profile.type),
     ];
-    if (lines.length > 0) setAsking({ diploma, lines });
-    else void take(diploma);
+    if (lines.length === 0) return void take(diploma);
+    openSheet(
+      <Dialog
+        title={t("diploma.replaces", { name: diploma.name })}
+        lines={lines}
+        confirmLabel={t("diploma.replace")}
+        onConfirm={() => void take(diploma)}
+      />,
+    );
   }
 
   return (
@@ -68,16 +72,6 @@ export function DiplomaPicker({ onTaken }: { onTaken: () => void }) {
           </AppText>
         </Tappable>
       ))}
-      {asking && (
-        <Dialog
-          title={t("diploma.replaces", { name: asking.diploma.name })}
-          lines={asking.lines}
-          confirmLabel={t("diploma.replace")}
-          cancelLabel={t("action.cancel")}
-          onConfirm={() => void take(asking.diploma)}
-          onCancel={() => setAsking(null)}
-        />
-      )}
     </View>
   );
 }

@@ -5,6 +5,7 @@ import { carryOut, changedRules, emptyExam } from "@/gradebook";
 import { useEditProfile, useProfile } from "@/hooks/use-profile";
 import { useTranslator } from "@/hooks/use-translator";
 import { describeProblem, describeRuleChange } from "@/i18n";
+import { closeSheet, openSheet } from "@/stores/sheet-store";
 
 /** The way back from the wrong diploma. */
 export function EmptyExamButton({ onEmptied }: { onEmptied: () => void }) {
@@ -12,44 +13,41 @@ export function EmptyExamButton({ onEmptied }: { onEmptied: () => void }) {
   const { t } = translator;
   const profile = useProfile();
   const editProfile = useEditProfile();
-  const [isAsking, setAsking] = useState(false);
-  const after = isAsking ? emptyExam(profile) : null;
+  const [refusal, setRefusal] = useState<string | null>(null);
 
   const empty = () =>
     editProfile(carryOut(emptyExam), {
       done: "examEmptied",
-      onSaved: onEmptied,
+      onSaved() {
+        closeSheet();
+        onEmptied();
+      },
     });
+
+  function ask(): void {
+    const after = emptyExam(profile);
+    setRefusal(after.ok ? null : describeProblem(translator, after.problem));
+    if (!after.ok) return;
+    const lines = [
+      ...contentsOf(translator, { ...profile, children: [] }, profile.type),
+      ...changedRules(profile.rules, after.value.rules).map((rule) =>
+        describeRuleChange(translator, rule, profile, after.value),
+      ),
+    ];
+    openSheet(
+      <Dialog
+        title={t("exam.emptyTitle")}
+        lines={lines}
+        confirmLabel={t("action.delete")}
+        onConfirm={empty}
+      />,
+    );
+  }
 
   return (
     <>
-      <TextButton
-        icon="trash-outline"
-        label={t("exam.empty")}
-        onPress={() => setAsking(true)}
-      />
-      {after?.ok === false && (
-        <ErrorLine message={describeProblem(translator, after.problem)} />
-      )}
-      {after?.ok && (
-        <Dialog
-          title={t("exam.emptyTitle")}
-          lines={[
-            ...contentsOf(
-              translator,
-              { ...profile, children: [] },
-              profile.type,
-            ),
-            ...changedRules(profile.rules, after.value.rules).map((rule) =>
-              describeRuleChange(translator, rule, profile, after.value),
-            ),
-          ]}
-          confirmLabel={t("action.delete")}
-          cancelLabel={t("action.cancel")}
-          onConfirm={empty}
-          onCancel={() => setAsking(false)}
-        />
-      )}
+      <TextButton icon="trash-outline" label={t("exam.empty")} onPress={ask} />
+      {refusal !== null && <ErrorLine message={refusal} />}
     </>
   );
 }

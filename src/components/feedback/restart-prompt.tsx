@@ -1,49 +1,31 @@
 import { reloadAppAsync } from "expo";
-import { useEffect, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { Dialog } from "@/components/ui";
 import { useTranslator } from "@/hooks/use-translator";
-import { useBackupStore } from "@/stores/backup-store";
+import type { Translator } from "@/i18n";
 import { areUnsaved, useRulesStore } from "@/stores/rules-store";
+import { closeSheet, openSheet, useIsSheetOpen } from "@/stores/sheet-store";
 import { useSnapshotStore } from "@/stores/snapshot-store";
 
-/** Long enough for a dialog or a sheet to leave the screen. */
-const CLOSING_MS = 500;
-
-/** True until the restore sheet has gone. iOS shows no modal while another is closing. */
-function useIsRestoring(): boolean {
-  const isOpen = useBackupStore(({ opened }) => opened !== null);
-  const [wasOpen, setWasOpen] = useState(false);
-  if (isOpen && !wasOpen) setWasOpen(true);
-  useEffect(() => {
-    if (isOpen || !wasOpen) return;
-    const timer = setTimeout(() => setWasOpen(false), CLOSING_MS);
-    return () => clearTimeout(timer);
-  }, [isOpen, wasOpen]);
-  return wasOpen;
-}
-
-interface RestartDialogProps {
-  onRestart: () => void;
-  onLater: () => void;
-}
-
-function RestartDialog({ onRestart, onLater }: RestartDialogProps) {
-  const { t } = useTranslator();
-  const typed = useRulesStore();
-  const losses = useSnapshotStore(({ saved }) => saved.profiles)
+function askToRestart({ t }: Translator, onRestart: () => void): void {
+  const typed = useRulesStore.getState();
+  const { profiles } = useSnapshotStore.getState().saved;
+  const losses = profiles
     .filter((profile) => areUnsaved(profile, typed[profile.id]))
     .map(({ name }) => t("restart.unsavedRules", { name }));
   const losesRules = losses.length > 0;
-  return (
+  openSheet(
     <Dialog
       isDestructive={losesRules}
       title={t("restart.title")}
       lines={[t("restart.body"), ...losses]}
       confirmLabel={t(losesRules ? "restart.discard" : "restart.now")}
       cancelLabel={t("restart.later")}
-      onConfirm={onRestart}
-      onCancel={onLater}
-    />
+      onConfirm={() => {
+        closeSheet();
+        onRestart();
+      }}
+    />,
   );
 }
 
@@ -52,25 +34,23 @@ function RestartDialog({ onRestart, onLater }: RestartDialogProps) {
  * phone's flags, which Expo Go resets, so it does not come back at every launch.
  */
 export function RestartPrompt() {
-  const { isRtl } = useTranslator();
+  const translator = useTranslator();
   const hasProfile = useSnapshotStore(({ saved }) => saved.profiles.length > 0);
-  const isRestoring = useIsRestoring();
-  const [settledRtl, setSettledRtl] = useState(isRtl);
+  const isSheetOpen = useIsSheetOpen();
+  const settledRtl = useRef(translator.isRtl);
   const [isRestarting, setRestarting] = useState(false);
 
   useEffect(() => {
-    if (!isRestarting) return;
-    // A dialog that is still up at a reload can stay on the screen for good.
-    const timer = setTimeout(() => void reloadAppAsync(), CLOSING_MS);
-    return () => clearTimeout(timer);
-  }, [isRestarting]);
+    if (isSheetOpen || !hasProfile || translator.isRtl === settledRtl.current)
+      return;
+    settledRtl.current = translator.isRtl;
+    askToRestart(translator, () => setRestarting(true));
+  }, [hasProfile, isSheetOpen, translator]);
 
-  if (!hasProfile || isRestoring || isRestarting || isRtl === settledRtl)
-    return null;
-  return (
-    <RestartDialog
-      onRestart={() => setRestarting(true)}
-      onLater={() => setSettledRtl(isRtl)}
-    />
-  );
+  useEffect(() => {
+    // A dialog that is still up at a reload can stay on the screen for good.
+    if (isRestarting && !isSheetOpen) void reloadAppAsync();
+  }, [isRestarting, isSheetOpen]);
+
+  return null;
 }

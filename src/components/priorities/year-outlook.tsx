@@ -27,7 +27,7 @@ export function YearOutlook() {
       </StatusLine>
       <RemarkLines {...cardLines(year, [], evaluation)} />
       <View className="-mb-2.5 -mt-2 flex-row flex-wrap items-center justify-between gap-x-4">
-        <Why result={year} ancestors={[]} />
+        <Why path={[]} />
         {running?.kind === "period" ? (
           <EndOfTerm isRunning term={running} />
         ) : (

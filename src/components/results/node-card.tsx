@@ -70,7 +70,7 @@ export function NodeCard({ node, path, children }: NodeCardProps) {
         <RemarkLines {...cardLines(result, ancestors, evaluation)} />
       )}
       <View className="-mb-2.5 -mt-2 flex-row flex-wrap items-center justify-between gap-x-4">
-        {!isBlank && <Why result={result} ancestors={ancestors} />}
+        {!isBlank && <Why path={path} />}
         {children}
       </View>
     </ResultCard>

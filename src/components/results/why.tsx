@@ -1,25 +1,29 @@
-import { useState } from "react";
 import { View } from "react-native";
-import { AppText, Button, Heading, Sheet, TextButton } from "@/components/ui";
 import {
+  AppText,
+  Button,
+  Heading,
+  Sheet,
+  SheetGone,
+  TextButton,
+} from "@/components/ui";
+import {
+  ancestorsOf,
   explain,
   levelName,
+  resultAt,
   standingOf,
   type Explanation,
-  type NodeResult,
 } from "@/engine";
 import { levelOf } from "@/gradebook";
 import { useEvaluation } from "@/hooks/use-evaluation";
 import { useTranslator } from "@/hooks/use-translator";
 import { describeLevel, describeRemark } from "@/i18n";
+import { closeSheet, openSheet } from "@/stores/sheet-store";
+import type { NodePath } from "@/types/gradebook";
 import { AverageFigure } from "./average-figure";
 import { RemarkLines } from "./remark-lines";
 import { SimulatedBadge, StatusLine } from "./status-line";
-
-interface WhyProps {
-  result: NodeResult;
-  ancestors: NodeResult[];
-}
 
 function LevelAbove({ level, ahead }: Explanation["above"][number]) {
   const translator = useTranslator();
@@ -49,27 +53,22 @@ function LevelAbove({ level, ahead }: Explanation["above"][number]) {
   );
 }
 
-function WhySheet({
-  result,
-  ancestors,
-  onClose,
-}: WhyProps & { onClose: () => void }) {
+function WhySheet({ path }: { path: NodePath }) {
   const translator = useTranslator();
   const { t } = translator;
-  const { remarks, simulated, above } = explain(
-    result,
-    ancestors,
-    useEvaluation(),
-  );
+  const evaluation = useEvaluation();
+  const result = resultAt(evaluation, path);
+  if (!result) return <SheetGone />;
+  const ancestors = ancestorsOf(evaluation, path);
+  const { remarks, simulated, above } = explain(result, ancestors, evaluation);
   return (
     <Sheet
       title={t("action.why")}
-      onClose={onClose}
       footer={
         <Button
           variant="secondary"
           label={t("action.gotIt")}
-          onPress={onClose}
+          onPress={closeSheet}
           className="flex-1"
         />
       }
@@ -103,13 +102,8 @@ function WhySheet({
 }
 
 /** Opens all that a card leaves out. */
-export function Why(props: WhyProps) {
+export function Why({ path }: { path: NodePath }) {
   const { t } = useTranslator();
-  const [isOpen, setOpen] = useState(false);
-  return (
-    <>
-      <TextButton label={t("action.why")} onPress={() => setOpen(true)} />
-      {isOpen && <WhySheet {...props} onClose={() => setOpen(false)} />}
-    </>
-  );
+  const open = () => openSheet(<WhySheet path={path} />);
+  return <TextButton label={t("action.why")} onPress={open} />;
 }

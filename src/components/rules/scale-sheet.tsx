@@ -28,6 +28,7 @@ import { useEditProfile, useProfile } from "@/hooks/use-profile";
 import { useTranslator } from "@/hooks/use-translator";
 import { describeProblem, translatorFor } from "@/i18n";
 import { changeTypedRules } from "@/stores/rules-store";
+import { openSheet } from "@/stores/sheet-store";
 import { ScaleChanges } from "./scale-changes";
 import { SystemPicker, SystemRow } from "./system-picker";
 
@@ -38,7 +39,7 @@ interface ScaleDraft {
   keepsNumbers: boolean;
 }
 
-function ScaleSheet({ close }: { close: () => void }) {
+function ScaleSheet() {
   const profile = useProfile();
   const editProfile = useEditProfile();
   const { t, number, language } = useTranslator();
@@ -63,7 +64,6 @@ function ScaleSheet({ close }: { close: () => void }) {
         done: "scale",
         onSaved,
       }),
-    onSaved: close,
   });
   const { system, keepsNumbers } = form.draft;
   const choice = system ?? form.value?.scale;
@@ -85,7 +85,6 @@ function ScaleSheet({ close }: { close: () => void }) {
       isTall
       showsMore
       title={t("rules.grades")}
-      onClose={close}
       footer={
         <Button
           label={t("action.save")}
@@ -149,7 +148,6 @@ function ScaleSheet({ close }: { close: () => void }) {
 export function ScaleButton({ isBlocked }: { isBlocked: boolean }) {
   const { t } = useTranslator();
   const profile = useProfile();
-  const [isOpen, setOpen] = useState(false);
   const [wasRefused, setRefused] = useState(false);
   if (wasRefused && !isBlocked) setRefused(false);
 
@@ -157,7 +155,7 @@ export function ScaleButton({ isBlocked }: { isBlocked: boolean }) {
     if (isBlocked) return setRefused(true);
     // A value that was typed and put back would stay behind on the old scale.
     changeTypedRules(profile.id, () => ({}));
-    setOpen(true);
+    openSheet(<ScaleSheet />);
   }
 
   return (
@@ -168,7 +166,6 @@ export function ScaleButton({ isBlocked }: { isBlocked: boolean }) {
         onPress={open}
       />
       {wasRefused && <ErrorLine message={t("rules.saveFirst")} />}
-      {isOpen && <ScaleSheet close={() => setOpen(false)} />}
     </>
   );
 }

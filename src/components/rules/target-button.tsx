@@ -1,11 +1,11 @@
-import { useState } from "react";
 import { FormSheet, TextButton, TextField } from "@/components/ui";
 import { changeRules, readForm, readTarget } from "@/gradebook";
 import { useForm } from "@/hooks/use-form";
 import { useEditProfile, useProfile } from "@/hooks/use-profile";
 import { useTranslator } from "@/hooks/use-translator";
+import { openSheet } from "@/stores/sheet-store";
 
-function TargetEditor({ close }: { close: () => void }) {
+function TargetEditor() {
   const profile = useProfile();
   const editProfile = useEditProfile();
   const { t, number } = useTranslator();
@@ -18,10 +18,9 @@ function TargetEditor({ close }: { close: () => void }) {
       }),
     save: (fields, _typed, onSaved) =>
       editProfile(changeRules(fields), { onSaved }),
-    onSaved: close,
   });
   return (
-    <FormSheet title={t("target.title")} form={form} session={{ close }}>
+    <FormSheet title={t("target.title")} form={form}>
       <TextField
         isNumber
         autoFocus
@@ -37,17 +36,13 @@ function TargetEditor({ close }: { close: () => void }) {
 export function TargetButton() {
   const { t } = useTranslator();
   const { target } = useProfile().rules;
-  const [isOpen, setOpen] = useState(false);
   return (
-    <>
-      <TextButton
-        icon="locate-outline"
-        label={
-          target === null ? t("target.set") : t("target.current", { target })
-        }
-        onPress={() => setOpen(true)}
-      />
-      {isOpen && <TargetEditor close={() => setOpen(false)} />}
-    </>
+    <TextButton
+      icon="locate-outline"
+      label={
+        target === null ? t("target.set") : t("target.current", { target })
+      }
+      onPress={() => openSheet(<TargetEditor />)}
+    />
   );
 }

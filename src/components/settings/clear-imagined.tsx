@@ -1,21 +1,29 @@
-import { useState } from "react";
 import { Button, Dialog, Note, Section } from "@/components/ui";
 import { clearAllImagined, countImagined } from "@/gradebook";
 import { useEditProfile, useProfile } from "@/hooks/use-profile";
 import { useTranslator } from "@/hooks/use-translator";
+import { closeSheet, openSheet } from "@/stores/sheet-store";
 
 export function ClearImagined() {
   const profile = useProfile();
   const editProfile = useEditProfile();
   const { t } = useTranslator();
-  const [isAsking, setAsking] = useState(false);
   const count = countImagined(profile);
 
   const clear = () =>
     editProfile(clearAllImagined, {
       done: "allImagined",
-      onSaved: () => setAsking(false),
+      onSaved: closeSheet,
     });
+  const ask = () =>
+    openSheet(
+      <Dialog
+        title={t("clear.title", { count })}
+        lines={[t("clear.body", { name: profile.name })]}
+        confirmLabel={t("clear.confirm")}
+        onConfirm={clear}
+      />,
+    );
 
   return (
     <Section title={t("clear.heading")}>
@@ -24,18 +32,8 @@ export function ClearImagined() {
         variant="secondary"
         label={t("clear.button")}
         disabled={count === 0}
-        onPress={() => setAsking(true)}
+        onPress={ask}
       />
-      {isAsking && (
-        <Dialog
-          title={t("clear.title", { count })}
-          lines={[t("clear.body", { name: profile.name })]}
-          confirmLabel={t("clear.confirm")}
-          cancelLabel={t("action.cancel")}
-          onConfirm={clear}
-          onCancel={() => setAsking(false)}
-        />
-      )}
     </Section>
   );
 }

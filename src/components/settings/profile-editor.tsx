@@ -4,28 +4,24 @@ import { removeProfile } from "@/gradebook";
 import { useProfileForm } from "@/hooks/use-profile-form";
 import { useTranslator } from "@/hooks/use-translator";
 import { commit } from "@/stores/commit";
+import { closeSheet } from "@/stores/sheet-store";
 import type { Profile } from "@/types/gradebook";
 import { ProfileFields } from "./profile-fields";
 
-interface ProfileEditorProps {
-  /** None for a new one. */
-  profile?: Profile;
-  onClose: () => void;
-}
-
-export function ProfileEditor({ profile, onClose }: ProfileEditorProps) {
+/** Without a `profile`, it makes a new one. */
+export function ProfileEditor({ profile }: { profile?: Profile }) {
   const translator = useTranslator();
-  const form = useProfileForm(profile, onClose);
+  const form = useProfileForm(profile);
 
   async function remove(id: string): Promise<void> {
-    if ((await commit(removeProfile(id))).ok) onClose();
+    // Not in `onSaved`: this can pop screens, and a modal must not close in the commit that does.
+    if ((await commit(removeProfile(id))).ok) closeSheet();
   }
 
   return (
     <FormSheet
       title={translator.t(profile ? "edit.profile" : "new.profile")}
       form={form}
-      session={{ close: onClose }}
       removal={
         profile && {
           onRemove: () => void remove(profile.id),

@@ -1,29 +1,20 @@
 import { TextButton } from "@/components/ui";
 import { branchLevel } from "@/gradebook";
-import { useEditor } from "@/hooks/use-editor";
 import { useProfile } from "@/hooks/use-profile";
 import { useTranslator } from "@/hooks/use-translator";
 import { lacksPeriods } from "@/engine";
-import type { Branch } from "@/types/gradebook";
-import { BranchEditor } from "./branch-editor";
+import { openNewBranch } from "./branch-editor";
 
 /** Offered while the year lacks periods. */
 export function AddPeriod() {
   const { t } = useTranslator();
   const profile = useProfile();
-  const { session, add } = useEditor<Branch>(profile.children, "period");
+  if (!lacksPeriods(profile)) return null;
   return (
-    <>
-      {lacksPeriods(profile) && (
-        <TextButton
-          icon="add"
-          label={t(`add.${branchLevel("period", profile.type)}`)}
-          onPress={add}
-        />
-      )}
-      {session && (
-        <BranchEditor parent={profile} parentPath={[]} session={session} />
-      )}
-    </>
+    <TextButton
+      icon="add"
+      label={t(`add.${branchLevel("period", profile.type)}`)}
+      onPress={() => openNewBranch(profile, [], profile.type)}
+    />
   );
 }

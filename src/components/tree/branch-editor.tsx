@@ -4,17 +4,21 @@ import {
   FieldRow,
   FormSheet,
   Note,
+  SheetGone,
   SwitchRow,
   TextButton,
   TextField,
 } from "@/components/ui";
 import { resultAt } from "@/engine";
-import { gradeKey, removeBranch } from "@/gradebook";
+import { childKind, gradeKey, nodesAlong, removeBranch } from "@/gradebook";
+import { checkRoom } from "@/hooks/use-editor";
 import { useEvaluation } from "@/hooks/use-evaluation";
 import { useEditProfile, useProfile } from "@/hooks/use-profile";
 import { useTranslator } from "@/hooks/use-translator";
+import { closeSheet, openSheet } from "@/stores/sheet-store";
+import type { Group, NodePath, ProfileType } from "@/types/gradebook";
 import { deletionQuestion } from "./deletion-question";
-import { useBranchForm, type BranchEditorProps } from "./use-branch-form";
+import { useBranchForm, type BranchFormProps } from "./use-branch-form";
 
 type BranchForm = ReturnType<typeof useBranchForm>;
 
@@ -81,10 +85,8 @@ function UnitFields({ form, takesCoefficient, askForCoefficient }: BranchForm) {
   );
 }
 
-/** Adds, edits or deletes a period, a unit or a subject. */
-export function BranchEditor(props: BranchEditorProps) {
-  const { parent, parentPath, session } = props;
-  const { id, item, close } = session;
+function BranchSheet(props: BranchFormProps) {
+  const { parent, parentPath } = props;
   const evaluation = useEvaluation();
   const { profile } = evaluation;
   const editProfile = useEditProfile();
@@ -93,6 +95,7 @@ export function BranchEditor(props: BranchEditorProps) {
   const branchForm = useBranchForm(props);
   const {
     form,
+    session,
     kind,
     level,
     overallMax,
@@ -100,6 +103,7 @@ export function BranchEditor(props: BranchEditorProps) {
     hasImagined,
     takesCredits,
   } = branchForm;
+  const { id, item } = session;
   const { draft } = form;
   const realField = useRealGradeField(form);
   const isLeftOutAnyway = item
@@ -107,13 +111,13 @@ export function BranchEditor(props: BranchEditorProps) {
     : parent.kind === "period" && parent.excluded;
 
   const remove = () =>
-    editProfile(removeBranch(parentPath, id), { onSaved: close });
+    editProfile(removeBranch(parentPath, id), { onSaved: closeSheet });
 
   return (
     <FormSheet
       title={t(item ? `edit.${level}` : `new.${level}`)}
       form={form}
-      session={kind === "period" ? { close } : session}
+      session={kind === "period" ? undefined : session}
       removal={
         item && {
           onRemove: remove,
@@ -186,4 +190,24 @@ export function BranchEditor(props: BranchEditorProps) {
       )}
     </FormSheet>
   );
+}
+
+/** Adds, edits or deletes a period, a unit or a subject. */
+export function BranchEditor(props: Omit<BranchFormProps, "parent">) {
+  const profile = useProfile();
+  const { parentPath } = props;
+  const parent = [profile, ...nodesAlong(profile, parentPath)][
+    parentPath.length
+  ];
+  if (!parent || parent.kind === "subject") return <SheetGone />;
+  return <BranchSheet parent={parent} {...props} />;
+}
+
+export function openNewBranch(
+  parent: Group,
+  path: NodePath,
+  type: ProfileType,
+): void {
+  if (checkRoom(parent.children, childKind(parent, type)))
+    openSheet(<BranchEditor parentPath={path} />);
 }

@@ -1,8 +1,8 @@
 import { IconButton, TextButton } from "@/components/ui";
 import { modelPeriod, modelSubject } from "@/gradebook";
-import { useEditor } from "@/hooks/use-editor";
 import { useProfile } from "@/hooks/use-profile";
 import { useTranslator } from "@/hooks/use-translator";
+import { openSheet } from "@/stores/sheet-store";
 import type { Branch, Group, NodePath } from "@/types/gradebook";
 import { BranchEditor } from "./branch-editor";
 
@@ -23,7 +23,14 @@ export function EditBranchButton({
 }: EditBranchButtonProps) {
   const { t } = useTranslator();
   const profile = useProfile();
-  const { session, edit } = useEditor([branch], branch.kind);
+  const edit = () =>
+    openSheet(
+      <BranchEditor
+        parentPath={path.slice(0, -1)}
+        opened={branch}
+        startsAsCopy={offersCopy}
+      />,
+    );
   const model =
     offersCopy &&
     (branch.kind === "period"
@@ -36,22 +43,14 @@ export function EditBranchButton({
           filled
           icon="create-outline"
           label={t("action.edit", { name: branch.name })}
-          onPress={() => edit(branch)}
+          onPress={edit}
         />
       )}
       {model && (
         <TextButton
           icon="copy-outline"
           label={t(`copy.${model.kind}`, { name: model.name })}
-          onPress={() => edit(branch)}
-        />
-      )}
-      {session && (
-        <BranchEditor
-          parent={parent}
-          parentPath={path.slice(0, -1)}
-          session={session}
-          startsAsCopy={offersCopy}
+          onPress={edit}
         />
       )}
     </>

@@ -3,20 +3,23 @@ import { Button, Note, Sheet, SwitchRow, TextButton } from "@/components/ui";
 import { endTerm, hasUngraded, reopenTerm } from "@/gradebook";
 import { useEditProfile } from "@/hooks/use-profile";
 import { useTranslator } from "@/hooks/use-translator";
+import { closeSheet, openSheet } from "@/stores/sheet-store";
 import type { Period } from "@/types/gradebook";
 
-function EndSheet({ term, onClose }: { term: Period; onClose: () => void }) {
+function EndSheet({ term }: { term: Period }) {
   const { t } = useTranslator();
   const editProfile = useEditProfile();
   const [excludes, setExcludes] = useState(false);
 
   const end = () =>
-    editProfile(endTerm(term.id, excludes), { done: "term", onSaved: onClose });
+    editProfile(endTerm(term.id, excludes), {
+      done: "term",
+      onSaved: closeSheet,
+    });
 
   return (
     <Sheet
       title={t("term.end", { name: term.name })}
-      onClose={onClose}
       footer={
         <Button label={t("action.save")} onPress={end} className="flex-1" />
       }
@@ -41,10 +44,9 @@ export function EndOfTerm({
 }) {
   const { t } = useTranslator();
   const editProfile = useEditProfile();
-  const [isAsking, setAsking] = useState(false);
   const end = () =>
     hasUngraded(term)
-      ? setAsking(true)
+      ? openSheet(<EndSheet term={term} />)
       : void editProfile(endTerm(term.id, false), { done: "term" });
   return (
     <>
@@ -61,7 +63,6 @@ export function EndOfTerm({
           onPress={() => void editProfile(reopenTerm(term.id))}
         />
       )}
-      {isAsking && <EndSheet term={term} onClose={() => setAsking(false)} />}
     </>
   );
 }

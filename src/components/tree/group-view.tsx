@@ -24,12 +24,12 @@ import {
   slotKey,
   type Entry,
 } from "@/gradebook";
-import { useEditor } from "@/hooks/use-editor";
 import { useEvaluation } from "@/hooks/use-evaluation";
 import { useEditProfile } from "@/hooks/use-profile";
 import { useTranslator } from "@/hooks/use-translator";
+import { openSheet } from "@/stores/sheet-store";
 import type { Branch, Group, NodePath } from "@/types/gradebook";
-import { BranchEditor } from "./branch-editor";
+import { BranchEditor, openNewBranch } from "./branch-editor";
 import { BranchRow, weightShown } from "./branch-row";
 import { YearlyRow } from "./yearly-row";
 
@@ -71,7 +71,9 @@ export function GroupView({
   const { t } = useTranslator();
   const kind = childKind(group, profile.type);
   const level = branchLevel(kind, profile.type);
-  const { session, add, edit } = useEditor<Branch>(group.children, kind);
+  const add = () => openNewBranch(group, path, profile.type);
+  const edit = (branch: Branch) =>
+    openSheet(<BranchEditor parentPath={path} opened={branch} />);
   const entries = useEntries();
   const [wantsReorder, setWantsReorder] = useState(false);
   const count = group.children.length;
@@ -174,10 +176,6 @@ export function GroupView({
           </View>
         )}
       </ResultList>
-      {session && (
-        <BranchEditor parent={group} parentPath={path} session={session} />
-      )}
-      {entries.editor}
     </Screen>
   );
 }

@@ -25,17 +25,18 @@ import {
   type BranchValues,
   type ProfileEdit,
 } from "@/gradebook";
-import type { EditorSession } from "@/hooks/use-editor";
+import { useEditor } from "@/hooks/use-editor";
 import { useForm } from "@/hooks/use-form";
 import { useEditProfile, useProfile } from "@/hooks/use-profile";
 import { useTranslator } from "@/hooks/use-translator";
 import { newId } from "@/services/new-id";
 import type { Branch, Group, NodePath, Profile } from "@/types/gradebook";
 
-export interface BranchEditorProps {
+export interface BranchFormProps {
   parent: Group;
   parentPath: NodePath;
-  session: EditorSession<Branch>;
+  /** None for a new one. */
+  opened?: Branch;
   startsAsCopy?: boolean;
 }
 
@@ -56,15 +57,16 @@ function fieldsInUse(profile: Profile) {
 export function useBranchForm({
   parent,
   parentPath,
-  session,
+  opened,
   startsAsCopy = false,
-}: BranchEditorProps) {
-  const { id, item } = session;
+}: BranchFormProps) {
   const profile = useProfile();
   const editProfile = useEditProfile();
   const translator = useTranslator();
   const { plain, number } = translator;
   const kind = childKind(parent, profile.type);
+  const session = useEditor<Branch>(parent.children, kind, opened);
+  const { id, item } = session;
   const level = branchLevel(kind, profile.type);
   const path = [...parentPath, id];
   const unit = item?.kind === "unit" ? item : undefined;
@@ -166,11 +168,11 @@ export function useBranchForm({
         onSaved,
       });
     },
-    onSaved: session.close,
   });
 
   return {
     form,
+    session,
     kind,
     level,
     model,

@@ -1,4 +1,6 @@
 import { ScrollView, View } from "react-native";
+import { useTranslator } from "@/hooks/use-translator";
+import { closeSheet } from "@/stores/sheet-store";
 import { Button } from "./button";
 import { Overlay } from "./overlay";
 import { Heading, Note } from "./section";
@@ -9,13 +11,14 @@ export interface Question {
   title: string;
   lines: string[];
   confirmLabel: string;
-  cancelLabel: string;
+  cancelLabel?: string;
   isDestructive?: boolean;
   onConfirm: () => void;
-  onCancel: () => void;
 }
 
-/** Covers its parent. A sheet uses it as it is, since iOS handles one modal best. */
+export type OpenQuestion = Question & { onCancel: () => void };
+
+/** Lies over its parent, which is a sheet or the whole modal. */
 export function QuestionLayer({
   title,
   lines,
@@ -24,7 +27,8 @@ export function QuestionLayer({
   isDestructive = true,
   onConfirm,
   onCancel,
-}: Question) {
+}: OpenQuestion) {
+  const { t } = useTranslator();
   const heading = useTitleFocus();
   return (
     <View className="absolute inset-0 justify-center bg-black/50 px-4 py-16">
@@ -45,26 +49,27 @@ export function QuestionLayer({
           label={confirmLabel}
           onPress={onConfirm}
         />
-        <Button variant="secondary" label={cancelLabel} onPress={onCancel} />
+        <Button
+          variant="secondary"
+          label={cancelLabel ?? t("action.cancel")}
+          onPress={onCancel}
+        />
       </View>
       <View
         pointerEvents="box-none"
         className="absolute bottom-12 end-0 start-0"
       >
-        <ToastHost />
+        <ToastHost isInSheet />
       </View>
     </View>
   );
 }
 
+/** It is for `onConfirm` to close it, so that it stays if a write fails. */
 export function Dialog(question: Question) {
   return (
-    <Overlay
-      label={question.title}
-      animation="fade"
-      onDismiss={question.onCancel}
-    >
-      <QuestionLayer {...question} />
+    <Overlay label={question.title} onEscape={closeSheet}>
+      <QuestionLayer {...question} onCancel={closeSheet} />
     </Overlay>
   );
 }

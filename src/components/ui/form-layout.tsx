@@ -35,14 +35,16 @@ export function FormLayout({
         {isShort && notes}
       </FormScroll>
       <View className="mt-auto">{toasts}</View>
-      <Pinned>
-        <View
-          className={`gap-2 px-4 ${isShort ? "py-0.5" : roomy} ${isSheet || isShort ? "border-t border-line" : ""}`}
-        >
-          {!isShort && notes}
-          <View className="flex-row flex-wrap gap-2">{buttons}</View>
-        </View>
-      </Pinned>
+      {buttons && (
+        <Pinned>
+          <View
+            className={`gap-2 px-4 ${isShort ? "py-0.5" : roomy} ${isSheet || isShort ? "border-t border-line" : ""}`}
+          >
+            {!isShort && notes}
+            <View className="flex-row flex-wrap gap-2">{buttons}</View>
+          </View>
+        </Pinned>
+      )}
     </>
   );
 }

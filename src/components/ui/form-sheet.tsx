@@ -4,8 +4,9 @@ import type { EditorSession } from "@/hooks/use-editor";
 import { useTranslator } from "@/hooks/use-translator";
 import { dotted } from "@/i18n";
 import { announce } from "@/services/screen-reader";
+import { closeSheet } from "@/stores/sheet-store";
 import { Button } from "./button";
-import type { Question } from "./dialog";
+import type { OpenQuestion, Question } from "./dialog";
 import { Sheet } from "./sheet";
 
 export interface Removal {
@@ -23,10 +24,8 @@ interface FormSheetProps {
     submit: () => void;
     submitAndRestart: (onRestart: () => void) => void;
   };
-  session: Pick<
-    EditorSession<{ name: string }>,
-    "close" | "addAnother" | "justAdded"
-  > & { id?: string };
+  /** For "Save and add another". */
+  session?: EditorSession<{ name: string }>;
   removal?: Removal;
   children: ReactNode;
 }
@@ -37,11 +36,12 @@ export function FormSheet({
   note,
   isTall,
   form: { isDirty, submit, submitAndRestart },
-  session: { id, justAdded, addAnother, close: onClose },
+  session,
   removal,
   children,
 }: FormSheetProps) {
   const { t } = useTranslator();
+  const { id, justAdded, addAnother } = session ?? {};
   const [asking, setAsking] = useState<"discard" | "remove" | null>(null);
   const onCancel = () => setAsking(null);
   const added = justAdded && t("action.added", { name: justAdded.name });
@@ -56,21 +56,20 @@ export function FormSheet({
     setAsking(about);
   }
 
-  let question: Question | undefined;
+  let question: OpenQuestion | undefined;
   if (asking === "discard") {
     question = {
       title: t("discard.title"),
       lines: [t("discard.body")],
       confirmLabel: t("action.discard"),
       cancelLabel: t("discard.keep"),
-      onConfirm: onClose,
+      onConfirm: closeSheet,
       onCancel,
     };
   } else if (asking === "remove" && removal?.confirmation) {
     question = {
       ...removal.confirmation,
       confirmLabel: t("action.delete"),
-      cancelLabel: t("action.cancel"),
       onConfirm: removal.onRemove,
       onCancel,
     };
@@ -82,7 +81,7 @@ export function FormSheet({
       note={dotted([added, note])}
       isTall={isTall}
       question={question}
-      onClose={isDirty ? () => ask("discard") : onClose}
+      onClose={isDirty ? () => ask("discard") : closeSheet}
       footer={
         <>
           {removal && (

@@ -19,7 +19,7 @@ export { Row } from "./row";
 export { FormScreen, Screen } from "./screen";
 export { Heading, Note, Section } from "./section";
 export { Segmented } from "./segmented";
-export { Sheet } from "./sheet";
+export { Sheet, SheetGone } from "./sheet";
 export { Slider } from "./slider";
 export { SwitchRow } from "./switch-row";
 export { TapGuard, Tappable } from "./tappable";

@@ -11,7 +11,7 @@ export function List<Item>(
       // So there it draws rows as they come near, one screen ahead, and keeps them.
       disableVirtualization={Platform.OS === "web"}
       onEndReachedThreshold={1}
-      // Touches go through the React tree. Without this, the list takes the first tap of any sheet inside it.
+      // Without this, a tap while the keyboard is up only closes it.
       keyboardShouldPersistTaps="handled"
     />
   );

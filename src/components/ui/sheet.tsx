@@ -1,10 +1,11 @@
-import { createContext, use, type ReactNode } from "react";
+import { createContext, use, useEffect, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useTranslator } from "@/hooks/use-translator";
+import { closeSheet } from "@/stores/sheet-store";
 import { AppText } from "./app-text";
-import { QuestionLayer, type Question } from "./dialog";
+import { QuestionLayer, type OpenQuestion } from "./dialog";
 import { FormLayout } from "./form-layout";
 import { IconButton } from "./icon-button";
 import { Overlay } from "./overlay";
@@ -21,10 +22,11 @@ interface SheetProps {
   /** It takes the whole height, so that what changes lower down moves nothing above it. */
   isTall?: boolean;
   showsMore?: boolean;
-  onClose: () => void;
+  /** For a sheet that asks before it closes. */
+  onClose?: () => void;
   /** Stays above the keyboard, under the scrolling body. */
-  footer: ReactNode;
-  question?: Question;
+  footer?: ReactNode;
+  question?: OpenQuestion;
   children: ReactNode;
 }
 
@@ -41,13 +43,14 @@ function Panel({
   note,
   isTall,
   showsMore,
-  onClose,
+  onClose = closeSheet,
   footer,
   question,
 }: FrameProps) {
   const { t } = useTranslator();
   const insets = useSafeAreaInsets();
   const heading = useTitleFocus(question === undefined);
+  const toasts = !question && <ToastHost isInSheet />;
   const header = (
     <View className="flex-row items-center justify-between gap-2 pe-2 ps-4 pt-1">
       <View className="min-w-0 flex-1">
@@ -71,7 +74,7 @@ function Panel({
         style={{ minHeight: insets.top + 4 }}
       />
       {/* A toast goes where it moves no field while there is room. */}
-      {!isTall && <ToastHost />}
+      {!isTall && toasts}
       <View
         className={`w-full max-w-xl shrink self-center overflow-hidden rounded-t-3xl border-t border-line bg-raised ${isTall ? "grow" : ""}`}
         style={{ paddingBottom: insets.bottom }}
@@ -80,7 +83,7 @@ function Panel({
           isSheet
           showsMore={showsMore}
           header={header}
-          toasts={isTall && <ToastHost />}
+          toasts={isTall && toasts}
           buttons={footer}
         >
           <Body />
@@ -91,14 +94,10 @@ function Panel({
 }
 
 function Frame(props: FrameProps) {
-  const { title, onClose, question } = props;
+  const { title, onClose = closeSheet, question } = props;
   const insets = useSafeAreaInsets();
   return (
-    <Overlay
-      label={title}
-      animation="slide"
-      onDismiss={question?.onCancel ?? onClose}
-    >
+    <Overlay label={title} onEscape={question?.onCancel ?? onClose}>
       <View aria-hidden={question !== undefined} className="flex-1 bg-black/50">
         <KeyboardAvoidingView
           behavior="padding"
@@ -138,4 +137,10 @@ export function Sheet({
       />
     </BodyContext>
   );
+}
+
+/** What a sheet draws when its subject no longer exists, as after a deletion in another tab. */
+export function SheetGone() {
+  useEffect(closeSheet, []);
+  return null;
 }

@@ -1,9 +1,10 @@
-import { useEffect, useId, useState, type ReactNode } from "react";
+import { useEffect, useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { useTranslator } from "@/hooks/use-translator";
 import { announce } from "@/services/screen-reader";
 import { takeOffer, useStandingOffer } from "@/stores/offer-store";
-import { addToastHost, useToastStore } from "@/stores/toast-store";
+import { useSheetStore } from "@/stores/sheet-store";
+import { useToastStore } from "@/stores/toast-store";
 import { undoDeletion, useUndoStore, type Deletion } from "@/stores/undo-store";
 import { AppText } from "./app-text";
 import { describeNotice } from "./describe-notice";
@@ -90,15 +91,15 @@ function UndoToasts({ deletions }: { deletions: Deletion[] }) {
   ));
 }
 
-/** Toasts take room of their own, and cover nothing. A native modal hides the screen, so each has a host. */
-export function ToastHost() {
-  const id = useId();
+/** Toasts take room of their own, and hide nothing. A native modal hides the screen, so a sheet draws them too. */
+export function ToastHost({ isInSheet = false }: { isInSheet?: boolean }) {
   const translator = useTranslator();
-  const isOnTop = useToastStore(({ hosts }) => hosts.at(-1) === id);
+  const isOnTop = useSheetStore(
+    ({ sheet, phase }) => isInSheet === (sheet !== null && phase !== "closing"),
+  );
   const notice = useToastStore((state) => state.notice);
   const deletions = useUndoStore((state) => state.undoable);
   const offer = useStandingOffer();
-  useEffect(() => addToastHost(id), [id]);
 
   if (!isOnTop || (!notice && !offer && deletions.length === 0)) return null;
   return (
