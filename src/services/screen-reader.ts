@@ -1,4 +1,5 @@
-import { AccessibilityInfo, type Text } from "react-native";
+// eslint-disable-next-line no-restricted-imports -- Only to ask which field has the focus.
+import { AccessibilityInfo, TextInput, type Text } from "react-native";
 
 /** Queued, since VoiceOver drops one that a key's echo or a change of screen talks over. */
 export function announce(message: string): void {
@@ -7,7 +8,9 @@ export function announce(message: string): void {
   });
 }
 
+/** A field that has the focus keeps it. */
 export function moveFocusTo(title: Text): void {
+  if (TextInput.State.currentlyFocusedInput()) return;
   AccessibilityInfo.sendAccessibilityEvent(title, "focus");
 }
 

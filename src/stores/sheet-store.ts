@@ -1,5 +1,5 @@
 import { cloneElement, type ReactElement } from "react";
-import { Platform } from "react-native";
+import { Keyboard, Platform } from "react-native";
 import { create } from "zustand";
 import { clearResult } from "./toast-store";
 
@@ -28,6 +28,8 @@ let opened = 0;
 export function openSheet(element: ReactElement): void {
   const sheet = cloneElement(element, { key: opened++ });
   clearResult();
+  // A field on the screen behind would keep the focus.
+  if (!useSheetStore.getState().sheet) Keyboard.dismiss();
   useSheetStore.setState(({ phase }) =>
     phase === "closing" ? { next: sheet } : { sheet },
   );

@@ -1,5 +1,5 @@
 import { act, screen } from "@testing-library/react-native";
-import { AccessibilityInfo } from "react-native";
+import { AccessibilityInfo, TextInput } from "react-native";
 import { OFFER_MS, UNDO_WINDOW_MS } from "@/constants/defaults";
 import {
   assessment,
@@ -137,6 +137,19 @@ describe("is taken", () => {
     expect(focused()).toEqual([]);
     await showModal();
     expect(focused()).toEqual(["focus Clear 1 imagined grade?"]);
+  });
+
+  test("to no title where a grade field has taken the focus", async () => {
+    await openMaths();
+    // Jest's TextInput does not note its focus, as a phone's does within `focus()`.
+    const focus = jest.spyOn(TextInput.prototype, "focus").mockClear();
+    jest
+      .spyOn(TextInput.State, "currentlyFocusedInput")
+      .mockImplementation(() => focus.mock.contexts.at(-1));
+    await tap("Add assessment");
+    await showModal();
+    expect(focus).toHaveBeenCalledTimes(1);
+    expect(focused()).toEqual([]);
   });
 
   test("to a sheet's title, to a question over it, and back", async () => {

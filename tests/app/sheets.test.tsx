@@ -1,6 +1,7 @@
-import { act, screen } from "@testing-library/react-native";
-import { Modal, Platform } from "react-native";
-import { Sheet } from "@/components/ui";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { Modal, Platform, ScrollView } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
+import { Dialog, Sheet } from "@/components/ui";
 import { inProfile, removeBranch, removeProfile } from "@/gradebook";
 import { useForm } from "@/hooks/use-form";
 import { commit } from "@/stores/commit";
@@ -72,6 +73,34 @@ test("Back asks before anything typed is lost, and takes that question back", as
   goBack();
   expect(theModal()).toBeNull();
 });
+
+test("VoiceOver's escape closes a sheet and a dialog", () => {
+  const dialog = (
+    <Dialog title="First" lines={[]} confirmLabel="Yes" onConfirm={jest.fn()} />
+  );
+  for (const sheet of [titled("First"), dialog]) {
+    act(() => openSheet(sheet));
+    fireEvent(heading("First"), "accessibilityEscape");
+    expect(theModal()).toBeNull();
+  }
+});
+
+test.each([true, false])(
+  'with a field in focus and the keyboard up: %s, "more below" goes by the keyboard',
+  async (isVisible) => {
+    useKeyboardState.mockImplementation((select) => select({ isVisible }));
+    await launch([]);
+    type(t("field.yearName"), "");
+    fireEvent(screen.getByLabelText(t("field.yearName")), "focus");
+    fireEvent(
+      screen.UNSAFE_getByType(ScrollView),
+      "contentSizeChange",
+      360,
+      900,
+    );
+    expect(screen.queryByTestId("more-below") === null).toBe(isVisible);
+  },
+);
 
 test("a sheet that is closed before it is up waits for nothing", () => {
   modal.isSlow = true;

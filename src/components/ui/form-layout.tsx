@@ -5,6 +5,8 @@ import { Pinned, useIsRoomShort } from "./room";
 
 interface FormLayoutProps {
   header: ReactNode;
+  /** What stands for the header while room is short. */
+  pinnedLine?: string;
   toasts: ReactNode;
   /** A few lines over the buttons. */
   notes?: ReactNode;
@@ -15,9 +17,10 @@ interface FormLayoutProps {
   children: ReactNode;
 }
 
-/** While room is short only the buttons stay put. The header and the notes then scroll with the form. */
+/** While room is short only the buttons and `pinnedLine` stay put. The header and the notes then scroll with the form. */
 export function FormLayout({
   header,
+  pinnedLine,
   toasts,
   notes,
   buttons,
@@ -30,7 +33,11 @@ export function FormLayout({
   return (
     <>
       {!isShort && header}
-      <FormScroll header={isShort && header} showsMore={!isSheet || showsMore}>
+      <FormScroll
+        header={isShort && header}
+        pinnedLine={isShort ? pinnedLine : undefined}
+        showsMore={!isSheet || showsMore}
+      >
         {children}
         {isShort && notes}
       </FormScroll>

@@ -1,5 +1,7 @@
 import { createContext, use, useRef, useState, type ReactNode } from "react";
 import { ScrollView, View, useWindowDimensions } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
+import { AppText, BAR_TEXT_LIMIT } from "./app-text";
 import { Icon } from "./icon";
 import { useIsRoomShort } from "./room";
 
@@ -41,6 +43,8 @@ function spanOf(view: View, content: View) {
 interface FormScrollProps {
   /** Scrolls with the body, and takes the whole width. */
   header?: ReactNode;
+  /** Stays in view once the header has scrolled away. */
+  pinnedLine?: string;
   /** Shows an arrow under the body while there is more below. */
   showsMore?: boolean;
   children: ReactNode;
@@ -49,6 +53,7 @@ interface FormScrollProps {
 /** A form's scrolling body. When the keyboard shrinks it, the focused field stays in view. */
 export function FormScroll({
   header,
+  pinnedLine,
   showsMore = false,
   children,
 }: FormScrollProps) {
@@ -58,13 +63,16 @@ export function FormScroll({
   const revealed = useRef<Parameters<Reveal>>([null]);
   const frame = useRef({ top: 0, height: 0, content: 0 });
   const [hasMore, setHasMore] = useState(false);
+  const [isScrolled, setScrolled] = useState(false);
+  // The keyboard leaves no room to spare.
+  const allowsArrow = useKeyboardState(
+    ({ isVisible }) => showsMore && !isVisible,
+  );
 
   function measured(changes: Partial<typeof frame.current>): void {
     const { top, height, content } = Object.assign(frame.current, changes);
-    // While a field has the focus, the keyboard leaves no room to spare.
-    const isTyping = revealed.current[0] !== null;
-    if (showsMore)
-      setHasMore(!isTyping && content - END_PADDING > top + height + 1);
+    if (showsMore) setHasMore(content - END_PADDING > top + height + 1);
+    if (pinnedLine) setScrolled(top > MARGIN);
   }
 
   async function scrollTo(body: View, field: View, group?: View | null) {
@@ -92,6 +100,25 @@ export function FormScroll({
 
   return (
     <>
+      {pinnedLine !== undefined && (
+        // It keeps its room while unseen, so that scrolling does not resize the body.
+        <View
+          aria-hidden
+          testID="pinned-line"
+          className="px-4"
+          style={{ opacity: isScrolled ? 1 : 0 }}
+        >
+          <AppText
+            centred
+            variant="caption"
+            numberOfLines={1}
+            ellipsizeMode="head"
+            maxFontSizeMultiplier={BAR_TEXT_LIMIT}
+          >
+            {pinnedLine}
+          </AppText>
+        </View>
+      )}
       <ScrollView
         ref={scroll}
         // On phones a ScrollView would stretch its sheet to the full height.
@@ -114,7 +141,7 @@ export function FormScroll({
           </View>
         </View>
       </ScrollView>
-      {hasMore && (
+      {hasMore && allowsArrow && (
         <View testID="more-below" className="items-center border-t border-line">
           <Icon name="chevron-down" colour="muted" />
         </View>

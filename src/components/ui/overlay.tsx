@@ -1,4 +1,5 @@
 import { createContext, use, useLayoutEffect, type ReactNode } from "react";
+import { View } from "react-native";
 import useLatestCallback from "use-latest-callback";
 
 /** Whether a field in the modal can take the focus. In a browser it can at once. */
@@ -14,7 +15,7 @@ interface OverlayProps {
   children: ReactNode;
 }
 
-/** The root of a sheet or a dialog. It names the modal, and says what Escape and Android's Back do. */
+/** The root of a sheet or a dialog. It names the modal, and says what Escape, Android's Back and VoiceOver's escape do. */
 export function Overlay({ label, onEscape, children }: OverlayProps) {
   const setModalProps = use(SetModalPropsContext);
   const onRequestClose = useLatestCallback(onEscape);
@@ -22,5 +23,13 @@ export function Overlay({ label, onEscape, children }: OverlayProps) {
     () => setModalProps({ "aria-label": label, onRequestClose }),
     [label, onRequestClose, setModalProps],
   );
-  return children;
+  return (
+    <View
+      collapsable={false}
+      onAccessibilityEscape={onRequestClose}
+      className="flex-1"
+    >
+      {children}
+    </View>
+  );
 }

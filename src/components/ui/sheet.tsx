@@ -83,6 +83,7 @@ function Panel({
           isSheet
           showsMore={showsMore}
           header={header}
+          pinnedLine={note || title}
           toasts={isTall && toasts}
           buttons={footer}
         >
