@@ -1,18 +1,20 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ComponentType } from "react";
-import { useProfile } from "@/hooks/use-profile";
+import { activeProfile } from "@/gradebook";
 import { AddGradeScreen } from "@/screens/add-grade-screen";
 import { DetailScreen } from "@/screens/detail-screen";
 import { ExamScreen } from "@/screens/exam-screen";
 import { PrioritiesScreen } from "@/screens/priorities-screen";
 import { YearScreen } from "@/screens/year-screen";
+import { useSnapshotStore } from "@/stores/snapshot-store";
 import type { ResultsRoutes } from "@/types/navigation";
 import { frameScreen } from "./screen-frame";
 
 const Stack = createNativeStackNavigator<ResultsRoutes>();
 
 function ResultsStack({ start }: { start: ComponentType }) {
-  const { id } = useProfile();
+  // From the store, since a hidden tab holds the profile that it last showed.
+  const id = useSnapshotStore(({ saved }) => activeProfile(saved)?.id);
   return (
     <Stack.Navigator
       screenOptions={{ headerShown: false }}

@@ -26,7 +26,6 @@ export function RulesScreen({
 
   // The other tabs go on showing the saved rules, so they must say that these are not.
   useEffect(() => {
-    navigation.setOptions({ tabBarBadge: isDirty ? "!" : undefined });
     if (!isDirty) return;
     // "Rules saved" must not stay up over a new change, and an Undo would take its scale away.
     clearNotice();
