@@ -1,10 +1,10 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
-import type { ComponentProps } from "react";
+import { Text } from "react-native";
 import { usePalette } from "@/hooks/use-palette";
 import { useTranslator } from "@/hooks/use-translator";
 import type { TextColour } from "./tone";
 
-export type IconName = ComponentProps<typeof Ionicons>["name"];
+export type IconName = keyof typeof Ionicons.glyphMap;
 
 // Only what points along the line is mirrored. Ticks and bins are not.
 const MIRRORED: Partial<Record<IconName, IconName>> = {
@@ -19,15 +19,24 @@ interface IconProps {
   colour?: TextColour;
 }
 
+/** A bare glyph of the font that is loaded at launch. The library's own component draws three more. */
 export function Icon({ name, size = 20, colour = "ink" }: IconProps) {
   const { isRtl } = useTranslator();
   const palette = usePalette();
+  const glyph = Ionicons.glyphMap[(isRtl && MIRRORED[name]) || name];
   return (
-    <Ionicons
+    <Text
       aria-hidden
-      name={(isRtl && MIRRORED[name]) || name}
-      size={size}
-      color={palette[colour]}
-    />
+      cssInterop={false}
+      selectable={false}
+      allowFontScaling={false}
+      style={{
+        fontFamily: Ionicons.getFontFamily(),
+        fontSize: size,
+        color: palette[colour],
+      }}
+    >
+      {String.fromCodePoint(Number(glyph))}
+    </Text>
   );
 }
