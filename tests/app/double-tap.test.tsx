@@ -164,6 +164,16 @@ test("a screen reader is never held back", async () => {
   expect(control("Rules", "tab")).toBeSelected();
 });
 
+test("a stray touch on a shield does not lower it", async () => {
+  await openMaths();
+  await touch(control(/^\u2068Quiz/));
+  const shield = () => screen.getAllByTestId("tap-shield")[0];
+  fireEvent(shield(), "touchEnd", {
+    nativeEvent: { pageX: 100, pageY: 100, timestamp: Date.now() },
+  });
+  expect(shield().props.pointerEvents).toBe("auto");
+});
+
 test("fields are shielded just after a tap on another control, and not after their own", async () => {
   const shields = () =>
     screen.getAllByTestId("tap-shield").map(({ props }) => props.pointerEvents);

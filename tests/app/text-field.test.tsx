@@ -1,6 +1,6 @@
 import { fireEvent, render, screen } from "@testing-library/react-native";
 import { Profiler } from "react";
-import { Dimensions, Platform, TextInput, View } from "react-native";
+import { Dimensions, Platform, StyleSheet, TextInput } from "react-native";
 import { FieldRow, TextField } from "@/components/ui";
 import { year } from "../../scripts/years/builders";
 import { ENGLISH_NAMES, schoolYear } from "../../scripts/years/showcase";
@@ -104,10 +104,10 @@ describe("a row of fields", () => {
     fireEvent(screen.getByText(label), "layout", {
       nativeEvent: { layout: { height } },
     });
-  const labelHeights = () =>
+  const labelMargins = () =>
     screen
-      .UNSAFE_getAllByType(View)
-      .flatMap(({ props }) => props.style?.minHeight ?? []);
+      .getAllByText(/./)
+      .map(({ props }) => StyleSheet.flatten(props.style).marginTop);
 
   test("is drawn once while each label has one line", () => {
     setTextSize(1);
@@ -121,18 +121,19 @@ describe("a row of fields", () => {
     setTextSize(1);
     render(row());
     layOut("B", 44);
-    expect(labelHeights()).toEqual([44, 44, 44]);
+    expect(labelMargins()).toEqual([22, 0, 22]);
     layOut("B", 22);
-    expect(labelHeights()).toEqual([22, 22, 22]);
+    expect(labelMargins()).toEqual([0, 0, 0]);
     layOut("B", 44);
     screen.rerender(row(false));
-    expect(labelHeights()).toEqual([22, 22]);
+    expect(labelMargins()).toEqual([0, 0]);
   });
 
   test("is stacked with large text", () => {
     setTextSize(1.3);
     render(row());
-    expect(labelHeights()).toEqual([]);
+    layOut("B", 58);
+    expect(labelMargins()).toEqual([0, 0, 0]);
     expect(screen.UNSAFE_getAllByType(TextInput)).toHaveLength(3);
   });
 });

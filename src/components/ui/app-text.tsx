@@ -1,4 +1,4 @@
-import { Children, createContext, use, type Ref } from "react";
+import { createContext, use, type Ref } from "react";
 import {
   PixelRatio,
   Platform,
@@ -67,9 +67,10 @@ export function AppText({
     ...props,
     maxFontSizeMultiplier: limit,
     className: `${TEXT_COLOUR[colour]} ${centred ? "text-center" : START} ${className}`,
-    style: [size, isRtl ? DIRECTIONS.rtl : DIRECTIONS.ltr],
+    style: [size, isRtl ? DIRECTIONS.rtl : DIRECTIONS.ltr, props.style],
   };
-  const text = Children.toArray(props.children)
+  const text = [props.children]
+    .flat()
     .filter((child) => typeof child === "string")
     .join("");
   return mayBreak(text, shownSize) ? (

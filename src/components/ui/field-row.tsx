@@ -3,6 +3,7 @@ import {
   createContext,
   isValidElement,
   use,
+  useCallback,
   useEffect,
   useId,
   useState,
@@ -11,22 +12,26 @@ import {
 import { View, useWindowDimensions } from "react-native";
 import { AppText, LABEL_LINE } from "./app-text";
 
-interface LabelRoom {
-  minHeight: number;
+interface RowLabels {
+  line: number;
+  /** Only of those that have been other than one line high, so that an ordinary row is drawn once. */
+  heights: Record<string, number>;
   onHeight: (labelId: string, height: number) => void;
 }
 
-const LabelRoomContext = createContext<Partial<LabelRoom>>({});
+const RowLabelsContext = createContext<RowLabels | null>(null);
 
-/** In a row it is as tall as its neighbours, so that the boxes stay level when one label wraps. */
+/** In a row it starts lower by what it lacks of the tallest, so that the boxes stay level. */
 export function FieldLabel({ text }: { text: string }) {
-  const { minHeight, onHeight } = use(LabelRoomContext);
+  const { line = 0, heights = {}, onHeight } = use(RowLabelsContext) ?? {};
   const id = useId();
-  useEffect(() => () => onHeight?.(id, 0), [id, onHeight]);
-  const label = (
+  useEffect(() => () => onHeight?.(id, line), [id, line, onHeight]);
+  const tallest = Math.max(line, ...Object.values(heights));
+  return (
     <AppText
       variant="label"
       colour="muted"
+      style={{ marginTop: tallest - (heights[id] ?? line) }}
       onLayout={
         onHeight && ((event) => onHeight(id, event.nativeEvent.layout.height))
       }
@@ -34,27 +39,26 @@ export function FieldLabel({ text }: { text: string }) {
       {text}
     </AppText>
   );
-  if (!onHeight) return label;
-  return <View style={{ minHeight, justifyContent: "flex-end" }}>{label}</View>;
 }
 
 /** Two or three fields side by side, or one above the other when the phone's text is large. */
 export function FieldRow({ children }: { children: ReactNode }) {
   const { fontScale } = useWindowDimensions();
   const [heights, setHeights] = useState<Record<string, number>>({});
-  const line = Math.ceil(LABEL_LINE * fontScale);
-  const room: LabelRoom = {
-    minHeight: Math.max(line, ...Object.values(heights)),
-    // A label of one line is no news, and draws nothing again.
-    onHeight: (id, height) =>
+  const line = Math.round(LABEL_LINE * fontScale);
+  const onHeight = useCallback(
+    (id: string, height: number) =>
       setHeights((all) =>
-        height > line || id in all ? { ...all, [id]: height } : all,
+        Math.abs(height - (all[id] ?? line)) < 1
+          ? all
+          : { ...all, [id]: height },
       ),
-  };
+    [line],
+  );
   const fields = Children.toArray(children).filter(isValidElement);
   if (fontScale > 1.15) return fields;
   return (
-    <LabelRoomContext value={room}>
+    <RowLabelsContext value={{ line, heights, onHeight }}>
       <View className="flex-row gap-2">
         {fields.map((field) => (
           <View key={field.key} className="flex-1">
@@ -62,6 +66,6 @@ export function FieldRow({ children }: { children: ReactNode }) {
           </View>
         ))}
       </View>
-    </LabelRoomContext>
+    </RowLabelsContext>
   );
 }

@@ -106,14 +106,18 @@ export function TapGuard({ onTap, className, children }: TapGuardProps) {
   // On a phone the control keeps its press. In a browser its click reaches the Pressable.
   function noteOwnTouch(event: GestureResponderEvent): void {
     const tap = readTap(control, event);
-    if (tap) noteTap(tap);
+    if (tap && !isStray(tap)) noteTap(tap);
   }
 
   return (
-    <Pressable accessible={false} tabIndex={-1} {...rule}>
-      <View className={className} onTouchEnd={noteOwnTouch}>
-        {children}
-      </View>
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      className={className}
+      onTouchEnd={noteOwnTouch}
+      {...rule}
+    >
+      {children}
       <Shield control={control} />
     </Pressable>
   );
