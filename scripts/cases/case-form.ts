@@ -2,47 +2,38 @@
 import { parse } from "valibot";
 import {
   averageFigure,
-  compareNeeds,
   creditsOf,
   evaluate,
-  evaluateExam,
+  examOf,
   exact,
   hasExam,
-  isInReach,
-  leastGrades,
+  isToAdd,
   neededFigure,
+  passPlan,
   rankPriorities,
   reprieveOf,
-  resultAt,
-  stakesOf,
+  resultsUnder,
+  round,
   targetOf,
+  targetPlan,
   type Evaluation,
+  type Goal,
   type NodeResult,
-  type Priority,
+  type Plan,
   type Scale,
   type Tally,
-  type Verdict,
 } from "@/engine";
-import { round } from "@/engine/rounding";
-import { entryAt, itemsAt, putSitting } from "@/gradebook";
-import type { Branch, Period } from "@/types/gradebook";
+import type { Period } from "@/types/gradebook";
 import { toProfile } from "./case-profile";
-import { yearCase, type YearCase } from "./case-schema";
+import { yearCase } from "./case-schema";
 
 const shown = ({ average }: Tally, scale: Scale) =>
   average && averageFigure(average, scale);
 
-const described = (
-  { outlook, pass }: Pick<Verdict, "outlook" | "pass">,
-  scale: Scale,
-) => ({
+const described = ({ outlook, pass }: Goal, scale: Scale) => ({
   outlook,
   needed: outlook === "final" ? null : neededFigure(pass.need, scale),
 });
-
-function flatten(result: NodeResult): NodeResult[] {
-  return [result, ...result.children.flatMap(flatten)];
-}
 
 function describeResult(result: NodeResult, evaluation: Evaluation) {
   const { scale } = evaluation;
@@ -56,17 +47,12 @@ function describeResult(result: NodeResult, evaluation: Evaluation) {
   };
 }
 
-function describeStakes(ahead: Priority[], evaluation: Evaluation) {
-  const { withTarget } = stakesOf(evaluation);
+function describePlan({ rows }: Plan, scale: Scale) {
   return Object.fromEntries(
-    ahead.flatMap(({ result }) => {
-      const stake = withTarget.get(result.tally);
-      const { outlook, pass } = targetOf(result, evaluation) ?? result;
-      return stake &&
-        (outlook === "unreachable" || compareNeeds(stake.need, pass.need) > 0)
-        ? [[result.node.id, neededFigure(stake.need, evaluation.scale)]]
-        : [];
-    }),
+    Array.from(rows, ([{ node }, { points }]) => [
+      node.id,
+      neededFigure(points, scale) ?? averageFigure(points, scale),
+    ]),
   );
 }
 
@@ -84,16 +70,16 @@ function describeCredits(evaluation: Evaluation) {
 
 function describeExam(evaluation: Evaluation) {
   const { scale, profile } = evaluation;
-  const exam = evaluateExam(evaluation);
+  const exam = examOf(evaluation);
   return {
     continuous: shown(exam.continuous.tally, scale),
     final: shown(exam.final.tally, scale),
     overall: shown(exam.tally, scale),
     status: exam.status,
-    band: exam.honours?.place ?? null,
+    band: exam.honours?.outOfTwenty ?? null,
     simulated: exam.tally.simulated,
     bands: Object.fromEntries(
-      exam.bands.map((band) => [band.place, described(band, scale)]),
+      exam.bands.map((band) => [band.outOfTwenty, described(band, scale)]),
     ),
     ...(profile.rules.resitFrom !== null && {
       reprieve: reprieveOf(exam, evaluation) !== null,
@@ -101,54 +87,21 @@ function describeExam(evaluation: Evaluation) {
   };
 }
 
-function pathTo(children: readonly Branch[], id: string): string[] {
-  for (const child of children) {
-    const below = child.kind === "subject" ? [] : pathTo(child.children, id);
-    if (child.id === id || below.length > 0) return [child.id, ...below];
-  }
-  return [];
-}
-
-/** A resit may be tried before it is saved. A level that does not count is left out. */
-function describeLeast(
-  { profile, showImagined, scale }: Evaluation,
-  { subject, index, resit }: NonNullable<YearCase["tryOut"]>,
-) {
-  const place = pathTo(profile.children, subject);
-  const itemId =
-    index === null ? null : (itemsAt(profile, place)[index]?.id ?? "");
-  const slot = { place, itemId, isResit: resit };
-  const evaluation = evaluate(putSitting(slot, {})(profile), showImagined);
-  const tried = entryAt(evaluation.profile, slot);
-  if (!tried) throw new Error("tryOut names no sitting");
-  const least = leastGrades(evaluation, place, tried.sitting);
-  return Object.fromEntries(
-    [profile.id, ...place].reverse().flatMap((id, level) => {
-      if (!resultAt(evaluation, place.slice(0, place.length - level)))
-        return [];
-      const need = least[level] ?? "none";
-      const grade = neededFigure(need, scale, tried.maxScore) ?? "any";
-      return [[id, isInReach(need, scale) ? grade : "none"]];
-    }),
-  );
-}
-
 export function describeEvaluation(evaluation: Evaluation) {
   const { profile, scale, year, yearly } = evaluation;
   const { creditsToMoveUp, resitUpTo } = profile.rules;
-  const { ahead, finished } = rankPriorities(evaluation);
+  const forTarget = targetPlan(evaluation);
   return {
     results: Object.fromEntries(
-      flatten(year).map((result) => [
-        result.node.id,
-        describeResult(result, evaluation),
-      ]),
+      [year, ...resultsUnder(year)]
+        .filter(({ node }) => !isToAdd(node))
+        .map((result) => [result.node.id, describeResult(result, evaluation)]),
     ),
-    priorities: [...ahead, ...finished].map(({ result, tag }) => [
-      result.node.id,
-      tag,
-    ]),
-    stakes: describeStakes(ahead, evaluation),
+    priorities: Object.values(rankPriorities(evaluation))
+      .flat()
+      .map(({ result, tag }) => [result.node.id, tag]),
+    plan: describePlan(passPlan(evaluation), scale),
+    ...(forTarget && { targetPlan: describePlan(forTarget, scale) }),
     ...((creditsToMoveUp ?? resitUpTo) !== null && {
       reprieve: reprieveOf(year, evaluation) !== null,
     }),
@@ -156,7 +109,10 @@ export function describeEvaluation(evaluation: Evaluation) {
       ? { credits: describeCredits(evaluation) }
       : {
           yearly: Object.fromEntries(
-            yearly.map(({ key, tally }) => [key, shown(tally, scale)]),
+            yearly.map(({ subjects, tally }) => [
+              subjects[0]!.node.id,
+              shown(tally, scale),
+            ]),
           ),
         }),
     ...(hasExam(profile) && { exam: describeExam(evaluation) }),
@@ -166,9 +122,5 @@ export function describeEvaluation(evaluation: Evaluation) {
 /** Throws if the line is not a year. */
 export function answerCase(line: unknown) {
   const year = parse(yearCase, line);
-  const evaluation = evaluate(toProfile(year), year.showImagined);
-  return {
-    ...describeEvaluation(evaluation),
-    ...(year.tryOut && { least: describeLeast(evaluation, year.tryOut) }),
-  };
+  return describeEvaluation(evaluate(toProfile(year), year.showImagined));
 }

@@ -1,7 +1,9 @@
 // Builds the app's profile from one line of a case file.
 import { DEFAULT_RULES } from "@/constants/defaults";
 import type {
-  GradedItem,
+  ExamList,
+  Grades,
+  Sitting,
   Period,
   Profile,
   Subject,
@@ -17,7 +19,28 @@ import type {
 
 const named = (id: string) => ({ id, name: id });
 
+function toResit(resit: Grades | undefined, of: string, maxScore: number) {
+  return resit && { id: `${of}r`, name: "", weight: 1, maxScore, ...resit };
+}
+
+function toSitting(
+  id: string,
+  { resit, ...own }: Omit<CaseExamItem, "coefficient"> & { weight: number },
+): Sitting {
+  return { ...named(id), ...own, resit: toResit(resit, id, own.maxScore) };
+}
+
 function toSubject(subject: CaseSubject, scale: number): Subject {
+  const groups = subject.groups.map((group, index) => ({
+    ...named(`g${index + 1}`),
+    ...group,
+  }));
+  const assessments = [
+    ...subject.assessments,
+    ...groups.flatMap(({ id, assessments }) =>
+      assessments.map((each) => ({ ...each, groupId: id })),
+    ),
+  ];
   return {
     kind: "subject",
     id: subject.id,
@@ -26,18 +49,30 @@ function toSubject(subject: CaseSubject, scale: number): Subject {
     weightMode: subject.weightMode,
     excluded: subject.excluded,
     credits: subject.credits,
-    resit: subject.resit && { ...subject.resit, maxScore: scale },
-    assessments: subject.assessments.map((assessment, index) => ({
-      ...named(`${subject.id}a${index + 1}`),
-      ...assessment,
-      date: null,
-    })),
+    validated: subject.validated,
+    isOption: subject.isOption,
+    resit: toResit(subject.resit, subject.id, scale),
+    groups:
+      groups.length > 0
+        ? groups.map(({ assessments, ...group }) => group)
+        : undefined,
+    assessments: assessments.map((each, index) =>
+      toSitting(`${subject.id}a${index + 1}`, each),
+    ),
   };
 }
 
 function toUnit({ id, ects, subjects, ...own }: CaseUnit, scale: number): Unit {
   const children = subjects.map((subject) => toSubject(subject, scale));
-  return { kind: "unit", ...named(id), weight: ects, ...own, children };
+  return {
+    kind: "unit",
+    ...named(id),
+    weight: ects,
+    ...own,
+    weightMode: "coef",
+    assessments: [],
+    children,
+  };
 }
 
 function toPeriods<Child extends Unit | Subject>(
@@ -54,12 +89,11 @@ function toPeriods<Child extends Unit | Subject>(
   }));
 }
 
-function toItems(list: string, items: CaseExamItem[]): GradedItem[] {
-  return items.map(({ coefficient, ...grades }, index) => ({
-    ...named(`${list}${index + 1}`),
-    ...grades,
-    weight: coefficient,
-  }));
+function toList(kind: ExamList["kind"], items: CaseExamItem[]): ExamList {
+  const assessments = items.map(({ coefficient, ...grades }, index) =>
+    toSitting(`${kind}${index + 1}`, { ...grades, weight: coefficient }),
+  );
+  return { kind, id: kind, weightMode: "coef", assessments };
 }
 
 export function toProfile(year: YearCase): Profile {
@@ -80,8 +114,8 @@ export function toProfile(year: YearCase): Profile {
       bands,
       usualPeriods,
     },
-    papers: toItems("paper", year.finalExam),
-    continuous: toItems("continuous", year.continuous),
+    papers: toList("papers", year.finalExam),
+    continuous: toList("continuous", year.continuous),
   };
   return type === "university"
     ? {

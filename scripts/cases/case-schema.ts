@@ -16,17 +16,25 @@ function unset<Output>(schema: v.GenericSchema<unknown, Output>) {
 }
 
 const sitting = { realGrade: optionalAmount, imaginedGrade: optionalAmount };
-const resit = unset(v.object(sitting));
+const resit = unset(v.object({ ...sitting, forYear: flag }));
 const grades = { ...sitting, maxScore: positive, resit, excluded: flag };
+
+const assessments = v.array(
+  v.object({ ...grades, weight: positive, minimum: unset(amount) }),
+);
 
 const subject = v.object({
   id: v.string(),
   name: v.nullish(v.string()),
   coefficient: positive,
   weightMode: v.picklist(["percent", "coef"]),
-  assessments: v.array(
-    v.object({ ...grades, weight: positive, minimum: unset(amount) }),
+  assessments,
+  groups: v.nullish(
+    v.array(v.object({ weight: positive, assessments, excluded: flag })),
+    [],
   ),
+  isOption: flag,
+  validated: flag,
   resit,
   excluded: flag,
   credits: unset(positive),
@@ -87,10 +95,6 @@ export const yearCase = v.object({
   periods: v.array(period),
   finalExam: examItems,
   continuous: examItems,
-  tryOut: v.nullish(
-    v.object({ subject: v.string(), index: optionalAmount, resit: flag }),
-    null,
-  ),
 });
 
 export type CaseSubject = v.InferOutput<typeof subject>;

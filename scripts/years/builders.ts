@@ -1,8 +1,8 @@
 // Small builders for years that are written out by hand: in tests and in the screenshots.
 import { DEFAULT_RULES } from "@/constants/defaults";
+import { NOTHING_HELD } from "@/gradebook";
 import type {
-  Assessment,
-  GradedItem,
+  Sitting,
   Period,
   Profile,
   RuleSet,
@@ -13,36 +13,27 @@ import type {
 let lastId = 0;
 const named = (name: string) => ({ id: `id${++lastId}`, name });
 
+/** Also a paper, or a line of a diploma's continuous list. */
 export function assessment(
   name: string,
   realGrade: number | null,
-  fields: Partial<Assessment> = {},
-): Assessment {
-  const defaults = {
-    weight: 1,
-    maxScore: 20,
-    imaginedGrade: null,
-    date: null,
-  };
+  fields: Partial<Sitting> = {},
+): Sitting {
+  const defaults = { weight: 1, maxScore: 20, imaginedGrade: null };
   return { ...named(name), realGrade, ...defaults, ...fields };
 }
 
-export function paper(
-  name: string,
+/** A resit or, as a holder's only assessment, its overall grade. */
+export function unnamed(
   realGrade: number | null,
-  fields: Partial<GradedItem> = {},
-): GradedItem {
-  const {
-    date: _date,
-    minimum: _minimum,
-    ...item
-  } = assessment(name, realGrade, fields);
-  return item;
+  fields: Partial<Sitting> = {},
+): Sitting {
+  return assessment("", realGrade, fields);
 }
 
 export function subject(
   name: string,
-  assessments: Assessment[],
+  assessments: Sitting[],
   fields: Partial<Subject> = {},
 ): Subject {
   const defaults = { weight: 1, weightMode: "coef" } as const;
@@ -60,7 +51,7 @@ export function unit(
   children: Subject[],
   fields: Partial<Unit> = {},
 ): Unit {
-  const defaults = { weight: 6, passThreshold: null };
+  const defaults = { weight: 6, passThreshold: null, ...NOTHING_HELD };
   return { kind: "unit", ...named(name), children, ...defaults, ...fields };
 }
 
@@ -76,10 +67,22 @@ export function year(
   children: Period[],
   {
     rules,
+    papers = [],
+    continuous = [],
     ...fields
-  }: Partial<Omit<Profile, "rules">> & { rules?: Partial<RuleSet> } = {},
+  }: Partial<Omit<Profile, "rules" | "papers" | "continuous">> & {
+    rules?: Partial<RuleSet>;
+    papers?: Sitting[];
+    continuous?: Sitting[];
+  } = {},
 ): Profile {
   const usualPeriods = fields.type === "secondary" ? 3 : 2;
+  const list = (kind: string, assessments: Sitting[]) => ({
+    kind,
+    id: kind,
+    weightMode: "coef",
+    assessments,
+  });
   return {
     kind: "year",
     ...named(name),
@@ -89,8 +92,8 @@ export function year(
     createdAt: new Date(Date.UTC(2026, 8, 1, 0, 0, lastId)).toISOString(),
     rules: { ...DEFAULT_RULES, usualPeriods, ...rules },
     children,
-    papers: [],
-    continuous: [],
+    papers: list("papers", papers),
+    continuous: list("continuous", continuous),
     ...fields,
   } as Profile;
 }

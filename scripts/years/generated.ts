@@ -1,9 +1,14 @@
 // Seeded years for the benchmarks and the tests.
 import { DEFAULT_RULES } from "@/constants/defaults";
-import { inOrder } from "@/gradebook/profile-edits";
-import { putSitting } from "@/gradebook/sitting-edits";
+import {
+  NOTHING_HELD,
+  blankResit,
+  holdersIn,
+  inOrder,
+  putSitting,
+} from "@/gradebook";
 import type {
-  Assessment,
+  Sitting,
   Period,
   Profile,
   Subject,
@@ -60,7 +65,7 @@ export function makeYear(shape: Shape, seed: number, decimals = 0): Profile {
     );
   }
 
-  function assessment(named: { id: string; name: string }): Assessment {
+  function assessment(named: { id: string; name: string }): Sitting {
     const maxScore = number(MAXIMA, 10_000);
     const steps = pick(STEPS_A_POINT);
     const grade = () =>
@@ -88,6 +93,7 @@ export function makeYear(shape: Shape, seed: number, decimals = 0): Profile {
     ...named,
     weight: number(CREDITS, 100),
     passThreshold: null,
+    ...NOTHING_HELD,
     children: several(subjects, "Subject", subject),
   });
   return {
@@ -105,8 +111,8 @@ export function makeYear(shape: Shape, seed: number, decimals = 0): Profile {
       weight: 1,
       children: several(units, "Unit", unit),
     })),
-    papers: [],
-    continuous: [],
+    papers: { kind: "papers", id: "papers", ...NOTHING_HELD },
+    continuous: { kind: "continuous", id: "continuous", ...NOTHING_HELD },
   };
 }
 
@@ -117,23 +123,14 @@ export function withResits(
   seed: number,
 ): Profile {
   const random = seededRandom(seed);
-  const paths = year.children.flatMap((period) =>
-    (period.children as Unit[]).flatMap((unit) =>
-      unit.children.map((subject) => ({
-        place: [period.id, unit.id, subject.id],
-        firstId: subject.assessments[0]!.id,
-        order: random(),
-      })),
-    ),
-  );
-  const edits = paths
+  const edits = holdersIn(year)
+    .filter(({ kind }) => kind === "subject")
+    .map((subject) => ({ subject, order: random() }))
     .sort((a, b) => a.order - b.order)
     .slice(0, count)
-    .map(({ place, firstId }, index) =>
-      putSitting(
-        { place, itemId: index % 2 === 0 ? firstId : null, isResit: true },
-        {},
-      ),
-    );
+    .map(({ subject }, index) => {
+      const first = index % 2 === 0 ? subject.assessments[0]! : subject;
+      return putSitting(blankResit(`${first.id}r`, subject, first, year));
+    });
   return inOrder(...edits)(year);
 }

@@ -7,7 +7,7 @@ import type {
   RuleSet,
   SystemId,
 } from "@/types/gradebook";
-import { assessment, paper, period, subject, unit, year } from "./builders";
+import { assessment, period, subject, unit, unnamed, year } from "./builders";
 
 export const ENGLISH_NAMES = {
   year: "Biology, year 2",
@@ -82,9 +82,9 @@ export function schoolYear(names: Names): Profile {
     type: "secondary",
     rules: { examModeEnabled: true },
     papers: [
-      paper(names.maths, null, { weight: 16, imaginedGrade: 15 }),
-      paper(names.physics, 13, { weight: 10 }),
-      paper(names.spanish, null, { weight: 8, maxScore: 50 }),
+      assessment(names.maths, null, { weight: 16, imaginedGrade: 15 }),
+      assessment(names.physics, 13, { weight: 10 }),
+      assessment(names.spanish, null, { weight: 8, maxScore: 50 }),
     ],
   });
 }
@@ -120,7 +120,7 @@ export function algerianYear(names: Names): Profile {
       assessment(names.test, 3, { excluded: true }),
       assessment(names.lab, 4, { imaginedGrade: 5 }),
       assessment(names.exam, 4, {
-        resit: { realGrade: null, imaginedGrade: null },
+        resit: unnamed(null),
       }),
     ],
     { credits: 14 },
@@ -128,20 +128,15 @@ export function algerianYear(names: Names): Profile {
   const physics = subject(names.physics, [assessment(names.exam, 11)], {
     credits: 6,
   });
-  const overall = (realGrade: number) => ({
-    realGrade,
-    imaginedGrade: null,
-    maxScore: 20,
-  });
   return year(
     names.year,
     [
       period(names.first, [
-        unit(names.languages, [], { weight: 30, overall: overall(11.5) }),
+        unit(names.languages, [], { weight: 30, assessments: [unnamed(11.5)] }),
       ]),
       period(names.second, [
         unit(names.sciences, [maths, physics], { weight: 20, coefficient: 5 }),
-        unit(names.languages, [], { weight: 4, overall: overall(7) }),
+        unit(names.languages, [], { weight: 4, assessments: [unnamed(7)] }),
         unit(names.placement, [], {
           weight: 6,
           excluded: true,
@@ -183,11 +178,11 @@ export function bacYear(names: Names): Profile {
     type: "secondary",
     diploma: id,
     rules: { ...rules, examModeEnabled: true },
-    papers: papers.map(([name, weight], index) =>
-      paper(name, grades[index]!, { weight }),
+    papers: papers.map(([name, weight, more], index) =>
+      assessment(name, grades[index]!, { weight, ...more }),
     ),
     continuous: continuous.map(([name, weight]) =>
-      paper(name, 10.5, { weight }),
+      assessment(name, 10.5, { weight }),
     ),
   });
 }

@@ -20,8 +20,6 @@ export const DEFAULT_WEIGHT = {
   unit: 6,
   subject: 1,
   assessment: 1,
-  paper: 1,
-  continuous: 1,
 } as const;
 
 export const UNDO_WINDOW_MS = 5_000;

@@ -1,7 +1,7 @@
 // Diplomas only fill in ordinary rules and lists, in their own language. docs/systems.md has their sources.
 import type { DiplomaId, RuleSet, SystemId } from "@/types/gradebook";
 
-type Item = [name: string, coefficient: number];
+type Item = [name: string, coefficient: number, more?: { isOral: true }];
 
 export interface Diploma {
   id: DiplomaId;
@@ -14,6 +14,8 @@ export interface Diploma {
   papers: Item[];
   /** The coefficient of an option, for each year that it is taken. */
   optionWeight?: number;
+  /** How many papers can be chosen for the resits. */
+  mostResits?: number;
 }
 
 const OUT_OF_TWENTY = {
@@ -46,18 +48,19 @@ export const DIPLOMAS: Diploma[] = [
     system: "twenty",
     rules: { ...OUT_OF_TWENTY, sharesByCoefficient: true, resitFrom: 8 },
     optionWeight: 2,
+    mostResits: 2,
     continuous: [
       ...bacYear("première", ["Spécialité arrêtée", 8]),
       ...bacYear("terminale", ["EPS", 6]),
     ],
     papers: [
       ["Français écrit", 5],
-      ["Français oral", 5],
+      ["Français oral", 5, { isOral: true }],
       ["Mathématiques (anticipée)", 2],
       ["Philosophie", 8],
       ["Spécialité 1", 16],
       ["Spécialité 2", 16],
-      ["Grand oral", 8],
+      ["Grand oral", 8, { isOral: true }],
     ],
   },
   {

@@ -4,6 +4,7 @@ export const MAX_COUNT = {
   unit: 30,
   subject: 30,
   assessment: 50,
+  group: 10,
   paper: 30,
   continuous: 30,
 } as const;
@@ -19,7 +20,7 @@ export const MAX_FAILED_SUBJECTS = 5;
 export const MAX_CREDITS_TO_MOVE_UP = 600;
 
 /** Android writes a value over about 2 MB, and then cannot read it back. */
-export const MAX_PROFILE_BYTES = 1_500_000;
+export const MAX_PROFILE_BYTES = 1_700_000;
 
 /** More than any phone's storage holds, even when the file has been indented. */
 export const MAX_BACKUP_BYTES = 25_000_000;

@@ -3,6 +3,7 @@ const light = {
   surface: "#F5F5F5",
   raised: "#FFFFFF",
   line: "#E5E5E5",
+  track: "#D4D4D4",
   outline: "#8A8A8A",
   ink: "#171717",
   muted: "#525252",
@@ -28,6 +29,7 @@ const dark: Palette = {
   surface: "#0A0A0A",
   raised: "#171717",
   line: "#262626",
+  track: "#333333",
   outline: "#737373",
   ink: "#FAFAFA",
   muted: "#A3A3A3",
@@ -47,3 +49,13 @@ const dark: Palette = {
 
 /** The one source of colour: Tailwind turns each name into `bg-…`, `text-…` and `border-…`. */
 export const PALETTES = { light, dark };
+
+/** The bar's colours, in both themes. Too light for text. */
+export const HUES = {
+  pass: "#22C55E",
+  offset: "#3B82F6",
+  warn: "#F59E0B",
+  fail: "#EF4444",
+  imagined: "#8B5CF6",
+  muted: "#8A8A8A",
+};

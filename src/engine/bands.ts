@@ -3,7 +3,7 @@ import { compare, exact, multiply, ratio, type Exact } from "./exact";
 import { round } from "./rounding";
 import { bestPoints, scaleOf, toPoints } from "./scale";
 
-/** Each band is named by its place out of 20. Band 10 is the pass. */
+/** Each band is named by where it starts out of 20. Band 10 is the pass. */
 const BANDS = {
   twenty: [10, 12, 14, 16, 18],
   morocco: [10, 12, 14, 16],
@@ -19,7 +19,7 @@ export type BandName = {
 }[BandSet];
 
 export interface Band {
-  place: number;
+  outOfTwenty: number;
   name: BandName;
   /** Where it starts, in points and as the grade shown beside its name. */
   start: Exact;
@@ -30,11 +30,11 @@ export function bandsOf(grading: Grading): Band[] {
   const { bands, passThreshold } = grading.rules;
   const scale = scaleOf(grading);
   const pass = toPoints(scale, passThreshold);
-  return BANDS[bands].map((place) => {
-    const name = `${bands}.${place}` as BandName;
-    const own = multiply(exact(bestPoints(scale)), ratio(place, 20));
-    return place === 10 || compare(own, pass) <= 0
-      ? { place, name, start: pass, from: passThreshold }
-      : { place, name, start: own, from: Number(round(own, "up")) };
+  return BANDS[bands].map((outOfTwenty) => {
+    const name = `${bands}.${outOfTwenty}` as BandName;
+    const own = multiply(exact(bestPoints(scale)), ratio(outOfTwenty, 20));
+    return outOfTwenty === 10 || compare(own, pass) <= 0
+      ? { outOfTwenty, name, start: pass, from: passThreshold }
+      : { outOfTwenty, name, start: own, from: Number(round(own, "up")) };
   });
 }

@@ -21,23 +21,23 @@ function earnedBy(
   result: NodeResult | undefined,
   above: NodeResult[],
 ): Earned {
-  const { weight, validated } = unit;
-  if (!result) return { weight: validated ? weight : 0, simulated: false };
-  const carriers =
-    result.tally.average === null ? [] : [result, ...above].filter(isSettled);
+  const { weight, validated, children } = unit;
+  if (!result && validated) return { weight, simulated: false };
+  const carriers = result?.tally.average
+    ? [result, ...above].filter(isSettled)
+    : [];
   if (carriers.length > 0) {
     return {
       weight,
       simulated: carriers.every(({ tally }) => tally.simulated),
     };
   }
-  const subjects = result.children
-    .filter(isSettled)
-    .flatMap(({ node, tally }) =>
-      node.kind === "subject" && node.credits
-        ? { weight: node.credits, simulated: tally.simulated }
-        : [],
-    );
+  const subjects = children.flatMap((subject) => {
+    const own = result?.children.find(({ node }) => node === subject);
+    return subject.credits && (own ? isSettled(own) : subject.validated)
+      ? { weight: subject.credits, simulated: own?.tally.simulated === true }
+      : [];
+  });
   return {
     weight: Math.min(weight, totalWeight(subjects)),
     simulated: subjects.some(({ simulated }) => simulated),

@@ -1,4 +1,4 @@
-// How an average ends with x scored on all that is left: a straight line, which only a resit bends.
+// How an average ends with x scored on all that is left: a straight line, which a resit or an option bends.
 import {
   ZERO,
   add,
@@ -14,28 +14,28 @@ import { compareNeeds, type Need } from "./need";
 
 interface Line {
   earned: Exact;
-  share: Exact;
+  slope: Exact;
 }
 
-/** From `at` on, the share is greater by `turn`, which may be negative. */
+/** From `at` on, the slope is greater by `rise`, which may be negative. */
 export interface Bend {
   at: Exact;
-  turn: Exact;
+  rise: Exact;
 }
 
-/** `earned + share × x` up to its first bend. It never falls, and its bends are in order. */
+/** `earned + slope × x` up to its first bend. It never falls, and its bends are in order. */
 export interface Curve extends Line {
   bends: readonly Bend[];
 }
 
 export const STRAIGHT: readonly Bend[] = [];
 
-const onLine = ({ earned, share }: Line, x: Exact) =>
-  add(earned, multiply(share, x));
+const onLine = ({ earned, slope }: Line, x: Exact) =>
+  add(earned, multiply(slope, x));
 
-const past = ({ earned, share }: Line, { at, turn }: Bend): Line => ({
-  earned: reduced(subtract(earned, multiply(turn, at))),
-  share: reduced(add(share, turn)),
+const past = ({ earned, slope }: Line, { at, rise }: Bend): Line => ({
+  earned: reduced(subtract(earned, multiply(rise, at))),
+  slope: reduced(add(slope, rise)),
 });
 
 /** The line that a curve follows just after `x`, or at first. */
@@ -46,16 +46,37 @@ function lineAfter(curve: Curve, x: Exact | null): Line {
   );
 }
 
-export function valueAt(curve: Curve, x: Exact): Exact {
-  return onLine(lineAfter(curve, x), x);
+/** The same curve, when what is scored is the higher of x and `least`. */
+export function scoringAtLeast(curve: Curve, least: Exact): Curve {
+  const line = lineAfter(curve, least);
+  return {
+    earned: reduced(onLine(line, least)),
+    slope: ZERO,
+    bends: [
+      { at: least, rise: line.slope },
+      ...curve.bends.filter(({ at }) => compare(at, least) > 0),
+    ],
+  };
+}
+
+/** The bends of a sum of curves, each taken so many times. */
+export function mergedBends(
+  terms: [curve: Curve, times: Exact][],
+): readonly Bend[] {
+  if (terms.length === 0) return STRAIGHT;
+  return terms
+    .flatMap(([{ bends }, times]) =>
+      bends.map(({ at, rise }) => ({ at, rise: multiply(rise, times) })),
+    )
+    .sort((a, b) => compare(a.at, b.at));
 }
 
 /** The lowest x with which a curve reaches `points`, over all numbers. */
 export function lowestReaching(curve: Curve, points: Exact): Need {
   let line: Line = curve;
   for (let index = 0; ; index++) {
-    const need = isPositive(line.share)
-      ? divide(subtract(points, line.earned), line.share)
+    const need = isPositive(line.slope)
+      ? divide(subtract(points, line.earned), line.slope)
       : compare(line.earned, points) < 0
         ? "none"
         : "any";
@@ -67,18 +88,18 @@ export function lowestReaching(curve: Curve, points: Exact): Need {
 }
 
 function crossing(a: Line, b: Line): Exact[] {
-  const order = compare(a.share, b.share);
+  const order = compare(a.slope, b.slope);
   if (order === 0) return [];
   const [steep, flat] = order > 0 ? [a, b] : [b, a];
   const gap = subtract(flat.earned, steep.earned);
-  return [reduced(divide(gap, subtract(steep.share, flat.share)))];
+  return [reduced(divide(gap, subtract(steep.slope, flat.slope)))];
 }
 
 /** The higher of two curves at every x if `sign` is 1, and the lower if it is -1. */
 export function envelope(a: Curve, b: Curve, sign: 1 | -1): Curve {
   function winnerAfter(x: Exact | null): Line {
     const [first, second] = [lineAfter(a, x), lineAfter(b, x)];
-    const steeper = compare(first.share, second.share);
+    const steeper = compare(first.slope, second.slope);
     const order = x
       ? compare(onLine(first, x), onLine(second, x)) || steeper
       : -steeper || compare(first.earned, second.earned);
@@ -89,14 +110,14 @@ export function envelope(a: Curve, b: Curve, sign: 1 | -1): Curve {
   const crossings = [null, ...corners].flatMap((x) =>
     crossing(lineAfter(a, x), lineAfter(b, x)),
   );
-  const { earned, share } = winnerAfter(null);
+  const { earned, slope } = winnerAfter(null);
   const bends: Bend[] = [];
-  let before = share;
+  let before = slope;
   for (const at of [...corners, ...crossings].sort(compare)) {
-    const after = winnerAfter(at).share;
-    const turn = reduced(subtract(after, before));
-    if (compare(turn, ZERO) !== 0) bends.push({ at, turn });
+    const after = winnerAfter(at).slope;
+    const rise = reduced(subtract(after, before));
+    if (compare(rise, ZERO) !== 0) bends.push({ at, rise });
     before = after;
   }
-  return { earned, share, bends };
+  return { earned, slope, bends };
 }

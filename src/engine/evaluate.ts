@@ -1,123 +1,62 @@
-import type { Branch, Profile, Sitting, Subject } from "@/types/gradebook";
-import { evaluateGroup, evaluateYear } from "./group";
-import { missingPercent } from "./percent";
-import type { Context, Evaluation, NodeResult } from "./result";
+import type { Branch, Period, Profile } from "@/types/gradebook";
+import { evaluateHolder } from "./holder";
+import { evaluateParent, evaluateYear } from "./parent";
+import type { Evaluation, NodeResult } from "./result";
 import { scaleOf } from "./scale";
-import { evaluateSubject } from "./subject";
 import { NONE } from "./tally";
 import { runningTerms } from "./terms";
-import { decidingTerm, yearlySubjects } from "./yearly";
+import type { Setting } from "./verdict";
+import { evaluateYearly } from "./yearly";
 
-type Results = readonly NodeResult<Branch>[];
-
-/** In a term that is over, a subject in which nothing counts will get no grade. */
-function hasOnlyExcluded(subject: Subject): boolean {
-  const { assessments, resit } = subject;
-  return (
-    assessments.length > 0 &&
-    assessments.every(({ excluded }) => excluded) &&
-    !resit &&
-    missingPercent(subject) === 0
-  );
+/** A period that the year still lacks. It has no name yet, and is called by its position. */
+export interface PeriodToAdd extends Period {
+  position: number;
 }
 
-/** Null if it does not count. */
+export const isToAdd = (node: object): node is PeriodToAdd =>
+  "position" in node;
+
+/** Null if it does not count. `before` is the earlier result of its parent. */
 function evaluateBranch(
   node: Branch,
-  threshold: number,
-  isRunning: boolean,
-  context: Context,
-  earlier: NodeResult | undefined,
+  above: Setting,
+  before: NodeResult | undefined,
 ): NodeResult<Branch> | null {
   if (node.excluded) return null;
-  if (node.kind === "subject") {
-    const isClosed = context.profile.type === "secondary" && !isRunning;
-    return isClosed && hasOnlyExcluded(node)
-      ? null
-      : evaluateSubject(node, threshold, isRunning, context);
-  }
-  const children = evaluateAll(
-    node.children,
-    threshold,
-    isRunning,
-    context,
-    earlier?.children ?? NONE,
-  );
-  return children.length === 0 && node.children.length > 0 && !isRunning
+  const setting =
+    node.kind === "unit" && node.passThreshold !== null
+      ? { ...above, threshold: node.passThreshold }
+      : above;
+  const earlier = before?.children.find((each) => each.node.id === node.id);
+  const isSame =
+    earlier?.node === node &&
+    earlier.threshold === setting.threshold &&
+    earlier.isOpenEnded === setting.isOpenEnded;
+  if (isSame) return earlier;
+  if (
+    node.kind === "subject" ||
+    (node.kind === "unit" && node.children.length === 0)
+  )
+    return evaluateHolder(node, setting);
+
+  const children = node.children
+    .map((child) => evaluateBranch(child, setting, earlier))
+    .filter((child) => child !== null);
+  const holdsOnlyExcluded = children.length === 0 && node.children.length > 0;
+  return holdsOnlyExcluded && !setting.isOpenEnded
     ? null
-    : evaluateGroup(
-        node,
-        children,
-        threshold,
-        isRunning,
-        context,
-        earlier?.tally,
-      );
+    : evaluateParent(node, children, setting);
 }
 
-const staysOut = ({ tally, children, node }: NodeResult<Branch>) =>
-  tally.average === null &&
-  children.length === 0 &&
-  (tally.leftCount === 0 || node.kind === "period");
-
-function earlierResult(previous: Results, index: number, id: string) {
-  const inPlace = previous[index];
-  return inPlace === undefined || inPlace.node.id === id
-    ? inPlace
-    : previous.find(({ node }) => node.id === id);
-}
-
-function evaluateAll(
-  nodes: readonly Branch[],
-  inherited: number,
-  running: boolean | boolean[],
-  context: Context,
-  previous: Results,
-): Results {
-  const results: NodeResult<Branch>[] = [];
-  for (let index = 0; index < nodes.length; index++) {
-    const node = nodes[index]!;
-    const threshold =
-      node.kind === "unit" ? (node.passThreshold ?? inherited) : inherited;
-    const isRunning =
-      typeof running === "boolean" ? running : running[index] === true;
-    const earlier = earlierResult(previous, results.length, node.id);
-    const result =
-      earlier?.node === node &&
-      earlier.threshold === threshold &&
-      earlier.isOpenEnded === isRunning
-        ? earlier
-        : evaluateBranch(node, threshold, isRunning, context, earlier);
-    if (result && !(context.tried && staysOut(result))) results.push(result);
-  }
-  return results;
-}
-
-function evaluateIn(
-  context: Context,
-  previous: Results,
-  knownResitTerm?: string | null,
-): Evaluation {
-  const { profile, showImagined, scale, tried } = context;
-  const { passThreshold } = profile.rules;
-  const periods = evaluateAll(
-    profile.children,
-    passThreshold,
-    runningTerms(profile),
-    context,
-    previous,
-  );
-  const deciding = decidingTerm(profile, periods);
-  const ownResitTerm =
-    deciding && !deciding.isOpenEnded ? deciding.node.id : null;
-  // While a grade is tried, an ungraded last term stays out, and is the last all the same.
-  const resitTermId = tried ? (knownResitTerm ?? null) : ownResitTerm;
-  const yearly =
-    profile.type === "secondary"
-      ? yearlySubjects(periods, resitTermId, context)
-      : NONE;
-  const year = evaluateYear(periods, yearly, context);
-  return { profile, showImagined, scale, tried, year, yearly, resitTermId };
+function periodsToAdd({ children, rules }: Profile, weight = 1): PeriodToAdd[] {
+  return Array.from({ length: rules.usualPeriods }, (_, index) => ({
+    kind: "period" as const,
+    id: `to add ${index}`,
+    name: "",
+    position: index + 1,
+    weight,
+    children: NONE,
+  })).slice(children.length);
 }
 
 /** Given an earlier evaluation, reuses the result of every subtree that is still the same object. */
@@ -132,19 +71,31 @@ export function evaluate(
     previous.profile.scale === profile.scale &&
     previous.profile.type === profile.type;
   if (reusable && previous.profile === profile) return previous;
-  const context = {
+
+  const scale = scaleOf(profile);
+  const threshold = profile.rules.passThreshold;
+  const setting = (isOpenEnded = false) => ({
     profile,
     showImagined,
-    scale: scaleOf(profile),
-    tried: null,
-  };
-  return evaluateIn(context, reusable ? previous.year.children : NONE);
-}
-
-/** The year so far, with one sitting left and nothing else. What a level then needs is its least grade. */
-export function evaluateTrying(
-  { profile, showImagined, scale, resitTermId }: Evaluation,
-  tried: Sitting,
-): Evaluation {
-  return evaluateIn({ profile, showImagined, scale, tried }, NONE, resitTermId);
+    scale,
+    threshold,
+    isOpenEnded,
+  });
+  const running = runningTerms(profile);
+  const before = reusable ? previous.year : undefined;
+  const added = profile.children
+    .map((period, index) =>
+      evaluateBranch(period, setting(running[index]), before),
+    )
+    .filter((period) => period !== null);
+  const periods = added.concat(
+    periodsToAdd(profile, added[added.length - 1]?.weight).map((period) =>
+      evaluateParent(period, NONE, setting()),
+    ),
+  );
+  const ofYear = setting(periods.some(({ isOpenEnded }) => isOpenEnded));
+  const yearly =
+    profile.type === "secondary" ? evaluateYearly(periods, ofYear) : NONE;
+  const year = evaluateYear(periods, yearly, ofYear);
+  return { profile, showImagined, scale, year, yearly };
 }

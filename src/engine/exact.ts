@@ -61,8 +61,11 @@ export function fromMillionths(millionths: number): number {
 
 /** The decimal that was typed: 13.2 is 132/10, not the double nearest to it. */
 export function exact(typed: number): Exact {
-  return (typed | 0) === typed
-    ? { big: false, n: typed, d: 1 }
+  // Most grades are whole, half or quarter points.
+  const d = (typed | 0) === typed ? 1 : 4;
+  const n = typed * d;
+  return (n | 0) === n
+    ? { big: false, n, d }
     : ratio(toMillionths(typed), MILLION);
 }
 
@@ -217,22 +220,6 @@ export function addWeighted(sum: Sum, weight: number, value: Exact): void {
   }
 }
 
-/** Adds `weight × part / whole`, for an integer weight and two typed numbers. */
-export function addPart(
-  sum: Sum,
-  weight: number,
-  part: number,
-  whole: number,
-): void {
-  // Most grades are whole, half or quarter points out of a whole maximum.
-  const quarters = part * 4;
-  if ((quarters | 0) === quarters && (whole | 0) === whole) {
-    addSafeTerm(sum, weight * quarters, whole * 4);
-  } else {
-    addWeighted(sum, weight, ratio(toMillionths(part), toMillionths(whole)));
-  }
-}
-
 export function totalOf({ n, d, spilled }: Sum): Exact {
   if (spilled === null) return { big: false, n, d };
   return n === 0 ? spilled : plusWeighted(spilled, 1, { big: false, n, d });
@@ -241,7 +228,7 @@ export function totalOf({ n, d, spilled }: Sum): Exact {
 /** Divides by a positive integer. */
 export function over(value: Exact, divisor: number): Exact {
   if (!value.big && value.d * divisor <= SAFE) {
-    return { big: false, n: value.n, d: value.d * divisor };
+    return ratio(value.n, value.d * divisor);
   }
   const x = toBig(value);
   return bigRatio(x.n, x.d * bigOf(divisor), x, x);

@@ -1,46 +1,37 @@
-import type { GradedItem, Profile } from "@/types/gradebook";
-import { bandsOf, type Band } from "./bands";
-import { allOf, reach, reachPoints, type AllOf } from "./conditions";
-import { outlookOf, type Outlook } from "./need";
+import type { ExamList, Profile } from "@/types/gradebook";
+import { bandsOf } from "./bands";
+import { allOf, reach } from "./conditions";
+import { exact, over } from "./exact";
+import { firstSitting, partsOf, withItsResit } from "./holder";
+import { outlookOf } from "./need";
 import { totalWeight } from "./percent";
-import { tallyItems } from "./resits";
-import type { Evaluation, Verdict } from "./result";
+import type {
+  BandResult,
+  Evaluation,
+  ExamResult,
+  YearlyResult,
+} from "./result";
+import { bestPoints, toPoints } from "./scale";
+import { countedIn, isGraded } from "./sittings";
 import {
   allAhead,
+  combined,
   fixedAt,
-  tallyParts,
+  hasAverage,
+  meanOf,
+  meanOfLists,
   type Tally,
-  type Weighed,
 } from "./tally";
-import { verdictOf } from "./verdict";
-
-export interface BandResult extends Band {
-  pass: AllOf;
-  outlook: Outlook;
-  isReached: boolean;
-}
-
-export interface ExamResult extends Verdict {
-  continuous: Weighed;
-  final: Weighed;
-  bands: BandResult[];
-  /** The highest band reached. None unless the exam is passed. */
-  honours: BandResult | null;
-  /** The terms' average is taken to hold, and what is needed rests on that. */
-  holdsTerms: boolean;
-}
+import { judge, oncePer, reachesPass, type Setting } from "./verdict";
 
 const EXAM = { kind: "exam", name: "" } as const;
-
-const counted = (items: GradedItem[]) =>
-  items.filter(({ excluded }) => !excluded);
 
 export function hasExam({ type, rules }: Profile): boolean {
   return type === "secondary" && rules.examModeEnabled;
 }
 
 export function hasOwnList({ continuous }: Profile): boolean {
-  return counted(continuous).length > 0;
+  return countedIn(continuous).length > 0;
 }
 
 export function sharesByCoefficient(profile: Profile): boolean {
@@ -53,79 +44,142 @@ export function termsCountInExam(profile: Profile): boolean {
   );
 }
 
-export function papersResat({ papers }: Profile): GradedItem[] {
-  return counted(papers).filter(({ resit }) => resit);
+/** With no term to aim it at, the target is the diploma's. */
+export function examTarget({ children, rules }: Profile): number | null {
+  return children.length === 0 ? rules.target : null;
 }
 
-function continuousTally(evaluation: Evaluation): Tally {
-  const { profile, year, yearly } = evaluation;
-  if (hasOwnList(profile)) return tallyItems(profile.continuous, evaluation);
-  return profile.rules.continuousByYearly
-    ? tallyParts(yearly.map(({ tally }) => ({ weight: 1, tally })))
-    : year.tally;
+export const isOption = ({ subjects }: YearlyResult) =>
+  subjects.some(({ node }) => node.kind === "subject" && node.isOption);
+
+/** The plain mean of the yearly averages, with what the best option has over half the scale. */
+function meanOfYearly({ yearly, scale }: Evaluation): Tally {
+  const options = yearly.filter(isOption);
+  const subjects = yearly.filter((each) => !isOption(each));
+  const mean = meanOf(subjects.map((each) => ({ ...each, weight: 1 })));
+  if (options.length === 0 || subjects.length === 0) return mean;
+  const top = exact(bestPoints(scale));
+  const half = fixedAt(over(top, 2), false);
+  const best = options.reduce(
+    (found, { tally }) => combined("better", found, tally),
+    half,
+  );
+  return combined(
+    "capped",
+    combined("bonus", mean, best, half),
+    fixedAt(top, false),
+  );
 }
 
-/** While papers are left, the terms are held as they stand, unless `mayHold` is false. */
-export function evaluateExam(
+/** The two sides, the overall result and the floor on the papers, which `read` takes with or without their resits. */
+function sidesOf(
   evaluation: Evaluation,
-  mayHold = true,
-): ExamResult {
+  setting: Setting,
+  mayHold: boolean,
+  read: typeof firstSitting,
+) {
   const { profile, scale, year } = evaluation;
-  const { passThreshold, finalFloor, ccWeightPct, finalWeightPct } =
+  const { ccWeightPct, finalWeightPct, continuousByYearly, finalFloor } =
     profile.rules;
-  const byCoefficient = sharesByCoefficient(profile);
-  const final = {
-    weight: byCoefficient
-      ? totalWeight(counted(profile.papers))
-      : finalWeightPct,
-    tally: tallyItems(profile.papers, evaluation),
-  };
-  const usesTerms = !hasOwnList(profile) && ccWeightPct > 0;
+  const sideOf = (list: ExamList, percent: number, tally: Tally) => ({
+    name: list.kind,
+    weight: sharesByCoefficient(profile)
+      ? totalWeight(countedIn(list))
+      : percent,
+    tally,
+  });
+  const { papers, continuous: ownList } = profile;
+  const final = sideOf(
+    papers,
+    finalWeightPct,
+    meanOf(partsOf(papers, read, setting)),
+  );
+  const terms = continuousByYearly ? meanOfYearly(evaluation) : year.tally;
   const isHeld =
-    mayHold && usesTerms && final.weight > 0 && final.tally.leftCount > 0;
-  const terms = continuousTally(evaluation);
+    mayHold &&
+    termsCountInExam(profile) &&
+    final.weight > 0 &&
+    final.tally.leftCount > 0;
   const held = terms.average
     ? fixedAt(terms.average, terms.simulated)
     : allAhead();
-  const continuous = {
-    weight: byCoefficient
-      ? totalWeight(counted(profile.continuous))
-      : ccWeightPct,
-    tally: isHeld ? held : terms,
-  };
+  const continuous = sideOf(
+    ownList,
+    ccWeightPct,
+    hasOwnList(profile)
+      ? meanOf(partsOf(ownList, withItsResit, setting))
+      : isHeld
+        ? held
+        : terms,
+  );
 
   const sides = [continuous, final].filter(({ weight }) => weight > 0);
-  const mean = tallyParts(sides);
-  const isWhole = sides.every(({ tally }) => tally.average !== null);
-  const overall = isWhole ? mean : { ...mean, average: null };
-  const floors =
-    final.weight > 0 && finalFloor !== null
-      ? [reach("finalFloor", EXAM, final.tally, finalFloor, scale)]
-      : [];
-  const bands = bandsOf(profile)
-    .slice(0, papersResat(profile).length > 0 ? 1 : undefined)
-    .map((band): BandResult => {
-      const own = reachPoints(
-        "threshold",
-        EXAM,
-        overall,
-        band.from,
-        band.start,
-        null,
-      );
-      const pass = allOf("pass", EXAM, overall, [own, ...floors]);
-      const isReached = isWhole && !pass.isMissed;
-      return { ...band, pass, outlook: outlookOf(pass, scale), isReached };
-    });
   const holdsTerms = isHeld && terms.average !== null;
-  const isOpenEnded =
-    usesTerms && (year.isOpenEnded || (holdsTerms && terms.leftCount > 0));
   return {
-    ...verdictOf(bands[0]!.pass, passThreshold, isOpenEnded, scale),
     continuous,
     final,
-    bands,
-    honours: bands.filter(({ isReached }) => isReached).pop() ?? null,
     holdsTerms,
+    isOpenEnded:
+      termsCountInExam(profile) &&
+      (year.isOpenEnded || (holdsTerms && terms.leftCount > 0)),
+    tally: sharesByCoefficient(profile)
+      ? meanOfLists(sides)
+      : {
+          ...meanOf(sides),
+          ...(!sides.every(hasAverage) && { average: null }),
+        },
+    floors:
+      final.weight > 0 && finalFloor !== null
+        ? [
+            reach(
+              "finalFloor",
+              EXAM,
+              final.tally,
+              finalFloor,
+              toPoints(scale, finalFloor),
+            ),
+          ]
+        : [],
   };
 }
+
+function evaluateExam(evaluation: Evaluation, mayHold: boolean): ExamResult {
+  const { profile, scale, showImagined } = evaluation;
+  const setting = {
+    ...evaluation,
+    threshold: profile.rules.passThreshold,
+    isOpenEnded: false,
+  };
+  const overall = sidesOf(evaluation, setting, mayHold, withItsResit);
+  // Honours are earned at the first sitting.
+  const atFirst = sidesOf(evaluation, setting, mayHold, firstSitting);
+  const isResat = countedIn(profile.papers).some(({ resit }) =>
+    isGraded(resit, showImagined),
+  );
+  const bands = bandsOf(profile)
+    .slice(0, isResat ? 1 : undefined)
+    .map((band, index): BandResult => {
+      const { tally, floors } = index === 0 ? overall : atFirst;
+      const own = reach("threshold", EXAM, tally, band.from, band.start);
+      const pass = allOf("pass", EXAM, tally, [own, ...floors]);
+      const isReached = tally.average !== null && !pass.isMissed;
+      return { ...band, pass, own, outlook: outlookOf(pass, scale), isReached };
+    });
+
+  const { tally, floors, ...sides } = overall;
+  return {
+    ...judge(EXAM, tally, reachesPass(EXAM, tally, setting), floors, setting),
+    ...sides,
+    kind: "exam",
+    bands,
+    honours: bands.filter(({ isReached }) => isReached).pop() ?? null,
+  };
+}
+
+/** As Exam Mode shows it: while papers are left, the terms are held as they stand. */
+export const examOf = oncePer((evaluation) => evaluateExam(evaluation, true));
+
+/** As a level above the terms, with nothing held. None where they do not count in it. */
+export const examAboveTerms = oncePer((evaluation) =>
+  termsCountInExam(evaluation.profile) ? [evaluateExam(evaluation, false)] : [],
+);

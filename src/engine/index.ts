@@ -1,44 +1,23 @@
 export { BAND_SETS, bandsOf } from "./bands";
 export { creditsOf } from "./credits";
 export { withoutDirectionControls } from "./direction-controls";
-export { evaluate } from "./evaluate";
+export { evaluate, isToAdd } from "./evaluate";
 export { exact, fromMillionths, gcd, toMillionths, type Exact } from "./exact";
-export {
-  evaluateExam,
-  hasExam,
-  hasOwnList,
-  sharesByCoefficient,
-  type ExamResult,
-} from "./exam";
-export { effectiveGrade, isSimulated } from "./items";
-export { isResitDue, leastGrades, verdictsAt } from "./least";
-export { levelsAbove, targetOf } from "./levels";
-export { ancestorsOf, resultAt, routeTo } from "./lookup";
-export { compareNeeds, isInReach, type Need } from "./need";
-export { missingPercent, restOfHundred, totalWeight } from "./percent";
-export { rankPriorities, type Priority, type Tag } from "./priorities";
+export * from "./exam";
+export * from "./levels";
+export { childKind, subjectsMustPass } from "./parent";
+export * from "./percent";
+export { isRow, passPlan, targetPlan, type Plan } from "./plan";
+export * from "./priorities";
 export * from "./remarks";
 export { reprieveOf } from "./reprieve";
+export * from "./resit-offers";
 export type * from "./result";
-export {
-  averageFigure,
-  figureAgainst,
-  neededFigure,
-  rescale,
-  shownGain,
-  type Figure,
-} from "./rounding";
-export {
-  bestPoints,
-  gradeRange,
-  isWorse,
-  scaleOf,
-  toPoints,
-  turn,
-  type Scale,
-} from "./scale";
-export { stakesOf } from "./stakes";
-export type { Tally } from "./tally";
-export { hasRealGrade, runningTerms, usualWeight } from "./terms";
-export { decidingTerm } from "./yearly";
-export { hasRunningTerm, isPass, lacksPeriods } from "./verdict";
+export * from "./rounding";
+export * from "./scale";
+export * from "./sittings";
+export { groupTally, hasAverage, type Tally } from "./tally";
+export { currentPeriod, hasRealGrade, usualWeight } from "./terms";
+export { isFail, isPass, targetOf } from "./verdict";
+export * from "./working";
+export { subjectKey } from "./yearly";

@@ -1,76 +1,74 @@
-// The levels above a subject or a unit: all that its grades count in.
-import { allOf, reach, type AllOf } from "./conditions";
-import { evaluateExam, termsCountInExam } from "./exam";
-import { subjectsMustPass } from "./group";
-import { outlookOf } from "./need";
-import type { Evaluation, NodeResult, Verdict } from "./result";
+// Finding a result, and the levels that it counts in.
+import type { Branch } from "@/types/gradebook";
+import { examAboveTerms } from "./exam";
+import { subjectsMustPass } from "./parent";
+import type { Evaluation, NodeResult, Verdict, YearlyResult } from "./result";
+import { isSettled, oncePer } from "./verdict";
 import { subjectKey } from "./yearly";
 
-/** Works a thing out once for each evaluation, however many rows and cards ask. */
-export function oncePer<Value>(work: (evaluation: Evaluation) => Value) {
-  const known = new WeakMap<Evaluation, Value>();
-  return (evaluation: Evaluation): Value => {
-    if (!known.has(evaluation)) known.set(evaluation, work(evaluation));
-    return known.get(evaluation)!;
-  };
+/** In the order of the screens, each before its own children. */
+export function resultsUnder({ children }: NodeResult): NodeResult<Branch>[] {
+  return children.flatMap((child) => [child, ...resultsUnder(child)]);
 }
 
-/** A pass with one more condition: its own average reaches the target. Null with no target. */
-export function targetOf(
-  verdict: Verdict,
-  { profile, scale }: Evaluation,
-): Verdict | null {
-  const { target } = profile.rules;
-  if (target === null) return null;
-  const { owner, tally, members } = verdict.pass;
-  const own = reach("target", owner, tally, target, scale);
-  const pass: AllOf = allOf("pass", owner, tally, [own, ...members]);
-  const { status, isOpenEnded } = verdict;
-  return {
-    pass,
-    tally,
-    threshold: target,
-    status,
-    outlook: outlookOf(pass, scale),
-    isOpenEnded,
-  };
-}
-
-export const isTarget = ({ pass }: Verdict) =>
-  pass.members[0]?.rule === "target";
-
-/** Those above the year: the exam with nothing held, and the year's target. */
-export const beyondYear = oncePer((evaluation): Verdict[] => {
-  const target = targetOf(evaluation.year, evaluation);
-  return [
-    ...(termsCountInExam(evaluation.profile)
-      ? [evaluateExam(evaluation, false)]
-      : []),
-    ...(target ? [target] : []),
-  ];
+/** Each result by its id, followed by those above it up to the year. */
+const lineages = oncePer(({ year }) => {
+  const found = new Map<string, NodeResult[]>();
+  function visit(result: NodeResult, above: NodeResult[]): void {
+    const lineage = [result].concat(above);
+    found.set(result.node.id, lineage);
+    result.children.forEach((child) => visit(child, lineage));
+  }
+  visit(year, []);
+  return found;
 });
+
+/** None if it does not count. */
+export function resultOf(
+  id: string,
+  evaluation: Evaluation,
+): NodeResult | undefined {
+  return lineages(evaluation).get(id)?.[0];
+}
+
+/** From its parent up to the year. */
+export function ancestorsOf(id: string, evaluation: Evaluation): NodeResult[] {
+  return lineages(evaluation).get(id)?.slice(1) ?? [];
+}
 
 /** A pupil's subject over the year, where that must pass. */
 export function yearlyAbove(
-  { node }: NodeResult,
+  node: NodeResult["node"],
   { profile, yearly }: Evaluation,
-): Verdict | undefined {
-  if (node.kind !== "subject" || !subjectsMustPass(profile)) return undefined;
-  const wanted = subjectKey(node);
-  return yearly.find(({ key }) => key === wanted);
+): YearlyResult | undefined {
+  return node.kind === "subject" && subjectsMustPass(profile)
+    ? yearly.find(({ key }) => key === subjectKey(node))
+    : undefined;
 }
 
-/** The nearest first. `ancestors` run from the year down. */
+/** The nearest first. */
 export function levelsAbove(
-  result: NodeResult,
-  ancestors: NodeResult[],
+  verdict: Verdict,
   evaluation: Evaluation,
 ): Verdict[] {
-  const yearly = yearlyAbove(result, evaluation);
+  if (verdict.kind === "exam") return [];
+  if (verdict.kind === "year") return examAboveTerms(evaluation);
+  const top = [evaluation.year, ...examAboveTerms(evaluation)];
+  if (verdict.kind === "yearly") return top;
+  const yearly = yearlyAbove(verdict.node, evaluation);
   return [
-    ...ancestors.slice(1).reverse(),
+    ...ancestorsOf(verdict.node.id, evaluation).slice(0, -1),
     ...(yearly ? [yearly] : []),
-    ...ancestors.slice(0, 1),
-    ...beyondYear(evaluation),
+    ...top,
   ];
+}
+
+/** The nearest level above that is settled, and so makes up for it. */
+export function madeUpBy(
+  { node }: NodeResult,
+  evaluation: Evaluation,
+): NodeResult | undefined {
+  return ancestorsOf(node.id, evaluation)
+    .slice(subjectsMustPass(evaluation.profile) ? -1 : 0)
+    .find(isSettled);
 }

@@ -1,8 +1,8 @@
-import type { Branch, NodePath } from "@/types/gradebook";
-import { survivesEasing } from "./easing";
-import { add, exact, over } from "./exact";
-import { subjectsMustPass } from "./group";
-import { levelsAbove, targetOf, yearlyAbove } from "./levels";
+// The order and the tags of Priorities.
+import type { Branch } from "@/types/gradebook";
+import { add, exact, isPositive, over } from "./exact";
+import { examAboveTerms } from "./exam";
+import { levelsAbove, madeUpBy, resultsUnder, yearlyAbove } from "./levels";
 import {
   compareNeeds,
   higherNeed,
@@ -10,121 +10,146 @@ import {
   isSecured,
   type Need,
 } from "./need";
-import type { Evaluation, NodeResult, Verdict } from "./result";
-import { bestPoints, turn, type Scale } from "./scale";
-import { stakesOf, type Stake } from "./stakes";
-import { hasRunningTerm, isPass, isSettled } from "./verdict";
+import { isRow, passPlan, pools, targetPlan, type Plan } from "./plan";
+import type { Evaluation, NodeResult } from "./result";
+import { bestPoints, isWorse, toPoints, type Scale } from "./scale";
+import { hasAverage } from "./tally";
+import { isPass, isSettled, oncePer, targetOf } from "./verdict";
 
 export type Tag = "focus" | "watch" | "relax";
 
-export interface Rank {
-  tag: Tag;
-  figure: Need;
-  stake: Stake | null;
-  isPassInDanger: boolean;
-  /** The level above that keeps it from Relax, though its figure asks for nothing. */
-  heldBy: Verdict | null;
-}
-
 export interface Priority {
   result: NodeResult<Branch>;
-  /** From the year down to its parent. */
-  ancestors: NodeResult[];
-  path: NodePath;
   tag: Tag;
 }
 
-export interface Priorities {
-  /** Something is left: the highest figure first. */
-  ahead: Priority[];
-  /** Nothing is left: Focus first. */
-  finished: Priority[];
-}
+/** The lists of the screen, in its order. */
+export type Priorities = Record<
+  "rows" | "units" | "laterRows" | "laterUnits" | "finished",
+  Priority[]
+>;
 
-/** Out of reach, or a tenth of the scale past `aim`, which is in points. */
-function isHigh(need: Need, aim: number, scale: Scale): boolean {
-  const from = add(exact(aim), over(exact(bestPoints(scale)), 10));
+/** Out of reach, or a tenth of the scale past `limit`. */
+function isHigh(need: Need, limit: number, scale: Scale): boolean {
+  const from = add(toPoints(scale, limit), over(exact(bestPoints(scale)), 10));
   return !isInReach(need, scale) || compareNeeds(need, from) >= 0;
 }
 
-/** The nearest level above that is settled, and so makes up for it. */
-export function coverOf(
-  ancestors: NodeResult[],
-  { profile }: Evaluation,
-): NodeResult | undefined {
-  const able = subjectsMustPass(profile) ? ancestors.slice(0, 1) : ancestors;
-  return able.filter(isSettled).pop();
+function asked(result: NodeResult, plan: Plan | null): Need {
+  const points = plan?.rows.get(result)?.points;
+  return points && isPositive(points) ? points : "any";
 }
 
-/** For a subject or a unit with something left. */
-export function rankOf(
-  result: NodeResult,
-  ancestors: NodeResult[],
-  evaluation: Evaluation,
-): Rank {
-  const { scale, year } = evaluation;
-  const isTermRunning = hasRunningTerm(year.children);
-  const { forPass, withTarget } = stakesOf(evaluation);
-  const stake = withTarget.get(result.tally) ?? null;
-  const yearly = yearlyAbove(result, evaluation);
-  const lostYear =
-    isTermRunning && yearly?.outlook === "unreachable"
-      ? yearly.pass.need
-      : "any";
-  const passFigure = [
-    forPass.get(result.tally)?.need ?? "any",
-    lostYear,
-  ].reduce(higherNeed, result.pass.need);
-  const aim = targetOf(result, evaluation) ?? result;
-  const figure = [stake?.need ?? "any", passFigure].reduce(
+function rankOf(result: NodeResult, evaluation: Evaluation) {
+  const { scale } = evaluation;
+  const { threshold } = result;
+  const yearly = yearlyAbove(result.node, evaluation)?.pass.need ?? "any";
+  const forPass = [
+    asked(result, passPlan(evaluation)),
+    isInReach(yearly, scale) ? "any" : yearly,
+  ].reduce<Need>(higherNeed, result.pass.need);
+  const isInDanger = isHigh(forPass, threshold, scale);
+  const target = targetOf(result, evaluation)?.own;
+  if (!target) return { rank: forPass, isInDanger, isFocus: isInDanger };
+
+  const rank = [asked(result, targetPlan(evaluation)), target.need].reduce(
     higherNeed,
-    aim.pass.need,
+    forPass,
   );
+  const limit = isWorse(scale, target.limit, threshold)
+    ? threshold
+    : target.limit;
+  return {
+    rank,
+    isInDanger,
+    isFocus: isInDanger || isHigh(rank, limit, scale),
+  };
+}
 
-  const threshold = turn(scale, result.threshold);
-  const limit = Math.max(threshold, turn(scale, aim.threshold));
-  const isPassInDanger = isHigh(passFigure, threshold, scale);
-  const rank = { figure, stake, isPassInDanger, heldBy: null };
-  if (isPassInDanger || isHigh(figure, limit, scale))
-    return { ...rank, tag: "focus" };
-  if (!isSecured(figure)) return { ...rank, tag: "watch" };
-
-  const heldBy = levelsAbove(result, ancestors, evaluation).find((level) =>
-    level.outlook === "open"
-      ? isHigh(level.pass.need, turn(scale, level.threshold), scale) ||
-        !survivesEasing(evaluation)(level)
-      : isTermRunning && level.outlook === "unreachable",
+/** An average that it can help needs a high mark. */
+function isUnderFocus(row: NodeResult, evaluation: Evaluation): boolean {
+  return levelsAbove(row, evaluation).some(
+    (level) =>
+      level.own &&
+      pools(level, evaluation) &&
+      isHigh(level.own.need, level.threshold, evaluation.scale),
   );
-  return heldBy ? { ...rank, tag: "watch", heldBy } : { ...rank, tag: "relax" };
+}
+
+const isAllSecured = oncePer((evaluation) => {
+  const { year } = evaluation;
+  const beyond = [targetOf(year, evaluation), ...examAboveTerms(evaluation)];
+  return (
+    isSettled(year) &&
+    beyond.every((goal) => isSecured(goal?.own?.need ?? "any"))
+  );
+});
+
+function tagAhead(
+  result: NodeResult,
+  evaluation: Evaluation,
+  { rank, isFocus } = rankOf(result, evaluation),
+): Tag {
+  if (isAllSecured(evaluation)) return "relax";
+  if (isFocus) return "focus";
+  const mayRelax = () =>
+    isRow(result)
+      ? !isUnderFocus(result, evaluation)
+      : result.children.every(
+          (each) =>
+            each.outlook === "final" || tagAhead(each, evaluation) === "relax",
+        );
+  return isSecured(rank) && mayRelax() ? "relax" : "watch";
+}
+
+function tagFinished(result: NodeResult, evaluation: Evaluation): Tag {
+  const { profile, year } = evaluation;
+  const yearly = yearlyAbove(result.node, evaluation);
+  const isYearEnough =
+    profile.rules.compensatePeriods && year.status !== "blockedByFloor";
+  const passes = yearly
+    ? isPass(yearly) && (isYearEnough || isPass(result))
+    : isPass(result);
+  return passes || madeUpBy(result, evaluation) ? "relax" : "focus";
 }
 
 export function rankPriorities(evaluation: Evaluation): Priorities {
-  const ahead: (Priority & Rank)[] = [];
-  const missed: Priority[] = [];
-  const passed: Priority[] = [];
-
-  function collect(ancestors: NodeResult[], parentPath: NodePath): void {
-    const isCovered = coverOf(ancestors, evaluation) !== undefined;
-    for (const result of ancestors[ancestors.length - 1]!.children) {
-      const path = [...parentPath, result.node.id];
-      if (result.node.kind !== "period") {
-        const row = { result, ancestors, path };
-        if (result.outlook !== "final") {
-          ahead.push({ ...row, ...rankOf(result, ancestors, evaluation) });
-        } else if (isCovered || isPass(result.status)) {
-          passed.push({ ...row, tag: "relax" });
-        } else missed.push({ ...row, tag: "focus" });
-      }
-      if (result.children.length > 0) collect([...ancestors, result], path);
-    }
-  }
-  collect([evaluation.year], []);
-
-  const hasTarget = evaluation.profile.rules.target !== null;
-  ahead.sort(
-    (a, b) =>
-      (hasTarget && Number(b.isPassInDanger) - Number(a.isPassInDanger)) ||
-      compareNeeds(b.figure, a.figure),
+  const { year, profile } = evaluation;
+  const hasTarget = profile.rules.target !== null;
+  const begun = year.children.findIndex(
+    (period) => hasAverage(period) && period.outlook !== "final",
   );
-  return { ahead, finished: missed.concat(passed) };
+  const later = year.children.filter(
+    (period, index) => begun >= 0 && index > begun && !hasAverage(period),
+  );
+  const now = year.children
+    .filter((period) => !later.includes(period))
+    .flatMap(resultsUnder);
+
+  function ranked(results: NodeResult<Branch>[], areRows: boolean): Priority[] {
+    return results
+      .filter(
+        (result) => result.outlook !== "final" && isRow(result) === areRows,
+      )
+      .map((result) => {
+        const rank = rankOf(result, evaluation);
+        return { result, tag: tagAhead(result, evaluation, rank), ...rank };
+      })
+      .sort(
+        (a, b) =>
+          (hasTarget && Number(b.isInDanger) - Number(a.isInDanger)) ||
+          compareNeeds(b.rank, a.rank),
+      );
+  }
+
+  return {
+    rows: ranked(now, true),
+    units: ranked(now, false),
+    laterRows: ranked(later.flatMap(resultsUnder), true),
+    laterUnits: ranked(later.flatMap(resultsUnder), false),
+    finished: now
+      .filter(({ outlook }) => outlook === "final")
+      .map((result) => ({ result, tag: tagFinished(result, evaluation) }))
+      .sort((a, b) => Number(b.tag === "focus") - Number(a.tag === "focus")),
+  };
 }

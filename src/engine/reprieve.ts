@@ -1,7 +1,6 @@
 // Results that are not a pass, and not the end either. They change no status and no figure.
 import { mayFail } from "./conditions";
 import { creditsOf, type Credits } from "./credits";
-import { papersResat, type ExamResult } from "./exam";
 import {
   compare,
   divide,
@@ -10,18 +9,18 @@ import {
   subtract,
   type Exact,
 } from "./exact";
-import { subjectsMustPass } from "./group";
-import { effectiveGrade } from "./items";
+import { subjectsMustPass } from "./parent";
 import { totalWeight } from "./percent";
-import type { Evaluation, Verdict, YearlySubject } from "./result";
+import type { Evaluation, ExamResult, Verdict, YearlyResult } from "./result";
 import { toPoints } from "./scale";
+import { countedIn, isGraded, resitOf } from "./sittings";
 import { isFail } from "./verdict";
 
 export type Reprieve =
   | { rule: "creditsToMoveUp"; credits: Credits; limit: number }
-  | { rule: "resitUpTo"; subjects: YearlySubject[] }
-  /** What the papers must gain, each at its coefficient. Null until every first sitting is graded. */
-  | { rule: "resitFrom"; points: Exact | null };
+  | { rule: "resitUpTo"; subjects: YearlyResult[] }
+  /** What the papers must gain, each at its coefficient. */
+  | { rule: "resitFrom"; points: Exact };
 
 function ofYear(evaluation: Evaluation): Reprieve | null {
   const { profile, year, yearly } = evaluation;
@@ -33,60 +32,48 @@ function ofYear(evaluation: Evaluation): Reprieve | null {
       ? { rule: "creditsToMoveUp", credits, limit }
       : null;
   }
-  if (
-    resitUpTo === null ||
-    !subjectsMustPass(profile) ||
-    year.status !== "failed"
-  )
-    return null;
-  const graded = yearly.filter(({ tally }) => tally.average !== null);
-  const subjects = graded.filter(({ status }) => status === "failed");
+  const subjects = yearly.filter(isFail);
   const holds =
+    subjectsMustPass(profile) &&
+    year.status === "failed" &&
     subjects.length > 0 &&
-    subjects.length <= mayFail(resitUpTo, graded.length) &&
-    !subjects.some(({ hasSatResit }) => hasSatResit);
+    subjects.length <= mayFail(resitUpTo ?? 0, yearly.length) &&
+    !subjects.some(({ resit }) => resit?.average);
   return holds ? { rule: "resitUpTo", subjects } : null;
 }
 
 function ofExam(
-  {
-    status,
-    tally: { average, leftCount },
-    threshold,
-    continuous,
-    final,
-  }: ExamResult,
+  { status, tally: { average }, threshold, continuous, final }: ExamResult,
   { profile, scale, showImagined }: Evaluation,
 ): Reprieve | null {
   const { resitFrom } = profile.rules;
-  if (status !== "failed" || resitFrom === null || average === null)
+  if (status !== "failed" || resitFrom === null || !average) return null;
+  const papers = countedIn(profile.papers);
+  const resits = papers.flatMap((paper) => resitOf(paper, showImagined) ?? []);
+  const areSat = (sittings: typeof papers) =>
+    sittings.length > 0 &&
+    sittings.every((each) => isGraded(each, showImagined));
+  if (
+    !areSat(papers) ||
+    areSat(resits) ||
+    compare(average, toPoints(scale, resitFrom)) < 0
+  )
     return null;
-  const resits = papersResat(profile).flatMap(({ resit }) => resit ?? []);
-  const toSit = resits.filter(
-    (resit) => effectiveGrade(resit, showImagined) === null,
-  );
-  const areSat = resits.length > 0 && toSit.length === 0;
-  if (areSat || compare(average, toPoints(scale, resitFrom)) < 0) return null;
 
-  if (leftCount > toSit.length) return { rule: "resitFrom", points: null };
-
-  const total = totalWeight([continuous, final]);
-  const papers = totalWeight(
-    profile.papers.filter(({ excluded }) => !excluded),
-  );
+  const total = exact(totalWeight([continuous, final]));
   const worth =
     final.weight > 0
-      ? divide(multiply(exact(total), exact(papers)), exact(final.weight))
-      : exact(total);
+      ? divide(multiply(total, exact(totalWeight(papers))), exact(final.weight))
+      : total;
   const gap = subtract(toPoints(scale, threshold), average);
   return { rule: "resitFrom", points: multiply(gap, worth) };
 }
 
 export function reprieveOf(
-  verdict: Verdict | ExamResult,
+  verdict: Verdict,
   evaluation: Evaluation,
 ): Reprieve | null {
-  if (!isFail(verdict.status)) return null;
-  if ("bands" in verdict) return ofExam(verdict, evaluation);
-  return verdict === evaluation.year ? ofYear(evaluation) : null;
+  if (!isFail(verdict)) return null;
+  if (verdict.kind === "exam") return ofExam(verdict, evaluation);
+  return verdict.kind === "year" ? ofYear(evaluation) : null;
 }

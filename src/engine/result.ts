@@ -1,8 +1,9 @@
-import type { Branch, GradeNode, Profile, Sitting } from "@/types/gradebook";
-import type { AllOf, Condition } from "./conditions";
+import type { Branch, GradeNode, Profile } from "@/types/gradebook";
+import type { Band } from "./bands";
+import type { AllOf, Condition, Reach } from "./conditions";
 import type { Outlook } from "./need";
 import type { Scale } from "./scale";
-import type { Tally, Weighed } from "./tally";
+import type { Part, Tally } from "./tally";
 
 export type Status =
   | "passed"
@@ -11,49 +12,73 @@ export type Status =
   | "blockedByFloor"
   | "incomplete";
 
-/** What is passed or failed: a node, a subject over the year, the exam. */
-export interface Verdict {
-  /** Its list of conditions, and what they need together. */
+/** Something to aim for: a pass, the target, a band. */
+export interface Goal {
+  /** All its conditions, and what they need together. */
   pass: AllOf;
+  /** The one on its own average. Null where that plays no part. */
+  own: Reach | null;
+  outlook: Outlook;
+}
+
+export interface Judged extends Goal {
+  name: string;
   tally: Tally;
   threshold: number;
   status: Status;
-  outlook: Outlook;
-  /** More may follow than is entered: it is in or above a running term, or lacks periods. */
+  /** More may follow than is entered, since it is in or above a running term. */
   isOpenEnded: boolean;
 }
 
 export interface NodeResult<Node extends GradeNode = GradeNode>
-  extends Verdict, Weighed {
+  extends Judged, Part {
+  kind: Node["kind"];
   node: Node;
-  /** Those that count. */
+  /** Those that count. The year's end with the periods that are not added yet. */
   children: readonly NodeResult<Branch>[];
   /** What nothing offsets, and so goes up to the levels above. */
   floors: Condition | null;
   minimums: Condition | null;
+  /** Its resit as a whole, and its average without that grade. */
+  resat: { resit: Tally; without: Tally } | null;
 }
 
 /** A pupil's subject over the whole year. */
-export interface YearlySubject extends Verdict {
+export interface YearlyResult extends Judged {
+  kind: "yearly";
   key: string;
-  name: string;
-  /** The terms that have it, in order. */
-  terms: { term: NodeResult<Branch>; subject: NodeResult<Branch> }[];
-  hasSatResit: boolean;
+  /** In each term that has it, in order. */
+  subjects: NodeResult<Branch>[];
+  /** Its resit for the year. */
+  resit: Tally | null;
 }
+
+export interface BandResult extends Band, Goal {
+  isReached: boolean;
+}
+
+export interface ExamResult extends Judged {
+  kind: "exam";
+  continuous: Part;
+  final: Part;
+  bands: BandResult[];
+  /** The highest band reached. None unless the exam is passed. */
+  honours: BandResult | null;
+  /** The terms' average is taken to hold, and what is needed rests on that. */
+  holdsTerms: boolean;
+}
+
+/** What is passed or failed. */
+export type Verdict = NodeResult | YearlyResult | ExamResult;
 
 export interface Context {
   profile: Profile;
   showImagined: boolean;
   scale: Scale;
-  /** With one, it alone is left, and all else that is ungraded stays out. */
-  tried: Sitting | null;
 }
 
 export interface Evaluation extends Context {
   year: NodeResult<Profile>;
   /** Empty at university. */
-  yearly: YearlySubject[];
-  /** The term in which a subject's resit is also that of its yearly average. */
-  resitTermId: string | null;
+  yearly: YearlyResult[];
 }

@@ -9,7 +9,7 @@ import {
   type Exact,
 } from "./exact";
 import { isInReach, type Need } from "./need";
-import { toGrade, type Scale } from "./scale";
+import { bestPoints, flipped, toGrade, type Scale } from "./scale";
 
 /** A rounded number with a point, such as "11.80". Languages only respell it. */
 export type Figure = `${number}`;
@@ -41,6 +41,11 @@ export function round(
 
 export function averageFigure(average: Exact, scale: Scale): Figure {
   return round(toGrade(scale, average), "halfUp");
+}
+
+/** How far a grade is from the worst, 0, to the best, 1. For drawing only. */
+export function alongScale(grade: number | Figure, scale: Scale): number {
+  return flipped(scale, Number(grade)) / bestPoints(scale);
 }
 
 /**

@@ -6,7 +6,6 @@ import {
   multiply,
   fromMillionths,
   subtract,
-  reduced,
   toMillionths,
   type Exact,
 } from "./exact";
@@ -26,15 +25,15 @@ export function scaleOf({
   return { max: scale, lowerIsBetter: rules.lowerIsBetter };
 }
 
-/** Turns a typed grade into points, or points into a typed grade. */
-export function turn({ max, lowerIsBetter }: Scale, typed: number): number {
+/** A typed grade as points, or points as a typed grade. */
+export function flipped({ max, lowerIsBetter }: Scale, typed: number): number {
   return lowerIsBetter
     ? fromMillionths(toMillionths(max) - toMillionths(typed))
     : typed;
 }
 
 export function toPoints(scale: Scale, typed: number): Exact {
-  return exact(turn(scale, typed));
+  return exact(flipped(scale, typed));
 }
 
 /** A grade out of `maxScore`, in the points of the scale. */
@@ -43,12 +42,9 @@ export function scoredPoints(
   grade: number,
   maxScore: number,
 ): Exact {
-  return reduced(
-    divide(
-      multiply(toPoints(scale, grade), exact(bestPoints(scale))),
-      exact(bestPoints(scale, maxScore)),
-    ),
-  );
+  return scale.lowerIsBetter || maxScore === scale.max
+    ? toPoints(scale, grade)
+    : divide(multiply(exact(grade), exact(scale.max)), exact(maxScore));
 }
 
 export function toGrade({ max, lowerIsBetter }: Scale, points: Exact): Exact {
@@ -57,14 +53,14 @@ export function toGrade({ max, lowerIsBetter }: Scale, points: Exact): Exact {
 
 /** The points of the best grade, on an item out of `maxScore`. */
 export function bestPoints(scale: Scale, maxScore?: number): number {
-  return scale.lowerIsBetter ? turn(scale, 1) : (maxScore ?? scale.max);
+  return scale.lowerIsBetter ? flipped(scale, 1) : (maxScore ?? scale.max);
 }
 
 /** The two ends of an item out of `maxScore`, as they are typed. */
 export function gradeRange(scale: Scale, maxScore = scale.max) {
   return {
-    worst: turn(scale, 0),
-    best: turn(scale, bestPoints(scale, maxScore)),
+    worst: flipped(scale, 0),
+    best: flipped(scale, bestPoints(scale, maxScore)),
   };
 }
 

@@ -1,67 +1,115 @@
-import type { Profile } from "@/types/gradebook";
-import type { AllOf, Condition } from "./conditions";
+import {
+  allOf,
+  isBarrier,
+  isReach,
+  reach,
+  type AllOf,
+  type Condition,
+  type Owner,
+} from "./conditions";
 import { outlookOf } from "./need";
-import type { Status, Verdict } from "./result";
-import type { Scale } from "./scale";
+import type { Context, Evaluation, Goal, Judged, Status } from "./result";
+import { toPoints } from "./scale";
+import type { Tally } from "./tally";
 
-/** Nothing offsets these. */
-export function isBarrier({ rule }: Condition): boolean {
-  return rule === "floors" || rule === "minimums" || rule === "finalFloor";
+/** What a level takes from those above it. */
+export interface Setting extends Context {
+  threshold: number;
+  isOpenEnded: boolean;
 }
 
-export function statusOf({ tally, members }: AllOf): Status {
+function statusOf({ tally, members, isMissed }: AllOf): Status {
   if (tally.average === null) return "incomplete";
-  let status: Status = "passed";
-  for (let index = 0; index < members.length; index++) {
-    const condition = members[index]!;
-    if (condition.isMissed) {
-      if (isBarrier(condition)) return "blockedByFloor";
-      status = "failed";
-    } else if (status === "passed" && (condition as AllOf).isExcused) {
-      status = "passedByCompensation";
-    }
+  if (isMissed) {
+    return members.some((each) => each.isMissed && isBarrier(each))
+      ? "blockedByFloor"
+      : "failed";
   }
-  return status;
+  return members.some((each) => !isReach(each) && each.isExcused)
+    ? "passedByCompensation"
+    : "passed";
 }
 
-export function verdictOf(
-  pass: AllOf,
-  threshold: number,
-  isOpenEnded: boolean,
-  scale: Scale,
-): Verdict {
-  return {
-    pass,
-    tally: pass.tally,
+export function reachesPass(
+  owner: Owner,
+  tally: Tally,
+  { threshold, scale }: Setting,
+) {
+  return reach(
+    "threshold",
+    owner,
+    tally,
     threshold,
+    toPoints(scale, threshold),
+  );
+}
+
+export function reachesFloor(
+  owner: Owner,
+  tally: Tally,
+  { profile, scale }: Context,
+) {
+  const floor = profile.rules.floorGrade;
+  return floor === null
+    ? null
+    : reach("floor", owner, tally, floor, toPoints(scale, floor));
+}
+
+export function judge(
+  owner: Owner,
+  tally: Tally,
+  own: Goal["own"],
+  others: (Condition | null)[],
+  { threshold, isOpenEnded, scale }: Setting,
+): Judged {
+  const conditions = [own, ...others].filter((each) => each !== null);
+  const pass = allOf("pass", owner, tally, conditions);
+  return {
+    name: owner.name,
+    tally,
+    threshold,
+    pass,
+    own,
     status: statusOf(pass),
     outlook: outlookOf(pass, scale),
     isOpenEnded,
   };
 }
 
-export function isPass(status: Status): boolean {
+/** A pass with one more condition: its own average reaches the target. Null with no target. */
+export function targetOf(
+  { pass: { owner, tally, members } }: Goal,
+  { profile, scale }: Context,
+) {
+  const { target } = profile.rules;
+  if (target === null) return null;
+  const own = reach("target", owner, tally, target, toPoints(scale, target));
+  const pass = allOf("pass", owner, tally, [own, ...members]);
+  return { pass, own, outlook: outlookOf(pass, scale) };
+}
+
+export function isPass({ status }: Judged): boolean {
   return status === "passed" || status === "passedByCompensation";
 }
 
-export function isFail(status: Status): boolean {
+export function isFail({ status }: Judged): boolean {
   return status === "failed" || status === "blockedByFloor";
 }
 
-export function lacksPeriods({ children, rules }: Profile): boolean {
-  return children.length < rules.usualPeriods;
+/** It passes whatever is scored on what is left. */
+export function isSettled(verdict: Judged): boolean {
+  const { outlook, isOpenEnded } = verdict;
+  return (
+    !isOpenEnded &&
+    (outlook === "secured" || (outlook === "final" && isPass(verdict)))
+  );
 }
 
-export function hasRunningTerm(periods: readonly Verdict[]): boolean {
-  return periods.some(({ isOpenEnded }) => isOpenEnded);
-}
-
-/** It passes whatever is scored on what is left. A year must have all its periods for that. */
-export function isSettled({
-  pass: { owner },
-  outlook,
-  status,
-}: Verdict): boolean {
-  if (owner.kind === "year" && lacksPeriods(owner)) return false;
-  return outlook === "secured" || (outlook === "final" && isPass(status));
+/** Works a thing out once for each evaluation, however many rows and cards ask. */
+export function oncePer<Value>(work: (evaluation: Evaluation) => Value) {
+  const known = new WeakMap<Evaluation, Value>();
+  return (evaluation: Evaluation): Value => {
+    if (!known.has(evaluation)) known.set(evaluation, work(evaluation));
+    return known.get(evaluation)!;
+  };
 }

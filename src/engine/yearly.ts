@@ -1,39 +1,31 @@
 // A pupil's subjects over the whole year.
-import type { Branch, Profile } from "@/types/gradebook";
-import { allOf, reach } from "./conditions";
+import type { Branch } from "@/types/gradebook";
 import { withoutDirectionControls } from "./direction-controls";
-import { isYearOpenEnded, subjectsMustPass } from "./group";
-import { capped, retaken, tallyWholeResit } from "./resits";
-import type { Context, NodeResult, YearlySubject } from "./result";
-import { allAhead, tallyParts, type Tally, type Weighed } from "./tally";
-import { lacksPeriods, verdictOf } from "./verdict";
+import { capped, retaken } from "./holder";
+import { subjectsMustPass } from "./parent";
+import type { NodeResult, YearlyResult } from "./result";
+import { allAhead, meanOf, type Part } from "./tally";
+import { judge, reachesPass, type Setting } from "./verdict";
 
-type Terms = readonly NodeResult<Branch>[];
+type Result = NodeResult<Branch>;
 
-const keys = new WeakMap<Branch, string>();
+const keys = new WeakMap<object, string>();
 
 /** Subjects with the same key are one subject. */
-export function subjectKey(subject: Branch): string {
+export function subjectKey(subject: { name: string }): string {
   const key =
     keys.get(subject) ??
-    withoutDirectionControls(subject.name).trim().normalize().toLowerCase();
+    withoutDirectionControls(subject.name)
+      .normalize("NFKD")
+      .toLowerCase()
+      .replace(/[\p{Mn}\s'’]/gu, "");
   keys.set(subject, key);
   return key;
 }
 
-/** The term whose resits are those of the yearly averages too, once it is over: the last of a whole year. */
-export function decidingTerm(
-  profile: Profile,
-  terms: Terms,
-): Terms[number] | undefined {
-  return subjectsMustPass(profile) && !lacksPeriods(profile)
-    ? terms[terms.length - 1]
-    : undefined;
-}
-
 function isToCome(
   key: string,
-  { node, isOpenEnded, children }: NodeResult<Branch>,
+  { node, isOpenEnded, children }: Result,
 ): boolean {
   const listed: Branch[] = node.kind === "period" ? node.children : [];
   return (
@@ -42,83 +34,66 @@ function isToCome(
   );
 }
 
-interface Resit {
-  tally: Tally;
-  /** The subject, in its term, that it belongs to. */
-  of: Tally;
-}
+const hasYearResit = ({ node, resat }: Result) =>
+  resat && node.kind === "subject" && node.resit?.forYear;
 
-function withResits(
-  parts: Weighed[],
-  resits: Resit[],
-  context: Context,
-): Tally {
-  if (resits.length === 0) return tallyParts(parts);
-  const { passThreshold } = context.profile.rules;
-  const remix: Tally["remix"] = (standIn) => {
-    const mean = tallyParts(
-      parts.map(({ weight, tally }) => ({
-        weight,
-        tally: standIn(tally, tally),
-      })),
-    );
-    const lifted = resits.reduce(
-      (first, { tally, of }) => retaken(first, standIn(tally, of), context),
-      mean,
-    );
-    const ended = capped(lifted, mean, passThreshold, context);
-    // Each resit is among what its term has left already.
-    const { leftCount, onlyLeft } = ended.leftCount > 0 ? mean : ended;
-    return { ...ended, leftCount, onlyLeft };
+/** `byTerm` has the subjects of this name in each term. */
+function evaluateOne(
+  key: string,
+  byTerm: Result[][],
+  terms: Result[],
+  setting: Setting,
+): YearlyResult {
+  const subjects = byTerm.flat();
+  const resat = subjectsMustPass(setting.profile)
+    ? subjects.filter(hasYearResit).pop()?.resat
+    : null;
+  // The year's resit counts once: against the mean, and not in it.
+  const partOf = (subject: Result): Part =>
+    resat && subject.resat === resat
+      ? { ...subject, tally: resat.without }
+      : subject;
+  const mean = meanOf(
+    terms.flatMap((term, index) => {
+      const { name, weight } = term;
+      const [first, ...others] = byTerm[index]!.map(partOf);
+      if (!first)
+        return isToCome(key, term) ? { name, weight, tally: allAhead() } : [];
+      const tally =
+        others.length > 0 ? meanOf([first, ...others]) : first.tally;
+      return { name, weight, tally };
+    }),
+  );
+  const tally = resat
+    ? capped(retaken(mean, resat.resit, setting), mean, setting)
+    : mean;
+  const owner = { kind: "yearly", name: subjects[0]!.name } as const;
+  return {
+    ...judge(owner, tally, reachesPass(owner, tally, setting), [], setting),
+    kind: "yearly",
+    key,
+    subjects,
+    resit: resat?.resit ?? null,
   };
-  return { ...remix((brought) => brought), parts, remix };
 }
 
-export function yearlySubjects(
-  all: Terms,
-  resitTermId: string | null,
-  context: Context,
-): YearlySubject[] {
-  const { profile, scale, tried } = context;
-  const { passThreshold } = profile.rules;
-  const isOpenEnded = isYearOpenEnded(profile, all);
-  const byKey = new Map<string, YearlySubject["terms"]>();
-  for (const term of all) {
-    for (const subject of term.children) {
+export function evaluateYearly(
+  terms: Result[],
+  setting: Setting,
+): YearlyResult[] {
+  const byKey = new Map<string, Result[][]>();
+  terms.forEach(({ children }, index) => {
+    for (const subject of children) {
       const key = subjectKey(subject.node);
-      byKey.set(key, [...(byKey.get(key) ?? []), { term, subject }]);
+      if (!byKey.has(key))
+        byKey.set(
+          key,
+          terms.map(() => []),
+        );
+      byKey.get(key)![index]!.push(subject);
     }
-  }
-
-  return Array.from(byKey, ([key, terms]) => {
-    const toCome = tried ? [] : all.filter((term) => isToCome(key, term));
-    const parts = [
-      ...terms.map(({ term, subject }) => ({
-        weight: term.weight,
-        tally: subject.tally,
-      })),
-      ...toCome.map(({ weight }) => ({ weight, tally: allAhead() })),
-    ];
-    const resits = terms.flatMap(({ term, subject: { node, tally: of } }) => {
-      const isYearly = term.node.id === resitTermId && node.kind === "subject";
-      const tally = isYearly && tallyWholeResit(node.resit, context);
-      return tally ? { tally, of } : [];
-    });
-    const tally = withResits(parts, resits, context);
-    const { name } = terms[0]!.subject.node;
-    const owner = { kind: "yearly", name } as const;
-    const own = reach("threshold", owner, tally, passThreshold, scale);
-    return {
-      ...verdictOf(
-        allOf("pass", owner, tally, [own]),
-        passThreshold,
-        isOpenEnded,
-        scale,
-      ),
-      key,
-      name,
-      terms,
-      hasSatResit: resits.some((resit) => resit.tally.average !== null),
-    };
   });
+  return Array.from(byKey, ([key, byTerm]) =>
+    evaluateOne(key, byTerm, terms, setting),
+  );
 }

@@ -1,5 +1,7 @@
+// The form of a period, a unit or a subject.
 import { scaleOf, type Scale } from "@/engine";
-import type { Branch, GradedItem, Profile, Sitting } from "@/types/gradebook";
+import type { Branch, Profile, Sitting } from "@/types/gradebook";
+import type { Counting } from "./counting";
 import {
   RANGE,
   invalid,
@@ -10,6 +12,7 @@ import {
   orUnset,
   readForm,
   readName,
+  readScore,
   requiredNumber,
   valid,
   type Field,
@@ -21,21 +24,27 @@ import type { BranchFields } from "./profile-edits";
 export type GradeKey = `grade${number}`;
 export const gradeKey = (index: number): GradeKey => `grade${index}`;
 
-/** `realGrade` and `imaginedGrade` are its overall grade. */
-export interface BranchDraft extends Record<GradeKey | keyof Sitting, string> {
-  name: string;
-  weight: string;
-  coefficient: string;
-  credits: string;
-  passThreshold: string;
-  excluded: boolean;
-  validated: boolean;
+export const BRANCH_TEXTS = [
+  "name",
+  "weight",
+  "coefficient",
+  "credits",
+  "passThreshold",
+] as const;
+
+/** Only a new one takes grades: an overall grade, or one for each assessment that it copies. */
+export interface BranchDraft extends Record<
+  (typeof BRANCH_TEXTS)[number] | GradeKey | "overall",
+  string
+> {
+  counting: Counting;
   isCopy: boolean;
+  copiesTests: boolean;
 }
 
 export type BranchValues = BranchFields &
-  Sitting &
-  Record<GradeKey, number | null>;
+  Pick<BranchDraft, "counting" | "isCopy" | "copiesTests"> &
+  Record<GradeKey | "overall", number | null>;
 
 export function readOwnThreshold(
   text: string,
@@ -56,13 +65,12 @@ export function readBranchDraft(
   draft: BranchDraft,
   kind: Branch["kind"],
   profile: Profile,
-  overallMax: number,
-  copied: readonly GradedItem[] = [],
+  copied: readonly Sitting[] = [],
 ): Form<BranchValues> {
   const scale = scaleOf(profile);
   const grade = (text: string, maxScore: number, isCopied: boolean) =>
     isCopied === draft.isCopy || text.trim() === ""
-      ? optionalGrade(text, scale, maxScore)
+      ? readScore(text, scale, maxScore, draft.counting === "counts")
       : invalid({ code: isCopied ? "gradeWithoutCopy" : "overallWithCopy" });
   const grades: Record<GradeKey, Field<number | null>> = Object.fromEntries(
     copied.map(({ maxScore }, index) => [
@@ -73,8 +81,7 @@ export function readBranchDraft(
   return readForm<BranchValues>({
     name: readName(draft.name),
     weight: requiredNumber(draft.weight, RANGE.weight),
-    realGrade: grade(draft.realGrade, overallMax, false),
-    imaginedGrade: grade(draft.imaginedGrade, overallMax, false),
+    overall: grade(draft.overall, profile.scale, false),
     ...grades,
     ...(kind === "unit" && {
       coefficient: orUnset(optionalNumber(draft.coefficient, RANGE.weight)),
@@ -83,27 +90,12 @@ export function readBranchDraft(
         scale,
         profile.rules.floorGrade,
       ),
-      validated: valid(draft.validated || undefined),
     }),
     ...(kind === "subject" && {
       credits: orUnset(optionalNumber(draft.credits, RANGE.credits)),
     }),
-    excluded: valid(draft.excluded || undefined),
+    counting: valid(draft.counting),
+    isCopy: valid(draft.isCopy),
+    copiesTests: valid(draft.copiesTests),
   });
-}
-
-/** A form's values, parted into the node's own fields and its overall grade. */
-export function splitBranchValues<Values extends Partial<BranchValues>>(
-  values: Values,
-) {
-  const entries = Object.entries(values);
-  const picked = (keys: RegExp) =>
-    Object.fromEntries(entries.filter(([key]) => keys.test(key)));
-  return {
-    fields: picked(/^(?!grade\d|\w+Grade$)/) as Omit<
-      Values,
-      GradeKey | keyof Sitting
-    >,
-    overall: picked(/Grade$/) as Partial<Sitting>,
-  };
 }

@@ -2,7 +2,7 @@
 import { MIN_SCALE_LOWER_IS_BETTER } from "@/constants/limits";
 import type { System } from "@/constants/systems";
 import { isWorse, scaleOf, type Scale } from "@/engine";
-import type { Profile, RuleSet, Score, Thresholds } from "@/types/gradebook";
+import type { Profile, RuleSet, Thresholds } from "@/types/gradebook";
 import { presetRules } from "./diplomas";
 import {
   RANGE,
@@ -13,11 +13,12 @@ import {
   requiredNumber,
   valid,
 } from "./fields";
-import { checked, type Plan } from "./plan";
+import { checked, type Overhaul } from "./overhaul";
 import { ownThresholds } from "./rules-form";
-import { entriesIn, hasGrades, type Entry } from "./sittings";
+import { changeSittings } from "./sitting-edits";
+import { hasGrades, sittingsIn } from "./sittings";
 import { follow, systemOf } from "./systems";
-import { changeAll, changeScores, patched } from "./tree";
+import { changeAll, patched } from "./tree";
 
 /** A ready-made system, or her own system on another scale. */
 export type ScaleChoice = System | number;
@@ -102,13 +103,21 @@ function withThresholds(
   };
 }
 
-const numbersOf = ({ sitting, item }: Entry) =>
-  [sitting.realGrade, sitting.imaginedGrade, item?.minimum].filter(
-    (value) => typeof value === "number",
-  );
+/** Converting back to a scale forgets it, and those that came after it. */
+function formerScalesOn(
+  scale: number,
+  { formerScales = [], scale: left }: Profile,
+) {
+  const all = [...formerScales, left];
+  const kept = all.includes(scale) ? all.slice(0, all.indexOf(scale)) : all;
+  return kept.length > 0 ? kept : undefined;
+}
 
 /** `keepsNumbers` is "My grades were already out of the new scale". */
-export function changeScale(choice: ScaleChoice, keepsNumbers: boolean): Plan {
+export function changeScale(
+  choice: ScaleChoice,
+  keepsNumbers: boolean,
+): Overhaul {
   return (profile) => {
     const system = typeof choice === "number" ? null : choice;
     const [from, to] = [scaleOf(profile), scaleChosen(choice, profile)];
@@ -120,25 +129,37 @@ export function changeScale(choice: ScaleChoice, keepsNumbers: boolean): Plan {
     const keeps = movesAll || (keepsNumbers && !staysOnScale);
     // With no grade to convert, what is still blank is to be graded on the new scale.
     const movesBlanks = !hasGrades(profile);
-    const moves = (score: Score & { minimum?: number }) =>
-      movesAll ||
-      (score.maxScore === from.max &&
-        (keeps || (movesBlanks && score.minimum === undefined)));
-
-    for (const entry of entriesIn(profile)) {
-      const isMoved = moves({
-        ...entry.sitting,
-        ...entry.item,
-        maxScore: entry.maxScore,
-      });
-      const grade = isMoved && numbersOf(entry).find(isGrade(to));
-      if (typeof grade === "number")
-        return invalid({ code: "misfit", entry, grade, limit: to.max });
+    const moved = new Set<string>();
+    for (const located of sittingsIn(profile)) {
+      const { id, maxScore, realGrade, imaginedGrade, minimum } =
+        located.sitting;
+      const isOnScale = maxScore === from.max;
+      if (
+        !movesAll &&
+        !(isOnScale && (keeps || (movesBlanks && minimum === undefined)))
+      )
+        continue;
+      const numbers = [realGrade, imaginedGrade, minimum].filter(
+        (each) => typeof each === "number",
+      );
+      // Its numbers would mean something else: 5 out of 5 would become the worst grade.
+      if (!isOnScale && numbers.length > 0)
+        return invalid({ code: "ownMaximum", located, limit: maxScore });
+      const grade = numbers.find(isGrade(to));
+      if (grade !== undefined)
+        return invalid({ code: "misfit", located, grade, limit: to.max });
+      moved.add(id);
     }
+    const rescaled = changeSittings(
+      withThresholds(profile, system, to, keeps),
+      (sitting) =>
+        moved.has(sitting.id) ? { ...sitting, maxScore: to.max } : sitting,
+    );
+    const converts = !keeps && !movesBlanks;
     return checked(
-      changeScores(withThresholds(profile, system, to, keeps), (score) =>
-        moves(score) ? { ...score, maxScore: to.max } : score,
-      ),
+      converts
+        ? { ...rescaled, formerScales: formerScalesOn(to.max, profile) }
+        : rescaled,
     );
   };
 }

@@ -1,54 +1,66 @@
-// Copies of a period, of a subject's assessments and of a whole year: their shape, and nothing of how she did.
-import { MAX_COUNT } from "@/constants/limits";
+// Copies of a period, of a subject's assessments and of a whole year: their shape, and none of the results.
+import { overallOf } from "@/engine";
 import type {
-  Branch,
   GradeNode,
-  NodePath,
   Period,
   Profile,
   Subject,
+  Unit,
 } from "@/types/gradebook";
-import { editSubject, type ProfileEdit } from "./profile-edits";
+import { editHolder, editNode, type ProfileEdit } from "./profile-edits";
+import { changeSittings } from "./sitting-edits";
 import { BLANK } from "./sittings";
-import {
-  changeAll,
-  changeAt,
-  changeItems,
-  descendants,
-  subjectsIn,
-  withChildren,
-} from "./tree";
+import { changeAll, descendants, isHolder, type TreeNode } from "./tree";
 
-const HER_OWN = ["overall", "resit", "excluded", "validated", "isOver"];
-
-function shapeOf<Thing extends object>(thing: Thing): Thing {
-  return Object.fromEntries(
-    Object.entries(thing).filter(([key]) => !HER_OWN.includes(key)),
-  ) as Thing;
+/** No grade, no resit, and no mark of what did not count or is over. What had no grade to give stays out of the average. */
+export function withoutResults<Node extends TreeNode>(node: Node): Node {
+  return changeAll(node, (each) => {
+    if (each.kind === "period")
+      return { ...each, excluded: undefined, isOver: undefined };
+    if (!isHolder(each)) return each;
+    return {
+      ...each,
+      ...("name" in each && {
+        excluded: each.validated || undefined,
+        validated: undefined,
+      }),
+      resit: undefined,
+      groups: each.groups?.map(({ excluded, ...group }) => group),
+      assessments: (overallOf(each) ? [] : each.assessments).map(
+        ({ excluded, resit, ...own }) => ({ ...own, ...BLANK }),
+      ),
+    };
+  });
 }
 
-/** No grade, no resit, and no mark of what did not count or is over. */
-export function withoutResults<Node extends GradeNode>(node: Node): Node {
-  return changeAll(
-    changeItems(node, (item) => ({ ...shapeOf(item), ...BLANK })),
-    shapeOf,
+/** The same shape under new ids, with no date, and on the scale that the profile has now. */
+export function emptyCopy<Node extends GradeNode>(
+  node: Node,
+  { scale, formerScales }: Profile,
+  newId: () => string,
+): Node {
+  const blank = changeSittings(
+    withoutResults(node),
+    ({ date, maxScore, ...own }) => ({
+      ...own,
+      id: newId(),
+      maxScore:
+        formerScales?.includes(maxScore) && own.minimum === undefined
+          ? scale
+          : maxScore,
+    }),
+  );
+  return changeAll(blank, (each) =>
+    "name" in each ? { ...each, id: newId() } : each,
   );
 }
 
-/** The same shape under new ids, with no date. */
-function emptyCopy<Node extends Branch>(node: Node, newId: () => string): Node {
-  return changeAll(withoutResults(node), (each) =>
-    each.kind === "subject"
-      ? {
-          ...each,
-          id: newId(),
-          assessments: each.assessments.map((assessment) => ({
-            ...assessment,
-            id: newId(),
-            date: null,
-          })),
-        }
-      : { ...each, id: newId() },
+/** A pupil's tests differ from term to term, unless each has its percentage. */
+export function withoutTests<Node extends GradeNode>(node: Node): Node {
+  return changeAll(node, (each) =>
+    each.kind === "subject" && (each.groups || each.weightMode === "coef")
+      ? { ...each, assessments: [] }
+      : each,
   );
 }
 
@@ -57,76 +69,63 @@ export function modelPeriod({ children }: Profile): Period | undefined {
   return periods.filter((period) => period.children.length > 0).pop();
 }
 
-/** The last subject with several assessments up to the end of `parent`, or else the first after it. */
-export function modelSubject(
+/** The last of its kind with several assessments up to the end of `parent`, or else the first after it. */
+export function modelHolder(
+  kind: "subject" | "unit",
   parent: GradeNode,
   profile: Profile,
-): Subject | undefined {
+): Subject | Unit | undefined {
   const all = descendants(profile);
   const end =
     all.findIndex(({ id }) => id === parent.id) + descendants(parent).length;
-  const hasShape = (node: Branch): node is Subject =>
-    node.kind === "subject" && node.assessments.length > 1;
+  const hasShape = (node: GradeNode): node is Subject | Unit =>
+    node.kind === kind && node.assessments.length > 1;
   return (
     all
       .slice(0, end + 1)
       .filter(hasShape)
-      .pop() ?? subjectsIn(profile).find(hasShape)
+      .pop() ?? all.find(hasShape)
   );
 }
 
-/** A pupil's tests that she never named are those that she happened to have, and no plan for the next term. */
-export function withoutPastTests(
-  term: Period,
-  unnamed: (position: number) => string,
-): Period {
-  const names = new Set(
-    Array.from({ length: MAX_COUNT.assessment }, (_, index) =>
-      unnamed(index + 1),
-    ),
-  );
-  return changeAll(term, (node) =>
-    node.kind === "subject" && node.weightMode === "coef"
+/** Fills a period, if it is still empty, and gives it the model's weight. */
+export function copyPeriod(
+  id: string,
+  model: Period,
+  newId: () => string,
+): ProfileEdit {
+  return editNode(id, (node, profile) =>
+    node.kind === "period" && node.children.length === 0
       ? {
           ...node,
-          assessments: node.assessments.filter(({ name }) => !names.has(name)),
+          weight: model.weight,
+          children: emptyCopy(model, profile, newId).children,
         }
       : node,
   );
 }
 
-/** Fills the period at `path`, if it is still empty. */
-export function copyPeriod(
-  path: NodePath,
-  model: Period,
-  newId: () => string,
-): ProfileEdit {
-  return (profile) =>
-    changeAt(profile, path, (node) =>
-      node.kind === "period" && node.children.length === 0
-        ? withChildren(node, emptyCopy(model, newId).children)
-        : node,
-    );
-}
-
-/** Fills the subject at `path`, if it is still empty. A minimum is the model's own rule, and stays there. */
+/** Fills a subject or unit, if it is still empty. A minimum is the model's own rule, and stays there. */
 export function copyAssessments(
-  path: NodePath,
-  model: Subject,
-  gradeAt: (index: number) => number | null,
+  id: string,
+  model: Subject | Unit,
   newId: () => string,
+  grades: (number | null)[] = [],
 ): ProfileEdit {
-  return editSubject(path, ({ assessments }) =>
-    assessments.length > 0
-      ? {}
-      : {
-          weightMode: model.weightMode,
-          assessments: emptyCopy(model, newId).assessments.map(
-            ({ minimum, ...assessment }, index) => ({
-              ...assessment,
-              realGrade: gradeAt(index),
-            }),
-          ),
-        },
-  );
+  return editHolder(id, (holder, profile) => {
+    if (holder.assessments.length > 0) return {};
+    const { weightMode, groups, assessments } = emptyCopy(
+      model,
+      profile,
+      newId,
+    );
+    return {
+      weightMode,
+      groups,
+      assessments: assessments.map(({ minimum, ...own }, index) => ({
+        ...own,
+        realGrade: grades[index] ?? null,
+      })),
+    };
+  });
 }

@@ -1,9 +1,11 @@
 import { DIPLOMAS, type Diploma } from "@/constants/diplomas";
-import { scaleOf } from "@/engine";
-import type { Profile, RuleSet } from "@/types/gradebook";
-import { blankItem } from "./item-edits";
-import { changedRules, checked, type Plan } from "./plan";
+import { isGraded, scaleOf, subjectKey } from "@/engine";
+import type { ExamList, Profile, RuleSet } from "@/types/gradebook";
+import { changedRules, checked, type Overhaul } from "./overhaul";
+import { editHolder, type ProfileEdit } from "./profile-edits";
+import { blankSitting } from "./sittings";
 import { follow, gradingOf, systemInUse, systemOf } from "./systems";
+import { changeAll, mapShared, patched } from "./tree";
 
 export function diplomaOf({ diploma }: Profile): Diploma | undefined {
   return DIPLOMAS.find(({ id }) => id === diploma);
@@ -21,7 +23,8 @@ export function presetRules(profile: Profile): RuleSet {
 
 /** Only those of her own system, while the exam has no paper. */
 export function diplomasFor(profile: Profile): Diploma[] {
-  const isOpen = profile.type === "secondary" && profile.papers.length === 0;
+  const isOpen =
+    profile.type === "secondary" && profile.papers.assessments.length === 0;
   return DIPLOMAS.filter(
     ({ system }) => isOpen && system === systemInUse(profile)?.id,
   );
@@ -52,13 +55,16 @@ function withoutDiploma(profile: Profile): RuleSet {
     : { ...restored, allowedFails: null };
 }
 
-export function takeDiploma(diploma: Diploma, newId: () => string): Plan {
+export function takeDiploma(diploma: Diploma, newId: () => string): Overhaul {
   return (profile) => {
     if (!diplomasFor(profile).includes(diploma)) return checked(profile);
-    const items = (list: Diploma["papers"]) =>
-      list.map(([name, weight]) =>
-        blankItem(newId(), name, weight, profile.scale),
-      );
+    const filled = (list: ExamList) => ({
+      ...list,
+      assessments: diploma[list.kind].map(([name, weight, more]) => ({
+        ...blankSitting(newId(), profile.scale, name, weight),
+        ...more,
+      })),
+    });
     return checked({
       ...profile,
       diploma: diploma.id,
@@ -67,8 +73,8 @@ export function takeDiploma(diploma: Diploma, newId: () => string): Plan {
         ...diploma.rules,
         examModeEnabled: true,
       },
-      continuous: items(diploma.continuous),
-      papers: items(diploma.papers),
+      continuous: filled(profile.continuous),
+      papers: filled(profile.papers),
     });
   };
 }
@@ -84,11 +90,39 @@ export function ownRulesReplaced(
   );
 }
 
-export const emptyExam: Plan = (profile) =>
+export const emptyExam: Overhaul = (profile) =>
   checked({
     ...profile,
     diploma: undefined,
     rules: withoutDiploma(profile),
-    continuous: [],
-    papers: [],
+    continuous: { ...profile.continuous, assessments: [] },
+    papers: { ...profile.papers, assessments: [] },
   });
+
+/** Gives these papers a resit to sit, and takes back any other that has no grade. */
+export function chooseResits(
+  paperIds: string[],
+  newId: () => string,
+): ProfileEdit {
+  return editHolder("papers", ({ assessments }) => ({
+    assessments: mapShared(assessments, (paper) => {
+      const isChosen =
+        paperIds.includes(paper.id) || isGraded(paper.resit, true);
+      return patched(paper, {
+        resit: isChosen
+          ? (paper.resit ?? blankSitting(newId(), paper.maxScore))
+          : undefined,
+      });
+    }),
+  }));
+}
+
+/** Marks a subject as an option, or as none, in every term. */
+export function markOption(key: string, isOption: boolean): ProfileEdit {
+  return (profile) =>
+    changeAll(profile, (node) =>
+      node.kind === "subject" && subjectKey(node) === key
+        ? patched(node, { isOption: isOption || undefined })
+        : node,
+    );
+}

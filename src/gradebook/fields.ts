@@ -10,10 +10,11 @@ import {
 } from "@/constants/limits";
 import { isWorse, type Scale } from "@/engine";
 import type { RuleSet } from "@/types/gradebook";
-import type { Entry } from "./sittings";
+import type { Located } from "./sittings";
 import {
   asThousands,
   asWritten,
+  hasDigit,
   readNumber,
   type Checked,
   type NumberProblem,
@@ -37,6 +38,7 @@ export type Problem =
   | {
       code:
         | "nameRequired"
+        | "nameInUse"
         | "numberRequired"
         | "zero"
         | "zeroWeight"
@@ -52,7 +54,8 @@ export type Problem =
   | { code: "thousands"; small: number; large: number }
   | { code: "overUnitThreshold"; name: string; limit: number }
   | { code: "unitThresholdLost"; name: string }
-  | { code: "misfit"; entry: Entry; grade: number; limit: number }
+  | { code: "misfit"; located: Located; grade: number; limit: number }
+  | { code: "ownMaximum"; located: Located; limit: number }
   | { code: "percentSum"; total: number };
 
 export type Field<Value> = Checked<Value, Problem>;
@@ -191,6 +194,19 @@ export function optionalGrade(
     limit,
   );
   return invalid({ code: "notation", example, limit });
+}
+
+/** A grade that was scored. A word such as "ABS", which reports print instead, is no grade where none counts. */
+export function readScore(
+  text: string,
+  scale: Scale,
+  maxScore: number,
+  counts: boolean,
+): Field<number | null> {
+  const read = optionalGrade(text, scale, maxScore);
+  if (read.ok || read.problem.code !== "character" || hasDigit(text))
+    return read;
+  return counts ? invalid({ code: "word" }) : valid(null);
 }
 
 // Spaces, controls, the blank Braille cell and Unicode's default ignorables.

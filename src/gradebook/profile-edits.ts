@@ -1,80 +1,70 @@
 import type {
   Branch,
-  NodePath,
+  Holder,
   Profile,
   RuleSet,
   Subject,
   Unit,
-  WeightMode,
 } from "@/types/gradebook";
 import { Refusal, isFull, type Countable } from "./refusal";
-import { changeAt, mapShared, patched, withChildren } from "./tree";
+import {
+  changeAll,
+  isHolder,
+  mapShared,
+  patched,
+  withChildren,
+  type TreeNode,
+} from "./tree";
 
 export type ProfileEdit = (profile: Profile) => Profile;
 
 export type BranchFields = Pick<Branch, "name" | "weight" | "excluded"> &
   Partial<Pick<Unit, "coefficient" | "passThreshold" | "validated">> &
-  Pick<Subject, "credits">;
+  Pick<Subject, "credits" | "isOption">;
+
+export const NOTHING_HELD = {
+  weightMode: "coef",
+  assessments: [],
+  groups: undefined,
+  resit: undefined,
+} satisfies Partial<Holder>;
 
 export function inOrder(...edits: ProfileEdit[]): ProfileEdit {
   return (profile) => edits.reduce((edited, edit) => edit(edited), profile);
 }
 
-/**
- * Adds an item, or changes the one with its id, so that saving twice adds one.
- * An editor passes only what was typed as `changes`, so it undoes no other write.
- */
-export function put<Item extends { id: string }>(
-  items: Item[],
-  added: Item,
-  kind: Countable,
-  changes: Partial<Item>,
-): Item[] {
-  if (items.some(({ id }) => id === added.id)) {
-    return mapShared(items, (item) =>
-      item.id === added.id ? patched(item, changes) : item,
+/** An id that is not there changes nothing. */
+export function editNode(
+  id: string,
+  change: (node: TreeNode, profile: Profile) => TreeNode,
+): ProfileEdit {
+  return (profile) =>
+    changeAll(profile, (node) =>
+      node.id === id ? change(node, profile) : node,
     );
-  }
+}
+
+export function editHolder(
+  id: string,
+  change: (holder: Holder, profile: Profile) => Partial<Holder>,
+): ProfileEdit {
+  return editNode(id, (node, profile) =>
+    isHolder(node) ? patched(node, change(node, profile)) : node,
+  );
+}
+
+export function withAdded<Item>(items: Item[], added: Item, kind: Countable) {
   if (isFull(items, kind)) throw new Refusal(kind);
   return [...items, added];
 }
 
-export function without<Item extends { id: string }>(
-  items: Item[],
-  id: string,
-) {
-  const kept = items.filter((item) => item.id !== id);
-  return kept.length === items.length ? items : kept;
-}
-
 function editChildren(
-  path: NodePath,
+  parentId: string,
   change: (children: Branch[]) => Branch[],
 ): ProfileEdit {
-  return (profile) =>
-    changeAt(profile, path, (node) => {
-      if (node.kind === "subject") return node;
-      const group = withChildren(node, change(node.children));
-      // A first subject takes the place of the unit's own grades.
-      return group.kind === "unit" && group.children.length > 0
-        ? patched(group, { overall: undefined, resit: undefined })
-        : group;
-    });
-}
-
-export function editSubject(
-  path: NodePath,
-  change: (subject: Subject, profile: Profile) => Partial<Subject>,
-): ProfileEdit {
-  return (profile) =>
-    changeAt(profile, path, (node) => {
-      if (node.kind !== "subject") return node;
-      const subject = patched(node, change(node, profile));
-      // A first assessment takes the place of the overall grade.
-      return subject.assessments.length > 0
-        ? patched(subject, { overall: undefined })
-        : subject;
-    });
+  return editNode(parentId, (node) =>
+    "children" in node ? withChildren(node, change(node.children)) : node,
+  );
 }
 
 export function emptyBranch(
@@ -82,34 +72,67 @@ export function emptyBranch(
   id: string,
   fields: BranchFields,
 ): Branch {
-  if (kind === "subject") {
-    return { kind, id, ...fields, weightMode: "coef", assessments: [] };
-  }
+  if (kind === "period") return { kind, id, ...fields, children: [] };
   return kind === "unit"
-    ? { kind, id, passThreshold: null, ...fields, children: [] }
-    : { kind, id, ...fields, children: [] };
+    ? {
+        kind,
+        id,
+        passThreshold: null,
+        ...fields,
+        ...NOTHING_HELD,
+        children: [],
+      }
+    : { kind, id, ...fields, ...NOTHING_HELD };
 }
 
+/** Moves what a unit holds itself into a subject of its name. */
+export function moveIntoSubject(unitId: string, weight = 1): ProfileEdit {
+  return editNode(unitId, (node) => {
+    if (node.kind !== "unit") return node;
+    const { name, weightMode, assessments, groups, resit } = node;
+    if (assessments.length === 0 && !groups && !resit) return node;
+    const held = { weightMode, assessments, groups, resit };
+    return {
+      ...node,
+      ...NOTHING_HELD,
+      children: [{ kind: "subject", id: `${unitId}s`, name, weight, ...held }],
+    };
+  });
+}
+
+/**
+ * Adds a branch, or changes the one with its id, so that saving twice adds one.
+ * An editor passes only what was typed as `changes`, so it undoes no other write.
+ */
 export function putBranch(
-  parent: NodePath,
+  parentId: string,
   branch: Branch,
   changes: Partial<BranchFields> = {},
 ): ProfileEdit {
-  return editChildren(parent, (children) =>
-    put(children, branch, branch.kind, changes),
+  return inOrder(
+    moveIntoSubject(parentId),
+    editChildren(parentId, (children) =>
+      children.some(({ id }) => id === branch.id)
+        ? mapShared(children, (child) =>
+            child.id === branch.id ? patched(child, changes) : child,
+          )
+        : withAdded(children, branch, branch.kind),
+    ),
   );
 }
 
-export function removeBranch(parent: NodePath, id: string): ProfileEdit {
-  return editChildren(parent, (children) => without(children, id));
+export function removeBranch(parentId: string, id: string): ProfileEdit {
+  return editChildren(parentId, (children) =>
+    mapShared(children, (child) => (child.id === id ? undefined : child)),
+  );
 }
 
 export function moveBranch(
-  parent: NodePath,
+  parentId: string,
   id: string,
   step: -1 | 1,
 ): ProfileEdit {
-  return editChildren(parent, (children) => {
+  return editChildren(parentId, (children) => {
     const from = children.findIndex((child) => child.id === id);
     const moved = children[from];
     const neighbour = children[from + step];
@@ -118,13 +141,6 @@ export function moveBranch(
       child === moved ? neighbour : child === neighbour ? moved : child,
     );
   });
-}
-
-export function setWeightMode(
-  subject: NodePath,
-  weightMode: WeightMode,
-): ProfileEdit {
-  return editSubject(subject, () => ({ weightMode }));
 }
 
 /** For rules that leave the scale as it is. */

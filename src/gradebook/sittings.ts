@@ -1,166 +1,149 @@
-// Every place that takes a grade: an item, an overall grade, or the resit of either.
-import { effectiveGrade, missingPercent } from "@/engine";
-import type {
-  Assessment,
-  Branch,
-  GradedItem,
-  NodePath,
-  Place,
-  Profile,
-  Sitting,
-  Slot,
-  Subject,
-  Unit,
-} from "@/types/gradebook";
-import { isBare, nodesAlong } from "./tree";
+// Finding sittings, and making new ones.
+import { countedIn, effectiveGrade, isGraded, missingPercent } from "@/engine";
+import type { Grades, Holder, Profile, Sitting } from "@/types/gradebook";
+import { isFull } from "./refusal";
+import { holdersIn, type TreeNode } from "./tree";
 
-export type AnyItem = GradedItem & Partial<Assessment>;
-
-export interface Entry {
-  slot: Slot;
+/** A sitting, and where it is or is to go. */
+export interface Located {
   sitting: Sitting;
-  maxScore: number;
-  /** From its period down to its subject or unit. None in the exam. */
-  nodes: Branch[];
-  item?: AnyItem;
+  holder: Holder;
+  /** What it is the resit of. */
+  first?: Sitting | Holder;
 }
 
-export const BLANK: Sitting = { realGrade: null, imaginedGrade: null };
+export const BLANK: Grades = { realGrade: null, imaginedGrade: null };
 
-export function slotKey({ place, itemId, isResit }: Slot): string {
-  return JSON.stringify([place, itemId, isResit]);
+export function blankSitting(
+  id: string,
+  maxScore: number,
+  name = "",
+  weight = 1,
+): Sitting {
+  return { id, name, weight, maxScore, ...BLANK };
 }
 
-export function holderAt(
-  profile: Profile,
-  place: Place,
-): Subject | Unit | undefined {
-  const node =
-    typeof place === "string"
-      ? undefined
-      : nodesAlong(profile, place)[place.length - 1];
-  return node?.kind === "period" ? undefined : node;
+/** The overall grade that a subject or unit with nothing under it can be given. */
+export function blankOverall(
+  holder: Holder,
+  { scale }: Profile,
+): Located | undefined {
+  const isBare =
+    (holder.kind === "subject" ||
+      (holder.kind === "unit" && holder.children.length === 0)) &&
+    holder.assessments.length === 0 &&
+    !holder.groups;
+  return isBare
+    ? { holder, sitting: blankSitting(`${holder.id}o`, scale) }
+    : undefined;
 }
 
-export function itemsAt(profile: Profile, place: Place): AnyItem[] {
-  if (typeof place === "string") return profile[place];
-  const holder = holderAt(profile, place);
-  return holder?.kind === "subject" ? holder.assessments : [];
+export function blankResit(
+  id: string,
+  holder: Holder,
+  first: Sitting | Holder,
+  { scale }: Profile,
+): Located {
+  return {
+    holder,
+    first,
+    sitting: blankSitting(id, "maxScore" in first ? first.maxScore : scale),
+  };
 }
 
-function itemEntries(place: Place, nodes: Branch[], items: AnyItem[]): Entry[] {
-  return items.flatMap((item) =>
-    [item, item.resit].flatMap((sitting, index) => {
-      const slot = { place, itemId: item.id, isResit: index > 0 };
-      return sitting
-        ? { slot, sitting, maxScore: item.maxScore, nodes, item }
-        : [];
-    }),
+export function listedIn({ kind }: Holder) {
+  if (kind === "papers") return "paper";
+  return kind === "continuous" ? kind : "assessment";
+}
+
+export function roleOf({ sitting, holder, first }: Located) {
+  if (first) return "resit";
+  return sitting.name === "" ? "overall" : listedIn(holder);
+}
+
+/** A list can fill up while a form for it is open. */
+export function hasRoomFor({ sitting, holder, first }: Located): boolean {
+  const { assessments } = holder;
+  return (
+    first !== undefined ||
+    assessments.includes(sitting) ||
+    !isFull(assessments, listedIn(holder))
   );
 }
 
-/** Those that a subject or unit, or a list of the exam, holds itself. Each resit follows what it replaces. */
-export function entriesAt(profile: Profile, place: Place): Entry[] {
-  if (typeof place === "string") return itemEntries(place, [], profile[place]);
-  const nodes = nodesAlong(profile, place);
-  const node = nodes[place.length - 1];
-  if (!node || node.kind === "period") return [];
-  const whole = [node.overall, node.resit].flatMap((sitting, index) => {
-    const slot = { place, itemId: null, isResit: index > 0 };
-    return sitting ? { slot, sitting, maxScore: sitting.maxScore, nodes } : [];
-  });
-  const items = node.kind === "subject" ? node.assessments : [];
-  return [...itemEntries(place, nodes, items), ...whole];
-}
-
-/** The same for a screen, where a bare subject or unit always has the row of its overall grade. */
-export function rowsAt(profile: Profile, path: NodePath): Entry[] {
-  const entries = entriesAt(profile, path);
-  const holder = holderAt(profile, path);
-  if (!holder || holder.overall || !isBare(holder)) return entries;
-  const slot = { place: path, itemId: null, isResit: false };
-  return [
-    {
-      slot,
-      sitting: BLANK,
-      maxScore: profile.scale,
-      nodes: nodesAlong(profile, path),
-    },
-    ...entries,
-  ];
-}
-
-export function entryAt(
-  profile: Profile,
-  { place, itemId, isResit }: Slot,
-): Entry | undefined {
-  return entriesAt(profile, place).find(
-    ({ slot }) => slot.itemId === itemId && slot.isResit === isResit,
+/** Whether a blank counts as the worst grade here: this one under a graded resit, or one under this resit. */
+export function coversBlank({ sitting, holder, first }: Located): boolean {
+  const isBlank = ({ realGrade }: Sitting) => realGrade === null;
+  if (!first)
+    return (
+      isBlank(sitting) &&
+      [sitting.resit, holder.resit].some((resit) => isGraded(resit, true))
+    );
+  if ("maxScore" in first) return isBlank(first);
+  const covered = countedIn(holder);
+  return (
+    covered.length === 0 || covered.some(isBlank) || missingPercent(holder) > 0
   );
 }
 
-function pathsUnder(
-  children: readonly Branch[],
-  above: NodePath = [],
-): NodePath[] {
-  return children.flatMap((child) => {
-    const path = [...above, child.id];
-    return [
-      path,
-      ...(child.kind === "subject" ? [] : pathsUnder(child.children, path)),
-    ];
-  });
+/** Each resit follows what is sat again. */
+export function locatedIn(
+  holder: Holder,
+  assessments = holder.assessments,
+): Located[] {
+  return assessments.flatMap((sitting) => [
+    { holder, sitting },
+    ...resitIn(holder, sitting),
+  ]);
 }
 
-export function entriesIn(profile: Profile): Entry[] {
-  const places: Place[] = [
-    ...pathsUnder(profile.children),
-    "papers",
-    "continuous",
-  ];
-  return places.flatMap((place) => entriesAt(profile, place));
+export function resitIn(
+  holder: Holder,
+  first: Sitting | Holder = holder,
+): Located[] {
+  return first.resit ? [{ holder, first, sitting: first.resit }] : [];
 }
 
-export function hasGrades(profile: Profile): boolean {
-  return entriesIn(profile).some(
-    ({ sitting }) => effectiveGrade(sitting, true) !== null,
+export function sittingsIn(node: TreeNode): Located[] {
+  return holdersIn(node).flatMap((holder) => [
+    ...locatedIn(holder),
+    ...resitIn(holder),
+  ]);
+}
+
+/** The first holder with such a sitting. Quicker than listing them all. */
+function holderWith(node: TreeNode, isWanted: (sitting: Sitting) => boolean) {
+  const has = (sitting?: Sitting): boolean =>
+    sitting !== undefined && (isWanted(sitting) || has(sitting.resit));
+  return holdersIn(node).find(
+    ({ assessments, resit }) => assessments.some(has) || has(resit),
   );
 }
 
-export function countImagined(profile: Profile): number {
-  return entriesIn(profile).filter(
-    ({ sitting }) => sitting.imaginedGrade !== null,
-  ).length;
+export function findHolder(profile: Profile, id: string): Holder | undefined {
+  return holdersIn(profile).find((holder) => holder.id === id);
 }
 
-/** What could have a resit here, and has none: the subject or unit as a whole, and each item that counts. */
-export function resitSlots(
-  profile: Profile,
-  place: Place,
-): { slot: Slot; item?: AnyItem }[] {
-  const holder = holderAt(profile, place);
-  const items = itemsAt(profile, place)
-    .filter(({ resit, excluded }) => !resit && !excluded)
-    .map((item) => ({ slot: { place, itemId: item.id, isResit: true }, item }));
-  const takesOne =
-    holder && !holder.resit && (holder.kind === "subject" || isBare(holder));
-  return takesOne
-    ? [{ slot: { place, itemId: null, isResit: true } }, ...items]
-    : items;
+export function findSitting(profile: Profile, id: string): Located | undefined {
+  const holder = holderWith(profile, (sitting) => sitting.id === id);
+  return holder && sittingsIn(holder).find(({ sitting }) => sitting.id === id);
 }
 
-/** Whether a resit here would end a first sitting that has no grade. */
-export function coversBlank(
-  profile: Profile,
-  { place, itemId }: Slot,
-): boolean {
-  const holder = holderAt(profile, place);
-  const items = itemsAt(profile, place).filter(({ id, excluded }) =>
-    itemId === null ? !excluded : id === itemId,
+export function hasGrades(node: TreeNode): boolean {
+  return (
+    holderWith(node, (sitting) => effectiveGrade(sitting, true) !== null) !==
+    undefined
   );
-  const covered: Sitting[] =
-    items.length > 0 ? items : [holder?.overall ?? BLANK];
-  const lacksWeight =
-    itemId === null && holder?.kind === "subject" && missingPercent(holder) > 0;
-  return lacksWeight || covered.some(({ realGrade }) => realGrade === null);
+}
+
+export function hasImagined(node: TreeNode): boolean {
+  return (
+    holderWith(node, ({ imaginedGrade }) => imaginedGrade !== null) !==
+    undefined
+  );
+}
+
+/** For sorting: the dated ones first, by their day. The others keep their order. */
+export function byDate({ date: a = "~" }: Sitting, { date: b = "~" }: Sitting) {
+  return Number(a > b) - Number(a < b);
 }

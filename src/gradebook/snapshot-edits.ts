@@ -1,6 +1,6 @@
 import type { Grading, Profile } from "@/types/gradebook";
 import type { AppSettings, Language, Snapshot } from "@/types/snapshot";
-import type { ProfileEdit } from "./profile-edits";
+import { NOTHING_HELD, type ProfileEdit } from "./profile-edits";
 import { mapShared, patched } from "./tree";
 
 export type Edit = (snapshot: Snapshot) => Snapshot;
@@ -59,17 +59,21 @@ export function addProfile(profile: Profile): Edit {
         };
 }
 
-export function createProfile(
+export function emptyProfile(
   fields: Pick<Profile, "id" | "name" | "type" | "createdAt"> & Grading,
-): Edit {
-  const add = addProfile({
+): Profile {
+  return {
     kind: "year",
     ...fields,
     children: [],
-    papers: [],
-    continuous: [],
-  });
-  return (snapshot) => add(switchProfile(fields.id)(snapshot));
+    papers: { kind: "papers", id: "papers", ...NOTHING_HELD },
+    continuous: { kind: "continuous", id: "continuous", ...NOTHING_HELD },
+  };
+}
+
+/** Adds it, and makes it the one in view. */
+export function createProfile(profile: Profile): Edit {
+  return (snapshot) => addProfile(profile)(switchProfile(profile.id)(snapshot));
 }
 
 /** Leaves the settings alone, so that a deletion needs no write and works on a full disk. */

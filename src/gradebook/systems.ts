@@ -1,6 +1,6 @@
 import { DEFAULT_RULES } from "@/constants/defaults";
 import { SYSTEMS, type System } from "@/constants/systems";
-import { bestPoints, rescale, turn, type Scale } from "@/engine";
+import { bestPoints, rescale, flipped, type Scale } from "@/engine";
 import type { Grading, Profile, ProfileType } from "@/types/gradebook";
 import type { Language } from "@/types/snapshot";
 
@@ -52,6 +52,6 @@ export function gradingOf({ id, scale, rules }: System): Grading {
 export function follow(threshold: number | null, from: Scale, to: Scale) {
   if (threshold === null || from.lowerIsBetter !== to.lowerIsBetter)
     return null;
-  const points = turn(from, threshold);
-  return turn(to, rescale(points, bestPoints(from), bestPoints(to)));
+  const points = flipped(from, threshold);
+  return flipped(to, rescale(points, bestPoints(from), bestPoints(to)));
 }

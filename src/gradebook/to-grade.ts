@@ -1,111 +1,116 @@
-// What "Add a grade" lists.
+// What "Add a grade" lists, and what the student must add before there is anything.
 import {
+  countedIn,
+  currentPeriod,
+  goesToResits,
   hasExam,
-  hasRealGrade,
-  rankPriorities,
+  holderToResit,
+  isFail,
+  isGraded,
+  isRow,
+  isToAdd,
+  resultsUnder,
   type Evaluation,
-  type NodeResult,
 } from "@/engine";
-import type { Branch, NodePath, Place } from "@/types/gradebook";
-import { entriesAt, rowsAt, type Entry } from "./sittings";
-import { nodesAlong } from "./tree";
+import type {
+  Holder,
+  Parent,
+  Period,
+  Profile,
+  Subject,
+  Unit,
+} from "@/types/gradebook";
+import { levelOf } from "./levels";
+import {
+  blankOverall,
+  byDate,
+  locatedIn,
+  resitIn,
+  type Located,
+} from "./sittings";
+import { isHolder } from "./tree";
 
-/** A resit says that the sitting that it covers is over. */
-function isAwaited({ slot, sitting, item, nodes }: Entry): boolean {
-  const holder = nodes[nodes.length - 1];
-  const isCovered =
-    item?.resit !== undefined ||
-    (holder?.kind !== "period" && holder?.resit !== undefined);
-  return (
-    sitting.realGrade === null &&
-    !item?.excluded &&
-    (slot.isResit || !isCovered)
+/** What counts and has no real grade. A graded resit says that what it covers is over. */
+function awaitedIn(holder: Holder, profile: Profile): Located[] {
+  // At university a bare subject or unit awaits its overall grade. A pupil's awaits its tests.
+  const overall =
+    profile.type === "university" && blankOverall(holder, profile);
+  return [
+    ...(overall ? [overall] : locatedIn(holder, countedIn(holder))),
+    ...resitIn(holder),
+  ].filter(
+    ({ sitting, first }) =>
+      !isGraded(sitting, false) && (first || !isGraded(holder.resit, false)),
   );
 }
 
-function countedUnder(
-  result: NodeResult,
-  above: NodePath,
-): { node: Branch; path: NodePath }[] {
-  return result.children.flatMap((child) => {
-    const path = [...above, child.node.id];
-    return [{ node: child.node, path }, ...countedUnder(child, path)];
-  });
+export interface ToGrade {
+  /** None for the exam. */
+  period: Period | null;
+  toCome: Located[];
+  /** Those that can take a grade that was not planned. */
+  holders: (Subject | Unit)[];
 }
 
-export const dateOf = ({ item, slot }: Entry) =>
-  (!slot.isResit && item?.date) || null;
-
-/** What counts and has no real grade: the soonest date first, then the rest as the screens list it. */
-export function stillToCome({ profile, year }: Evaluation): Entry[] {
-  const lists: Place[] = hasExam(profile) ? ["papers", "continuous"] : [];
-  // At university a bare subject or unit awaits its overall grade. A pupil's awaits its tests.
-  const rows = profile.type === "university" ? rowsAt : entriesAt;
-  const entries = [
-    ...countedUnder(year, []).flatMap(({ path }) => rows(profile, path)),
-    ...lists.flatMap((list) => entriesAt(profile, list)),
-  ].filter(isAwaited);
-  const dated = entries.filter(dateOf);
-  dated.sort((a, b) => Date.parse(dateOf(a)!) - Date.parse(dateOf(b)!));
-  return [...dated, ...entries.filter((entry) => !dateOf(entry))];
-}
-
-/** The latest period with a real grade, unless it is over, and the one after it, whose first grade may be this one. */
-export function currentPeriods({ profile, year }: Evaluation) {
+/** Earlier periods that still wait for a grade, the current one and those after it, the exam, then the rest. */
+export function listsToGrade({ profile, year }: Evaluation): ToGrade[] {
+  const toComeIn = (holders: Holder[]) =>
+    holders
+      .flatMap((holder) => awaitedIn(holder, profile))
+      .sort((a, b) => byDate(a.sitting, b.sitting));
   const periods = year.children.flatMap((result) => {
-    const subjects = countedUnder(result, [result.node.id]).flatMap(
-      ({ node, path }) =>
-        node.kind === "subject"
-          ? {
-              path,
-              names: nodesAlong(profile, path)
-                .slice(1)
-                .map(({ name }) => name),
-            }
-          : [],
+    const { node: period } = result;
+    const rows = resultsUnder(result)
+      .filter(isRow)
+      .flatMap(({ node }) => (isHolder(node) ? node : []));
+    const holders = rows.filter(
+      (row) => levelOf(row, profile) !== "unit" || !blankOverall(row, profile),
     );
-    return result.node.kind === "period" && subjects.length > 0
-      ? { period: result.node, subjects }
+    return period.kind === "period" && !isToAdd(period)
+      ? { period, toCome: toComeIn(rows), holders }
       : [];
   });
-  const latest = Math.max(
-    0,
-    periods.map(({ period }) => hasRealGrade(period)).lastIndexOf(true),
+  const current = currentPeriod(profile);
+  const from = periods.findIndex(({ period }) => period === current);
+  const past = periods.filter(
+    ({ period, toCome }, index) =>
+      (index < from || period.isOver) && toCome.length === 0,
   );
-  const running = periods.slice(latest).filter(({ period }) => !period.isOver);
-  if (running.length > 0)
-    return running.slice(0, running[0] === periods[latest] ? 2 : 1);
-  // A term that has no subject yet comes before one that is over.
-  const next = year.children.find(
-    ({ children, isOpenEnded }) => isOpenEnded && children.length === 0,
-  )?.node;
+  const exam = hasExam(profile) ? [profile.papers, profile.continuous] : [];
   return [
-    ...(next?.kind === "period" ? [{ period: next, subjects: [] }] : []),
-    ...periods.slice(latest, latest + 1),
-  ];
+    ...periods.filter((each) => !past.includes(each)),
+    { period: null, toCome: toComeIn(exam), holders: [] },
+    ...past,
+  ].filter(({ toCome, holders }) => toCome.length + holders.length > 0);
 }
 
-/** At university, what is finished and failed with nothing to make up for it, and has no resit yet. */
+export function hasAnythingToGrade(evaluation: Evaluation): boolean {
+  return listsToGrade(evaluation).length > 0 || goesToResits(evaluation);
+}
+
+/** What is finished and failed, and can be sat again as a whole. */
 export function toResit(evaluation: Evaluation) {
-  if (evaluation.profile.type !== "university") return [];
-  return rankPriorities(evaluation).finished.flatMap(
-    ({ result: { node, children }, ancestors, path, tag }) => {
-      const takesOne =
-        node.kind !== "period" && children.length === 0 && !node.resit;
-      const names = [
-        ...ancestors.slice(1).map((above) => above.node.name),
-        node.name,
-      ];
-      return tag === "focus" && takesOne
-        ? { kind: node.kind, path, names }
-        : [];
+  return [...evaluation.yearly, ...resultsUnder(evaluation.year)].flatMap(
+    (verdict) => {
+      const holder = isFail(verdict) && holderToResit(verdict, evaluation);
+      return holder ? { verdict, holder } : [];
     },
   );
 }
 
-/** Whether "Add a grade" has anything to list. */
-export function hasAnythingToGrade(evaluation: Evaluation): boolean {
-  const hasSubject = (result: NodeResult): boolean =>
-    result.node.kind === "subject" || result.children.some(hasSubject);
-  return hasSubject(evaluation.year) || stillToCome(evaluation).length > 0;
+/** What needs a period, a unit or a subject before its next grade has anywhere to go. */
+export function nextToFill(profile: Profile): Parent | undefined {
+  const period = currentPeriod(profile);
+  if (
+    !period ||
+    (period.isOver && profile.children.length < profile.rules.usualPeriods)
+  )
+    return profile;
+  const [first] = period.children;
+  if (!first) return period;
+  const areAllBare = period.children.every(
+    (child) =>
+      levelOf(child, profile) === "unit" && blankOverall(child, profile),
+  );
+  return areAllBare && first.kind === "unit" ? first : undefined;
 }

@@ -1,26 +1,11 @@
-// Trying a grade: what a rung and the slider put in the field.
+// Trying a grade: what the slider puts in the field.
 import {
   bestPoints,
+  flipped,
   fromMillionths,
-  gradeRange,
-  isInReach,
-  neededFigure,
   toMillionths,
-  turn,
-  type Need,
   type Scale,
 } from "@/engine";
-
-/** What a least grade puts in the field: itself, the worst if any passes, the best if none does. */
-export function gradeToTry(
-  least: Need,
-  scale: Scale,
-  maxScore: number,
-): number {
-  const { worst, best } = gradeRange(scale, maxScore);
-  if (!isInReach(least, scale)) return best;
-  return Number(neededFigure(least, scale, maxScore) ?? worst);
-}
 
 const STEPS = [0.01, 0.05, 0.1, 0.25, 0.5, 1, 2, 5, 10, 20, 50, 100];
 const MOST_STEPS = 100;
@@ -35,10 +20,10 @@ export function sliderStops(scale: Scale, maxScore: number) {
     last,
     gradeAt: (stop: number) => {
       const points = Math.max(0, Math.round(stop) * step);
-      return turn(scale, fromMillionths(Math.min(points, best)));
+      return flipped(scale, fromMillionths(Math.min(points, best)));
     },
     stopAt: (grade: number) => {
-      const points = toMillionths(turn(scale, grade));
+      const points = toMillionths(flipped(scale, grade));
       return points >= best ? last : Math.round(points / step);
     },
   };

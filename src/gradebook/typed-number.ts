@@ -34,6 +34,8 @@ function inWesternDigits(typed: string): string {
     .replace(SEPARATORS, ".");
 }
 
+export const hasDigit = (typed: string) => /\d/.test(inWesternDigits(typed));
+
 /** Reads a number the same way in every language. Empty text is null, never 0. */
 export function readNumber(
   typed: string,
@@ -46,10 +48,10 @@ export function readNumber(
 
 const FRACTIONS: Record<string, number> = { "½": 0.5, "¼": 0.25, "¾": 0.75 };
 
-/** The parts of a grade as schools write it: 14/20, 6½, 2+ or 2-. Null for any other text. */
+/** The parts of a grade as schools write it: 14/20, 6½, 2+, 2- or 30L. Null for any other text. */
 export function asWritten(typed: string) {
   const [, digits, outOf, sign] =
-    /^(\d+(?:\.\d+)?)\s*(?:[/\uff0f]\s*(\d+(?:\.\d+)?)|([-+\u2212½¼¾]))$/.exec(
+    /^(\d+(?:\.\d+)?)\s*(?:[/\uff0f]\s*(\d+(?:\.\d+)?)|([-+\u2212½¼¾])|(?:e |con )?l(?:ode)?)$/i.exec(
       inWesternDigits(typed),
     ) ?? [];
   if (digits === undefined) return null;

@@ -11,6 +11,10 @@ type Update<Draft> = (earlier: Partial<Draft>) => Partial<Draft>;
 interface FormOptions<Draft, Value> {
   /** It may change while the form is open. Fields that were not typed in follow it. */
   initial: Draft;
+  /** Suggestions that depend on what was typed in other fields. */
+  suggest?: (typed: Partial<Draft>) => Partial<Draft>;
+  /** Which wording of a problem fits this form. */
+  variant?: string;
   read: (draft: Draft) => Form<Value>;
   /** `typed` has only the fields that were typed in. `onSaved` is for the commit to call. */
   save: (
@@ -21,7 +25,7 @@ interface FormOptions<Draft, Value> {
   /** By default it closes the sheet. The form is left as it was typed, unless it is `kept`. */
   onSaved?: () => void;
   /** The text fields in view, in the order that the Next key takes them. The last one saves. */
-  order?: (keyof Draft)[];
+  order?: (keyof Draft)[] | ((draft: Draft) => (keyof Draft)[]);
   /** Which fields show their problem while typing, without waiting for Save. */
   eager?: (field: string) => boolean;
   /** Where the typed values are kept, if they are to outlive the form. */
@@ -58,10 +62,12 @@ function steadyFields<Key>(handlersOf: (key: Key) => Handlers) {
 /** Holds what is typed, untouched, and derives every message from it. */
 export function useForm<Draft extends object, Value extends object>({
   initial,
+  suggest,
+  variant,
   read,
   save,
   onSaved = closeSheet,
-  order = [],
+  order: fieldsInView = [],
   eager = () => false,
   kept,
 }: FormOptions<Draft, Value>) {
@@ -70,13 +76,18 @@ export function useForm<Draft extends object, Value extends object>({
   const [changes, setChanges] = kept ?? own;
   const [refusals, setRefusals] = useState(0);
   const [focus, setFocus] = useState({ count: 0, field: "" as PropertyKey });
-  const [isRestarted, setRestarted] = useState(false);
+  const [restarts, setRestarts] = useState(0);
   const isSaving = useRef(false);
 
-  const draft: Draft = { ...initial, ...changes };
+  const draft: Draft = { ...initial, ...suggest?.(changes), ...changes };
+  // After "Save and add another", an untouched form has nothing to save.
+  const isIdle = restarts > 0 && Object.keys(changes).length === 0;
   const isDirty = (Object.keys(changes) as (keyof Draft)[]).some(
     (key) => draft[key] !== initial[key],
   );
+  const order = Array.isArray(fieldsInView)
+    ? fieldsInView
+    : fieldsInView(draft);
   const form = read(draft);
   const shown = form.ok
     ? []
@@ -107,8 +118,7 @@ export function useForm<Draft extends object, Value extends object>({
   }
 
   const submit = useLatestCallback(async () => {
-    // After "Save and add another", an untouched form is no new item.
-    if (isRestarted && !isDirty) return onSaved?.();
+    if (isIdle) return onSaved?.();
     await trySave(() => {
       if (kept) empty();
       onSaved?.();
@@ -119,7 +129,7 @@ export function useForm<Draft extends object, Value extends object>({
   const submitAndRestart = useLatestCallback((onRestart: () => void) =>
     trySave(() => {
       empty();
-      setRestarted(true);
+      setRestarts((count) => count + 1);
       onRestart();
       focusOn(order[0] ?? "");
     }),
@@ -144,7 +154,7 @@ export function useForm<Draft extends object, Value extends object>({
     const problem = shown.find(([name]) => name === key)?.[1];
     return steady(key, {
       value: draft[key],
-      error: problem && describeProblem(translator, problem),
+      error: problem && describeProblem(translator, problem, { variant }),
       refusals: problem && refusals,
       focusRequest: focus.field === key ? focus.count : 0,
       hasNext: fieldAfter(key) !== undefined,
@@ -156,6 +166,8 @@ export function useForm<Draft extends object, Value extends object>({
     /** Null while a field has a problem. */
     value: form.ok ? form.value : null,
     isDirty,
+    isIdle,
+    restarts,
     /** The fields that have been typed in. */
     changes,
     field,

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { NativeStackNavigationProp } from "@react-navigation/native-stack";
-import type { Branch, NodePath } from "@/types/gradebook";
+import type { Branch } from "@/types/gradebook";
 import type { ResultsRoutes } from "@/types/navigation";
 
 const ROUTE_BY_KIND = {
@@ -9,7 +9,7 @@ const ROUTE_BY_KIND = {
   subject: "Subject",
 } as const;
 
-export function useOpenNode(): (kind: Branch["kind"], path: NodePath) => void {
+export function useOpenNode(): (node: Branch) => void {
   const navigation = useNavigation<NativeStackNavigationProp<ResultsRoutes>>();
-  return (kind, path) => navigation.navigate(ROUTE_BY_KIND[kind], { path });
+  return ({ kind, id }) => navigation.navigate(ROUTE_BY_KIND[kind], { id });
 }

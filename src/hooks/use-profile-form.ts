@@ -1,17 +1,17 @@
 import { useState } from "react";
-import type { System } from "@/constants/systems";
+import { DIPLOMAS } from "@/constants/diplomas";
 import {
   activeProfile,
   createProfile,
-  gradingOf,
   inProfile,
   preselectedSystem,
-  readForm,
-  readName,
+  profileFrom,
+  readProfileDraft,
   rename,
   schoolYearOf,
   systemAs,
   unusedName,
+  type ProfileDraft,
 } from "@/gradebook";
 import { newId } from "@/services/new-id";
 import { phoneRegion } from "@/services/phone-locale";
@@ -21,14 +21,6 @@ import type { Profile, ProfileType } from "@/types/gradebook";
 import { useForm } from "./use-form";
 import { useTranslator } from "./use-translator";
 
-interface ProfileDraft {
-  name: string;
-  type: ProfileType;
-  /** Null until one is chosen, so that the preselected one follows the language and the type. */
-  system: System | null;
-  keepsRules: boolean;
-}
-
 /** Renames `existing`, or creates a profile and makes it the active one. */
 export function useProfileForm(existing?: Profile) {
   const { plain, language } = useTranslator();
@@ -37,53 +29,57 @@ export function useProfileForm(existing?: Profile) {
     return {
       id: newId(),
       schoolYear: schoolYearOf(new Date()),
-      others: saved.profiles,
+      // A name that two profiles already have can stay.
+      others: saved.profiles.filter(({ name }) => name !== existing?.name),
       current: activeProfile(saved),
     };
   });
+  const type = (existing ?? current)?.type ?? "university";
 
-  const systemIn = ({ system, type }: ProfileDraft) =>
-    system
-      ? systemAs(system, type)
-      : preselectedSystem(type, language, phoneRegion());
-  // Rules are of one type: a term has no units.
-  const modelIn = ({ type }: ProfileDraft) =>
-    current?.type === type ? current : undefined;
-
-  function create(name: string, draft: ProfileDraft) {
-    const { system, scale, rules } =
-      (draft.keepsRules && modelIn(draft)) || gradingOf(systemIn(draft));
-    const createdAt = new Date().toISOString();
-    return createProfile({
-      id,
-      name,
-      type: draft.type,
-      createdAt,
-      system,
-      scale,
-      rules,
-    });
-  }
-
-  const form = useForm<ProfileDraft, { name: string; draft: ProfileDraft }>({
+  const form = useForm({
     initial: {
       name:
         existing?.name ?? unusedName(plain("default.year", schoolYear), others),
-      type: (existing ?? current)?.type ?? "university",
+      type,
+      takes: "nothing",
       system: null,
-      keepsRules: false,
-    },
-    order: ["name"],
-    read: (draft) =>
-      readForm({
-        name: readName(draft.name),
-        draft: { ok: true, value: draft },
-      }),
-    save: ({ name, draft }, _typed, onSaved) =>
+      scale: "",
+      passThreshold: "",
+      diploma: null,
+    } as ProfileDraft,
+    suggest: (typed) => ({
+      system: preselectedSystem(typed.type ?? type, language, phoneRegion()),
+    }),
+    order: ["scale", "passThreshold", "name"],
+    read: (draft) => readProfileDraft(draft, others),
+    save: ({ draft, ...values }, _typed, onSaved) =>
       commit(
-        existing ? inProfile(existing.id, rename(name)) : create(name, draft),
+        existing
+          ? inProfile(existing.id, rename(values.name))
+          : createProfile(
+              profileFrom(
+                draft,
+                { ...values, id, createdAt: new Date().toISOString() },
+                current,
+                newId,
+              ),
+            ),
         onSaved,
       ),
   });
-  return { ...form, system: systemIn(form.draft), model: modelIn(form.draft) };
+  const { draft, changes } = form;
+  return {
+    ...form,
+    // Rules are of one type: a term has no units.
+    model: current?.type === draft.type ? current : undefined,
+    diplomas: DIPLOMAS.filter(
+      ({ system }) => draft.type === "secondary" && system === draft.system?.id,
+    ),
+    chooseType: (chosen: ProfileType) =>
+      form.change({
+        type: chosen,
+        takes: "nothing",
+        ...(changes.system && { system: systemAs(changes.system, chosen) }),
+      }),
+  };
 }

@@ -1,5 +1,10 @@
 import { createContext, use, useMemo } from "react";
-import { activeProfile, inProfile, type ProfileEdit } from "@/gradebook";
+import {
+  activeProfile,
+  inOrder,
+  inProfile,
+  type ProfileEdit,
+} from "@/gradebook";
 import { commitWithOffer, type Done } from "@/stores/offer-store";
 import { commit } from "@/stores/commit";
 import { useSnapshotStore, type CommitResult } from "@/stores/snapshot-store";
@@ -30,13 +35,20 @@ interface EditOptions {
   onSaved?: () => void;
 }
 
+/** An edit that is saved only together with the next one, so that giving up changes nothing. */
+export const PreludeContext = createContext<ProfileEdit | null>(null);
+
 export function useEditProfile(): (
   edit: ProfileEdit,
   options?: EditOptions,
 ) => Promise<CommitResult> {
   const { id } = useProfile();
-  return (edit, { done, onSaved } = {}) =>
-    done
-      ? commitWithOffer(id, edit, done, onSaved)
-      : commit(inProfile(id, edit), onSaved);
+  const prelude = use(PreludeContext);
+  return (edit, options) => {
+    const whole = prelude ? inOrder(prelude, edit) : edit;
+    const done = options?.done ?? (prelude && "overall");
+    return done
+      ? commitWithOffer(id, whole, done, options?.onSaved)
+      : commit(inProfile(id, whole), options?.onSaved);
+  };
 }

@@ -14,6 +14,7 @@ interface DateStyle {
   locale: Locale;
   day: string;
   month: string;
+  shortDay?: string;
   /** From Sunday, where date-fns's are not those of a printed calendar. */
   weekdays?: string[];
 }
@@ -30,15 +31,21 @@ const DATE_STYLES: Record<Language, DateStyle> = {
     weekdays: ["D", "L", "M", "X", "J", "V", "S"],
   },
   it: { locale: it, ...DAY_FIRST },
-  de: { locale: de, day: "PPP", month: "LLLL y" },
-  zh: { locale: zhCN, day: "PPP", month: "y年M月" },
-  ar: { locale: arDZ, ...DAY_FIRST },
+  de: { locale: de, day: "PPP", month: "LLLL y", shortDay: "d. MMM" },
+  zh: { locale: zhCN, day: "PPP", month: "y年M月", shortDay: "M月d日" },
+  ar: { locale: arDZ, ...DAY_FIRST, shortDay: "d MMMM" },
 };
 
 /** `day` is `YYYY-MM-DD`. It is read and written in local time, so it never shifts. */
 export function spellDay(day: string, language: Language): string {
   const { locale, day: pattern } = DATE_STYLES[language];
   return format(parseISO(day), pattern, { locale });
+}
+
+/** Without its year, since a profile is one year. */
+export function spellShortDay(day: string, language: Language): string {
+  const { locale, shortDay = "d MMM" } = DATE_STYLES[language];
+  return format(parseISO(day), shortDay, { locale });
 }
 
 export function spellMonth(day: string, language: Language): string {

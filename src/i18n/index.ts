@@ -1,7 +1,14 @@
-export { calendarWords, spellDay, spellMonth, today } from "./dates";
+export {
+  calendarWords,
+  spellDay,
+  spellMonth,
+  spellShortDay,
+  today,
+} from "./dates";
 export { dotted } from "./dotted";
 export * from "./labels";
 export { LANGUAGES, LANGUAGE_PACKS, firstSupported } from "./languages";
 export { describeProblem } from "./problems";
 export * from "./remarks";
+export { describeRung } from "./rungs";
 export { translatorFor, type Translator } from "./translator";

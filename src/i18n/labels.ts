@@ -1,37 +1,84 @@
-// What a sitting and a rule are called.
-import { bandsOf } from "@/engine";
-import { nodesAlong, type Entry } from "@/gradebook";
-import type { Place, Profile, ProfileType, RuleSet } from "@/types/gradebook";
+// What a sitting, a result and a rule are called.
+import { bandsOf, type Exact, type Standing } from "@/engine";
+import { nodesDownTo, type Located } from "@/gradebook";
+import type {
+  Holder,
+  Level,
+  Profile,
+  ProfileType,
+  RuleSet,
+  WeightMode,
+} from "@/types/gradebook";
 import type { Translator } from "./translator";
 
 export function sittingName(
   { plain }: Translator,
-  item: { name: string } | undefined,
-  isResit: boolean,
+  { sitting, first }: Located,
 ): string {
-  if (!item) return plain(isResit ? "resit.whole" : "field.overallGrade");
-  return isResit ? plain("resit.of", { name: item.name }) : item.name;
+  if (!first) return sitting.name || plain("field.overallGrade");
+  return "maxScore" in first
+    ? plain("resit.of", { name: first.name })
+    : plain("resit.whole");
 }
 
-export function entryPath(
+/** From its period down, since names repeat. */
+export function holderPath(
+  { plain }: Translator,
+  holder: Holder,
+  profile: Profile,
+): string[] {
+  return "name" in holder
+    ? nodesDownTo(profile, holder.id).map(({ name }) => name)
+    : [plain("level.exam")];
+}
+
+export function sittingPath(
   translator: Translator,
-  { nodes, item, slot }: Entry,
+  located: Located,
+  profile: Profile,
 ): string[] {
   return [
-    ...nodes.map(({ name }) => name),
-    sittingName(translator, item, slot.isResit),
+    ...holderPath(translator, located.holder, profile),
+    sittingName(translator, located),
   ];
 }
 
-/** A subject or unit, after its period, since names repeat. None for the exam. */
-export function placeName(
-  { name }: Translator,
-  profile: Profile,
-  place: Place,
-): string | undefined {
-  if (typeof place === "string") return undefined;
-  const names = nodesAlong(profile, place).map((node) => node.name);
-  return name([...names.slice(0, 1), ...names.slice(-1)]);
+export function describeWeight(
+  { formula, number, percent }: Translator,
+  weight: number,
+  mode: WeightMode = "coef",
+): string {
+  return mode === "percent"
+    ? percent(weight)
+    : formula(`×\u00a0${number(weight)}`);
+}
+
+/** A status agrees with its noun. `isShort` takes the brief wording, where there is one. */
+export function describeStatus(
+  { t }: Translator,
+  level: Level,
+  word: Standing["word"],
+  isShort = false,
+): string {
+  return t(`status.${word}`, {}, [
+    ...(isShort ? ["short"] : []),
+    level === "yearly" ? "subject" : level,
+  ]);
+}
+
+export function describeResult(
+  translator: Translator,
+  result: { level: Level; average: Exact | null; standing: Standing },
+): string {
+  const { t, average, outOf, scale } = translator;
+  const status = describeStatus(translator, result.level, result.standing.word);
+  const words = translator.list([
+    result.standing.isProvisional
+      ? t("result.statusSoFar", { status })
+      : status,
+    ...(result.standing.simulated ? [t("result.simulated")] : []),
+  ]);
+  return `${outOf(average(result.average), scale.max)} (${words})`;
 }
 
 const RULE_LABELS = {

@@ -1,75 +1,89 @@
 // Looks up the words of what the engine has to say.
-import type { Ask, LevelName, Remark } from "@/engine";
+import type { Ask, LevelName, Name, Remark } from "@/engine";
+import type { ProfileType } from "@/types/gradebook";
+import { ruleLabel } from "./labels";
 import type { Translator } from "./translator";
 
+function spell({ plain }: Translator, path: Name[]): string[] {
+  return path.map((name) =>
+    typeof name === "string" ? name : plain(`default.${name.level}`, name),
+  );
+}
+
+/** A level as the subject of a sentence, as what a figure is for, or as whose target it is. */
 export function describeLevel(
-  { t, name }: Translator,
+  translator: Translator,
   level: LevelName,
+  form: "above" | "for" | "goal" = "above",
+  limit = 0,
 ): string {
-  return typeof level === "string" ? t(`above.${level}`) : name(level.name);
+  return typeof level === "string"
+    ? translator.t(`${form}.${level}`, { limit })
+    : translator.t(`${form}.named`, {
+        limit,
+        name: spell(translator, [level.name]),
+      });
 }
 
-export function describeAsk(
-  { t, name, needed }: Translator,
-  { grade, maxScore, on, path }: Ask,
+/** What a grade is to be scored on. */
+export function describeOn(
+  translator: Translator,
+  { on, path, weight }: Ask,
 ): string {
-  const words = t(`ask.${on}`, { grade: needed(grade, maxScore), name: path });
-  return on === "item" || path.length === 0
+  const name = spell(translator, path);
+  const words = on ? translator.t(`on.${on}`, { name, weight }) : "";
+  return on === "assessment" || path.length === 0
     ? words
-    : `${words} (${name(path)})`;
+    : `${words} (${translator.name(name)})`;
 }
 
-export function describeRemark(translator: Translator, remark: Remark): string {
-  const { t, name, list, figure, signed, thePercent } = translator;
-  if ("causes" in remark) {
-    const { code, causes, others, limit } = remark;
-    const named = causes.map(({ path, average }) =>
-      average ? `${name(path)} (${figure(average)})` : name(path),
-    );
-    const more = others > 0 ? [signed(`${others}`)] : [];
-    return t(`say.${code}`, { causes: list([...named, ...more]), limit });
-  }
-  switch (remark.code) {
-    case "pass.open":
-    case "pass.wouldTake":
-    case "target.open":
-      return t(`say.${remark.code}`, {
-        ask: describeAsk(translator, remark.ask),
-      });
-    case "band.open":
-      return t("say.band.open", {
-        band: t(`band.${remark.band}`),
-        ask: describeAsk(translator, remark.ask),
-      });
-    case "level.stake":
-      return t("say.level.stake", {
-        level: describeLevel(translator, remark.level),
-        ask: describeAsk(translator, remark.ask),
-      });
-    case "justUnder":
-      return t("say.justUnder", {
-        limit: remark.limit,
-        average: figure(remark.average),
-      });
-    case "credits":
-    case "debts":
-      return t(`say.${remark.code}`, {
-        earned: remark.earned,
-        limit: remark.limit,
-      });
-    case "points":
-      return t("say.points", { points: Number(remark.points) });
-    case "off":
-      return t("say.off", { rule: t(`rules.${remark.rule}`) });
-    case "percentToCome":
-      return t("say.percentToCome", { percent: thePercent(remark.percent) });
-  }
-  if ("level" in remark) {
-    return t(`say.${remark.code}`, {
-      level: describeLevel(translator, remark.level),
-    });
-  }
-  return "limit" in remark
-    ? t(`say.${remark.code}`, { limit: remark.limit })
-    : t(`say.${remark.code}`);
+export function describeRemark(
+  translator: Translator,
+  remark: Remark,
+  type?: ProfileType,
+): string {
+  const { t, name, list, figure, needed, signed, thePercent, outOf, scale } =
+    translator;
+  const {
+    code,
+    ask,
+    level,
+    causes,
+    others,
+    limit,
+    earned,
+    percent,
+    band,
+    rule,
+  } = remark;
+  const named = causes?.map(
+    ({ path, average }) =>
+      name(spell(translator, path)) + (average ? ` (${figure(average)})` : ""),
+  );
+  const grade = ask && needed(ask.grade, ask.maxScore);
+  const on = ask && describeOn(translator, ask);
+  const params = {
+    limit,
+    earned,
+    grade,
+    on,
+    ask: ask?.on ? t("format.ask", { grade, on }) : grade,
+    // Without "or better", where a line has no room for it.
+    bare:
+      ask &&
+      (ask.maxScore === scale.max
+        ? figure(ask.grade)
+        : outOf(figure(ask.grade), ask.maxScore)),
+    figure: remark.figure && figure(remark.figure),
+    percent: percent && thePercent(percent),
+    band: band && t(`band.${band}`),
+    rule: rule && ruleLabel(translator, rule, type),
+    causes: named && list([...named, ...(others ? [signed(`${others}`)] : [])]),
+    ...(level && {
+      level: describeLevel(translator, level),
+      for: describeLevel(translator, level, "for"),
+      goal: describeLevel(translator, level, "goal", limit),
+    }),
+  };
+  return t(`say.${code}`, params, level ? ["named"] : []);
 }

@@ -10,7 +10,7 @@ import type { Language } from "@/types/snapshot";
 import { LANGUAGE_PACKS, type MessageKey } from "./languages";
 
 /** `{name}` and `{character}` are the student's own text. A list is a path, from the top down. */
-type Params = Record<string, string | number | string[]>;
+type Params = Record<string, string | number | string[] | undefined>;
 
 export interface Translator {
   language: Language;
@@ -28,6 +28,8 @@ export interface Translator {
   /** A grade to score, with its maximum where that is not the scale. */
   needed: (grade: Figure, maxScore: number) => string;
   list: (parts: string[]) => string;
+  /** Numbers and signs that read from left to right in every language. */
+  formula: (text: string) => string;
   signed: (figure: Figure) => string;
   percent: (value: number) => string;
   /** The same inside a sentence, with its article where the language has one. */
@@ -142,6 +144,7 @@ function createTranslator(language: Language, scale: Scale): Translator {
     },
     list: (parts) =>
       parts.reduce((first, second) => plain("format.list", { first, second })),
+    formula: leftToRight,
     signed: (gap) =>
       leftToRight(
         gap.startsWith("-")

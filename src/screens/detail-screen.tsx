@@ -1,60 +1,116 @@
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
-import { SubjectView } from "@/components/assessments";
-import { NodeCard } from "@/components/results";
-import { EditBranchButton, EndOfTerm, GroupView } from "@/components/tree";
-import { resultAt } from "@/engine";
-import { nodesAlong } from "@/gradebook";
-import { useEvaluation } from "@/hooks/use-evaluation";
+import {
+  HolderTools,
+  PercentWarning,
+  addAssessment,
+  useSittingRows,
+} from "@/components/assessments";
+import { NodeCard, ResultList } from "@/components/results";
+import {
+  EndOfTerm,
+  FirstStep,
+  addBranch,
+  editBranch,
+  useBranchRows,
+} from "@/components/tree";
+import { Button, Chip, IconButton, Screen } from "@/components/ui";
+import { childKind } from "@/engine";
+import {
+  branchLevel,
+  childrenOf,
+  isEmpty,
+  levelOf,
+  nodesDownTo,
+} from "@/gradebook";
 import { useLeaveWhen } from "@/hooks/use-leave-when";
+import { useProfile } from "@/hooks/use-profile";
+import { useTranslator } from "@/hooks/use-translator";
+import type { Branch } from "@/types/gradebook";
 import type { ResultsRoutes } from "@/types/navigation";
+
+function Detail({ node, onBack }: { node: Branch; onBack: () => void }) {
+  const { t } = useTranslator();
+  const profile = useProfile();
+  const holder =
+    node.kind !== "period" && childrenOf(node).length === 0 ? node : undefined;
+  const { rows, edit } = useBranchRows(node);
+  const sittings = useSittingRows(holder);
+  const childLevel =
+    node.kind === "subject"
+      ? undefined
+      : branchLevel(childKind(node, profile), profile);
+
+  const addsAssessment = holder && {
+    label: t("add.assessment"),
+    onPress: () => addAssessment(holder, profile),
+  };
+  const addsChild = node.kind !== "subject" &&
+    childLevel && {
+      label: t(`add.${childLevel}`),
+      onPress: () => addBranch(node, profile),
+    };
+  // An empty unit can take either. Its system says which most students want.
+  const isGradedDirectly =
+    holder && (levelOf(node, profile) !== "unit" || !isEmpty(node));
+  const [main, other] = isGradedDirectly
+    ? [
+        addsAssessment,
+        addsChild && { ...addsChild, label: t("add.subjectsToUnit") },
+      ]
+    : [addsChild, addsAssessment];
+  const chip = other && <Chip icon="add" {...other} />;
+
+  return (
+    <Screen
+      title={node.name}
+      onBack={onBack}
+      action={
+        <IconButton
+          filled
+          icon="create-outline"
+          label={t("action.edit", { name: node.name })}
+          onPress={() => editBranch(node)}
+        />
+      }
+      footer={main && <Button icon="add" {...main} />}
+    >
+      <ResultList
+        card={
+          isEmpty(node) && !node.excluded ? (
+            <FirstStep
+              node={node}
+              adds={isGradedDirectly ? undefined : childLevel}
+            />
+          ) : (
+            <NodeCard node={node}>
+              {node.kind === "period" && <EndOfTerm term={node} />}
+            </NodeCard>
+          )
+        }
+        groups={[
+          { title: childLevel && t(`list.${childLevel}`), action: edit, rows },
+          ...sittings,
+        ]}
+        closing={
+          isGradedDirectly ? (
+            <HolderTools holder={holder}>{chip}</HolderTools>
+          ) : (
+            chip
+          )
+        }
+      >
+        {holder && <PercentWarning holder={holder} />}
+      </ResultList>
+    </Screen>
+  );
+}
 
 /** Period Detail, Unit Detail and Subject Detail. */
 export function DetailScreen({
   route,
   navigation,
 }: NativeStackScreenProps<ResultsRoutes, "Period" | "Unit" | "Subject">) {
-  const { path } = route.params;
-  const evaluation = useEvaluation();
-  const along = nodesAlong(evaluation.profile, path);
-  const node = along[path.length - 1];
+  const node = nodesDownTo(useProfile(), route.params.id).at(-1);
   useLeaveWhen(!node);
-  if (!node) return null;
-
-  const groups = along.filter((each) => each.kind !== "subject");
-  const editing = {
-    branch: node,
-    parent: groups[path.length - 2] ?? evaluation.profile,
-    path,
-  };
-  const isRunning = resultAt(evaluation, path)?.isOpenEnded === true;
-  const shared = {
-    path,
-    onBack: navigation.goBack,
-    action: <EditBranchButton {...editing} />,
-  };
-  return node.kind === "subject" ? (
-    <SubjectView
-      subject={node}
-      shortcut={<EditBranchButton offersCopy {...editing} />}
-      {...shared}
-    />
-  ) : (
-    <GroupView
-      card={
-        <NodeCard node={node} path={path}>
-          {node.kind === "period" && (
-            <EndOfTerm
-              term={node}
-              isRunning={isRunning && node.children.length > 0}
-            />
-          )}
-        </NodeCard>
-      }
-      group={node}
-      shortcut={
-        node.kind === "period" && <EditBranchButton offersCopy {...editing} />
-      }
-      {...shared}
-    />
-  );
+  return node && <Detail node={node} onBack={navigation.goBack} />;
 }

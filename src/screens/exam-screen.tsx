@@ -1,27 +1,24 @@
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import { useState } from "react";
-import { View } from "react-native";
-import { ResitOffer, useEntries } from "@/components/assessments";
+import { addAssessment } from "@/components/assessments";
 import {
+  AddOption,
   BandTable,
+  ChooseResits,
   DiplomaPicker,
   EmptyExamButton,
   ExamCard,
-  ExamSides,
   ExamStrip,
+  useSideRows,
 } from "@/components/exam";
-import { ListHeading, ResultList } from "@/components/results";
-import { Button, EmptyState, Screen, TextButton } from "@/components/ui";
-import { evaluateExam, hasExam } from "@/engine";
-import { diplomaOf, entriesAt, slotKey, type Entry } from "@/gradebook";
+import { ResultList } from "@/components/results";
+import { Button, Chip, EmptyState, Screen, Wrap } from "@/components/ui";
+import { examOf, hasExam } from "@/engine";
+import { isEmpty } from "@/gradebook";
 import { useEvaluation } from "@/hooks/use-evaluation";
 import { useLeaveWhen } from "@/hooks/use-leave-when";
 import { useTranslator } from "@/hooks/use-translator";
-import type { ExamList } from "@/types/gradebook";
 import type { ResultsRoutes } from "@/types/navigation";
-
-/** The name of a list is its heading. */
-type Item = ExamList | Entry;
 
 export function ExamScreen({
   navigation,
@@ -29,17 +26,16 @@ export function ExamScreen({
   const { t } = useTranslator();
   const evaluation = useEvaluation();
   const { profile } = evaluation;
-  const { open, add, row } = useEntries();
-  const exam = evaluateExam(evaluation);
+  const exam = examOf(evaluation);
+  const papers = useSideRows(exam, "final");
+  const continuous = useSideRows(exam, "continuous");
+  const hasList = !isEmpty(profile.continuous);
+  const isBlank = isEmpty(profile.papers) && !hasList;
   useLeaveWhen(!hasExam(profile));
 
   // A new list starts from its top, where the diplomas and the result are.
   const [listKey, setListKey] = useState(0);
   const startAgain = () => setListKey((key) => key + 1);
-
-  const items = (["papers", "continuous"] as const).flatMap((list): Item[] =>
-    profile[list].length > 0 ? [list, ...entriesAt(profile, list)] : [],
-  );
 
   return (
     <Screen
@@ -49,58 +45,38 @@ export function ExamScreen({
         <Button
           icon="add"
           label={t("add.paper")}
-          onPress={() => add("papers")}
+          onPress={() => addAssessment(profile.papers, profile)}
         />
       }
     >
       <ResultList
         key={listKey}
-        card={<ExamCard exam={exam} />}
-        pinned={<ExamStrip exam={exam} />}
-        items={items}
-        keyOf={(item) => (typeof item === "string" ? item : slotKey(item.slot))}
-        isAddedHere={(item) => typeof item !== "string"}
-        renderItem={({ item }) =>
-          typeof item === "string" ? (
-            <ListHeading
-              title={t(item === "papers" ? "list.paper" : "list.continuous")}
-            />
+        card={
+          isBlank && !exam.continuous.tally.average ? (
+            <EmptyState title={t("empty.paper")} hint={t("emptyHint.paper")} />
           ) : (
-            row(item)
+            <ExamCard exam={exam} />
           )
         }
+        pinned={<ExamStrip exam={exam} />}
+        groups={hasList ? [papers, continuous] : [continuous, papers]}
         closing={
-          <View>
-            {items.length === 0 && (
-              <EmptyState
-                title={t("empty.paper")}
-                hint={t("emptyHint.paper")}
-              />
-            )}
-            {diplomaOf(profile)?.optionWeight && (
-              <TextButton
-                icon="add"
-                label={t("add.option")}
-                onPress={() => add("continuous", true)}
-              />
-            )}
-            <TextButton
+          <Wrap>
+            <AddOption />
+            <Chip
               icon="add"
-              label={t(
-                profile.continuous.length > 0
-                  ? "add.continuous"
-                  : "exam.startOwnList",
-              )}
-              onPress={() => add("continuous")}
+              label={t(hasList ? "add.continuous" : "exam.startOwnList")}
+              onPress={() => addAssessment(profile.continuous, profile)}
             />
-            {items.length > 0 && <EmptyExamButton onEmptied={startAgain} />}
-          </View>
+            {!isBlank && <EmptyExamButton onEmptied={startAgain} />}
+          </Wrap>
         }
       >
-        <ResitOffer place="papers" onOpen={open} />
-        <ExamSides exam={exam} />
-        <DiplomaPicker onTaken={startAgain} />
-        <BandTable exam={exam} />
+        <ChooseResits />
+        <DiplomaPicker startsOpen onTaken={startAgain} />
+        {(!isBlank || exam.continuous.tally.average) && (
+          <BandTable exam={exam} />
+        )}
       </ResultList>
     </Screen>
   );

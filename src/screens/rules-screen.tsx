@@ -8,7 +8,14 @@ import {
   ScaleButton,
   ThresholdRules,
 } from "@/components/rules";
-import { AppText, Button, FormScreen, Note, Section } from "@/components/ui";
+import {
+  AppText,
+  Button,
+  FormScreen,
+  Note,
+  ScreenHeader,
+  Section,
+} from "@/components/ui";
 import { useProfile } from "@/hooks/use-profile";
 import { useRulesForm } from "@/hooks/use-rules-form";
 import { useTranslator } from "@/hooks/use-translator";
@@ -43,7 +50,7 @@ export function RulesScreen({
   return (
     <FormScreen
       key={id}
-      title={t("tab.Rules")}
+      header={<ScreenHeader title={t("tab.Rules")} />}
       notes={
         isDirty && (
           <>

@@ -1,9 +1,40 @@
+import { Image, View } from "react-native";
+import appIcon from "@/assets/icon.png";
 import { UnreadProfiles, pickAndRestore } from "@/components/backup";
 import { LoadProblems } from "@/components/feedback";
 import { LanguagePicker, ProfileFields } from "@/components/settings";
-import { AppText, Button, FormScreen, TextButton } from "@/components/ui";
+import {
+  AppText,
+  BAR_TEXT_LIMIT,
+  Button,
+  Chip,
+  FormScreen,
+  Note,
+  TextLimit,
+} from "@/components/ui";
 import { useProfileForm } from "@/hooks/use-profile-form";
 import { useTranslator } from "@/hooks/use-translator";
+
+function Introduction() {
+  const { t } = useTranslator();
+  return (
+    <TextLimit value={BAR_TEXT_LIMIT}>
+      <View className="flex-row items-center gap-3 px-4 pb-2 pt-4">
+        <Image
+          aria-hidden
+          source={appIcon}
+          style={{ width: 60, height: 60, borderRadius: 16 }}
+        />
+        <View className="flex-1">
+          <AppText role="heading" variant="title">
+            {t("welcome.title")}
+          </AppText>
+          <Note text={t("welcome.about")} />
+        </View>
+      </View>
+    </TextLimit>
+  );
+}
 
 export function WelcomeScreen() {
   const { t } = useTranslator();
@@ -11,7 +42,7 @@ export function WelcomeScreen() {
   return (
     <FormScreen
       reachesBottom
-      title={t("welcome.title")}
+      header={<Introduction />}
       notes={
         <AppText centred variant="caption" colour="muted">
           {t("disclaimer")}
@@ -29,7 +60,7 @@ export function WelcomeScreen() {
       <UnreadProfiles />
       <LanguagePicker />
       <ProfileFields form={form} isNew />
-      <TextButton
+      <Chip
         icon="folder-open-outline"
         label={t("backup.restore")}
         onPress={() => void pickAndRestore()}

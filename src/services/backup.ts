@@ -1,7 +1,7 @@
 // A backup is a list of stored profiles, each exactly as storage holds it.
 import * as v from "valibot";
 import { MAX_BACKUP_BYTES, MAX_BACKUP_PROFILES } from "@/constants/limits";
-import { descendants, itemsIn, ruleMisfit } from "@/gradebook";
+import { descendants, ruleMisfit, sittingsIn } from "@/gradebook";
 import type { Profile } from "@/types/gradebook";
 import { parseJson, profileFormat, type ReadFault } from "./stored-format";
 
@@ -35,7 +35,10 @@ export function backupOf(profiles: Profile[]): string | null {
 
 /** Whether the forms could have made it. Version 1.0.0 took a name of invisible characters. */
 export function isRestorable(profile: Profile): boolean {
-  const named = [profile, ...descendants(profile), ...itemsIn(profile)];
+  const assessments = sittingsIn(profile).flatMap(({ sitting }) =>
+    sitting.name === "" ? [] : sitting,
+  );
+  const named = [profile, ...descendants(profile), ...assessments];
   return named.every(({ name }) => name.trim() !== "") && !ruleMisfit(profile);
 }
 

@@ -18,17 +18,16 @@ import {
   RANGE,
   aboveZero,
   fitsAsName,
-  isBare,
   isGrade,
   isPassThreshold,
   type Check,
-  type Countable,
 } from "@/gradebook";
 import type {
-  Assessment,
+  ExamList,
+  Holder,
   Profile,
   ProfileType,
-  Score,
+  Sitting,
 } from "@/types/gradebook";
 
 /** A number that could have been typed, and that the engine can therefore take. */
@@ -45,7 +44,7 @@ function typedNumber(checks: Check[] = []) {
 
 /** Snapshots never change, so a save checks only the nodes that its edit made. Throws on one that is wrong. */
 function listOf<Item extends object>(
-  kind: Countable,
+  most: number,
   schema: v.GenericSchema<unknown, Item>,
 ) {
   const checked = new WeakSet<object>();
@@ -56,9 +55,7 @@ function listOf<Item extends object>(
     return output;
   }
   return v.pipe(
-    v.custom<Item[]>(
-      (input) => Array.isArray(input) && input.length <= MAX_COUNT[kind],
-    ),
+    v.custom<Item[]>((input) => Array.isArray(input) && input.length <= most),
     v.transform((items) => items.map(read)),
   );
 }
@@ -71,7 +68,11 @@ function unset<Value>(schema: v.GenericSchema<unknown, Value>) {
 }
 
 const flag = unset(v.boolean());
-const listed = { ...named, weight, excluded: flag };
+const listed = {
+  ...named,
+  weight,
+  excluded: unset(v.union([v.boolean(), v.literal("atTermEnd")])),
+};
 
 const day = v.pipe(
   v.string(),
@@ -80,15 +81,26 @@ const day = v.pipe(
   v.check((text) => Number(text.slice(-2)) <= 28 || !isNaN(+parseISO(text))),
 );
 
-function fitsItsMaximum(score: Score & Partial<Assessment>): boolean {
-  const { realGrade, imaginedGrade, minimum, resit, maxScore } = score;
-  return [
-    realGrade,
-    imaginedGrade,
-    minimum,
-    resit?.realGrade,
-    resit?.imaginedGrade,
-  ].every((grade) => (grade ?? 0) <= maxScore);
+function fitsItsMaximum({
+  realGrade,
+  imaginedGrade,
+  minimum,
+  maxScore,
+}: Sitting): boolean {
+  return [realGrade, imaginedGrade, minimum].every(
+    (grade) => (grade ?? 0) <= maxScore,
+  );
+}
+
+/** An overall grade stands alone, and a unit with subjects holds nothing itself. */
+function isOfOnePiece(holder: Holder): boolean {
+  const { assessments, groups, resit } = holder;
+  if (holder.kind === "unit" && holder.children.length > 0)
+    return assessments.length === 0 && !groups && !resit;
+  return (
+    assessments.every(({ name }) => name !== "") ||
+    ("name" in holder && assessments.length === 1 && !groups)
+  );
 }
 
 /** `worst` is the scale where lower is better, and else null. */
@@ -99,59 +111,79 @@ function profileSchema(
   const grade = v.nullable(typedNumber(scale ? [isGrade(scale)] : []));
   const pass = typedNumber([scale ? isPassThreshold(scale) : aboveZero]);
 
-  const sitting = { realGrade: grade, imaginedGrade: grade };
-  const score = {
+  const sitting = {
+    ...listed,
     maxScore: scale ? v.literal(scale.max) : typedNumber(RANGE.maxScore),
-    ...sitting,
+    realGrade: grade,
+    imaginedGrade: grade,
   };
-  const item = { ...listed, ...score, resit: unset(v.object(sitting)) };
-  const examItem = v.pipe(
-    v.object(item),
-    v.check((each) => fitsItsMaximum(each)),
-  );
-  const assessment = v.pipe(
-    v.object({
-      ...item,
-      date: v.nullable(day),
-      minimum: unset(grade.wrapped),
-    }),
-    v.check((each) => fitsItsMaximum(each)),
-  );
-  const whole = unset(
+  const resit = unset(
     v.pipe(
-      v.object(score),
+      v.object({
+        ...sitting,
+        name: v.literal(""),
+        forYear: flag,
+        isImagined: flag,
+      }),
       v.check((each) => fitsItsMaximum(each)),
     ),
   );
+  const assessment = v.pipe(
+    v.object({
+      ...sitting,
+      date: unset(day),
+      minimum: unset(grade.wrapped),
+      groupId: v.optional(v.string()),
+      isOral: v.optional(v.boolean()),
+      resit,
+    }),
+    v.check((each) => fitsItsMaximum(each)),
+  );
+  const holding = {
+    validated: flag,
+    weightMode: v.picklist(["percent", "coef"]),
+    // One more than a form allows, which the step to version 4 may add.
+    assessments: listOf(MAX_COUNT.assessment + 1, assessment),
+    groups: unset(
+      v.pipe(listOf(MAX_COUNT.group, v.object(listed)), v.nonEmpty()),
+    ),
+    resit,
+  };
+  const examList = (kind: ExamList["kind"], most: number) =>
+    v.pipe(
+      v.object({
+        kind: v.literal(kind),
+        id: v.literal(kind),
+        weightMode: v.literal("coef"),
+        assessments: listOf(most, assessment),
+      }),
+      v.check((list) => isOfOnePiece(list)),
+    );
   const subjects = listOf(
-    "subject",
+    MAX_COUNT.subject,
     v.pipe(
       v.object({
         kind: v.literal("subject"),
         ...listed,
-        weightMode: v.picklist(["percent", "coef"]),
         credits: v.optional(typedNumber(RANGE.credits)),
-        overall: whole,
-        resit: whole,
-        assessments: listOf("assessment", assessment),
+        isOption: flag,
+        ...holding,
       }),
-      v.check((subject) => !subject.overall || isBare(subject)),
+      v.check((subject) => isOfOnePiece(subject)),
     ),
   );
   const units = listOf(
-    "unit",
+    MAX_COUNT.unit,
     v.pipe(
       v.object({
         kind: v.literal("unit"),
         ...listed,
         coefficient: unset(weight),
         passThreshold: v.nullable(pass),
-        validated: flag,
-        overall: whole,
-        resit: whole,
+        ...holding,
         children: subjects,
       }),
-      v.check((unit) => !(unit.overall ?? unit.resit) || isBare(unit)),
+      v.check((unit) => isOfOnePiece(unit)),
     ),
   );
   const period = { kind: v.literal("period"), ...listed, isOver: flag };
@@ -196,8 +228,9 @@ function profileSchema(
     createdAt: v.string(),
     diploma: v.optional(v.picklist(DIPLOMAS.map(({ id }) => id))),
     rules,
-    papers: listOf("paper", examItem),
-    continuous: listOf("continuous", examItem),
+    formerScales: v.optional(v.array(typedNumber(RANGE.scale))),
+    papers: examList("papers", MAX_COUNT.paper),
+    continuous: examList("continuous", MAX_COUNT.continuous),
   };
   const systemFor = (type: ProfileType) =>
     v.picklist(
@@ -210,13 +243,19 @@ function profileSchema(
       ...year,
       type: v.literal("university"),
       system: systemFor("university"),
-      children: listOf("period", v.object({ ...period, children: units })),
+      children: listOf(
+        MAX_COUNT.period,
+        v.object({ ...period, children: units }),
+      ),
     }),
     v.object({
       ...year,
       type: v.literal("secondary"),
       system: systemFor("secondary"),
-      children: listOf("period", v.object({ ...period, children: subjects })),
+      children: listOf(
+        MAX_COUNT.period,
+        v.object({ ...period, children: subjects }),
+      ),
     }),
   ]);
 }

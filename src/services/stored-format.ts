@@ -1,7 +1,7 @@
 // The one reader and writer of stored values, for storage and for backups.
 import * as v from "valibot";
 import { MAX_NAME_LENGTH } from "@/constants/limits";
-import { Refusal, descendants, itemsIn, readName } from "@/gradebook";
+import { Refusal, descendants, readName, sittingsIn } from "@/gradebook";
 import { LANGUAGES } from "@/i18n";
 import type { Profile } from "@/types/gradebook";
 import type { AppSettings, UnreadProfile } from "@/types/snapshot";
@@ -58,8 +58,9 @@ function format<Data>(
 
 /** Two things with one id would change together. The profile is fresh from its text, so nothing shares it yet. */
 function withDistinctIds(profile: Profile): Profile {
-  const seen = new Set<string>();
-  for (const each of [...descendants(profile), ...itemsIn(profile)]) {
+  const seen = new Set([profile.id, profile.papers.id, profile.continuous.id]);
+  const sittings = sittingsIn(profile).map(({ sitting }) => sitting);
+  for (const each of [...descendants(profile), ...sittings]) {
     while (seen.has(each.id)) each.id += `~${seen.size}`;
     seen.add(each.id);
   }

@@ -3,6 +3,7 @@ import {
   activeProfile,
   addProfile,
   changeRules,
+  hasGrades,
   inCreationOrder,
   switchProfile,
   unusedName,
@@ -127,9 +128,10 @@ async function keepProfileInView(): Promise<void> {
   if (shown) await commit(switchProfile(shown.id));
 }
 
-/** Of several years, the student wants the latest. */
+/** Of several years, the student wants the latest that has grades. */
 async function showNewest(restored: Profile[]): Promise<void> {
-  const newest = inCreationOrder(restored).at(-1);
+  const ordered = inCreationOrder(restored);
+  const newest = ordered.filter(hasGrades).pop() ?? ordered.pop();
   if (newest) await commit(switchProfile(newest.id));
 }
 

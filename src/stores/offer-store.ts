@@ -15,6 +15,7 @@ export type Done =
   | "allImagined"
   | "overall"
   | "weights"
+  | "groups"
   | "term";
 
 export interface Offer {

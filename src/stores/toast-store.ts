@@ -1,6 +1,7 @@
 import { create } from "zustand";
 import { CONFIRMATION_MS, WARNING_MS } from "@/constants/defaults";
-import type { LevelChange, RefusalReason } from "@/gradebook";
+import type { Tally } from "@/engine";
+import { isFull, type Countable, type RefusalReason } from "@/gradebook";
 import type { BackupFault } from "@/services/backup";
 
 export type Notice =
@@ -17,7 +18,7 @@ export type Notice =
   | { kind: "backupRefused"; fault: BackupFault }
   | { kind: "restored"; count: number }
   | { kind: "leftOut"; names: (string | null)[]; isSaved?: true }
-  | { kind: "graded"; changes: LevelChange[] };
+  | { kind: "graded"; name: string; before?: Tally; after: Tally };
 
 export const useToastStore = create<{ notice: Notice | null }>(() => ({
   notice: null,
@@ -30,6 +31,13 @@ const CONFIRMATIONS: Notice["kind"][] = [
 ];
 
 let timer: ReturnType<typeof setTimeout> | undefined;
+
+/** False, with a toast, if the list is full. */
+export function checkRoom(items: readonly unknown[], kind: Countable): boolean {
+  if (!isFull(items, kind)) return true;
+  showNotice({ kind: "refused", reason: kind });
+  return false;
+}
 
 export function clearNotice(): void {
   clearTimeout(timer);

@@ -15,69 +15,86 @@ export type SystemId =
 
 export type DiplomaId = "bacGeneral" | "brevet" | "bacMorocco" | "pau";
 
-/** One go at something that is graded. */
-export interface Sitting {
+export interface Grades {
   realGrade: number | null;
   imaginedGrade: number | null;
 }
 
-/** A sitting with a maximum of its own. */
-export interface Score extends Sitting {
-  maxScore: number;
-}
-
 /** A line of a list. What few lines have is optional, so that it takes no room in storage. */
-interface Listed {
+export interface Listed {
   id: string;
   name: string;
-  /** An item's or a period's weight, a unit's ECTS or a subject's coefficient. */
+  /** A unit's ECTS, a subject's coefficient, or else its weight. */
   weight: number;
-  /** It stays listed, and counts in nothing. */
-  excluded?: boolean;
+  /** It stays listed, and counts in nothing. Reopening a term takes back "atTermEnd". */
+  excluded?: boolean | "atTermEnd";
 }
 
-/** An assessment, or an item of the exam. */
-export interface GradedItem extends Listed, Score {
+/** The one home of a grade. An overall grade and a resit have an empty name, and their weight plays no part. */
+export interface Sitting extends Listed, Grades {
+  maxScore: number;
+  /** A calendar day, `YYYY-MM-DD`, so that no time zone can move it. */
+  date?: string;
+  /** A floor on this one grade, out of its own maximum. */
+  minimum?: number;
+  /** Where this names none of its holder's groups, it is in the first. */
+  groupId?: string;
+  /** A paper that cannot be chosen for the resits. */
+  isOral?: boolean;
+  resit?: Sitting;
+  /** A subject's resit that is also that of its yearly average. */
+  forYear?: boolean;
+  /** A resit that exists only for its imagined grade. */
+  isImagined?: boolean;
+}
+
+/** Assessments that are averaged together first, such as the written ones. */
+export type Group = Listed;
+
+interface Holding {
+  weightMode: WeightMode;
+  assessments: Sitting[];
+  /** Never empty. */
+  groups?: Group[];
+  /** A second sitting of all of it. */
   resit?: Sitting;
 }
 
-export interface Assessment extends GradedItem {
-  /** A calendar day, `YYYY-MM-DD`, so that no time zone can move it. */
-  date: string | null;
-  /** A floor on this one grade, out of its own maximum. */
-  minimum?: number;
-}
-
-interface GradedAsWhole extends Listed {
-  /** Its grade while it has nothing under it. */
-  overall?: Score;
-  /** A second sitting of all of it. A unit has one only while it has no subject. */
-  resit?: Score;
-}
-
-export interface Subject extends GradedAsWhole {
-  kind: "subject";
-  weightMode: WeightMode;
-  assessments: Assessment[];
-  /** What it earns by itself, in a unit that is not passed. */
-  credits?: number;
-}
-
-export interface Unit extends GradedAsWhole {
-  kind: "unit";
-  /** What it weighs in place of its ECTS, which then only count as credits. */
-  coefficient?: number;
-  passThreshold: number | null;
+interface WithCredits extends Listed, Holding {
   /** It earns its credits though it does not count. */
   validated?: boolean;
+}
+
+export interface Subject extends WithCredits {
+  kind: "subject";
+  /** What it earns by itself, in a unit that is not passed. */
+  credits?: number;
+  /** In the brevet, only its points over half the scale count. */
+  isOption?: boolean;
+}
+
+/** It holds either subjects or sittings. */
+export interface Unit extends WithCredits {
+  kind: "unit";
+  /** What it weighs instead of its ECTS, which then only count as credits. */
+  coefficient?: number;
+  passThreshold: number | null;
   children: Subject[];
 }
+
+export interface ExamList extends Holding {
+  kind: "papers" | "continuous";
+  id: string;
+}
+
+/** What holds sittings. */
+export type Holder = Subject | Unit | ExamList;
 
 export interface Period<
   Child extends Unit | Subject = Unit | Subject,
 > extends Listed {
   kind: "period";
-  /** Until a pupil says so, her term is over once a later one has a real grade. */
+  /** Until a pupil says so, a term is over once a later one has a real grade. */
   isOver?: boolean;
   children: Child[];
 }
@@ -136,34 +153,23 @@ interface Year<
   type: Type;
   createdAt: string;
   diploma?: DiplomaId;
+  /** The scales that its grades were converted from. A copy leaves those maxima behind. */
+  formerScales?: number[];
   children: Period<PeriodChild>[];
-  papers: GradedItem[];
-  /** A diploma's own continuous side. With any item here, the terms do not count in it. */
-  continuous: GradedItem[];
+  papers: ExamList;
+  /** A diploma's own continuous side. With anything here, the terms do not count in it. */
+  continuous: ExamList;
 }
 
 /** One year of study, and the root of its tree. */
 export type Profile = Year<"university", Unit> | Year<"secondary", Subject>;
 
-export type ExamList = "papers" | "continuous";
-
 export type Branch = Period | Unit | Subject;
-export type Group = Profile | Period | Unit;
-export type GradeNode = Group | Subject;
+export type Parent = Profile | Period | Unit;
+export type GradeNode = Profile | Branch;
 
-/** The ids that lead from a profile to one of its nodes. Empty for the year. */
-export type NodePath = readonly string[];
-
-/** What holds grades: the subject or unit at a path, or a list of the exam. */
-export type Place = NodePath | ExamList;
-
-/** Where one sitting is. With no item, it is that of the subject or unit as a whole. */
-export interface Slot {
-  place: Place;
-  itemId: string | null;
-  isResit: boolean;
-}
-
-/** What a node is called on screen, which depends on the profile's type. */
-export type BranchLevel = "semester" | "term" | "unit" | "course" | "subject";
-export type Level = "universityYear" | "schoolYear" | BranchLevel;
+/** What a node is called on screen. A course is a unit that is graded directly and passes alone. */
+export type BranchLevel =
+  "semester" | "term" | "unit" | "course" | "unitSubject" | "subject";
+export type Level =
+  "universityYear" | "schoolYear" | "yearly" | "exam" | BranchLevel;

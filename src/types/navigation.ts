@@ -1,12 +1,11 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
-import type { NodePath } from "./gradebook";
 
 /** The Year and Priorities tabs each have this stack, so that "back" stays in the tab. */
 export type ResultsRoutes = {
   Start: undefined;
-  Period: { path: NodePath };
-  Unit: { path: NodePath };
-  Subject: { path: NodePath };
+  Period: { id: string };
+  Unit: { id: string };
+  Subject: { id: string };
   Exam: undefined;
   AddGrade: undefined;
 };

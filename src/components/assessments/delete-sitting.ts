@@ -1,18 +1,40 @@
-import { inProfile, removeItem, removeResit, slotKey } from "@/gradebook";
+import type { Removal } from "@/components/ui";
+import { inProfile, removeSitting, type Located } from "@/gradebook";
+import { sittingName, type Translator } from "@/i18n";
+import { commit } from "@/stores/commit";
+import { closeSheet } from "@/stores/sheet-store";
 import { deleteWithUndo } from "@/stores/undo-store";
-import type { Slot } from "@/types/gradebook";
 
-/** An assessment or a resit. An item of the exam is asked about, and an overall grade is emptied. */
-export function hasUndo({ place, itemId, isResit }: Slot): boolean {
-  return isResit || (itemId !== null && typeof place !== "string");
+/** A line of the exam is asked about instead. */
+export const hasUndo = ({ holder, first }: Located) =>
+  first !== undefined || "name" in holder;
+
+export function deleteSitting(profileId: string, id: string, name: string) {
+  deleteWithUndo({ id, name, edit: inProfile(profileId, removeSitting(id)) });
 }
 
-export function deleteSitting(
+/** What the editor's Delete does. */
+export function removalOf(
+  translator: Translator,
+  located: Located,
   profileId: string,
-  slot: Slot,
-  name: string,
-): void {
-  const { place, itemId, isResit } = slot;
-  const edit = isResit ? removeResit(slot) : removeItem(place, itemId!);
-  deleteWithUndo({ id: slotKey(slot), name, edit: inProfile(profileId, edit) });
+): Removal {
+  const { t } = translator;
+  const { id } = located.sitting;
+  const name = sittingName(translator, located);
+  return hasUndo(located)
+    ? {
+        onRemove() {
+          closeSheet();
+          deleteSitting(profileId, id, name);
+        },
+      }
+    : {
+        onRemove: () =>
+          void commit(inProfile(profileId, removeSitting(id)), closeSheet),
+        confirmation: {
+          title: t("delete.title", { name }),
+          lines: [t("delete.final")],
+        },
+      };
 }

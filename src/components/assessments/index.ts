@@ -1,6 +1,7 @@
-export { ReplacesOverall, gradesReplaced } from "./replaces-overall";
-export { ResitOffer } from "./resit-offer";
-export { scoreDraft } from "./score-draft";
-export { SubjectView } from "./subject-view";
-export { useEntries } from "./use-entries";
-export { useWaysToGrade, type WayToGrade } from "./use-ways-to-grade";
+export { AfterOverall } from "./after-overall";
+export { CountingField } from "./counting-field";
+export { HolderTools } from "./holder-tools";
+export { addAssessment, editSitting, openResit } from "./open-editor";
+export { WithResitOffer } from "./resit-offer";
+export { useSittingRows } from "./use-sitting-rows";
+export { PercentWarning } from "./percent-warning";

@@ -1,60 +1,49 @@
-import { useState } from "react";
+import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Button, TextButton } from "@/components/ui";
-import { isResitDue } from "@/engine";
-import { holderAt, resitSlots, slotKey } from "@/gradebook";
+import { Chip } from "@/components/ui";
+import { holderToResit, isFail, type Verdict } from "@/engine";
 import { useEvaluation } from "@/hooks/use-evaluation";
 import { useTranslator } from "@/hooks/use-translator";
-import type { Place, Slot } from "@/types/gradebook";
+import { openResit } from "./open-editor";
 
-interface ResitOfferProps {
-  place: Place;
-  onOpen: (slot: Slot) => void;
-}
-
-/** Out of sight until a result is failed. Where several things could be sat again, it asks which. */
-export function ResitOffer({ place, onOpen }: ResitOfferProps) {
+/** Out of sight until all of a result can be sat again. */
+export function ResitOffer({
+  verdict,
+  className,
+}: {
+  verdict: Verdict;
+  className?: string;
+}) {
+  const { t } = useTranslator();
   const evaluation = useEvaluation();
-  const { t, name } = useTranslator();
-  const [isAsking, setAsking] = useState(false);
-  const { profile } = evaluation;
-  const choices = isResitDue(evaluation, place)
-    ? resitSlots(profile, place)
-    : [];
-  const [first] = choices;
-  if (!first) return null;
-
-  function choose(slot: Slot): void {
-    setAsking(false);
-    onOpen(slot);
-  }
-
+  const holder = holderToResit(verdict, evaluation);
+  if (!holder) return null;
   return (
-    <>
-      <TextButton
+    <View className={className}>
+      <Chip
         icon="refresh"
         label={t("add.resit")}
         onPress={() =>
-          choices.length > 1 ? setAsking(!isAsking) : choose(first.slot)
+          openResit(holder, verdict.kind === "yearly", evaluation.profile)
         }
       />
-      {isAsking && (
-        <View className="w-full gap-1 pb-3">
-          {choices.map(({ slot, item }) => (
-            <Button
-              key={slotKey(slot)}
-              variant="compact"
-              label={
-                item
-                  ? name(item.name)
-                  : t("resit.forAll", {
-                      name: holderAt(profile, place)?.name ?? "",
-                    })
-              }
-              onPress={() => choose(slot)}
-            />
-          ))}
-        </View>
+    </View>
+  );
+}
+
+/** A row, and under it the offer if it is failed. */
+export function WithResitOffer({
+  verdict,
+  children,
+}: {
+  verdict: Verdict;
+  children: ReactNode;
+}) {
+  return (
+    <>
+      {children}
+      {isFail(verdict) && (
+        <ResitOffer verdict={verdict} className="px-4 pb-2" />
       )}
     </>
   );

@@ -1,167 +1,180 @@
-import { useMemo, useState } from "react";
-import { GradeTrial, isGradeField } from "@/components/trial";
+import { useState } from "react";
+import useLatestCallback from "use-latest-callback";
+import { GradeTrial } from "@/components/trial";
+import { Chip, FormSheet, Note, SheetGone } from "@/components/ui";
+import { countedIn, isGraded, isResitDue } from "@/engine";
 import {
-  FormSheet,
-  Note,
-  Segmented,
-  SwitchRow,
-  TextField,
-} from "@/components/ui";
-import { decidingTerm, reprieveOf } from "@/engine";
-import {
+  blankResit,
+  blankSitting,
   coversBlank,
-  entryAt,
-  holderAt,
-  putSittingForm,
-  readSittingDraft,
-  type SittingDraft,
+  findHolder,
+  findSitting,
+  isFull,
+  listedIn,
+  roleOf,
+  type Located,
 } from "@/gradebook";
 import { useEvaluation } from "@/hooks/use-evaluation";
-import { useForm } from "@/hooks/use-form";
-import { useEditProfile } from "@/hooks/use-profile";
+import { useProfile } from "@/hooks/use-profile";
 import { useTranslator } from "@/hooks/use-translator";
-import { placeName, sittingName } from "@/i18n";
-import { closeSheet } from "@/stores/sheet-store";
-import type { Place, Slot } from "@/types/gradebook";
-import { deleteSitting } from "./delete-sitting";
-import { scoreDraft } from "./score-draft";
+import { holderPath, sittingName } from "@/i18n";
+import { newId } from "@/services/new-id";
+import { openSheet } from "@/stores/sheet-store";
+import type { Holder, Profile } from "@/types/gradebook";
+import { removalOf } from "./delete-sitting";
+import { CountsTowards, SittingDetails } from "./sitting-fields";
+import { useSittingForm } from "./use-sitting-form";
 
-export interface SittingEditorProps {
-  slot: Slot;
-  focusesGrade: boolean;
-  onSaved?: (place: Place) => void;
+export interface EditorOptions {
+  /** Whether it opens on its real grade, with the keyboard up. */
+  focusesGrade?: boolean;
+  isOption?: boolean;
+  /** What else is still to come. A second button goes straight to the next. */
+  following?: Located[];
+  onSaved?: (located: Located) => void;
 }
 
-function useShape(
-  slot: Slot,
-  { maxScore, resitKeepsLatest, resitCapped, endsTerm }: SittingDraft,
-) {
-  const { scale } = useTranslator();
-  return useMemo(() => {
-    const draft = {
-      realGrade: "",
-      imaginedGrade: "",
-      maxScore,
-      resitKeepsLatest,
-      resitCapped,
-      endsTerm,
-    };
-    const form = readSittingDraft(draft, scale);
-    // With a grade, since an overall grade that is blank is not kept.
-    return form.ok
-      ? putSittingForm(slot, { ...form.value, realGrade: 1 })
-      : null;
-  }, [endsTerm, maxScore, resitCapped, resitKeepsLatest, scale, slot]);
+type Opened = Located & { isNew?: true };
+
+/** The form suggests its name and its weight. */
+export function newAssessment(holder: Holder, { scale }: Profile): Opened {
+  const id = newId();
+  return { holder, sitting: blankSitting(id, scale, id), isNew: true };
 }
 
-/** The editor of an overall grade or of a resit, which have no name and no weight of their own. */
-export function SittingEditor({
-  slot,
-  focusesGrade,
+interface SittingSheetProps extends EditorOptions {
+  located: Opened;
+  isStored: boolean;
+  open: (next: Opened) => void;
+}
+
+function SittingSheet({
+  located,
+  isStored,
+  open,
+  following = [],
+  focusesGrade = false,
+  isOption,
   onSaved,
-}: SittingEditorProps) {
+}: SittingSheetProps) {
   const evaluation = useEvaluation();
-  const { profile, year } = evaluation;
-  const editProfile = useEditProfile();
+  const { profile, showImagined } = evaluation;
   const translator = useTranslator();
-  const { t, scale } = translator;
-  const { place, itemId, isResit } = slot;
-  const entry = entryAt(profile, slot);
-  const item = entryAt(profile, { ...slot, isResit: false })?.item;
-  const holder = holderAt(profile, place);
-  const name = sittingName(translator, item, isResit);
-  const hasOwnMax = itemId === null && !scale.lowerIsBetter;
-  const term = decidingTerm(profile, year.children);
-  const isYearly = isResit && itemId === null && term?.node.id === place[0];
-  const [offersEnd] = useState(isYearly && term?.isOpenEnded === true);
-  // Where the year goes to the resits, this is one of them.
-  const [endsTerm] = useState(
-    offersEnd && reprieveOf(year, evaluation) !== null,
-  );
+  const { t } = translator;
+  const { sitting, holder, isNew = false } = located;
+  const form = useSittingForm(located, { isNew, isOption, onSaved });
+  const [justSaved, setJustSaved] = useState<string>();
+  const name = sittingName(translator, located);
 
-  const form = useForm({
-    initial: {
-      ...scoreDraft(
-        translator,
-        entry?.sitting,
-        (entry ?? item)?.maxScore ?? scale.max,
-      ),
-      resitKeepsLatest: profile.rules.resitKeepsLatest,
-      resitCapped: profile.rules.resitCapped,
-      endsTerm,
-    },
-    order: ["realGrade", "imaginedGrade"],
-    eager: isGradeField,
-    read: (draft) => readSittingDraft(draft, scale),
-    save: ({ endsTerm }, typed, then) =>
-      editProfile(putSittingForm(slot, { ...typed, endsTerm }), {
-        done: endsTerm ? "term" : undefined,
-        onSaved() {
-          onSaved?.(place);
-          then();
-        },
-      }),
+  const next =
+    following[
+      following.findIndex((each) => each.sitting.id === sitting.id) + 1
+    ];
+  const canGoOn = isNew
+    ? !isFull([...holder.assessments, sitting], listedIn(holder))
+    : next !== undefined;
+  const goOn = useLatestCallback(() => {
+    if (isNew) setJustSaved(form.value?.name);
+    open(next ?? newAssessment(holder, profile));
   });
-  const shape = useShape(slot, form.draft);
-
-  function remove(): void {
-    closeSheet();
-    deleteSitting(profile.id, slot, name);
-  }
+  const resit = useLatestCallback(() =>
+    form.submitAndRestart(() =>
+      openSheet(
+        <SittingEditor
+          opened={blankResit(
+            newId(),
+            holder,
+            { ...sitting, ...form.value },
+            profile,
+          )}
+        />,
+      ),
+    ),
+  );
+  const mayResit =
+    sitting.name !== "" &&
+    !sitting.resit &&
+    isGraded(sitting, showImagined) &&
+    countedIn(holder).includes(sitting) &&
+    isResitDue(holder, evaluation);
 
   return (
     <FormSheet
       isTall
-      title={translator.name(name)}
-      note={placeName(translator, profile, place)}
-      form={form}
-      removal={isResit && entry ? { onRemove: remove } : undefined}
-    >
-      <GradeTrial
-        slot={slot}
-        shape={shape}
-        form={form}
-        focusesGrade={focusesGrade}
-      />
-      {isResit && coversBlank(profile, slot) && (
-        <Note text={t("resit.blankIsWorst")} />
+      title={isNew ? t(`new.${listedIn(holder)}`) : translator.name(name)}
+      note={translator.name(
+        holderPath(translator, holder, profile).filter(
+          (_, index, all) => index !== 1 || all.length < 3,
+        ),
       )}
-      {!isResit && profile.type === "secondary" && (
+      form={form}
+      onward={
+        canGoOn
+          ? {
+              label: t(isNew ? "action.saveAndAdd" : "action.saveAndNext"),
+              goOn,
+            }
+          : undefined
+      }
+      justSaved={justSaved}
+      removal={
+        isStored && following.length === 0
+          ? removalOf(translator, located, profile.id)
+          : undefined
+      }
+    >
+      <GradeTrial located={located} form={form} focusesGrade={focusesGrade}>
+        <CountsTowards
+          located={located}
+          groupId={form.field("groupId")}
+          forYear={form.field("forYear")}
+        />
+      </GradeTrial>
+      {coversBlank(located) && <Note text={t("resit.blankIsWorst")} />}
+      {roleOf(located) === "overall" && profile.type === "secondary" && (
         <Note text={t("field.overallHint")} />
       )}
-      {isYearly && <Note text={t("resit.yearly")} />}
-      {offersEnd && term && (
-        <SwitchRow
-          label={t("term.end", { name: term.node.name })}
-          {...form.field("endsTerm")}
-        />
-      )}
-      {isResit && (
-        <>
-          <Note text={t("resit.rule")} />
-          <Segmented
-            label={t("resit.rule")}
-            {...form.field("resitKeepsLatest")}
-            options={[
-              { value: false, label: t("resit.better") },
-              { value: true, label: t("resit.latest") },
-            ]}
-          />
-          {holder && (
-            <SwitchRow
-              label={t("rules.resitCapped")}
-              {...form.field("resitCapped")}
-            />
-          )}
-        </>
-      )}
-      {hasOwnMax && (
-        <TextField
-          isNumber
-          label={t("field.maxScore")}
-          {...form.field("maxScore")}
-        />
+      {isOption && <Note text={t("field.optionHint")} />}
+      <SittingDetails
+        located={located}
+        hasCredits={form.earnsCredits}
+        name={form.field("name")}
+        weight={form.field("weight")}
+        maxScore={form.field("maxScore")}
+        date={form.field("date")}
+        minimum={form.field("minimum")}
+        counting={form.field("counting")}
+        resitRules={form.field("resitRules")}
+      />
+      {mayResit && (
+        <Chip icon="refresh" label={t("add.resit")} onPress={resit} />
       )}
     </FormSheet>
+  );
+}
+
+/** The one editor: of an assessment, a paper, an overall grade or a resit. */
+export function SittingEditor({
+  opened,
+  ...options
+}: EditorOptions & { opened: Opened }) {
+  const profile = useProfile();
+  const [current, setCurrent] = useState(opened);
+  // As they are now, since a write may land after the sheet has opened.
+  const stored = findSitting(profile, current.sitting.id);
+  const holder = findHolder(profile, current.holder.id);
+  const { first } = current;
+  if (
+    !holder ||
+    (first && first.id !== holder.id && !findSitting(profile, first.id))
+  )
+    return <SheetGone />;
+  return (
+    <SittingSheet
+      {...options}
+      located={stored ?? { ...current, holder }}
+      isStored={stored !== undefined}
+      open={setCurrent}
+    />
   );
 }

@@ -8,6 +8,7 @@ import Animated, {
 } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 import { AppText, Icon } from "@/components/ui";
+import { usePalette } from "@/hooks/use-palette";
 import { useTranslator } from "@/hooks/use-translator";
 
 const DELETE_DISTANCE = 80;
@@ -29,6 +30,7 @@ export function SwipeToDelete({
   children,
 }: SwipeToDeleteProps) {
   const { t, isRtl } = useTranslator();
+  const { surface } = usePalette();
   const towardsStart = isRtl ? 1 : -1;
   const distance = useSharedValue(0);
 
@@ -75,7 +77,9 @@ export function SwipeToDelete({
             </AppText>
           </View>
         </Animated.View>
-        <Animated.View style={rowStyle}>{children}</Animated.View>
+        <Animated.View style={[rowStyle, { backgroundColor: surface }]}>
+          {children}
+        </Animated.View>
       </View>
     </GestureDetector>
   );

@@ -28,7 +28,7 @@ function BackedUpProfile({
   );
   const facts = [
     t(`profile.${profile.type}`),
-    ...contentsOf(translator, profile, profile.type),
+    ...contentsOf(translator, profile, profile),
     ...(hasGrades(profile) ? [] : [t("restore.noGrades")]),
   ];
   return (

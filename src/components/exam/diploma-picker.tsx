@@ -1,7 +1,6 @@
 import { useState } from "react";
-import { View } from "react-native";
 import { contentsOf } from "@/components/tree";
-import { AppText, Dialog, ErrorLine, Note, Tappable } from "@/components/ui";
+import { Dialog, ErrorLine, Picker } from "@/components/ui";
 import type { Diploma } from "@/constants/diplomas";
 import {
   carryOut,
@@ -15,15 +14,52 @@ import { describeProblem, describeRuleChange } from "@/i18n";
 import { newId } from "@/services/new-id";
 import { closeSheet, openSheet } from "@/stores/sheet-store";
 
+interface DiplomaChoiceProps {
+  diplomas: Diploma[];
+  value: Diploma | null;
+  startsOpen?: boolean;
+  onChange: (diploma: Diploma | null) => void;
+}
+
+export function DiplomaChoice({ diplomas, ...picker }: DiplomaChoiceProps) {
+  const { t, name } = useTranslator();
+  const options = diplomas.map((diploma) => ({
+    value: diploma,
+    label: name(diploma.name),
+    hint: t(`diploma.${diploma.id}`, { session: diploma.session }),
+  }));
+  const none = { value: null, label: t("diploma.none"), hint: "" };
+  return (
+    options.length > 0 && (
+      <Picker
+        {...picker}
+        label={t("diploma.label")}
+        options={[none, ...options]}
+      />
+    )
+  );
+}
+
+interface DiplomaPickerProps {
+  startsOpen?: boolean;
+  /** Rules that are typed and not saved would undo the diploma's, so they must be dealt with first. */
+  isBlocked?: boolean;
+  onTaken: () => void;
+}
+
 /** Shown while the exam has no paper. It asks first if a diploma would replace what the student set. */
-export function DiplomaPicker({ onTaken }: { onTaken: () => void }) {
+export function DiplomaPicker({
+  startsOpen,
+  isBlocked,
+  onTaken,
+}: DiplomaPickerProps) {
   const translator = useTranslator();
-  const { t, name } = translator;
+  const { t } = translator;
   const profile = useProfile();
   const editProfile = useEditProfile();
   const [refusal, setRefusal] = useState<string | null>(null);
-  const diplomas = diplomasFor(profile);
-  if (diplomas.length === 0) return null;
+  const saveFirst = t("rules.saveFirst");
+  if (refusal === saveFirst && !isBlocked) setRefusal(null);
 
   const take = (diploma: Diploma) =>
     editProfile(carryOut(takeDiploma(diploma, newId)), {
@@ -34,7 +70,8 @@ export function DiplomaPicker({ onTaken }: { onTaken: () => void }) {
       },
     });
 
-  function pick(diploma: Diploma): void {
+  function pick(diploma: Diploma | null): void {
+    if (!diploma || isBlocked) return setRefusal(diploma && saveFirst);
     const after = takeDiploma(diploma, newId)(profile);
     setRefusal(after.ok ? null : describeProblem(translator, after.problem));
     if (!after.ok) return;
@@ -42,7 +79,7 @@ export function DiplomaPicker({ onTaken }: { onTaken: () => void }) {
       ...ownRulesReplaced(profile, after.value).map((rule) =>
         describeRuleChange(translator, rule, profile, after.value),
       ),
-      ...contentsOf(translator, { ...profile, children: [] }, profile.type),
+      ...contentsOf(translator, { ...profile, children: [] }, profile),
     ];
     if (lines.length === 0) return void take(diploma);
     openSheet(
@@ -56,22 +93,14 @@ export function DiplomaPicker({ onTaken }: { onTaken: () => void }) {
   }
 
   return (
-    <View className="gap-2 pt-2">
-      <Note text={t("diploma.offer")} />
+    <>
+      <DiplomaChoice
+        diplomas={diplomasFor(profile)}
+        value={null}
+        startsOpen={startsOpen}
+        onChange={pick}
+      />
       {refusal !== null && <ErrorLine message={refusal} />}
-      {diplomas.map((diploma) => (
-        <Tappable
-          key={diploma.id}
-          role="button"
-          onPress={() => pick(diploma)}
-          className="rounded-xl border border-line bg-surface px-3 py-2 active:opacity-70"
-        >
-          <AppText variant="strong">{name(diploma.name)}</AppText>
-          <AppText variant="caption" colour="muted">
-            {t(`diploma.${diploma.id}`, { session: diploma.session })}
-          </AppText>
-        </Tappable>
-      ))}
-    </View>
+    </>
   );
 }

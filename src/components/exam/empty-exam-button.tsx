@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { contentsOf } from "@/components/tree";
-import { Dialog, ErrorLine, TextButton } from "@/components/ui";
+import { Dialog, ErrorLine, Chip } from "@/components/ui";
 import { carryOut, changedRules, emptyExam } from "@/gradebook";
 import { useEditProfile, useProfile } from "@/hooks/use-profile";
 import { useTranslator } from "@/hooks/use-translator";
@@ -29,7 +29,7 @@ export function EmptyExamButton({ onEmptied }: { onEmptied: () => void }) {
     setRefusal(after.ok ? null : describeProblem(translator, after.problem));
     if (!after.ok) return;
     const lines = [
-      ...contentsOf(translator, { ...profile, children: [] }, profile.type),
+      ...contentsOf(translator, { ...profile, children: [] }, profile),
       ...changedRules(profile.rules, after.value.rules).map((rule) =>
         describeRuleChange(translator, rule, profile, after.value),
       ),
@@ -46,7 +46,7 @@ export function EmptyExamButton({ onEmptied }: { onEmptied: () => void }) {
 
   return (
     <>
-      <TextButton icon="trash-outline" label={t("exam.empty")} onPress={ask} />
+      <Chip icon="trash-outline" label={t("exam.empty")} onPress={ask} />
       {refusal !== null && <ErrorLine message={refusal} />}
     </>
   );

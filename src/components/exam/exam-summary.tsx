@@ -1,10 +1,15 @@
 import { useNavigation, type NavigationProp } from "@react-navigation/native";
 import { View } from "react-native";
-import { AverageFigure, RemarkLines, StatusLine } from "@/components/results";
-import { AppText, Icon, Tappable } from "@/components/ui";
 import {
-  evaluateExam,
+  AverageFigure,
+  RemarkLines,
+  ResultRow,
+  StatusLine,
+} from "@/components/results";
+import {
   examLines,
+  examOf,
+  examTarget,
   hasExam,
   standingOf,
   type ExamResult,
@@ -33,32 +38,34 @@ export function ExamStrip({ exam }: { exam: ExamResult }) {
   );
 }
 
-/** The way to Exam Mode, with the exam's result and what it needs. */
-export function ExamSummary() {
-  const { t, name } = useTranslator();
+/** The way to Exam Mode, with the exam's result and, unless it is brief, what it needs. */
+export function ExamSummary({ isBrief = false }: { isBrief?: boolean }) {
+  const { t, plain } = useTranslator();
   const navigation = useNavigation<NavigationProp<ResultsRoutes>>();
   const evaluation = useEvaluation();
-  if (!hasExam(evaluation.profile)) return null;
-  const exam = evaluateExam(evaluation);
-  const diploma = diplomaOf(evaluation.profile);
+  const { profile } = evaluation;
+  if (!hasExam(profile)) return null;
+  const exam = examOf(evaluation);
+  const { word, isProvisional } = standingOf(exam, evaluation);
   return (
-    <Tappable
-      role="button"
-      onPress={() => navigation.navigate("Exam")}
-      className="my-1 gap-1 rounded-2xl border border-line bg-surface px-4 py-3 active:opacity-70"
-    >
-      <View className="flex-row items-center gap-2">
-        <Icon name="ribbon-outline" />
-        <AppText variant="strong" className="flex-1">
-          {diploma ? name(diploma.name) : t("exam.title")}
-        </AppText>
-        <AverageFigure tally={exam.tally} />
-        <Icon name="chevron-forward" size={16} colour="muted" />
-      </View>
-      <StatusLine isOnCard level="exam" {...standingOf(exam, evaluation)}>
-        <Honours exam={exam} />
-      </StatusLine>
-      <RemarkLines remarks={examLines(exam, evaluation)} />
-    </Tappable>
+    <View className="rounded-2xl border border-line bg-surface">
+      <ResultRow
+        alwaysHasBadge
+        rank="head"
+        verdict={exam}
+        name={diplomaOf(profile)?.name ?? plain("exam.title")}
+        // No card above it says so for the diploma.
+        note={
+          isProvisional && exam.tally.average ? t("result.soFar") : undefined
+        }
+        level="exam"
+        word={word}
+        target={examTarget(profile)}
+        onPress={() => navigation.navigate("Exam")}
+      >
+        {!isBrief && <Honours exam={exam} />}
+        {!isBrief && <RemarkLines remarks={examLines(exam, evaluation)} />}
+      </ResultRow>
+    </View>
   );
 }

@@ -1,15 +1,19 @@
-import { RemarkLines, StatusLine } from "@/components/results";
+import { WithResitOffer } from "@/components/assessments";
+import { RemarkLines, SimulatedBadge } from "@/components/results";
 import { AppText, Badge, Note, Row, type Tone } from "@/components/ui";
 import {
-  rowLines,
+  ancestorsOf,
+  isRow,
+  priorityLines,
   standingOf,
-  type Evaluation,
   type Priority,
   type Tag,
 } from "@/engine";
 import { levelOf } from "@/gradebook";
+import { useEvaluation } from "@/hooks/use-evaluation";
 import { useOpenNode } from "@/hooks/use-open-node";
 import { useTranslator } from "@/hooks/use-translator";
+import { describeOn, describeStatus, dotted } from "@/i18n";
 
 const TONE_BY_TAG: Record<Tag, Tone> = {
   focus: "fail",
@@ -17,40 +21,59 @@ const TONE_BY_TAG: Record<Tag, Tone> = {
   relax: "pass",
 };
 
-interface PriorityRowProps {
-  priority: Priority;
-  evaluation: Evaluation;
-}
-
-export function PriorityRow({
-  priority: { result, ancestors, path, tag },
-  evaluation,
-}: PriorityRowProps) {
-  const { t, name, average } = useTranslator();
+export function PriorityRow({ result, tag }: Priority) {
+  const translator = useTranslator();
+  const { t, name, list, average, needed } = translator;
+  const evaluation = useEvaluation();
+  const { profile } = evaluation;
   const openNode = useOpenNode();
   const { node, tally, outlook } = result;
-  const isFinal = outlook === "final";
-  const { remarks, simulated } = rowLines(result, ancestors, evaluation);
+  const { ask, remarks } = priorityLines(result, evaluation);
+  const period =
+    profile.children.filter(({ children }) => children.length > 0).length > 1
+      ? ancestorsOf(node.id, evaluation).at(-2)
+      : undefined;
+  const status = describeStatus(
+    translator,
+    levelOf(node, profile),
+    standingOf(result, evaluation).word,
+    true,
+  );
   return (
-    <Row
-      hasChevron
-      name={node.name}
-      onPress={() => openNode(node.kind, path)}
-      figure={<Badge label={t(`tag.${tag}`)} tone={TONE_BY_TAG[tag]} />}
-    >
-      <Note text={name(ancestors.slice(1).map((above) => above.node.name))} />
-      {isFinal && (
-        <StatusLine
-          level={levelOf(node.kind, evaluation.profile.type)}
-          {...standingOf(result, evaluation)}
-        >
-          <AppText variant="label">{average(tally.average)}</AppText>
-        </StatusLine>
-      )}
-      <RemarkLines
-        remarks={remarks}
-        simulated={simulated || (tally.simulated && !isFinal)}
-      />
-    </Row>
+    <WithResitOffer verdict={result}>
+      <Row
+        name={node.name}
+        rank={isRow(result) && outlook !== "final" ? "head" : undefined}
+        note={period && name(period.name)}
+        onPress={() => openNode(node)}
+        badges={
+          <>
+            <Badge label={t(`tag.${tag}`)} tone={TONE_BY_TAG[tag]} />
+            {tally.simulated && <SimulatedBadge isSign />}
+          </>
+        }
+        end={
+          outlook === "final" ? (
+            <Note text={list([status, average(tally.average)])} />
+          ) : (
+            ask && (
+              <AppText variant={isRow(result) ? "heading" : "body"}>
+                {needed(ask.grade, ask.maxScore)}
+              </AppText>
+            )
+          )
+        }
+      >
+        {ask && (
+          <Note
+            text={dotted([
+              describeOn(translator, ask),
+              !isRow(result) && t("priorities.unitAlone"),
+            ])}
+          />
+        )}
+        <RemarkLines remarks={remarks} />
+      </Row>
+    </WithResitOffer>
   );
 }

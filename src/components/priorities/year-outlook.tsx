@@ -1,39 +1,44 @@
-import { View } from "react-native";
-import { RemarkLines, StatusLine, Why } from "@/components/results";
-import { AddPeriod, EndOfTerm } from "@/components/tree";
-import { AppText, Card } from "@/components/ui";
-import { cardLines, hasRealGrade, standingOf } from "@/engine";
+import {
+  AverageFigure,
+  RemarkLines,
+  ResultBar,
+  StatusLine,
+  Why,
+} from "@/components/results";
+import { EndOfTerm } from "@/components/tree";
+import { AppText, Card, Wrap } from "@/components/ui";
+import { currentPeriod, hasRealGrade, planLines, standingOf } from "@/engine";
 import { levelOf } from "@/gradebook";
 import { useEvaluation } from "@/hooks/use-evaluation";
 import { useTranslator } from "@/hooks/use-translator";
 
-/** What the year needs. The rows cannot tell of a semester that is still empty. */
+/** What scoring the figures under it leads to, and what that counts on besides. */
 export function YearOutlook() {
-  const { t, average } = useTranslator();
+  const { t } = useTranslator();
   const evaluation = useEvaluation();
   const { year, profile } = evaluation;
-  if (year.children.length === 0) return null;
-  const level = levelOf("year", profile.type);
-  const running = year.children.find(
-    ({ node, isOpenEnded }) => isOpenEnded && hasRealGrade(node),
-  )?.node;
+  const level = levelOf(year, profile);
+  const standing = standingOf(year, evaluation);
+  const term = currentPeriod(profile);
   return (
     <Card label={t(`average.${level}`)}>
-      <StatusLine isOnCard level={level} {...standingOf(year, evaluation)}>
-        <AppText variant="label" colour="muted">
-          {t(`level.${level}`)}
-        </AppText>
-        <AppText variant="strong">{average(year.tally.average)}</AppText>
+      <StatusLine level={level} {...standing}>
+        <AppText colour="muted">{t(`level.${level}`)}</AppText>
+        <AverageFigure tally={year.tally} />
       </StatusLine>
-      <RemarkLines {...cardLines(year, [], evaluation)} />
-      <View className="-mb-2.5 -mt-2 flex-row flex-wrap items-center justify-between gap-x-4">
-        <Why path={[]} />
-        {running?.kind === "period" ? (
-          <EndOfTerm isRunning term={running} />
-        ) : (
-          <AddPeriod />
+      <ResultBar
+        verdict={year}
+        word={standing.word}
+        target={profile.rules.target}
+        className="my-1"
+      />
+      <RemarkLines remarks={planLines(evaluation)} />
+      <Wrap>
+        <Why id={profile.id} />
+        {term && hasRealGrade(term) && !term.isOver && (
+          <EndOfTerm term={term} />
         )}
-      </View>
+      </Wrap>
     </Card>
   );
 }

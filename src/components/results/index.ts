@@ -1,9 +1,9 @@
-export { AverageFigure } from "./average-figure";
-export { ListHeading, type ListHeadingProps } from "./list-heading";
-export { NearMiss } from "./near-miss";
-export { LeftOutBadges, NodeCard } from "./node-card";
+export { AverageFigure, OutOf } from "./average-figure";
+export { LeftOutBadge, NodeCard } from "./node-card";
 export { RemarkLines } from "./remark-lines";
+export { ResultBar } from "./result-bar";
 export { ResultCard } from "./result-card";
 export { ResultList } from "./result-list";
-export { BadgeLine, StatusLine, TONE_BY_STATUS } from "./status-line";
-export { Why } from "./why";
+export { ResultRow } from "./result-row";
+export * from "./status-line";
+export { Why, WhySheet } from "./why";

@@ -1,78 +1,68 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
-import { Badge, Card } from "@/components/ui";
-import {
-  ancestorsOf,
-  cardLines,
-  creditRemarks,
-  resultAt,
-  standingOf,
-} from "@/engine";
+import { AppText, Badge, Card, Wrap } from "@/components/ui";
+import { ancestorsOf, cardLines, creditsIn, resultOf } from "@/engine";
 import { levelOf } from "@/gradebook";
-import { useEvaluation, useRealEvaluation } from "@/hooks/use-evaluation";
+import { useEvaluation } from "@/hooks/use-evaluation";
 import { useTranslator } from "@/hooks/use-translator";
-import type { GradeNode, NodePath } from "@/types/gradebook";
+import type { GradeNode } from "@/types/gradebook";
 import { RemarkLines } from "./remark-lines";
 import { ResultCard } from "./result-card";
-import { BadgeLine } from "./status-line";
+import { SimulatedBadge } from "./status-line";
 import { Why } from "./why";
 
-interface NodeCardProps {
-  node: GradeNode;
-  path: NodePath;
-  /** Quiet actions, beside "Why?". */
-  children?: ReactNode;
-}
-
 /** For what has no result, since it does not count. */
-export function LeftOutBadges({ node }: { node: GradeNode }) {
+export function LeftOutBadge({ node }: { node: GradeNode }) {
   const { t } = useTranslator();
-  return (
-    <>
-      <Badge label={t("status.excluded")} tone="muted" />
-      {node.kind === "unit" && node.validated && (
-        <Badge label={t("status.validated")} tone="pass" />
-      )}
-    </>
+  return "validated" in node && node.validated ? (
+    <Badge label={t("counting.validated")} tone="pass" />
+  ) : (
+    <Badge label={t("counting.excluded")} tone="muted" />
   );
 }
 
-/** The result of a year, a period, a unit or a subject, and what is still needed. */
-export function NodeCard({ node, path, children }: NodeCardProps) {
-  const evaluation = useEvaluation();
-  const { t } = useTranslator();
-  const result = resultAt(evaluation, path);
-  const real = useRealEvaluation(result?.tally.simulated === true);
-  const level = levelOf(node.kind, evaluation.profile.type);
-  if (!result) {
-    return (
-      <Card label={t(`average.${level}`)}>
-        <BadgeLine>
-          <LeftOutBadges node={node} />
-        </BadgeLine>
-        <RemarkLines remarks={creditRemarks(node, evaluation)} />
-        {children}
-      </Card>
-    );
-  }
+interface NodeCardProps {
+  node: GradeNode;
+  /** Chips, beside "Why?". */
+  children?: ReactNode;
+}
 
-  const ancestors = ancestorsOf(evaluation, path);
-  const isBlank = node.kind === "year" && node.children.length === 0;
+/** The result of a year, a period, a unit or a subject, and what is still needed. */
+export function NodeCard({ node, children }: NodeCardProps) {
+  const evaluation = useEvaluation();
+  const { profile } = evaluation;
+  const { t } = useTranslator();
+  const result = resultOf(node.id, evaluation);
+  const level = levelOf(node, profile);
+  const lines = result && cardLines(result, evaluation);
+  const { earned, entered, simulated } = creditsIn(node, evaluation);
+  const foot = (
+    <Wrap>
+      {result ? <Why id={node.id} /> : <LeftOutBadge node={node} />}
+      {children}
+      {entered > 0 && (
+        <AppText variant="caption" colour="muted" className="ms-auto">
+          {t("result.credits", { earned, count: entered })}
+        </AppText>
+      )}
+      {(lines?.simulated || (simulated && !result?.tally.simulated)) && (
+        <SimulatedBadge />
+      )}
+    </Wrap>
+  );
+  if (!result || !lines)
+    return <Card label={t(`average.${level}`)}>{foot}</Card>;
   return (
     <ResultCard
-      level={level}
-      term={level === "subject" ? ancestors.at(-1)?.node.name : undefined}
-      standing={standingOf(result, evaluation)}
-      average={result.tally.average}
-      realAverage={(real && resultAt(real, path)?.tally.average) ?? null}
+      verdict={result}
+      term={
+        level === "subject"
+          ? ancestorsOf(node.id, evaluation)[0]?.name
+          : undefined
+      }
+      target={profile.rules.target}
     >
-      {!isBlank && (
-        <RemarkLines {...cardLines(result, ancestors, evaluation)} />
-      )}
-      <View className="-mb-2.5 -mt-2 flex-row flex-wrap items-center justify-between gap-x-4">
-        {!isBlank && <Why path={path} />}
-        {children}
-      </View>
+      <RemarkLines remarks={lines.remarks} />
+      {foot}
     </ResultCard>
   );
 }

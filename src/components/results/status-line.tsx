@@ -1,8 +1,9 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { AppText, Badge, type Tone } from "@/components/ui";
+import { AppText, Badge, Icon, Wrap, type Tone } from "@/components/ui";
 import type { Standing, StatusWord } from "@/engine";
 import { useTranslator } from "@/hooks/use-translator";
+import { describeStatus } from "@/i18n";
 import type { Level } from "@/types/gradebook";
 
 export const TONE_BY_STATUS: Record<StatusWord, Tone> = {
@@ -17,53 +18,57 @@ export const TONE_BY_STATUS: Record<StatusWord, Tone> = {
   incomplete: "muted",
 };
 
-export function BadgeLine({ children }: { children: ReactNode }) {
+interface StatusBadgeProps {
+  level: Level;
+  word: StatusWord;
+  isShort?: boolean;
+}
+
+export function StatusBadge({ level, word, isShort }: StatusBadgeProps) {
   return (
-    <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
-      {children}
+    <Badge
+      label={describeStatus(useTranslator(), level, word, isShort)}
+      tone={TONE_BY_STATUS[word]}
+    />
+  );
+}
+
+/** Under a card that has said the word, a small sign is enough. */
+export function SimulatedBadge({ isSign = false }: { isSign?: boolean }) {
+  const label = useTranslator().t("result.simulated");
+  if (!isSign) return <Badge label={label} tone="imagined" />;
+  return (
+    <View role="img" aria-label={label}>
+      <Icon name="sparkles" size={14} colour="imagined" />
     </View>
   );
 }
 
-export function SimulatedBadge() {
-  const { t } = useTranslator();
-  return <Badge label={t("result.simulated")} tone="imagined" />;
-}
-
 interface StatusLineProps extends Standing {
-  /** A status agrees with its noun. */
-  level: Level | "exam";
-  /** Only a card says that a final result is "on the grades entered". */
-  isOnCard?: boolean;
-  /** Takes the short wording, where the status has one. */
-  isTight?: boolean;
+  level: Level;
   /** What the line starts with. */
   children?: ReactNode;
 }
 
+/** A card's status, with how far it holds. */
 export function StatusLine({
   level,
   word,
   isProvisional,
   simulated,
-  isOnCard = false,
-  isTight = false,
   children,
 }: StatusLineProps) {
   const { t } = useTranslator();
   return (
-    <BadgeLine>
+    <Wrap>
       {children}
-      <Badge
-        label={t(`status.${word}`, {}, isTight ? ["short", level] : [level])}
-        tone={TONE_BY_STATUS[word]}
-      />
-      {word !== "incomplete" && (isProvisional || isOnCard) && (
+      <StatusBadge level={level} word={word} />
+      {word !== "incomplete" && (
         <AppText variant="caption" colour="muted" className="shrink">
           {t(isProvisional ? "result.soFar" : "result.onGradesEntered")}
         </AppText>
       )}
       {simulated && <SimulatedBadge />}
-    </BadgeLine>
+    </Wrap>
   );
 }

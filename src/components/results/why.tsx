@@ -1,109 +1,121 @@
 import { View } from "react-native";
+import { AppText, Chip, Icon, Rows, Sheet, SheetGone } from "@/components/ui";
 import {
-  AppText,
-  Button,
-  Heading,
-  Sheet,
-  SheetGone,
-  TextButton,
-} from "@/components/ui";
-import {
-  ancestorsOf,
-  explain,
+  aheadOfPass,
+  examOf,
+  explainAhead,
+  findingsOf,
   levelName,
-  resultAt,
+  levelsAbove,
+  resultOf,
   standingOf,
-  type Explanation,
+  type Evaluation,
+  type Finding,
+  type Verdict,
 } from "@/engine";
 import { levelOf } from "@/gradebook";
 import { useEvaluation } from "@/hooks/use-evaluation";
+import { useProfile } from "@/hooks/use-profile";
 import { useTranslator } from "@/hooks/use-translator";
-import { describeLevel, describeRemark } from "@/i18n";
-import { closeSheet, openSheet } from "@/stores/sheet-store";
-import type { NodePath } from "@/types/gradebook";
-import { AverageFigure } from "./average-figure";
+import { describeLevel, describeRemark, dotted } from "@/i18n";
+import { openSheet } from "@/stores/sheet-store";
 import { RemarkLines } from "./remark-lines";
-import { SimulatedBadge, StatusLine } from "./status-line";
+import { ResultRow } from "./result-row";
+import { WorkingRows } from "./working";
 
-function LevelAbove({ level, ahead }: Explanation["above"][number]) {
+const ICONS = {
+  holds: { name: "checkmark-circle", colour: "pass" },
+  missed: { name: "close-circle", colour: "fail" },
+  excused: { name: "swap-vertical", colour: "offset" },
+  ungraded: { name: "ellipse-outline", colour: "muted" },
+} as const;
+
+function FindingRow({ state, remarks }: Finding) {
   const translator = useTranslator();
-  const evaluation = useEvaluation();
-  const { kind } = level.pass.owner;
+  const { type } = useProfile();
   return (
-    <View role="listitem" className="border-b border-line py-1.5">
-      <View className="flex-row items-center gap-2">
-        <AppText variant="strong" className="min-w-0 flex-1">
-          {describeLevel(translator, levelName(level))}
-        </AppText>
-        <AverageFigure tally={level.tally} />
-      </View>
-      <StatusLine
-        level={
-          kind === "exam"
-            ? kind
-            : levelOf(
-                kind === "yearly" ? "subject" : kind,
-                evaluation.profile.type,
-              )
-        }
-        {...standingOf(level, evaluation)}
-      />
-      <RemarkLines remarks={ahead} />
+    <View className="min-h-11 flex-row items-center gap-2 px-4 py-1.5">
+      <Icon {...ICONS[state]} />
+      <AppText variant="small" className="flex-1">
+        {remarks
+          .map((remark) => describeRemark(translator, remark, type))
+          .join(" ")}
+      </AppText>
     </View>
   );
 }
 
-function WhySheet({ path }: { path: NodePath }) {
+/** A node's id, or the key of a yearly average. With neither, it is the exam. */
+interface WhyProps {
+  id?: string;
+  yearlyKey?: string;
+}
+
+function verdictFor({ id, yearlyKey }: WhyProps, evaluation: Evaluation) {
+  if (id !== undefined) return resultOf(id, evaluation);
+  return yearlyKey === undefined
+    ? examOf(evaluation)
+    : evaluation.yearly.find(({ key }) => key === yearlyKey);
+}
+
+export function WhySheet(props: WhyProps) {
   const translator = useTranslator();
-  const { t } = translator;
+  const { t, average } = translator;
   const evaluation = useEvaluation();
-  const result = resultAt(evaluation, path);
-  if (!result) return <SheetGone />;
-  const ancestors = ancestorsOf(evaluation, path);
-  const { remarks, simulated, above } = explain(result, ancestors, evaluation);
+  const verdict = verdictFor(props, evaluation);
+  if (!verdict) return <SheetGone />;
+  const { tally } = verdict;
+  const nameOf = (level: Verdict) =>
+    describeLevel(translator, levelName(level, evaluation));
   return (
     <Sheet
-      title={t("action.why")}
-      footer={
-        <Button
-          variant="secondary"
-          label={t("action.gotIt")}
-          onPress={closeSheet}
-          className="flex-1"
-        />
+      showsMore
+      title={
+        tally.average
+          ? t("why.title", { average: average(tally.average) })
+          : t("action.why")
       }
+      note={dotted([
+        verdict.kind === "yearly" && translator.name(verdict.name),
+        nameOf(verdict),
+        tally.simulated && t("result.simulated"),
+      ])}
     >
-      <View role="list" className="items-start">
-        {simulated && <SimulatedBadge />}
-        {remarks.map((remark, index) => (
-          <View
-            key={index}
-            role="listitem"
-            className="w-full border-b border-line py-2"
-          >
-            <AppText variant={"ask" in remark ? "label" : "small"}>
-              {describeRemark(translator, remark)}
-            </AppText>
-          </View>
+      {tally.average && <WorkingRows verdict={verdict} />}
+      <Rows
+        title={t("exam.toPass")}
+        rows={findingsOf(verdict, evaluation).map((finding, index) => (
+          <FindingRow key={index} {...finding} />
         ))}
-      </View>
-      {above.length > 0 && (
-        <View>
-          <Heading title={t("why.above")} />
-          <View role="list">
-            {above.map((row, index) => (
-              <LevelAbove key={index} {...row} />
-            ))}
-          </View>
-        </View>
-      )}
+      />
+      <RemarkLines remarks={explainAhead(verdict, evaluation)} />
+      <Rows
+        title={t("why.above")}
+        rows={levelsAbove(verdict, evaluation).map((level) => (
+          <ResultRow
+            key={level.kind}
+            alwaysHasBadge
+            verdict={level}
+            name={nameOf(level)}
+            level={levelOf(level, evaluation.profile)}
+            word={standingOf(level, evaluation).word}
+          >
+            <RemarkLines remarks={aheadOfPass(level, evaluation)} />
+          </ResultRow>
+        ))}
+      />
     </Sheet>
   );
 }
 
 /** Opens all that a card leaves out. */
-export function Why({ path }: { path: NodePath }) {
+export function Why({ id }: Pick<WhyProps, "id">) {
   const { t } = useTranslator();
-  const open = () => openSheet(<WhySheet path={path} />);
-  return <TextButton label={t("action.why")} onPress={open} />;
+  return (
+    <Chip
+      icon="help-circle-outline"
+      label={t("action.why")}
+      onPress={() => openSheet(<WhySheet id={id} />)}
+    />
+  );
 }

@@ -13,6 +13,7 @@ import { useOpenExam } from "@/hooks/use-open-exam";
 import { useProfile } from "@/hooks/use-profile";
 import type { RulesForm } from "@/hooks/use-rules-form";
 import { useTranslator } from "@/hooks/use-translator";
+import { areUnsaved } from "@/stores/rules-store";
 
 export function ExamRules({ form }: { form: RulesForm }) {
   const { t } = useTranslator();
@@ -52,7 +53,17 @@ export function ExamRules({ form }: { form: RulesForm }) {
           onPress={openExam}
         />
       )}
-      {isOn && <DiplomaPicker onTaken={openExam} />}
+      <DiplomaPicker
+        // A diploma switches exam mode on itself.
+        isBlocked={areUnsaved(profile, {
+          ...form.changes,
+          examModeEnabled: profile.rules.examModeEnabled,
+        })}
+        onTaken={() => {
+          form.discard();
+          openExam();
+        }}
+      />
     </Section>
   );
 }

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { SwitchRow, TextButton, TextField } from "@/components/ui";
+import { SwitchRow, Chip, TextField } from "@/components/ui";
 import { DEFAULT_RULES } from "@/constants/defaults";
 import { presetRules } from "@/gradebook";
 import { useProfile } from "@/hooks/use-profile";
@@ -60,7 +60,7 @@ export function MoreRules({ form }: { form: RulesForm }) {
         );
       })}
       {shown.length < all.length && (
-        <TextButton
+        <Chip
           icon="add"
           label={t("rules.more")}
           onPress={() => setShowsAll(true)}

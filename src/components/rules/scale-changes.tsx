@@ -4,12 +4,17 @@ import { scaleOf } from "@/engine";
 import {
   changedRules,
   changedUnits,
-  movedEntries,
+  movedMaxima,
   topResults,
 } from "@/gradebook";
 import { useShowImagined } from "@/hooks/use-evaluation";
 import { useTranslator } from "@/hooks/use-translator";
-import { describeRuleChange, entryPath, translatorFor } from "@/i18n";
+import {
+  describeResult,
+  describeRuleChange,
+  sittingPath,
+  translatorFor,
+} from "@/i18n";
 import type { Profile } from "@/types/gradebook";
 import type { Language } from "@/types/snapshot";
 
@@ -19,13 +24,11 @@ function resultsOf(
   showImagined: boolean,
   language: Language,
 ) {
-  const { t, average, outOf } = translatorFor(language, scaleOf(profile));
-  return topResults(profile, showImagined).map(
-    ({ level, standing, average: points }) => ({
-      what: t(`average.${level}`),
-      result: `${outOf(average(points), profile.scale)} (${t(`status.${standing.word}`, {}, [level])})`,
-    }),
-  );
+  const translator = translatorFor(language, scaleOf(profile));
+  return topResults(profile, showImagined).map((result) => ({
+    what: translator.t(`average.${result.level}`),
+    result: describeResult(translator, result),
+  }));
 }
 
 /** All that a change of scale or of system changes, before and after. */
@@ -42,8 +45,8 @@ export function ScaleChanges({
   const { t, name, number } = translator;
   const earlier = resultsOf(before, showImagined, language);
   const spell = (limit: number | null) => number(limit) || t("rules.noFloor");
-  const moved = movedEntries(before, after).map((entry) =>
-    name(entryPath(translator, entry)),
+  const moved = movedMaxima(before, after).map((located) =>
+    name(sittingPath(translator, located, before)),
   );
   const lines = [
     ...resultsOf(after, showImagined, language).map(({ what, result }, index) =>

@@ -6,6 +6,7 @@ import {
   ErrorLine,
   Heading,
   Note,
+  PickerField,
   Sheet,
   TextField,
 } from "@/components/ui";
@@ -30,7 +31,7 @@ import { describeProblem, translatorFor } from "@/i18n";
 import { changeTypedRules } from "@/stores/rules-store";
 import { openSheet } from "@/stores/sheet-store";
 import { ScaleChanges } from "./scale-changes";
-import { SystemPicker, SystemRow } from "./system-picker";
+import { SystemPicker } from "./system-picker";
 
 interface ScaleDraft {
   /** Null once she types a scale of her own. */
@@ -106,9 +107,12 @@ function ScaleSheet() {
         key={form.draft.scale}
         startsOpen={!("scale" in form.changes)}
         type={profile.type}
-        value={system ?? scale}
+        value={system}
         onChange={(chosen) =>
-          choose({ system: chosen, scale: number(chosen.scale) })
+          choose({
+            system: chosen,
+            scale: unambiguous(number(chosen?.scale ?? scale)),
+          })
         }
       />
       {!isSameScale(from, to) && !canConvert(from, to) && (
@@ -132,7 +136,9 @@ function ScaleSheet() {
         </View>
       )}
       {outcome?.ok === false && (
-        <ErrorLine message={describeProblem(onNewScale, outcome.problem)} />
+        <ErrorLine
+          message={describeProblem(onNewScale, outcome.problem, { profile })}
+        />
       )}
       {outcome?.ok && outcome.value !== profile && (
         <View>
@@ -160,8 +166,11 @@ export function ScaleButton({ isBlocked }: { isBlocked: boolean }) {
 
   return (
     <>
-      <SystemRow
-        value={systemInUse(profile) ?? profile.scale}
+      <PickerField
+        label={t("system.label")}
+        text={t(`system.${systemInUse(profile)?.id ?? "custom"}`, {
+          scale: profile.scale,
+        })}
         icon="chevron-forward"
         onPress={open}
       />

@@ -1,4 +1,4 @@
-import { FormSheet, TextButton, TextField } from "@/components/ui";
+import { FormSheet, Chip, TextField } from "@/components/ui";
 import { changeRules, readForm, readTarget } from "@/gradebook";
 import { useForm } from "@/hooks/use-form";
 import { useEditProfile, useProfile } from "@/hooks/use-profile";
@@ -37,7 +37,7 @@ export function TargetButton() {
   const { t } = useTranslator();
   const { target } = useProfile().rules;
   return (
-    <TextButton
+    <Chip
       icon="locate-outline"
       label={
         target === null ? t("target.set") : t("target.current", { target })

@@ -1,5 +1,5 @@
 import { Button, Dialog, Note, Section } from "@/components/ui";
-import { clearAllImagined, countImagined } from "@/gradebook";
+import { clearImagined, sittingsIn } from "@/gradebook";
 import { useEditProfile, useProfile } from "@/hooks/use-profile";
 import { useTranslator } from "@/hooks/use-translator";
 import { closeSheet, openSheet } from "@/stores/sheet-store";
@@ -8,10 +8,12 @@ export function ClearImagined() {
   const profile = useProfile();
   const editProfile = useEditProfile();
   const { t } = useTranslator();
-  const count = countImagined(profile);
+  const count = sittingsIn(profile).filter(
+    ({ sitting }) => sitting.imaginedGrade !== null,
+  ).length;
 
   const clear = () =>
-    editProfile(clearAllImagined, {
+    editProfile(clearImagined(), {
       done: "allImagined",
       onSaved: closeSheet,
     });

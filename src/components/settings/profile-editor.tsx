@@ -25,7 +25,7 @@ export function ProfileEditor({ profile }: { profile?: Profile }) {
       removal={
         profile && {
           onRemove: () => void remove(profile.id),
-          confirmation: deletionQuestion(translator, profile, profile.type),
+          confirmation: deletionQuestion(translator, profile, profile),
         }
       }
     >

@@ -1,6 +1,6 @@
-import { View } from "react-native";
+import { DiplomaChoice } from "@/components/exam";
 import { SystemPicker } from "@/components/rules";
-import { AppText, Choice, SwitchRow, TextField } from "@/components/ui";
+import { Choices, FieldRow, SwitchRow, TextField } from "@/components/ui";
 import type { useProfileForm } from "@/hooks/use-profile-form";
 import { useTranslator } from "@/hooks/use-translator";
 
@@ -12,50 +12,65 @@ interface ProfileFieldsProps {
   isNew: boolean;
 }
 
-function NewProfileChoices({ form }: Pick<ProfileFieldsProps, "form">) {
+function GradingFields({ form }: Pick<ProfileFieldsProps, "form">) {
   const { t } = useTranslator();
-  const { draft, model, system, change } = form;
-  const title = t("profile.type");
+  const { draft, diplomas, field } = form;
   return (
     <>
-      <View className="gap-1">
-        <AppText variant="label" colour="muted">
-          {title}
-        </AppText>
-        <View role="radiogroup" aria-label={title} className="flex-row gap-1.5">
-          {TYPES.map((type) => (
-            <Choice
-              key={type}
-              label={t(`profile.${type}`)}
-              isChosen={draft.type === type}
-              onPress={() => change({ type })}
-              className="min-h-[52px] flex-1"
-            />
-          ))}
-        </View>
-      </View>
-      {model && (
-        <SwitchRow
-          label={t("copy.rules", { name: model.name })}
-          {...form.field("keepsRules")}
-        />
+      <SystemPicker type={draft.type} {...field("system")} />
+      {!draft.system && (
+        <FieldRow>
+          <TextField
+            isNumber
+            label={t("system.topGrade")}
+            {...field("scale")}
+          />
+          <TextField
+            isNumber
+            label={t("rules.threshold")}
+            {...field("passThreshold")}
+          />
+        </FieldRow>
       )}
-      {!(model && draft.keepsRules) && (
-        <SystemPicker
-          type={draft.type}
-          value={system}
-          onChange={(chosen) => change({ system: chosen })}
-        />
-      )}
+      <DiplomaChoice
+        diplomas={diplomas}
+        {...field("diploma")}
+        value={diplomas.find((each) => each === draft.diploma) ?? null}
+      />
     </>
   );
 }
 
 export function ProfileFields({ form, isNew }: ProfileFieldsProps) {
   const { t } = useTranslator();
+  const { draft, model, change } = form;
   return (
     <>
-      {isNew && <NewProfileChoices form={form} />}
+      {isNew && (
+        <Choices
+          label={t("profile.type")}
+          options={TYPES.map((type) => ({
+            value: type,
+            label: t(`profile.${type}`),
+          }))}
+          value={draft.type}
+          onChange={form.chooseType}
+        />
+      )}
+      {isNew &&
+        model &&
+        (["rules", "copy"] as const).map((takes) => (
+          <SwitchRow
+            key={takes}
+            label={t(takes === "copy" ? "copy.period" : "copy.rules", {
+              name: model.name,
+            })}
+            // A copy has the same rules.
+            value={draft.takes === takes || draft.takes === "copy"}
+            onChange={(isOn) => change({ takes: isOn ? takes : "nothing" })}
+          />
+        ))}
+      {isNew && draft.takes === "nothing" && <GradingFields form={form} />}
       <TextField label={t("field.yearName")} {...form.field("name")} />
     </>
   );

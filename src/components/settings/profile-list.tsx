@@ -1,11 +1,39 @@
 import { View } from "react-native";
 import { Choice, IconButton } from "@/components/ui";
-import { switchProfile } from "@/gradebook";
+import { scaleOf } from "@/engine";
+import { switchProfile, topResults } from "@/gradebook";
+import { useShowImagined } from "@/hooks/use-evaluation";
 import { useProfile } from "@/hooks/use-profile";
 import { useTranslator } from "@/hooks/use-translator";
+import { describeResult, dotted, translatorFor } from "@/i18n";
 import { commit } from "@/stores/commit";
 import { useSnapshotStore } from "@/stores/snapshot-store";
 import type { Profile } from "@/types/gradebook";
+
+interface ProfileChoiceProps {
+  profile: Profile;
+  isChosen: boolean;
+  onPress: () => void;
+}
+
+/** With its result, on its own scale: the year's, or else the diploma's. */
+function ProfileChoice({ profile, isChosen, onPress }: ProfileChoiceProps) {
+  const { t, name, language } = useTranslator();
+  const [result] = topResults(profile, useShowImagined());
+  const hint = dotted([
+    t(`profile.${profile.type}`),
+    result && describeResult(translatorFor(language, scaleOf(profile)), result),
+  ]);
+  return (
+    <Choice
+      label={name(profile.name)}
+      hint={hint}
+      isChosen={isChosen}
+      onPress={onPress}
+      className="flex-1"
+    />
+  );
+}
 
 interface ProfileListProps {
   onSwitched?: () => void;
@@ -13,7 +41,7 @@ interface ProfileListProps {
 }
 
 export function ProfileList({ onSwitched, onEdit }: ProfileListProps) {
-  const { t, name } = useTranslator();
+  const { t } = useTranslator();
   const profiles = useSnapshotStore(({ saved }) => saved.profiles);
   const active = useProfile();
 
@@ -25,12 +53,10 @@ export function ProfileList({ onSwitched, onEdit }: ProfileListProps) {
     >
       {profiles.map((profile) => (
         <View key={profile.id} className="flex-row items-center gap-2">
-          <Choice
-            label={name(profile.name)}
-            hint={t(`profile.${profile.type}`)}
+          <ProfileChoice
+            profile={profile}
             isChosen={profile.id === active.id}
             onPress={() => void commit(switchProfile(profile.id), onSwitched)}
-            className="flex-1"
           />
           {onEdit && (
             <IconButton

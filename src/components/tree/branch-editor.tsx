@@ -1,213 +1,107 @@
-import { ReplacesOverall } from "@/components/assessments";
-import { useRealGradeField } from "@/components/trial";
+import { useState } from "react";
+import { AfterOverall } from "@/components/assessments";
+import { FormSheet, Note, SheetGone } from "@/components/ui";
+import { childKind } from "@/engine";
 import {
-  FieldRow,
-  FormSheet,
-  Note,
-  SheetGone,
-  SwitchRow,
-  TextButton,
-  TextField,
-} from "@/components/ui";
-import { resultAt } from "@/engine";
-import { childKind, gradeKey, nodesAlong, removeBranch } from "@/gradebook";
-import { checkRoom } from "@/hooks/use-editor";
-import { useEvaluation } from "@/hooks/use-evaluation";
+  childrenOf,
+  isFull,
+  levelOf,
+  nodesDownTo,
+  removeBranch,
+} from "@/gradebook";
 import { useEditProfile, useProfile } from "@/hooks/use-profile";
 import { useTranslator } from "@/hooks/use-translator";
 import { closeSheet, openSheet } from "@/stores/sheet-store";
-import type { Group, NodePath, ProfileType } from "@/types/gradebook";
+import { checkRoom } from "@/stores/toast-store";
+import type { Branch, Parent, Profile } from "@/types/gradebook";
+import { BranchFields } from "./branch-fields";
 import { deletionQuestion } from "./deletion-question";
-import { useBranchForm, type BranchFormProps } from "./use-branch-form";
+import { useBranchForm, type BranchOptions } from "./use-branch-form";
 
-type BranchForm = ReturnType<typeof useBranchForm>;
-
-/** A grade that is typed stays in view, whichever way the switch is flipped. */
-function CopyFields({ form, model, copied, flipCopy }: BranchForm) {
-  const { t, outOf } = useTranslator();
-  const { draft } = form;
-  if (!model) return null;
-  return (
-    <>
-      <SwitchRow
-        label={t(`copy.${model.kind}`, { name: model.name })}
-        value={draft.isCopy}
-        onChange={flipCopy}
-      />
-      {copied.map(
-        ({ name, maxScore }, index) =>
-          (draft.isCopy || draft[gradeKey(index)] !== "") && (
-            <TextField
-              key={index}
-              isNumber
-              label={t("field.gradeOf", { name })}
-              placeholder={outOf("—", maxScore)}
-              {...form.field(gradeKey(index))}
-            />
-          ),
-      )}
-    </>
-  );
-}
-
-function UnitFields({ form, takesCoefficient, askForCoefficient }: BranchForm) {
-  const { t } = useTranslator();
-  const { rules } = useProfile();
-  return (
-    <>
-      {takesCoefficient ? (
-        <TextField
-          isNumber
-          label={t("field.weight.subject")}
-          placeholder={t("field.optional")}
-          hint={t(
-            form.draft.coefficient === ""
-              ? "field.noCoefficient"
-              : "field.unitCoefficientHint",
-          )}
-          {...form.field("coefficient")}
-        />
-      ) : (
-        <TextButton
-          icon="add"
-          label={t("field.addCoefficient")}
-          onPress={askForCoefficient}
-        />
-      )}
-      <TextField
-        isNumber
-        label={t("field.ownThreshold")}
-        placeholder={t("field.optional")}
-        hint={t("field.ownThresholdHint", { limit: rules.passThreshold })}
-        {...form.field("passThreshold")}
-      />
-    </>
-  );
-}
-
-function BranchSheet(props: BranchFormProps) {
-  const { parent, parentPath } = props;
-  const evaluation = useEvaluation();
-  const { profile } = evaluation;
+function BranchSheet({
+  parent,
+  branch,
+  ...options
+}: BranchOptions & { parent: Parent; branch?: Branch }) {
+  const profile = useProfile();
   const editProfile = useEditProfile();
   const translator = useTranslator();
-  const { t, outOf } = translator;
-  const branchForm = useBranchForm(props);
-  const {
-    form,
-    session,
-    kind,
-    level,
-    overallMax,
-    takesOverall,
-    hasImagined,
-    takesCredits,
-  } = branchForm;
-  const { id, item } = session;
-  const { draft } = form;
-  const realField = useRealGradeField(form);
-  const isLeftOutAnyway = item
-    ? !item.excluded && !resultAt(evaluation, [...parentPath, id])
-    : parent.kind === "period" && parent.excluded;
+  const { t } = translator;
+  const [justSaved, setJustSaved] = useState<string>();
+  const branchForm = useBranchForm(parent, branch, options);
+  const { form, kind, level, startAnother } = branchForm;
+  const addsAnother =
+    !branch && kind !== "period" && !isFull([...parent.children, form], kind);
 
-  const remove = () =>
-    editProfile(removeBranch(parentPath, id), { onSaved: closeSheet });
+  function goOn(): void {
+    setJustSaved(form.value?.name);
+    startAnother();
+  }
 
   return (
     <FormSheet
-      title={t(item ? `edit.${level}` : `new.${level}`)}
+      title={branch ? t(`edit.${levelOf(branch, profile)}`) : t(`new.${level}`)}
+      note={parent.kind === "year" ? undefined : translator.name(parent.name)}
       form={form}
-      session={kind === "period" ? undefined : session}
+      onward={addsAnother ? { label: t("action.saveAndAdd"), goOn } : undefined}
+      justSaved={justSaved}
       removal={
-        item && {
-          onRemove: remove,
-          confirmation: deletionQuestion(translator, item, profile.type),
+        branch && {
+          onRemove: () =>
+            void editProfile(removeBranch(parent.id, branch.id), {
+              onSaved: closeSheet,
+            }),
+          confirmation: deletionQuestion(translator, branch, profile),
         }
       }
     >
-      <ReplacesOverall node={parent} />
-      <TextField
-        label={t("field.name")}
-        autoFocus={!item}
-        {...form.field("name")}
-      />
-      <FieldRow>
-        <TextField
-          isNumber
-          label={t(`field.weight.${kind}`)}
-          hint={
-            level === "semester" && profile.rules.weighByUnits
-              ? t("field.weightUnused")
-              : undefined
-          }
-          {...form.field("weight")}
-        />
-        {takesOverall && (!draft.isCopy || draft.realGrade !== "") && (
-          <TextField
-            isNumber
-            label={t("field.overallGrade")}
-            placeholder={
-              overallMax === profile.scale
-                ? t("field.ifKnown")
-                : outOf("—", overallMax)
-            }
-            {...realField}
-          />
-        )}
-      </FieldRow>
-      {takesOverall && level === "subject" && draft.realGrade !== "" && (
-        <Note text={t("field.overallHint")} />
+      {parent.kind === "unit" && parent.assessments.length > 0 && (
+        <Note text={t("field.movesIntoSubject", { name: parent.name })} />
       )}
-      {hasImagined && (
-        <TextField
-          isNumber
-          label={t("field.imaginedGrade")}
-          {...form.field("imaginedGrade")}
-        />
-      )}
-      <CopyFields {...branchForm} />
-      {kind === "unit" && <UnitFields {...branchForm} />}
-      {takesCredits && (
-        <TextField
-          isNumber
-          label={t("field.credits")}
-          placeholder={t("field.optional")}
-          hint={t("field.creditsHint")}
-          {...form.field("credits")}
-        />
-      )}
-      <SwitchRow
-        isQuiet
-        label={t("field.excluded")}
-        {...form.field("excluded")}
-      />
-      {kind === "unit" && (draft.excluded || isLeftOutAnyway) && (
-        <SwitchRow
-          isQuiet
-          label={t("field.validated")}
-          {...form.field("validated")}
-        />
-      )}
+      <BranchFields {...branchForm} isNew={!branch} />
     </FormSheet>
   );
 }
 
-/** Adds, edits or deletes a period, a unit or a subject. */
-export function BranchEditor(props: Omit<BranchFormProps, "parent">) {
+/** `id` is the parent's for a new one, and else the branch's own. */
+function BranchEditor({
+  id,
+  isNew,
+  ...options
+}: BranchOptions & { id: string; isNew: boolean }) {
   const profile = useProfile();
-  const { parentPath } = props;
-  const parent = [profile, ...nodesAlong(profile, parentPath)][
-    parentPath.length
-  ];
-  if (!parent || parent.kind === "subject") return <SheetGone />;
-  return <BranchSheet parent={parent} {...props} />;
+  const [node, above] = [profile, ...nodesDownTo(profile, id)].reverse();
+  const parent = isNew ? node : above;
+  if (node?.id !== id || !parent || parent.kind === "subject")
+    return <SheetGone />;
+  return (
+    <BranchSheet
+      {...options}
+      parent={parent}
+      branch={childrenOf(parent).find((child) => child === node)}
+    />
+  );
 }
 
-export function openNewBranch(
-  parent: Group,
-  path: NodePath,
-  type: ProfileType,
+/** Opens the form of a new period, unit or subject. */
+export function addBranch(
+  parent: Parent,
+  profile: Profile,
+  options?: BranchOptions,
 ): void {
-  if (checkRoom(parent.children, childKind(parent, type)))
-    openSheet(<BranchEditor parentPath={path} />);
+  if (!checkRoom(parent.children, childKind(parent, profile))) return;
+  const editor = <BranchEditor isNew id={parent.id} {...options} />;
+  openSheet(
+    parent.kind === "unit" ? (
+      <AfterOverall holder={parent} staysAs="subject">
+        {editor}
+      </AfterOverall>
+    ) : (
+      editor
+    ),
+  );
+}
+
+export function editBranch({ id }: Branch, options?: BranchOptions): void {
+  openSheet(<BranchEditor isNew={false} id={id} {...options} />);
 }

@@ -1,145 +1,93 @@
-import {
-  AverageFigure,
-  BadgeLine,
-  LeftOutBadges,
-  NearMiss,
-  StatusLine,
-} from "@/components/results";
-import { IconButton, Note, Row } from "@/components/ui";
-import type { NodeResult, Standing } from "@/engine";
+import { LeftOutBadge, ResultRow } from "@/components/results";
+import { IconButton, Row, type RowProps } from "@/components/ui";
+import type { NodeResult, StatusWord } from "@/engine";
 import { useOpenNode } from "@/hooks/use-open-node";
 import { useTranslator } from "@/hooks/use-translator";
-import { dotted, type Translator } from "@/i18n";
-import type {
-  Branch,
-  BranchLevel,
-  Group,
-  NodePath,
-  Profile,
-} from "@/types/gradebook";
+import type { Branch, Level } from "@/types/gradebook";
+import { editBranch } from "./branch-editor";
 
-type WeightShown = "none" | "own" | "withCoefficient";
-
-/** Periods say their weights only where those differ and count. Units say what they weigh once one has a coefficient. */
-export function weightShown(
-  { kind, children }: Group,
-  { type, rules }: Profile,
-): WeightShown {
-  const all: Branch[] = children;
-  if (kind !== "year") {
-    return all.some((child) => child.kind === "unit" && child.coefficient)
-      ? "withCoefficient"
-      : "own";
-  }
-  const areUnused = type === "university" && rules.weighByUnits;
-  return areUnused || all.every(({ weight }) => weight === all[0]?.weight)
-    ? "none"
-    : "own";
-}
-
-interface BranchRowProps {
+/** Each of these keeps its identity while the branch's result does. */
+interface BranchRowProps extends Pick<RowProps, "note" | "rank"> {
   branch: Branch;
   /** None if it does not count. */
   result?: NodeResult;
-  standing?: Standing;
-  parentPath: NodePath;
-  level: BranchLevel;
-  weight: WeightShown;
-  isReordering: boolean;
-  isFirst: boolean;
-  isLast: boolean;
-  onEdit: (branch: Branch) => void;
-  onMove: (id: string, step: -1 | 1) => void;
-}
-
-function describeWeight(
-  { t }: Translator,
-  branch: Branch,
-  shown: WeightShown,
-): string {
-  const coefficient = branch.kind === "unit" && branch.coefficient;
-  return dotted([
-    t(`weight.${branch.kind}`, { weight: branch.weight }),
-    shown === "withCoefficient" &&
-      (coefficient
-        ? t("weight.subject", { weight: coefficient })
-        : t("weight.byCredits")),
-    branch.kind === "subject" &&
-      branch.credits !== undefined &&
-      t("weight.unit", { weight: branch.credits }),
-  ]);
+  word?: StatusWord;
+  level: Level;
+  target: number | null;
+  alwaysHasBadge: boolean;
 }
 
 export function BranchRow({
   branch,
   result,
-  standing,
-  parentPath,
+  word,
   level,
-  weight,
-  isReordering,
+  target,
+  alwaysHasBadge,
+  note,
+  rank,
+}: BranchRowProps) {
+  const openNode = useOpenNode();
+  const row = { note, rank, onPress: () => openNode(branch) };
+  return result && word ? (
+    <ResultRow
+      {...row}
+      verdict={result}
+      word={word}
+      level={level}
+      target={target}
+      alwaysHasBadge={alwaysHasBadge}
+    />
+  ) : (
+    <Row
+      {...row}
+      isMuted
+      name={branch.name}
+      badges={<LeftOutBadge node={branch} />}
+    />
+  );
+}
+
+interface EditableRowProps {
+  branch: Branch;
+  isFirst: boolean;
+  isLast: boolean;
+  onMove: (id: string, step: -1 | 1) => void;
+}
+
+/** The same row while its list is being edited. */
+export function EditableRow({
+  branch,
   isFirst,
   isLast,
-  onEdit,
   onMove,
-}: BranchRowProps) {
-  const translator = useTranslator();
-  const { t } = translator;
-  const openNode = useOpenNode();
-  const { id, kind, name } = branch;
-  const weightNote = weight !== "none" && (
-    <Note text={describeWeight(translator, branch, result ? weight : "own")} />
-  );
+}: EditableRowProps) {
+  const { t } = useTranslator();
+  const { id, name } = branch;
   return (
     <Row
-      hasChevron
       name={name}
-      onPress={() => openNode(kind, [...parentPath, id])}
-      isMuted={!result}
-      figure={result && <AverageFigure tally={result.tally} />}
       actions={
-        isReordering ? (
-          <>
-            <IconButton
-              icon="arrow-up"
-              label={t("action.moveUp", { name })}
-              disabled={isFirst}
-              onPress={() => onMove(id, -1)}
-            />
-            <IconButton
-              icon="arrow-down"
-              label={t("action.moveDown", { name })}
-              disabled={isLast}
-              onPress={() => onMove(id, 1)}
-            />
-          </>
-        ) : (
+        <>
+          <IconButton
+            icon="arrow-up"
+            label={t("action.moveUp", { name })}
+            disabled={isFirst}
+            onPress={() => onMove(id, -1)}
+          />
+          <IconButton
+            icon="arrow-down"
+            label={t("action.moveDown", { name })}
+            disabled={isLast}
+            onPress={() => onMove(id, 1)}
+          />
           <IconButton
             icon="create-outline"
             label={t("action.edit", { name })}
-            onPress={() => onEdit(branch)}
+            onPress={() => editBranch(branch)}
           />
-        )
+        </>
       }
-    >
-      {standing ? (
-        <StatusLine
-          level={level}
-          // One line each, so that two periods fit under the year's card on a small phone.
-          isTight={
-            kind === "period" && standing.isProvisional && standing.simulated
-          }
-          {...standing}
-        >
-          {weightNote}
-        </StatusLine>
-      ) : (
-        <BadgeLine>
-          {weightNote}
-          <LeftOutBadges node={branch} />
-        </BadgeLine>
-      )}
-      {result && <NearMiss verdict={result} />}
-    </Row>
+    />
   );
 }

@@ -1,41 +1,34 @@
 import type { Removal } from "@/components/ui";
 import { branchLevel, countContents } from "@/gradebook";
 import type { Translator } from "@/i18n";
-import type { GradeNode, ProfileType } from "@/types/gradebook";
-
-const KINDS = [
-  "period",
-  "unit",
-  "subject",
-  "assessment",
-  "paper",
-  "continuous",
-] as const;
+import type { GradeNode, Profile } from "@/types/gradebook";
 
 /** "2 semesters", "5 units" and so on, for each kind that a node holds. */
 export function contentsOf(
   { t }: Translator,
   node: GradeNode,
-  type: ProfileType,
+  profile: Profile,
 ): string[] {
   const counts = countContents(node);
-  return KINDS.filter((kind) => counts[kind] > 0).map((kind) => {
-    const noun =
-      kind === "assessment" || kind === "paper" || kind === "continuous"
-        ? kind
-        : branchLevel(kind, type);
-    return t(`count.${noun}`, { count: counts[kind] });
-  });
+  return (Object.keys(counts) as (keyof typeof counts)[])
+    .filter((kind) => counts[kind] > 0)
+    .map((kind) => {
+      const isBranch =
+        kind === "period" || kind === "unit" || kind === "subject";
+      return t(`count.${isBranch ? branchLevel(kind, profile) : kind}`, {
+        count: counts[kind],
+      });
+    });
 }
 
 /** Asks before a node is deleted, and counts what goes with it. */
 export function deletionQuestion(
   translator: Translator,
   node: GradeNode,
-  type: ProfileType,
+  profile: Profile,
 ): Removal["confirmation"] {
   const { t } = translator;
-  const contents = contentsOf(translator, node, type);
+  const contents = contentsOf(translator, node, profile);
   return {
     title: t("delete.title", { name: node.name }),
     lines: [

@@ -1,6 +1,8 @@
 import { useState } from "react";
-import { Button, Note, Sheet, SwitchRow, TextButton } from "@/components/ui";
+import { Button, Note, Sheet, SwitchRow, Chip } from "@/components/ui";
+import { resultOf } from "@/engine";
 import { endTerm, hasUngraded, reopenTerm } from "@/gradebook";
+import { useEvaluation } from "@/hooks/use-evaluation";
 import { useEditProfile } from "@/hooks/use-profile";
 import { useTranslator } from "@/hooks/use-translator";
 import { closeSheet, openSheet } from "@/stores/sheet-store";
@@ -35,13 +37,8 @@ function EndSheet({ term }: { term: Period }) {
 }
 
 /** Says that a running term is over, or takes that back. */
-export function EndOfTerm({
-  term,
-  isRunning,
-}: {
-  term: Period;
-  isRunning: boolean;
-}) {
+export function EndOfTerm({ term }: { term: Period }) {
+  const isRunning = resultOf(term.id, useEvaluation())?.isOpenEnded;
   const { t } = useTranslator();
   const editProfile = useEditProfile();
   const end = () =>
@@ -51,14 +48,14 @@ export function EndOfTerm({
   return (
     <>
       {isRunning && (
-        <TextButton
+        <Chip
           icon="checkmark-done"
           label={t("term.end", { name: term.name })}
           onPress={end}
         />
       )}
       {term.isOver && (
-        <TextButton
+        <Chip
           label={t("term.reopen")}
           onPress={() => void editProfile(reopenTerm(term.id))}
         />

@@ -1,5 +1,6 @@
-export { AddPeriod } from "./add-period";
+export { addBranch, editBranch } from "./branch-editor";
 export { contentsOf, deletionQuestion } from "./deletion-question";
-export { EditBranchButton } from "./edit-branch-button";
 export { EndOfTerm } from "./end-of-term";
-export { GroupView } from "./group-view";
+export { FirstStep } from "./first-step";
+export { useBranchRows } from "./use-branch-rows";
+export { YearlyRow } from "./yearly-row";

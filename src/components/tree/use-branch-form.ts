@@ -1,191 +1,180 @@
 import { useState } from "react";
-import { gradesReplaced, scoreDraft } from "@/components/assessments";
-import { isGradeField } from "@/components/trial";
 import { DEFAULT_WEIGHT } from "@/constants/defaults";
+import { childKind, counts } from "@/engine";
 import {
+  blankOverall,
   branchLevel,
-  childKind,
   copyAssessments,
   copyPeriod,
   descendants,
   emptyBranch,
+  emptyCopy,
+  countingOf,
   gradeKey,
+  hasCredits,
   inOrder,
-  isBare,
+  marksOf,
+  modelHolder,
   modelPeriod,
-  modelSubject,
   putBranch,
-  putSitting,
   readBranchDraft,
-  splitBranchValues,
+  saveSitting,
   suggestedName,
   systemOf,
-  withoutPastTests,
+  withoutTests,
+  BRANCH_TEXTS,
   type BranchDraft,
+  type BranchFields,
   type BranchValues,
   type ProfileEdit,
 } from "@/gradebook";
-import { useEditor } from "@/hooks/use-editor";
 import { useForm } from "@/hooks/use-form";
 import { useEditProfile, useProfile } from "@/hooks/use-profile";
 import { useTranslator } from "@/hooks/use-translator";
 import { newId } from "@/services/new-id";
-import type { Branch, Group, NodePath, Profile } from "@/types/gradebook";
+import type { Branch, Parent } from "@/types/gradebook";
 
-export interface BranchFormProps {
-  parent: Group;
-  parentPath: NodePath;
-  /** None for a new one. */
-  opened?: Branch;
+export interface BranchOptions {
   startsAsCopy?: boolean;
+  isOption?: true;
 }
 
-/** A unit's coefficient and a subject's credits stay out of the forms until they are in use. */
-function fieldsInUse(profile: Profile) {
-  const nodes = descendants(profile);
-  const isUsual = systemOf(profile).hasCreditsApart === true;
+function ownFields(values: Partial<BranchValues>): Partial<BranchFields> {
+  const texts = BRANCH_TEXTS.filter((key) => key in values).map((key) => [
+    key,
+    values[key],
+  ]);
   return {
-    coefficient:
-      isUsual || nodes.some((node) => node.kind === "unit" && node.coefficient),
-    credits:
-      isUsual ||
-      profile.rules.creditsToMoveUp !== null ||
-      nodes.some((node) => node.kind === "subject" && node.credits),
+    ...(Object.fromEntries(texts) as Partial<BranchFields>),
+    ...marksOf(values.counting),
   };
 }
 
-export function useBranchForm({
-  parent,
-  parentPath,
-  opened,
-  startsAsCopy = false,
-}: BranchFormProps) {
+/** Edits `branch`, or else makes a new child of `parent`. */
+export function useBranchForm(
+  parent: Parent,
+  branch: Branch | undefined,
+  { startsAsCopy, isOption }: BranchOptions,
+) {
   const profile = useProfile();
   const editProfile = useEditProfile();
-  const translator = useTranslator();
-  const { plain, number } = translator;
-  const kind = childKind(parent, profile.type);
-  const session = useEditor<Branch>(parent.children, kind, opened);
-  const { id, item } = session;
-  const level = branchLevel(kind, profile.type);
-  const path = [...parentPath, id];
-  const unit = item?.kind === "unit" ? item : undefined;
-  const subject = item?.kind === "subject" ? item : undefined;
-  const overall = (unit ?? subject)?.overall;
-  const overallMax = overall?.maxScore ?? profile.scale;
-  const isEmptyPeriod = item?.kind !== "period" || item.children.length === 0;
-  const takesOverall = kind !== "period" && (!item || isBare(item));
-
-  const [wantsCopy, setWantsCopy] = useState(startsAsCopy);
+  const { plain, number } = useTranslator();
+  const kind = childKind(parent, profile);
+  const level = branchLevel(kind, profile);
+  const [id, setId] = useState(() => branch?.id ?? newId());
   // It stays on from one "add another" to the next.
-  const [lastWasCopy, setLastWasCopy] = useState(startsAsCopy);
-  const model =
-    (kind === "period" && isEmptyPeriod && modelPeriod(profile)) ||
-    (kind === "subject" && takesOverall && modelSubject(parent, profile)) ||
-    undefined;
-  const copy = wantsCopy ? model : undefined;
-  const copied = model?.kind === "subject" ? model.assessments : [];
-  const gradeKeys = copied.map((_, index) => gradeKey(index));
+  const [wasCopy, setWasCopy] = useState(startsAsCopy ?? level === "term");
+  const unit = branch?.kind === "unit" ? branch : undefined;
+  const siblings: Branch[] = parent.children;
 
-  const inUse = fieldsInUse(profile);
-  const [wantsCoefficient, setWantsCoefficient] = useState(false);
+  const mayCopy = (!branch || startsAsCopy) && level !== "unit";
+  const model = !mayCopy
+    ? undefined
+    : kind === "period"
+      ? modelPeriod(profile)
+      : modelHolder(kind, parent, profile);
+  const copied =
+    model && model.kind !== "period"
+      ? emptyCopy(model, profile, String).assessments
+      : [];
+  const gradeKeys = copied.map((_, index) => gradeKey(index));
+  const takesOverall = kind !== "period" && !branch;
+  const takesCredits = kind === "subject" && hasCredits(kind, profile);
   const takesCoefficient =
-    kind === "unit" && (wantsCoefficient || inUse.coefficient);
-  const takesCredits = level === "course" && inUse.credits;
+    kind === "unit" &&
+    (systemOf(profile).hasCreditsApart ||
+      descendants(profile).some(
+        (node) => node.kind === "unit" && node.coefficient,
+      ));
 
   function editFor(
     values: BranchValues,
     typed: Partial<BranchValues>,
   ): ProfileEdit {
-    const { fields, overall: grades } = splitBranchValues(typed);
-    const edits = [
-      putBranch(
-        parentPath,
-        item ?? emptyBranch(kind, id, splitBranchValues(values).fields),
-        fields,
-      ),
-      putSitting({ place: path, itemId: null, isResit: false }, grades),
-    ];
-    if (copy?.kind === "period") {
-      const unnamed = (position: number) =>
-        plain("default.assessment", { position });
-      const shape = level === "term" ? withoutPastTests(copy, unnamed) : copy;
-      edits.push(copyPeriod(path, shape, newId));
-    }
-    if (copy?.kind === "subject") {
+    const { name, weight, overall, isCopy, copiesTests } = values;
+    const node =
+      branch ??
+      emptyBranch(kind, id, {
+        name,
+        weight,
+        ...ownFields(values),
+        ...(isOption && { isOption }),
+      });
+    const edits = [putBranch(parent.id, node)];
+    const blank = node.kind !== "period" && blankOverall(node, profile);
+    if (blank && overall !== null)
+      edits.push(saveSitting(blank, { realGrade: overall }));
+    if (isCopy && model?.kind === "period")
       edits.push(
-        copyAssessments(
-          path,
-          copy,
-          (index) => values[gradeKey(index)] ?? null,
+        copyPeriod(
+          id,
+          level === "term" && !copiesTests ? withoutTests(model) : model,
           newId,
         ),
       );
-    }
-    return inOrder(...edits);
+    else if (isCopy && model && model.kind !== "period")
+      edits.push(
+        copyAssessments(
+          id,
+          model,
+          newId,
+          gradeKeys.map((key) => values[key] ?? null),
+        ),
+      );
+    return inOrder(...edits, putBranch(parent.id, node, ownFields(typed)));
   }
 
-  const { realGrade, imaginedGrade } = scoreDraft(
-    translator,
-    overall,
-    overallMax,
-  );
+  // A period that is added weighs what it was taken to weigh before.
+  const usualWeight =
+    (kind === "period" && siblings.filter(counts).pop()?.weight) ||
+    DEFAULT_WEIGHT[kind];
+  const startsCopied = wasCopy && model !== undefined;
   const form = useForm<BranchDraft, BranchValues>({
     initial: {
       name:
-        item?.name ??
-        suggestedName(parent.children, (position) =>
+        branch?.name ??
+        suggestedName(siblings, (position) =>
           plain(`default.${level}`, { position }),
         ),
-      weight: number(
-        item?.weight ??
-          (copy?.kind === "period" ? copy.weight : DEFAULT_WEIGHT[kind]),
-      ),
+      weight: number(branch?.weight ?? usualWeight),
       coefficient: number(unit?.coefficient ?? null),
-      credits: number(subject?.credits ?? null),
+      credits: number((branch?.kind === "subject" && branch.credits) || null),
       passThreshold: number(unit?.passThreshold ?? null),
-      realGrade,
-      imaginedGrade,
-      excluded: item?.excluded === true,
-      validated: unit?.validated === true,
-      isCopy: lastWasCopy && model !== undefined,
+      overall: "",
+      counting: countingOf(branch ?? {}),
+      isCopy: startsCopied,
+      copiesTests: false,
       ...Object.fromEntries(gradeKeys.map((key) => [key, ""])),
     },
-    order: [
+    suggest: ({ isCopy = startsCopied }) =>
+      isCopy && model?.kind === "period"
+        ? { weight: number(model.weight) }
+        : {},
+    order: ({ isCopy }) => [
       "name",
-      "weight",
-      ...(copy ? gradeKeys : takesOverall ? (["realGrade"] as const) : []),
+      ...(kind === "period" ? [] : (["weight"] as const)),
+      ...(isCopy ? gradeKeys : takesOverall ? (["overall"] as const) : []),
       ...(takesCoefficient ? (["coefficient"] as const) : []),
       ...(takesCredits ? (["credits"] as const) : []),
-      ...(unit ? (["passThreshold"] as const) : []),
     ],
-    eager: isGradeField,
-    read: (draft) => readBranchDraft(draft, kind, profile, overallMax, copied),
+    eager: (field) => ["overall", ...gradeKeys].includes(field),
+    variant: hasCredits(kind, profile) ? "credits" : undefined,
+    read: (draft) => readBranchDraft(draft, kind, profile, copied),
     save(values, typed, onSaved) {
-      setLastWasCopy(wantsCopy);
-      return editProfile(editFor(values, typed), {
-        done: gradesReplaced(parent) ? "overall" : undefined,
-        onSaved,
-      });
+      setWasCopy(values.isCopy);
+      return editProfile(editFor(values, typed), { onSaved });
     },
   });
 
   return {
     form,
-    session,
     kind,
     level,
     model,
     copied,
-    overallMax,
     takesOverall,
-    hasImagined: imaginedGrade !== "",
     takesCoefficient,
     takesCredits,
-    flipCopy(isCopy: boolean): void {
-      setWantsCopy(isCopy);
-      form.change({ isCopy });
-    },
-    askForCoefficient: () => setWantsCoefficient(true),
+    startAnother: () => setId(newId()),
   };
 }

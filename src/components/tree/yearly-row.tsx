@@ -1,30 +1,37 @@
-import { AverageFigure, NearMiss, StatusLine } from "@/components/results";
-import { Row } from "@/components/ui";
-import { hasRealGrade, standingOf, type YearlySubject } from "@/engine";
+import { WithResitOffer } from "@/components/assessments";
+import { ResultRow, WhySheet } from "@/components/results";
+import { AppText } from "@/components/ui";
+import { hasAverage, standingOf, workingOf, type YearlyResult } from "@/engine";
 import { useEvaluation } from "@/hooks/use-evaluation";
-import { useOpenNode } from "@/hooks/use-open-node";
+import { useTranslator } from "@/hooks/use-translator";
+import { dotted } from "@/i18n";
+import { openSheet } from "@/stores/sheet-store";
 
-/** A pupil's subject over the year. It opens the subject in the latest term that she has begun. */
-export function YearlyRow({ subject }: { subject: YearlySubject }) {
+/** A pupil's subject over the year, with its terms. */
+export function YearlyRow({ subject }: { subject: YearlyResult }) {
   const evaluation = useEvaluation();
-  const openNode = useOpenNode();
-
-  function open(): void {
-    const { terms } = subject;
-    const latest =
-      terms.filter(({ term }) => hasRealGrade(term.node)).pop() ?? terms[0]!;
-    openNode("subject", [latest.term.node.id, latest.subject.node.id]);
-  }
-
+  const { t, name, average } = useTranslator();
+  const terms = hasAverage(subject) ? workingOf(subject.tally).lines : [];
   return (
-    <Row
-      hasChevron
-      name={subject.name}
-      onPress={open}
-      figure={<AverageFigure tally={subject.tally} />}
-    >
-      <StatusLine level="subject" {...standingOf(subject, evaluation)} />
-      <NearMiss verdict={subject} />
-    </Row>
+    <WithResitOffer verdict={subject}>
+      <ResultRow
+        verdict={subject}
+        level="yearly"
+        word={standingOf(subject, evaluation).word}
+        target={evaluation.profile.rules.target}
+        onPress={() => openSheet(<WhySheet yearlyKey={subject.key} />)}
+      >
+        <AppText variant="caption" colour="muted">
+          {dotted(
+            terms.map((term) =>
+              t("format.labelled", {
+                label: name(term.name),
+                value: average(term.value),
+              }),
+            ),
+          )}
+        </AppText>
+      </ResultRow>
+    </WithResitOffer>
   );
 }

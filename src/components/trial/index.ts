@@ -1,1 +1,1 @@
-export { GradeTrial, isGradeField, useRealGradeField } from "./grade-trial";
+export { GradeTrial } from "./grade-trial";

@@ -5,14 +5,14 @@ import type { ViewProps } from "react-native";
 export function useHeldHeight(value: string) {
   const height = useRef(0);
   const [held, setHeld] = useState<{ value: string; height: number }>();
-  const holder: ViewProps = {
+  const heldProps: ViewProps = {
     onLayout({ nativeEvent }) {
       height.current = nativeEvent.layout.height;
     },
     style: held?.value === value ? { minHeight: held.height } : undefined,
   };
   return {
-    holder,
+    held: heldProps,
     hold: (next: string) => setHeld({ value: next, height: height.current }),
   };
 }

@@ -1,92 +1,96 @@
-import { useDeferredValue, useMemo } from "react";
+import { useMemo } from "react";
+import { evaluate, ladderOf, type Rung } from "@/engine";
 import {
-  evaluate,
-  gradeRange,
-  leastGrades,
-  standingOf,
-  verdictsAt,
-  type ExamResult,
-  type Need,
-  type Standing,
-  type Verdict,
-} from "@/engine";
-import {
-  entryAt,
-  inOrder,
-  levelAt,
+  applySittingForm,
+  clearImagined,
+  hasRoomFor,
+  nodesDownTo,
   putSitting,
-  type NamedLevel,
-  type ProfileEdit,
+  readSittingDraft,
+  type Located,
+  type SittingDraft,
 } from "@/gradebook";
 import { useEvaluation } from "@/hooks/use-evaluation";
-import type { Sitting, Slot } from "@/types/gradebook";
+import type { Grades } from "@/types/gradebook";
 
-export interface Rung {
-  level: NamedLevel["level"];
-  /** Null where the level does not count. Undefined while the form has a number that cannot be read. */
-  result?: { verdict: Verdict | ExamResult; standing: Standing } | null;
-  least: Need | null;
-  /** More than this one grade is still to come. */
-  isSoFar: boolean;
+/** The year as Save would leave it, but with this grade blank. Null while the form has a number that cannot be read. */
+function useWithBlank(
+  located: Located,
+  {
+    weight,
+    maxScore,
+    minimum,
+    groupId,
+    forYear,
+    counting,
+    resitRules,
+  }: SittingDraft,
+) {
+  const saved = useEvaluation();
+  // A grade that is being tried always counts. Under "Real only", no other imagined one does.
+  const base = useMemo(
+    () =>
+      saved.showImagined
+        ? saved
+        : evaluate(clearImagined()(saved.profile), true),
+    [saved],
+  );
+  return useMemo(() => {
+    const { name } = located.sitting;
+    const draft = {
+      realGrade: "",
+      imaginedGrade: "",
+      name,
+      weight,
+      maxScore,
+      minimum,
+      groupId,
+      forYear,
+      counting,
+      resitRules,
+    };
+    const form = readSittingDraft(draft, located, base.scale);
+    if (!form.ok || !hasRoomFor(located)) return null;
+    const profile = applySittingForm(
+      located,
+      form.value,
+      putSitting,
+    )(base.profile);
+    return evaluate(profile, true, base);
+  }, [
+    base,
+    counting,
+    forYear,
+    groupId,
+    located,
+    maxScore,
+    minimum,
+    resitRules,
+    weight,
+  ]);
 }
 
-/**
- * Every level's result under the values in a form, and its least grade. `shape` puts
- * all of the form but its grades. It must keep its identity while only they change,
- * since the least grades go through the whole year.
- */
+/** Every level's result under the values in a form. While those cannot be read, the rungs have none. */
 export function useLadder(
-  slot: Slot,
-  shape: ProfileEdit | null,
-  grades: Sitting | null,
-): Rung[] {
-  // Deferred, so that Save closes the sheet without working the ladder out once more.
-  const saved = useDeferredValue(useEvaluation());
-  const { place } = slot;
-  const { graded, least, areSoFar } = useMemo(() => {
-    const standIn = {
-      realGrade: gradeRange(saved.scale).worst,
-      imaginedGrade: null,
-    };
-    const profile = shape
-      ? inOrder(shape, putSitting(slot, standIn))(saved.profile)
-      : saved.profile;
-    const graded = evaluate(profile, saved.showImagined, saved);
-    const verdicts = verdictsAt(graded, slot.place);
-    const entry = shape && entryAt(profile, slot);
-    return {
-      graded,
-      least:
-        entry && !entry.item?.excluded && verdicts[0]
-          ? leastGrades(graded, slot.place, entry.sitting)
-          : [],
-      areSoFar: verdicts.map(
-        (verdict) =>
-          verdict !== undefined && standingOf(verdict, graded).isProvisional,
-      ),
-    };
-  }, [saved, shape, slot]);
-
+  located: Located,
+  draft: SittingDraft,
+  grades: Grades | null,
+  maxScore: number,
+): { rungs: Rung[]; isKnown: boolean } {
+  const saved = useEvaluation();
+  const blank = useWithBlank(located, draft);
   const tried =
-    shape &&
-    grades &&
-    evaluate(
-      putSitting(slot, grades)(graded.profile),
-      saved.showImagined,
-      graded,
-    );
-  const verdicts = tried ? verdictsAt(tried, place) : [];
-  return areSoFar.map((isSoFar, index) => {
-    const verdict = verdicts[index];
-    return {
-      level: levelAt(graded.profile, place, index).level,
-      result: tried
-        ? verdict
-          ? { verdict, standing: standingOf(verdict, tried) }
-          : null
-        : undefined,
-      least: least[index] ?? null,
-      isSoFar,
-    };
-  });
+    blank && grades
+      ? evaluate(putSitting(located, grades)(blank.profile), true, blank)
+      : blank;
+  const nodes = nodesDownTo(saved.profile, located.holder.id);
+  return {
+    rungs: ladderOf(
+      nodes,
+      { id: located.sitting.id, maxScore },
+      blank ?? saved,
+      tried ?? saved,
+    ),
+    isKnown: blank !== null,
+  };
 }

@@ -15,7 +15,7 @@ export function Card({
     <View
       role="region"
       aria-label={label}
-      className="gap-1 overflow-hidden rounded-2xl border border-line px-4 py-2.5"
+      className="gap-1.5 overflow-hidden rounded-2xl border border-line px-4 py-3"
     >
       <LinearGradient
         colors={[raised, surface]}

@@ -1,5 +1,6 @@
 import { View } from "react-native";
 import { AppText } from "./app-text";
+import { FieldLabel } from "./field-row";
 import { Icon } from "./icon";
 import { Note } from "./section";
 import { Tappable } from "./tappable";
@@ -26,7 +27,7 @@ export function Choice({
       role="radio"
       aria-checked={isChosen}
       onPress={onPress}
-      className={`min-h-11 flex-row items-center justify-center gap-2 rounded-xl border-2 px-2 py-1.5 active:opacity-70 ${isChosen ? "border-ink bg-warn-tint" : "border-line bg-surface"} ${className}`}
+      className={`min-h-11 flex-row items-center justify-center gap-2 rounded-xl border-2 px-2 py-1.5 active:opacity-70 ${isChosen ? "border-ink bg-warn-tint" : "border-surface bg-surface"} ${className}`}
     >
       {hint !== undefined && (
         <Icon
@@ -41,9 +42,54 @@ export function Choice({
       ) : (
         <View className="flex-1">
           <AppText variant="strong">{label}</AppText>
-          <Note text={hint} />
+          {hint !== "" && <Note text={hint} />}
         </View>
       )}
     </Tappable>
+  );
+}
+
+export interface ChoicesProps<Value> {
+  label: string;
+  options: { value: Value; label: string; hint?: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function RadioGroup<Value>({
+  label,
+  options,
+  value,
+  onChange,
+}: ChoicesProps<Value>) {
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className="flex-row flex-wrap gap-1.5"
+    >
+      {options.map((option, index) => (
+        <Choice
+          key={index}
+          label={option.label}
+          hint={option.hint}
+          isChosen={option.value === value}
+          onPress={() => onChange(option.value)}
+          className={
+            option.hint === undefined ? "min-w-11 max-w-full grow" : "w-full"
+          }
+        />
+      ))}
+    </View>
+  );
+}
+
+/** A setting with a few values, under its label. */
+export function Choices<Value>(props: ChoicesProps<Value>) {
+  return (
+    <View className="gap-1">
+      <FieldLabel text={props.label} />
+      <RadioGroup {...props} />
+    </View>
   );
 }

@@ -4,7 +4,7 @@ import {
   MAX_COUNT,
   MAX_PROFILE_BYTES,
 } from "@/constants/limits";
-import type { LevelChange, RefusalReason } from "@/gradebook";
+import type { RefusalReason } from "@/gradebook";
 import { dotted, type Translator } from "@/i18n";
 import type { Notice } from "@/stores/toast-store";
 
@@ -14,18 +14,18 @@ const BACKUP_LIMITS = {
   profiles: MAX_BACKUP_PROFILES,
 };
 
+/** It compares only where both averages are real. */
 function describeChange(
   { t, name, average }: Translator,
-  change: LevelChange,
+  { before, after, ...graded }: Extract<Notice, { kind: "graded" }>,
 ): string {
-  const { level, standing, before, after } = change;
-  const [was, is] = [average(before), average(after)];
+  const [was, is] = [average(before?.average ?? null), average(after.average)];
+  const isComparable = before?.average && !before.simulated && was !== is;
   return dotted([
-    `${change.name === null ? t(`level.${level}`) : name(change.name)}: ${is}`,
-    before && was !== is && t("result.was", { average: was }),
-    t(`status.${standing.word}`, {}, [level]),
-    standing.isProvisional && t("result.soFar"),
-    standing.simulated && t("result.simulated"),
+    t("format.labelled", { label: name(graded.name), value: is }),
+    after.simulated
+      ? t("result.simulated")
+      : isComparable && t("result.was", { average: was }),
   ]);
 }
 
@@ -60,9 +60,7 @@ export function describeNotice(translator: Translator, notice: Notice): string {
       return notice.isSaved ? `${t("toast.backupSaved")}\n${leftOut}` : leftOut;
     }
     case "graded":
-      return notice.changes
-        .map((change) => describeChange(translator, change))
-        .join("\n");
+      return describeChange(translator, notice);
     case "restored":
       return t("toast.restored", { count: notice.count });
     default:

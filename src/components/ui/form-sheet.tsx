@@ -1,6 +1,5 @@
 import { useEffect, useState, type ReactNode } from "react";
 import { Keyboard } from "react-native";
-import type { EditorSession } from "@/hooks/use-editor";
 import { useTranslator } from "@/hooks/use-translator";
 import { dotted } from "@/i18n";
 import { announce } from "@/services/screen-reader";
@@ -18,14 +17,19 @@ export interface Removal {
 interface FormSheetProps {
   title: string;
   note?: string;
+  notes?: ReactNode;
   isTall?: boolean;
   form: {
     isDirty: boolean;
+    isIdle: boolean;
+    restarts: number;
     submit: () => void;
     submitAndRestart: (onRestart: () => void) => void;
   };
-  /** For "Save and add another". */
-  session?: EditorSession<{ name: string }>;
+  /** A second button, which saves and then goes on to another thing. */
+  onward?: { label: string; goOn: () => void };
+  /** What that button has just saved. */
+  justSaved?: string;
   removal?: Removal;
   children: ReactNode;
 }
@@ -34,22 +38,23 @@ interface FormSheetProps {
 export function FormSheet({
   title,
   note,
+  notes,
   isTall,
-  form: { isDirty, submit, submitAndRestart },
-  session,
+  form: { isDirty, isIdle, restarts, submit, submitAndRestart },
+  onward,
+  justSaved,
   removal,
   children,
 }: FormSheetProps) {
   const { t } = useTranslator();
-  const { id, justAdded, addAnother } = session ?? {};
   const [asking, setAsking] = useState<"discard" | "remove" | null>(null);
   const onCancel = () => setAsking(null);
-  const added = justAdded && t("action.added", { name: justAdded.name });
+  const added = justSaved && t("action.saved", { name: justSaved });
 
-  // By the form's id, since two items in a row can have one name.
+  // By the count, since two things in a row can have one name.
   useEffect(() => {
     if (added) announce(added);
-  }, [added, id]);
+  }, [added, restarts]);
 
   function ask(about: "discard" | "remove"): void {
     Keyboard.dismiss();
@@ -78,7 +83,8 @@ export function FormSheet({
   return (
     <Sheet
       title={title}
-      note={dotted([added, note])}
+      note={dotted([note, added])}
+      notes={notes}
       isTall={isTall}
       question={question}
       onClose={isDirty ? () => ask("discard") : closeSheet}
@@ -94,20 +100,20 @@ export function FormSheet({
               className="grow"
             />
           )}
-          {addAnother && (
+          {onward && (
             <Button
               // A new button for each item, so that a double tap adds only one.
-              key={id}
+              key={restarts}
               variant="compact"
-              label={t("action.saveAndAdd")}
-              onPress={() => submitAndRestart(addAnother)}
+              label={onward.label}
+              onPress={() => submitAndRestart(onward.goOn)}
               className="flex-1"
             />
           )}
           <Button
-            label={t("action.save")}
+            label={t(isIdle ? "action.done" : "action.save")}
             onPress={submit}
-            className={addAnother ? "min-w-[40%]" : "grow-[3]"}
+            className={onward ? "min-w-[40%]" : "grow-[3]"}
           />
         </>
       }

@@ -2,63 +2,82 @@ import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { useTranslator } from "@/hooks/use-translator";
 import { AppText } from "./app-text";
-import { Icon } from "./icon";
 import { Tappable } from "./tappable";
 
-interface RowProps {
+export interface RowProps {
   name: string | string[];
-  /** The row's figure, across from its name. */
-  figure?: ReactNode;
-  /** Whether a tap leads to another screen. */
-  hasChevron?: boolean;
+  /** A few words after the name, such as its weight. */
+  note?: string;
+  badges?: ReactNode;
+  /** Across from the name: its bar and its figure. */
+  end?: ReactNode;
+  /** A head has rows under it, and those are set in. */
+  rank?: "head" | "under";
   /** Greyed, for what does not count. */
   isMuted?: boolean;
-  onPress: () => void;
+  onPress?: () => void;
   /** Buttons of their own, beside the part that is tapped. */
   actions?: ReactNode;
+  /** Lines under the name. */
   children?: ReactNode;
 }
 
 /** A name with a word too long to stand beside the figure takes the line, and the figure goes under it. */
 export function Row({
   name,
-  figure,
-  hasChevron = false,
-  isMuted = false,
+  note,
+  badges,
+  end,
+  rank,
+  isMuted,
   onPress,
   actions,
   children,
 }: RowProps) {
-  const translator = useTranslator();
-  const text = translator.name(name);
+  const text = useTranslator().name(name);
   const [crampedText, setCrampedText] = useState<string | null>(null);
   const isStacked = text === crampedText;
-  return (
-    <View className="flex-row items-center border-b border-line bg-page">
-      <Tappable
-        role="button"
-        onPress={onPress}
-        className={`min-h-11 min-w-0 flex-1 justify-center py-1.5 ps-4 active:opacity-60 ${actions ? "" : "pe-4"}`}
+  const layout = `min-h-11 min-w-0 flex-row flex-wrap content-center items-center justify-end gap-x-3 py-1.5 ${rank === "under" ? "ps-7" : "ps-4"} ${actions ? "flex-1" : "pe-4"}`;
+  const content = (
+    <>
+      <View
+        className={`flex-row flex-wrap items-center gap-x-2 ${isStacked ? "w-full" : "min-w-[40%] flex-1"}`}
       >
-        <View
-          className={`flex-row items-center gap-x-2 ${isStacked ? "flex-wrap" : ""}`}
+        <AppText
+          variant={rank === "head" ? "strong" : "body"}
+          colour={isMuted ? "muted" : "ink"}
+          className="max-w-full"
+          onCramped={isStacked ? undefined : () => setCrampedText(text)}
         >
-          <AppText
-            variant="strong"
-            colour={isMuted ? "muted" : "ink"}
-            className={isStacked ? "w-full" : "min-w-0 flex-1"}
-            onCramped={isStacked ? undefined : () => setCrampedText(text)}
-          >
-            {text}
+          {text}
+        </AppText>
+        {note ? (
+          <AppText variant="caption" colour="muted" className="max-w-full">
+            {note}
           </AppText>
-          {figure}
-          {hasChevron && (
-            <Icon name="chevron-forward" size={16} colour="muted" />
-          )}
-        </View>
-        {children}
-      </Tappable>
-      {actions && <View className="pe-1">{actions}</View>}
+        ) : null}
+        {badges}
+      </View>
+      {end}
+      {children ? <View className="w-full">{children}</View> : null}
+    </>
+  );
+  const main = onPress ? (
+    <Tappable
+      role="button"
+      onPress={onPress}
+      className={`${layout} active:opacity-60`}
+    >
+      {content}
+    </Tappable>
+  ) : (
+    <View className={layout}>{content}</View>
+  );
+  if (!actions) return main;
+  return (
+    <View className="flex-row items-center pe-1">
+      {main}
+      {actions}
     </View>
   );
 }

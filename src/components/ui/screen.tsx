@@ -39,7 +39,7 @@ export function Screen({
 }
 
 interface FormScreenProps {
-  title: string;
+  header: ReactNode;
   /** A few lines over the buttons. */
   notes: ReactNode;
   buttons: ReactNode;
@@ -50,7 +50,7 @@ interface FormScreenProps {
 
 /** A screen that is typed in. Its buttons stay above the keyboard. */
 export function FormScreen({
-  title,
+  header,
   notes,
   buttons,
   reachesBottom = false,
@@ -71,7 +71,7 @@ export function FormScreen({
           style={{ paddingTop: insets.top, paddingBottom: bottom }}
         >
           <FormLayout
-            header={<ScreenHeader title={title} />}
+            header={header}
             toasts={<FocusedToasts />}
             notes={notes}
             buttons={buttons}

@@ -9,6 +9,7 @@ interface SegmentedProps<Value> {
   onChange: (value: Value) => void;
 }
 
+/** A switch between views. For a setting, use `Choices`. */
 export function Segmented<Value>({
   label,
   options,
@@ -16,7 +17,11 @@ export function Segmented<Value>({
   onChange,
 }: SegmentedProps<Value>) {
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row">
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className="flex-row rounded-xl bg-surface"
+    >
       {options.map((option) => {
         const isChosen = option.value === value;
         return (
@@ -25,7 +30,7 @@ export function Segmented<Value>({
             role="radio"
             aria-checked={isChosen}
             onPress={() => onChange(option.value)}
-            className={`min-h-11 flex-1 justify-center px-2 py-1 active:opacity-70 ${isChosen ? "border-b-2 border-ink" : "border-b border-line"}`}
+            className={`min-h-11 flex-1 justify-center rounded-xl border px-2 py-1 active:opacity-70 ${isChosen ? "border-track bg-raised" : "border-transparent bg-surface"}`}
           >
             <AppText
               centred

@@ -26,6 +26,8 @@ interface SheetProps {
   onClose?: () => void;
   /** Stays above the keyboard, under the scrolling body. */
   footer?: ReactNode;
+  /** A few lines over the footer. */
+  notes?: ReactNode;
   question?: OpenQuestion;
   children: ReactNode;
 }
@@ -45,6 +47,7 @@ function Panel({
   showsMore,
   onClose = closeSheet,
   footer,
+  notes,
   question,
 }: FrameProps) {
   const { t } = useTranslator();
@@ -85,6 +88,7 @@ function Panel({
           header={header}
           pinnedLine={note || title}
           toasts={isTall && toasts}
+          notes={notes}
           buttons={footer}
         >
           <Body />
@@ -122,6 +126,7 @@ export function Sheet({
   showsMore,
   onClose,
   footer,
+  notes,
   question,
   children,
 }: SheetProps) {
@@ -134,6 +139,7 @@ export function Sheet({
         showsMore={showsMore}
         onClose={onClose}
         footer={footer}
+        notes={notes}
         question={question}
       />
     </BodyContext>

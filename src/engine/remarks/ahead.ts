@@ -1,87 +1,93 @@
 // What is ahead of one level: for its pass, for the target, for a band.
-import { isReach } from "../conditions";
-import type { ExamResult } from "../exam";
-import { reprieveOf } from "../reprieve";
-import type { Evaluation, Verdict } from "../result";
-import { askOf } from "./naming";
-import { justUnder, reasonsFor } from "./reason";
-import type { Remark } from "./remark";
+import { levelsAbove } from "../levels";
+import type { Evaluation, Goal, Verdict } from "../result";
+import { leftIn, onlyLeftIn } from "../tally";
+import { targetOf } from "../verdict";
+import { askOf, levelName } from "./naming";
+import type { Ask, GoalState, Remark } from "./remark";
 
-const isNextTest = ({ tally, pass }: Verdict) =>
-  pass.owner.kind === "subject" && tally.onlyLeft?.kind === "nextTest";
+/** Lower grades on some of it might do too, so the figure is only said to be enough. */
+const isOnEach = ({ on }: Ask) => on === "each" || on === "nextTests";
 
-/** A level that may still ask for more. */
-const isUndecided = ({ outlook, isOpenEnded }: Verdict) =>
-  outlook === "open" || isOpenEnded;
-
-/** More can come than what is entered: a next test, another period, or the resits that she goes to. */
-export function mayGetMore(verdict: Verdict, evaluation: Evaluation): boolean {
-  const rule = reprieveOf(verdict, evaluation)?.rule;
-  return verdict.isOpenEnded || rule === "resitUpTo" || rule === "resitFrom";
+/** What to score for a goal, or how it stands. */
+export function stateOf(
+  goal: Goal,
+  { isOpenEnded }: Verdict,
+  evaluation: Evaluation,
+): Ask | GoalState {
+  const { outlook, pass } = goal;
+  const ask = outlook === "open" && askOf(goal, evaluation);
+  if (ask) return ask;
+  const isMet = outlook === "final" ? !pass.isMissed : outlook === "secured";
+  if (isOpenEnded) return isMet ? "enough" : "short";
+  if (outlook === "final") return isMet ? "reached" : "missed";
+  return isMet ? "secured" : "lost";
 }
 
-function secured(verdict: Verdict, above: Verdict[]): Remark {
-  const { kind } = verdict.pass.owner;
-  if (verdict.isOpenEnded)
-    return { code: isNextTest(verdict) ? "pass.enoughNext" : "pass.enough" };
-  if (kind === "year") return { code: "pass.securedYear" };
-  if (kind === "exam") return { code: "pass.securedExam" };
-  return { code: above.some(isUndecided) ? "pass.securedOwn" : "pass.secured" };
+function secured(verdict: Verdict, evaluation: Evaluation): Remark {
+  if (verdict.kind === "year") return { code: "pass.securedYear" };
+  if (verdict.kind === "exam") return { code: "pass.securedExam" };
+  const isOpenAbove =
+    targetOf(evaluation.year, evaluation)?.outlook === "open" ||
+    levelsAbove(verdict, evaluation).some(
+      ({ outlook, isOpenEnded }) => outlook !== "secured" || isOpenEnded,
+    );
+  return { code: isOpenAbove ? "pass.securedOwn" : "pass.secured" };
+}
+
+function lost(verdict: Verdict, evaluation: Evaluation): Remark {
+  const how = leftIn(verdict.tally).some(({ kind }) => kind === "resit")
+    ? ""
+    : "WithoutResit";
+  const ask = askOf(verdict, evaluation);
+  return ask
+    ? { code: `pass.wouldTake${how}`, ask }
+    : { code: `pass.lost${how}` };
 }
 
 /** None when nothing is left. */
 export function aheadOfPass(
   verdict: Verdict,
-  above: Verdict[],
   evaluation: Evaluation,
 ): Remark[] {
-  const { outlook, pass } = verdict;
-  if (outlook === "final") return [];
-  if (outlook === "secured") return [secured(verdict, above)];
-  if (outlook === "unreachable" && mayGetMore(verdict, evaluation)) {
-    return [{ code: isNextTest(verdict) ? "pass.shortNext" : "pass.short" }];
-  }
-  const ask = askOf(pass.need, pass, evaluation);
-  if (!ask) return [{ code: "pass.lost" }];
-  return [{ code: outlook === "open" ? "pass.open" : "pass.wouldTake", ask }];
+  if (verdict.outlook === "final") return [];
+  const state = stateOf(verdict, verdict, evaluation);
+  if (typeof state === "object")
+    return [
+      { code: isOnEach(state) ? "pass.eachIsEnough" : "pass.open", ask: state },
+    ];
+  if (state !== "enough" && state !== "short")
+    return [(state === "secured" ? secured : lost)(verdict, evaluation)];
+  const left = verdict.kind === "subject" && onlyLeftIn(verdict.tally);
+  return left && left.kind === "nextTest"
+    ? [{ code: `pass.${state}Next`, limit: left.weight }]
+    : [{ code: `pass.${state}` }];
 }
 
+/** `said` is what the line before asks for, which is not spelled out twice. */
 export function aheadOfTarget(
-  target: Verdict,
+  verdict: Verdict,
   evaluation: Evaluation,
+  said?: Ask,
 ): Remark[] {
-  const { outlook, pass, isOpenEnded } = target;
-  const ask = outlook === "open" && askOf(pass.need, pass, evaluation);
-  if (ask) return [{ code: "target.open", ask }];
-  if (outlook === "secured")
-    return [{ code: isOpenEnded ? "target.enough" : "target.secured" }];
-  if (outlook === "unreachable")
-    return [{ code: isOpenEnded ? "target.short" : "target.lost" }];
-  const [own, ...rest] = pass.members;
-  if (!pass.isMissed)
-    return [{ code: isOpenEnded ? "target.enough" : "target.reached" }];
-  if (!own?.isMissed) return [{ code: "target.needsPass" }];
-  // At the pass mark, the reason gives the longer figure.
-  const isPassMark = rest.some(
-    (each) => isReach(each) && each.limit === target.threshold,
-  );
+  const goal = targetOf(verdict, evaluation);
+  if (!goal) return [];
+  const about = {
+    limit: goal.own.limit,
+    level: levelName(verdict, evaluation),
+  };
+  const state = stateOf(goal, verdict, evaluation);
+  if (typeof state === "string") {
+    const lacksPass =
+      goal.outlook === "final" && goal.pass.isMissed && !goal.own.isMissed;
+    return [{ code: `target.${lacksPass ? "needsPass" : state}`, ...about }];
+  }
+  const ask = state.on === said?.on ? { ...state, on: null } : state;
   return [
-    { code: "target.missed" },
-    ...(isPassMark ? [] : justUnder(own, evaluation.scale)),
+    {
+      code: isOnEach(ask) ? "target.eachIsEnough" : "target.open",
+      ask,
+      ...about,
+    },
   ];
-}
-
-/** For the exam's summary: what the pass needs or, once that is secured, the next band. */
-export function examLines(exam: ExamResult, evaluation: Evaluation): Remark[] {
-  const next =
-    exam.outlook === "secured" &&
-    exam.bands.find(({ outlook }) => outlook === "open");
-  const ask = next && askOf(next.pass.need, next.pass, evaluation);
-  const ahead: Remark[] =
-    next && ask
-      ? [{ code: "band.open", band: next.name, ask }]
-      : aheadOfPass(exam, [], evaluation);
-  if (exam.holdsTerms) return [...ahead, { code: "ifHeld" }];
-  const reason = exam.tally.average ? reasonsFor(exam, evaluation, true) : [];
-  return [...reason, ...ahead];
 }

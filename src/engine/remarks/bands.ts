@@ -1,38 +1,32 @@
 // The exam's table of bands.
-import type { BandResult, ExamResult } from "../exam";
-import type { Evaluation } from "../result";
-import type { Weighed } from "../tally";
-import { askOf } from "./naming";
-import { isOnAverage } from "./on-average";
+import { examTarget } from "../exam";
+import type { Evaluation, ExamResult } from "../result";
+import type { Part } from "../tally";
+import { targetOf } from "../verdict";
+import { stateOf } from "./ahead";
 import { hardestCondition } from "./reason";
-import type { Ask, Remark } from "./remark";
+import type { Remark } from "./remark";
 
-type BandState =
-  Ask | "secured" | "reached" | "enough" | "unreachable" | "missed" | "short";
-
-function stateOf(
-  { outlook, isReached, pass }: BandResult,
-  { isOpenEnded }: ExamResult,
-  evaluation: Evaluation,
-): BandState {
-  const ask = outlook === "open" && askOf(pass.need, pass, evaluation);
-  if (ask) return ask;
-  const isMet = outlook === "final" ? isReached : outlook === "secured";
-  if (isOpenEnded) return isMet ? "enough" : "short";
-  if (outlook === "final") return isMet ? "reached" : "missed";
-  return isMet ? "secured" : "unreachable";
-}
-
+/** The diploma's target is one more band, which has no name. */
 export function bandRows(exam: ExamResult, evaluation: Evaluation) {
-  return exam.bands.map((band) => ({
-    band,
-    state: stateOf(band, exam, evaluation),
-  }));
+  const target =
+    examTarget(evaluation.profile) !== null && targetOf(exam, evaluation);
+  return [
+    ...exam.bands,
+    ...(target ? [{ ...target, name: null, from: target.own.limit }] : []),
+  ]
+    .sort((a, b) =>
+      evaluation.scale.lowerIsBetter ? b.from - a.from : a.from - b.from,
+    )
+    .map((band) => ({
+      name: band.name,
+      from: band.from,
+      state: stateOf(band, exam, evaluation),
+    }));
 }
 
 function scoredOn({ continuous, final }: ExamResult) {
-  const isLeft = ({ weight, tally }: Weighed) =>
-    weight > 0 && tally.leftCount > 0;
+  const isLeft = ({ weight, tally }: Part) => weight > 0 && tally.leftCount > 0;
   if (!isLeft(continuous)) return "papers";
   return isLeft(final) ? "both" : "continuous";
 }
@@ -42,19 +36,23 @@ export function explainBands(
   exam: ExamResult,
   evaluation: Evaluation,
 ): Remark[] {
-  const asksSeveral =
-    !exam.tally.onlyLeft &&
-    exam.bands.some(({ outlook }) => outlook === "open");
-  const left: Remark[] = [
-    { code: `left.${scoredOn(exam)}` },
-    {
-      code: isOnAverage(exam.pass, evaluation)
-        ? "left.onAverage"
-        : "left.onEach",
-    },
-  ];
+  const asks = bandRows(exam, evaluation).flatMap(({ state }) =>
+    typeof state === "object" ? state : [],
+  );
+  const [first] = asks;
+  const scored: Remark[] =
+    first?.on === "average" || first?.on === "each"
+      ? [
+          { code: `left.${scoredOn(exam)}` },
+          {
+            code: asks.every(({ on }) => on === "average")
+              ? "left.onAverage"
+              : "left.onEach",
+          },
+        ]
+      : [{ code: "left.one", ask: first }];
   return [
-    ...(asksSeveral ? left : []),
+    ...(first ? scored : []),
     ...hardestCondition(exam, evaluation),
     ...(exam.holdsTerms ? [{ code: "ifHeld" as const }] : []),
   ];

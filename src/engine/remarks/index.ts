@@ -1,8 +1,10 @@
-export { examLines } from "./ahead";
+export { aheadOfPass } from "./ahead";
 export { bandRows, explainBands } from "./bands";
-export { cardLines, rowLines } from "./lines";
+export { cardLines, examLines } from "./card";
+export { ladderOf, type Rung } from "./ladder";
 export { levelName } from "./naming";
-export { justUnder, reasonsFor } from "./reason";
+export { planLines, priorityLines } from "./plan-lines";
+export { justUnder, mainReason } from "./reason";
 export type * from "./remark";
 export { standingOf, type Standing, type StatusWord } from "./standing";
-export { creditRemarks, explain, type Explanation } from "./why";
+export { creditsIn, explainAhead, findingsOf, type Finding } from "./why";

@@ -1,88 +1,108 @@
 // How a remark points at a node, a sitting or a level.
+import type { Profile } from "@/types/gradebook";
 import { isReach, type Condition, type Owner } from "../conditions";
-import { isTarget } from "../levels";
-import { routeTo } from "../lookup";
+import { isToAdd } from "../evaluate";
+import { ancestorsOf } from "../levels";
 import type { Need } from "../need";
-import type { Evaluation, NodeResult, Verdict } from "../result";
+import type { Evaluation, Goal } from "../result";
 import { averageFigure, figureAgainst, neededFigure } from "../rounding";
-import type { Scale } from "../scale";
+import { countedIn } from "../sittings";
+import { leftIn, onlyLeftIn, type Left } from "../tally";
 import { isOnAverage } from "./on-average";
-import type { Ask, Cause, LevelName } from "./remark";
+import type { Ask, Cause, LevelName, Name } from "./remark";
 
-/** Seen from the year, a node follows its period, since names repeat. */
-function pathTo(owner: Owner, from: Owner, { year }: Evaluation): string[] {
-  const isAmongPeriods =
-    owner.kind !== "yearly" &&
-    (from.kind === "year" || from.kind === "exam") &&
-    year.children.length > 1;
-  const [period] = isAmongPeriods
-    ? routeTo(year, ({ node }) => node === owner)
-    : [];
-  return period && period.node !== owner
-    ? [period.node.name, owner.name]
-    : [owner.name];
+function nameOf(owner: Owner, { type }: Profile): Name {
+  const level = type === "university" ? "semester" : "term";
+  return isToAdd(owner) ? { level, position: owner.position } : owner.name;
 }
 
-function averageOf(condition: Condition, scale: Scale): Cause["average"] {
-  const { average } = condition.tally;
-  const own = isReach(condition) ? condition : condition.members[0];
-  if (!average) return null;
-  return own && isReach(own)
-    ? figureAgainst(average, own.points, scale)
-    : averageFigure(average, scale);
+/** Seen from the year, a node follows its period, since names repeat. */
+function pathTo(owner: Owner, from: Owner, evaluation: Evaluation): Name[] {
+  const { profile } = evaluation;
+  if (owner === from) return [];
+  const isAmongPeriods =
+    (from.kind === "year" || from.kind === "exam") &&
+    profile.children.length > 1;
+  const period =
+    isAmongPeriods && "id" in owner
+      ? ancestorsOf(owner.id, evaluation).slice(-2, -1)
+      : [];
+  return [...period.map(({ name }) => name), nameOf(owner, profile)];
 }
 
 export function causeOf(
   condition: Condition,
-  from: Verdict,
+  from: Goal,
   evaluation: Evaluation,
 ): Cause {
-  const { owner } = condition;
-  const path = pathTo(owner, from.pass.owner, evaluation);
-  const item = isReach(condition) && condition.item;
-  return item
-    ? {
-        path: [...(owner === from.pass.owner ? [] : path), item.name],
-        average: null,
-      }
-    : { path, average: averageOf(condition, evaluation.scale) };
+  const { scale } = evaluation;
+  const { average } = condition.tally;
+  const path = pathTo(condition.owner, from.pass.owner, evaluation);
+  const limit = [condition, ...condition.members].find(isReach);
+  if (limit?.sitting)
+    return { path: [...path, limit.sitting.name], average: null };
+  return {
+    path,
+    average:
+      average &&
+      (limit
+        ? figureAgainst(average, limit.points, scale)
+        : averageFigure(average, scale)),
+  };
 }
 
-export function levelName(level: Verdict): LevelName {
-  const { kind, name } = level.pass.owner;
-  if (isTarget(level)) return "target";
+export function levelName(
+  { pass: { owner } }: Goal,
+  { profile }: Evaluation,
+): LevelName {
+  const { kind } = owner;
   return kind === "year" || kind === "yearly" || kind === "exam"
     ? kind
-    : { name };
+    : { name: nameOf(owner, profile) };
 }
 
-/** `need`, as a grade on what is left under a pass. Null where it has no figure. */
-export function askOf(
-  need: Need,
-  pass: Condition,
-  evaluation: Evaluation,
-  isHere = false,
-): Ask | null {
-  const { scale, year } = evaluation;
+/** A next test gives its coefficient when the subject's differ. */
+function onOne({ kind, holder, weight }: Left): Ask["on"] {
+  const differ =
+    kind === "nextTest" &&
+    countedIn(holder).some((each) => each.weight !== weight);
+  return differ ? "weighedTest" : kind;
+}
+
+function onSeveral(pass: Condition, evaluation: Evaluation): Ask["on"] {
   const { owner, tally } = pass;
-  const left = tally.onlyLeft;
+  const areNextTests =
+    owner.kind === "subject" &&
+    leftIn(tally).filter((left) => onOne(left) === "nextTest").length ===
+      tally.leftCount;
+  if (areNextTests) return "nextTests";
+  return isOnAverage(pass, evaluation) ? "average" : "each";
+}
+
+/** `need`, as a grade on what is left under a goal. Null where it has no figure. */
+export function askOf(
+  { pass }: Goal,
+  evaluation: Evaluation,
+  need: Need = pass.need,
+): Ask | null {
+  const { scale } = evaluation;
+  const left = onlyLeftIn(pass.tally);
   const maxScore = left?.maxScore ?? scale.max;
   const grade = neededFigure(need, scale, maxScore);
   if (grade === null) return null;
-  if (!left) {
-    const on = isOnAverage(pass, evaluation) ? "average" : "each";
-    return { grade, maxScore, on: isHere ? `${on}Here` : on, path: [] };
-  }
-  const holder: NodeResult | undefined = routeTo(
-    year,
-    (result) => result.tally.onlyLeft === left,
-  ).pop();
+  if (!left)
+    return {
+      grade,
+      maxScore,
+      on: onSeveral(pass, evaluation),
+      path: [],
+      weight: 0,
+    };
+  const { holder, name, weight, kind } = left;
   const path = [
-    ...(holder && holder.node !== owner
-      ? pathTo(holder.node, owner, evaluation)
-      : []),
-    ...(left.name === null ? [] : [left.name]),
+    ...("name" in holder ? pathTo(holder, pass.owner, evaluation) : []),
+    ...(name ? [name] : []),
   ];
-  const on = left.kind === "overall" && path.length > 0 ? "item" : left.kind;
-  return { grade, maxScore, on, path };
+  const on = kind === "overall" && path.length > 0 ? "assessment" : onOne(left);
+  return { grade, maxScore, on, path, weight };
 }

@@ -1,16 +1,19 @@
 // Why a level has its status.
-import { isReach, type AllOf, type Condition, type Reach } from "../conditions";
+import {
+  isBarrier,
+  isReach,
+  type AllOf,
+  type Condition,
+  type Reach,
+} from "../conditions";
 import { compare } from "../exact";
-import type { ExamResult } from "../exam";
-import { reprieveOf, type Reprieve } from "../reprieve";
+import { reprieveOf } from "../reprieve";
 import type { Evaluation, Verdict } from "../result";
 import { nearMiss, round } from "../rounding";
 import type { Scale } from "../scale";
-import { isBarrier, isPass } from "../verdict";
+import { isPass } from "../verdict";
 import { causeOf } from "./naming";
-import type { Remark } from "./remark";
-
-type NamingCode = Extract<Remark, { causes: unknown }>["code"];
+import type { Remark, RemarkCode } from "./remark";
 
 /** How many causes a card names, and how many "Why?" does. Those that let a pupil through are all named. */
 const MOST_NAMED = { brief: 2, full: 10, excusing: 5 };
@@ -23,7 +26,7 @@ interface Telling {
 
 /** The worst first. */
 function naming(
-  code: NamingCode,
+  code: RemarkCode,
   conditions: readonly Condition[],
   limit: number,
   { verdict, evaluation, isBrief }: Telling,
@@ -62,27 +65,29 @@ function missedLimits(condition: Condition): Reach[] {
 
 /** For an average that is shown as reaching a limit that it misses. */
 export function justUnder(
-  condition: Condition | undefined,
+  condition: Reach | null | undefined,
   scale: Scale,
 ): Remark[] {
-  if (!condition?.tally.average || !isReach(condition)) return [];
-  const average = nearMiss(condition.tally.average, condition.points, scale);
-  return average
-    ? [{ code: "justUnder", average, limit: condition.limit }]
-    : [];
+  if (!condition?.tally.average) return [];
+  const figure = nearMiss(condition.tally.average, condition.points, scale);
+  return figure ? [{ code: "justUnder", figure, limit: condition.limit }] : [];
 }
 
 function aboutMembers(condition: AllOf, telling: Telling): Remark {
   const { rule, isExcused, allowed, owner } = condition;
   const isOverYear = rule === "subjects" && owner.kind === "year";
-  let code: NamingCode = isOverYear ? "missed.yearly" : "missed.alone";
+  let code: RemarkCode = isOverYear ? "missed.yearly" : "missed.alone";
   if (isExcused)
     code = rule === "subjects" ? "excused.allowed" : "excused.offset";
   else if (rule === "subjects" && allowed > 0) code = "missed.tooMany";
   return naming(code, missedIn(condition), allowed, telling);
 }
 
-function aboutCondition(condition: Condition, telling: Telling): Remark[] {
+/** For one that is missed, or that excuses a member. */
+export function aboutCondition(
+  condition: Condition,
+  telling: Telling,
+): Remark[] {
   if (isReach(condition)) {
     return condition.rule === "finalFloor"
       ? [{ code: "missed.finalFloor", limit: condition.limit }]
@@ -105,70 +110,58 @@ function aboutCondition(condition: Condition, telling: Telling): Remark[] {
     : [naming("missed.floor", missed, limit, telling)];
 }
 
-function aboutReprieve(reprieve: Reprieve, telling: Telling): Remark | null {
-  switch (reprieve.rule) {
+/** What bears on its badge besides its own conditions: a reprieve, or a floor that it makes the levels above miss. */
+export function aboutBadge(telling: Telling): Remark[] {
+  const { verdict, evaluation } = telling;
+  const reprieve = reprieveOf(verdict, evaluation);
+  switch (reprieve?.rule) {
     case "creditsToMoveUp":
-      return {
-        code: "debts",
-        earned: reprieve.credits.earned,
-        limit: reprieve.limit,
-      };
+      return [
+        {
+          code: "debts",
+          earned: reprieve.credits.earned,
+          limit: reprieve.limit,
+        },
+      ];
     case "resitUpTo":
-      return naming(
-        "excused.resits",
-        reprieve.subjects.map(({ pass }) => pass),
-        0,
-        telling,
-      );
+      return [
+        naming(
+          "excused.resits",
+          reprieve.subjects.map(({ pass }) => pass),
+          0,
+          telling,
+        ),
+      ];
     case "resitFrom":
-      return (
-        reprieve.points && {
-          code: "points",
-          points: round(reprieve.points, "up"),
-        }
-      );
+      return [{ code: "points", limit: Number(round(reprieve.points, "up")) }];
   }
+  const floor =
+    verdict.kind === "subject" && verdict.status === "failed" && verdict.floors;
+  return floor && isReach(floor) && floor.isMissed
+    ? [{ code: "missed.ownFloor", limit: floor.limit }]
+    : [];
 }
 
-/** Every rule that bears on its status, and first the one that decides it. Brief, that one alone, if the figure does not say it. */
-export function reasonsFor(
-  verdict: Verdict | ExamResult,
-  evaluation: Evaluation,
-  isBrief: boolean,
-): Remark[] {
-  const { pass, status } = verdict;
-  if (status === "incomplete")
-    return "bands" in verdict ? [{ code: "sideMissing" }] : [];
-  const telling = { verdict, evaluation, isBrief };
-  const reprieve = reprieveOf(verdict, evaluation);
-  const reprieved = reprieve && aboutReprieve(reprieve, telling);
-  const bearing = pass.members.filter((condition) =>
-    isPass(status)
+/** The one rule that decides its badge, where the figure does not say it. */
+export function mainReason(verdict: Verdict, evaluation: Evaluation): Remark[] {
+  if (verdict.status === "incomplete")
+    return verdict.kind === "exam" ? [{ code: "sideMissing" }] : [];
+  const telling = { verdict, evaluation, isBrief: true };
+  const bearing = verdict.pass.members.filter((condition) =>
+    isPass(verdict)
       ? !isReach(condition) && condition.isExcused
       : condition.isMissed,
   );
-  const ordered = [
-    ...bearing.filter(isBarrier),
-    ...bearing.filter((each) => !isBarrier(each)),
-  ];
-  const ownFloor =
-    "floors" in verdict && verdict.pass.owner.kind === "subject"
-      ? (verdict.floors as Reach | null)
-      : null;
-  const remarks: Remark[] = [
-    ...(reprieved ? [reprieved] : []),
-    ...(ownFloor?.isMissed && status === "failed"
-      ? [{ code: "missed.ownFloor" as const, limit: ownFloor.limit }]
-      : []),
-    ...ordered
-      .slice(0, isBrief ? 1 : undefined)
-      .flatMap((condition) => aboutCondition(condition, telling)),
-  ];
-  if ("bands" in verdict && isPass(status)) {
-    const next = verdict.bands.find(({ isReached }) => !isReached);
-    remarks.push(...justUnder(next?.pass.members[0], evaluation.scale));
-  }
-  return isBrief ? remarks.slice(0, 1) : remarks;
+  const deciding = bearing.find(isBarrier) ?? bearing[0];
+  const nextBand =
+    verdict.kind === "exam"
+      ? verdict.bands.find(({ isReached }) => !isReached)
+      : undefined;
+  return [
+    ...aboutBadge(telling),
+    ...(deciding ? aboutCondition(deciding, telling) : []),
+    ...justUnder(nextBand?.own, evaluation.scale),
+  ].slice(0, 1);
 }
 
 /** The condition that sets what it needs, unless that is its own average. */
@@ -190,7 +183,6 @@ export function hardestCondition(
     {
       code: `must.${isYearly ? "yearly" : rule}`,
       causes: [{ path, average: null }],
-      others: 0,
       limit,
     },
   ];

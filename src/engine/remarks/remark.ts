@@ -1,80 +1,72 @@
 // What a screen says, as codes and figures. A dictionary has the words of each code.
+import type { RuleSet } from "@/types/gradebook";
 import type { BandName } from "../bands";
 import type { Figure } from "../rounding";
 import type { Left } from "../tally";
+
+/** The student's own text, or a period that is not added yet. */
+export type Name = string | { level: "semester" | "term"; position: number };
+
+export type LevelName = "year" | "yearly" | "exam" | { name: Name };
 
 /** A grade to score, and on what. */
 export interface Ask {
   grade: Figure;
   maxScore: number;
-  /** "Here" is all that is left in one subject or unit, when a level above asks for it. */
-  on: Left["kind"] | "average" | "each" | "averageHere" | "eachHere";
-  /** The names that lead to the one sitting that is left. */
-  path: string[];
+  /** Null where the line before has said it. */
+  on: Left["kind"] | "weighedTest" | "nextTests" | "average" | "each" | null;
+  /** The names that lead to the one sitting that is left, and its weight. */
+  path: Name[];
+  weight: number;
 }
 
-export type LevelName =
-  "year" | "yearly" | "exam" | "target" | { name: string };
-
 export interface Cause {
-  path: string[];
+  path: Name[];
   average: Figure | null;
 }
 
-export type Switch =
-  | "withinUnit"
-  | "betweenUnits"
-  | "betweenSemesters"
-  | "betweenSubjects"
-  | "betweenTerms";
+export type GoalState =
+  "secured" | "enough" | "short" | "lost" | "reached" | "missed";
 
-export type Remark =
-  | {
-      code:
-        | `pass.${"secured" | "securedOwn" | "securedYear" | "securedExam"}`
-        | `pass.${"enough" | "enoughNext" | "short" | "shortNext" | "lost"}`
-        | `target.${"secured" | "enough" | "short" | "lost"}`
-        | `target.${"reached" | "missed" | "needsPass"}`
-        | `left.${"papers" | "continuous" | "both" | "onAverage" | "onEach"}`
-        | "ifHeld"
-        | "sideMissing";
-    }
-  | { code: "pass.open" | "pass.wouldTake" | "target.open"; ask: Ask }
-  | { code: "band.open"; ask: Ask; band: BandName }
-  | { code: "level.stake"; ask: Ask; level: LevelName }
-  | {
-      code: `level.${"covers" | "coversSoFar" | "depends" | "short" | "lost"}`;
-      level: LevelName;
-    }
-  | {
-      code:
-        | `missed.${"floor" | "minimum" | "alone" | "yearly" | "tooMany"}`
-        | `excused.${"offset" | "allowed" | "resits"}`
-        | `must.${"threshold" | "yearly" | "floor" | "minimum"}`
-        | "periods";
-      causes: Cause[];
-      /** How many more there are than are named. */
-      others: number;
-      limit: number;
-    }
-  | { code: "justUnder"; average: Figure; limit: number }
-  | { code: "credits" | "debts"; earned: number; limit: number }
-  | { code: "points"; points: Figure }
-  | { code: "off"; rule: Switch }
-  | {
-      code:
-        | "threshold"
-        | "mayFail"
-        | "missed.ownFloor"
-        | "missed.finalFloor"
-        | "must.finalFloor"
-        | "nextTest";
-      limit: number;
-    }
-  | { code: "percentToCome"; percent: number };
+export type RemarkCode =
+  | `pass.${"open" | "eachIsEnough" | "secured" | "securedOwn" | "securedYear" | "securedExam"}`
+  | `pass.${"enough" | "enoughNext" | "short" | "shortNext"}`
+  | `pass.${"lost" | "lostWithoutResit" | "wouldTake" | "wouldTakeWithoutResit"}`
+  | `target.${"open" | "eachIsEnough" | "needsPass" | GoalState}`
+  | `plan.${"passes" | "passesWith" | "only" | "partly" | "partlyWith" | "raised" | "alone" | "helps" | "asks"}`
+  | `plan.${"target" | "targetWith"}`
+  | `rung.${"from" | "any" | "none" | "all" | "then" | "thenAny" | "thenShort"}`
+  | `level.${"makesUp" | "short" | "lost"}`
+  | `missed.${"threshold" | "floor" | "ownFloor" | "finalFloor" | "minimum" | "alone" | "yearly" | "tooMany"}`
+  | `holds.${"threshold" | "floors" | "finalFloor" | "minimums" | "members"}`
+  | `excused.${"offset" | "allowed" | "resits"}`
+  | `must.${"threshold" | "yearly" | "floor" | "minimum" | "finalFloor"}`
+  | `left.${"papers" | "continuous" | "both" | "one" | "onAverage" | "onEach"}`
+  | "setBy"
+  | "band.open"
+  | "ifHeld"
+  | "sideMissing"
+  | "justUnder"
+  | "debts"
+  | "points"
+  | "threshold"
+  | "mayFail"
+  | "off"
+  | "nextTest"
+  | "percentToCome";
 
-export interface Lines {
-  remarks: Remark[];
-  /** They rest on an imagined grade that the node's own figure does not. */
-  simulated: boolean;
+/** Each code has the values that its sentence needs. */
+export interface Remark {
+  code: RemarkCode;
+  ask?: Ask;
+  figure?: Figure;
+  limit?: number;
+  earned?: number;
+  percent?: number;
+  level?: LevelName;
+  causes?: Cause[];
+  /** How many more causes there are than are named. */
+  others?: number;
+  band?: BandName;
+  rule?: keyof RuleSet;
 }

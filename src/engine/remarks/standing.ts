@@ -1,9 +1,8 @@
 // What a badge says.
-import type { ExamResult } from "../exam";
-import { failsAllowed } from "../group";
+import { isBarrier } from "../conditions";
+import { failsAllowed } from "../parent";
 import { reprieveOf } from "../reprieve";
 import type { Evaluation, Status, Verdict } from "../result";
-import { isBarrier } from "../verdict";
 
 export type StatusWord =
   Status | "blockedByMinimum" | "movesUp" | "withDebts" | "toResits";
@@ -14,10 +13,7 @@ export interface Standing {
   simulated: boolean;
 }
 
-function wordOf(
-  verdict: Verdict | ExamResult,
-  evaluation: Evaluation,
-): StatusWord {
+function wordOf(verdict: Verdict, evaluation: Evaluation): StatusWord {
   const { status, pass } = verdict;
   const reprieve = reprieveOf(verdict, evaluation);
   if (reprieve)
@@ -35,10 +31,7 @@ function wordOf(
   return movesUp ? "movesUp" : status;
 }
 
-export function standingOf(
-  verdict: Verdict | ExamResult,
-  evaluation: Evaluation,
-): Standing {
+export function standingOf(verdict: Verdict, evaluation: Evaluation): Standing {
   const { tally, isOpenEnded } = verdict;
   return {
     word: wordOf(verdict, evaluation),

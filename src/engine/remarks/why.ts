@@ -1,126 +1,146 @@
-// All that "Why?" opens.
-import type { GradeNode, Profile } from "@/types/gradebook";
-import { isReach, type Condition } from "../conditions";
+// What "Why?" says under the working: each condition with whether it holds, then what is ahead.
+import type { GradeNode } from "@/types/gradebook";
+import { isBarrier, isReach, type AllOf, type Condition } from "../conditions";
 import { creditsOf } from "../credits";
-import { isTarget, levelsAbove } from "../levels";
+import { COMPENSATION, childKind } from "../parent";
 import { missingPercent } from "../percent";
-import type { Evaluation, NodeResult, Verdict } from "../result";
-import { nextTestWeight } from "../terms";
-import { isBarrier, isFail, lacksPeriods } from "../verdict";
-import { aheadOfPass } from "./ahead";
-import { aheadOf, isImaginedAbove } from "./lines";
-import { hardestCondition, reasonsFor } from "./reason";
-import type { Remark, Switch } from "./remark";
+import type { Evaluation, Verdict } from "../result";
+import { leftIn } from "../tally";
+import { isFail } from "../verdict";
+import { aheadOfPass, aheadOfTarget } from "./ahead";
+import { aboutBadge, aboutCondition, hardestCondition } from "./reason";
+import type { Remark } from "./remark";
 
-export interface Explanation {
-  /** The rules that decide its status, what is ahead, then what is counted. */
+export interface Finding {
+  state: "holds" | "missed" | "excused" | "ungraded";
   remarks: Remark[];
-  /** Whether its credits, or what a level above asks of it, rest on an imagined grade. */
-  simulated: boolean;
-  above: { level: Verdict; ahead: Remark[] }[];
 }
 
-function switchFor({ members: [first] }: Condition, { type }: Profile): Switch {
-  const kind = first?.owner.kind;
-  const isUniversity = type === "university";
-  if (kind === "period")
-    return isUniversity ? "betweenSemesters" : "betweenTerms";
-  if (!isUniversity) return "betweenSubjects";
-  return kind === "unit" ? "betweenUnits" : "withinUnit";
+/** The rule by which its members must pass, unless they offset each other. */
+function ruleOf(
+  { rule, allowed, owner }: AllOf,
+  { profile }: Evaluation,
+): Remark[] {
+  if (allowed > 0)
+    return rule === "subjects" ? [{ code: "mayFail", limit: allowed }] : [];
+  const kind =
+    rule === "children" && "children" in owner
+      ? childKind(owner, profile)
+      : rule === "units"
+        ? "unit"
+        : "subject";
+  return [{ code: "off", rule: COMPENSATION[kind] }];
 }
 
-/** The rules that its pass is held to, apart from floors and minimums. */
-function rulesOf({ pass }: Verdict, profile: Profile): Remark[] {
-  return pass.members.flatMap((condition): Remark[] => {
-    if (isReach(condition)) {
-      return condition.rule === "threshold"
-        ? [{ code: "threshold", limit: condition.limit }]
-        : [];
-    }
-    const { rule, allowed, members } = condition;
-    if (rule === "subjects" && allowed > 0)
-      return [{ code: "mayFail", limit: allowed }];
-    const isOff = allowed === 0 && members.length > 0 && !isBarrier(condition);
-    if (!isOff) return [];
+function findingOn(
+  condition: Condition,
+  verdict: Verdict,
+  evaluation: Evaluation,
+): Finding[] {
+  const { isMissed, tally } = condition;
+  const told = () =>
+    aboutCondition(condition, { verdict, evaluation, isBrief: false });
+  if (isReach(condition)) {
+    const { limit } = condition;
+    const rule = condition.rule === "finalFloor" ? "finalFloor" : "threshold";
+    if (!tally.average)
+      return [
+        {
+          state: "ungraded",
+          remarks: [
+            { code: rule === "threshold" ? rule : "must.finalFloor", limit },
+          ],
+        },
+      ];
+    const state = isMissed ? "missed" : "holds";
     return [
       {
-        code: "off",
-        rule: rule === "units" ? "betweenUnits" : switchFor(condition, profile),
+        state,
+        remarks: [
+          (isMissed && told()[0]) || { code: `${state}.${rule}`, limit },
+        ],
       },
     ];
-  });
-}
-
-function creditsIn(node: GradeNode, evaluation: Evaluation) {
-  const periods =
-    node.kind === "year" ? node.children : node.kind === "period" ? [node] : [];
-  return creditsOf(periods, evaluation);
-}
-
-/** None where no credit is entered. A year that is failed also says what moving up takes. */
-export function creditRemarks(
-  node: GradeNode,
-  evaluation: Evaluation,
-): Remark[] {
-  const { earned, entered } = creditsIn(node, evaluation);
-  const { profile, year } = evaluation;
-  const limit = profile.rules.creditsToMoveUp;
-  if (entered === 0) return [];
-  const isShort =
-    node === profile && isFail(year.status) && limit !== null && earned < limit;
-  const credits: Remark = { code: "credits", earned, limit: entered };
-  return isShort ? [credits, { code: "debts", earned, limit }] : [credits];
-}
-
-function factsOf(
-  { node, isOpenEnded }: NodeResult,
-  { showImagined }: Evaluation,
-): Remark[] {
-  if (node.kind === "year" && lacksPeriods(node) && node.children.length > 0) {
-    const causes = node.children.map(({ name }) => ({
-      path: [name],
-      average: null,
-    }));
-    return [
-      { code: "periods", causes, others: 0, limit: node.rules.usualPeriods },
-    ];
   }
-  if (node.kind !== "subject" || node.resit) return [];
-  const percent = missingPercent(node);
-  if (percent > 0) return [{ code: "percentToCome", percent }];
-  const weight = isOpenEnded ? nextTestWeight(node, showImagined) : 0;
-  return weight > 0 ? [{ code: "nextTest", limit: weight }] : [];
+  const { rule, isExcused, members } = condition;
+  const rules = isBarrier(condition) ? [] : ruleOf(condition, evaluation);
+  if (isMissed || isExcused)
+    return [
+      {
+        state: isMissed ? "missed" : "excused",
+        remarks: [...told(), ...rules],
+      },
+    ];
+  if (!tally.average || members.length === 0) return [];
+  if (rule === "floors" || rule === "minimums")
+    return [
+      {
+        state: "holds",
+        remarks: [
+          {
+            code: `holds.${rule}`,
+            limit: evaluation.profile.rules.floorGrade ?? 0,
+          },
+        ],
+      },
+    ];
+  return rules.length > 0
+    ? [{ state: "holds", remarks: [{ code: "holds.members" }, ...rules] }]
+    : [];
 }
 
-export function explain(
-  result: NodeResult,
-  ancestors: NodeResult[],
+export function findingsOf(
+  verdict: Verdict,
   evaluation: Evaluation,
-): Explanation {
-  const { pass, target, above } = aheadOf(result, ancestors, evaluation);
-  const levels = levelsAbove(result, ancestors, evaluation);
-  return {
-    remarks: [
-      ...reasonsFor(result, evaluation, false),
-      ...rulesOf(result, evaluation.profile),
-      ...pass,
-      ...hardestCondition(result, evaluation),
-      ...(above ? [above.remark] : []),
-      ...target,
-      ...creditRemarks(result.node, evaluation),
-      ...factsOf(result, evaluation),
-    ],
-    simulated:
-      result.tally.simulated ||
-      isImaginedAbove(result, above) ||
-      creditsIn(result.node, evaluation).simulated,
-    above: levels.flatMap((level, index) =>
-      isTarget(level)
-        ? []
-        : {
-            level,
-            ahead: aheadOfPass(level, levels.slice(index + 1), evaluation),
-          },
-    ),
-  };
+): Finding[] {
+  return verdict.pass.members.flatMap((condition) =>
+    findingOn(condition, verdict, evaluation),
+  );
+}
+
+/** None are entered but in a university's year and semesters. */
+export function creditsIn(node: GradeNode, evaluation: Evaluation) {
+  return creditsOf(
+    node.kind === "year" ? node.children : node.kind === "period" ? [node] : [],
+    evaluation,
+  );
+}
+
+/** What counts as left though no row shows it, and what a failed year lacks to move up. */
+function factsOf(verdict: Verdict, evaluation: Evaluation): Remark[] {
+  if (verdict.kind === "exam" || verdict.kind === "yearly") return [];
+  const { node, tally } = verdict;
+  if (node.kind === "year" || node.kind === "period") {
+    const limit =
+      node.kind === "year" && isFail(verdict) && node.rules.creditsToMoveUp;
+    const { earned } = creditsIn(node, evaluation);
+    return limit && earned < limit ? [{ code: "debts", earned, limit }] : [];
+  }
+  const percent = tally.leftCount > 0 && missingPercent(node);
+  const weights = leftIn(tally).flatMap(({ kind, weight }) =>
+    kind === "nextTest" ? weight : [],
+  );
+  return [
+    ...(percent ? [{ code: "percentToCome" as const, percent }] : []),
+    ...[...new Set(weights)].map((limit) => ({
+      code: "nextTest" as const,
+      limit,
+    })),
+  ];
+}
+
+export function explainAhead(
+  verdict: Verdict,
+  evaluation: Evaluation,
+): Remark[] {
+  return [
+    ...aboutBadge({ verdict, evaluation, isBrief: false }),
+    ...aheadOfPass(verdict, evaluation),
+    ...hardestCondition(verdict, evaluation),
+    ...(verdict.kind === "exam" ? [] : aheadOfTarget(verdict, evaluation)),
+    ...(verdict.kind === "exam" && verdict.holdsTerms
+      ? [{ code: "ifHeld" as const }]
+      : []),
+    ...factsOf(verdict, evaluation),
+  ];
 }

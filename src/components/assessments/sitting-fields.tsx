@@ -1,0 +1,157 @@
+// The editor's fields besides the grades.
+import { useState } from "react";
+import {
+  Choices,
+  FieldRow,
+  More,
+  RadioGroup,
+  SwitchRow,
+  TextField,
+} from "@/components/ui";
+import { subjectsMustPass } from "@/engine";
+import type { Located, SittingDraft } from "@/gradebook";
+import type { FieldState } from "@/hooks/use-form";
+import { useProfile } from "@/hooks/use-profile";
+import { useTranslator } from "@/hooks/use-translator";
+import { CountingField } from "./counting-field";
+import { DateField, DaysToPick } from "./date-field";
+
+type Fields<Key extends keyof SittingDraft> = { located: Located } & {
+  [Each in Key]: FieldState<SittingDraft[Each]>;
+};
+
+/** What the grade counts towards: one of the subject's groups or, for a resit, the term or the year. */
+export function CountsTowards({
+  located: { holder, first },
+  groupId,
+  forYear,
+}: Fields<"groupId" | "forYear">) {
+  const { t, name } = useTranslator();
+  const profile = useProfile();
+  if (!first && holder.groups) {
+    const options = holder.groups.map((group) => ({
+      value: group.id,
+      label: name(group.name),
+    }));
+    return (
+      <RadioGroup label={t("groups.one")} options={options} {...groupId} />
+    );
+  }
+  if (first?.id !== holder.id || !subjectsMustPass(profile)) return null;
+  const options = [
+    { value: false, label: t("resit.forTerm") },
+    { value: true, label: t("resit.forYear") },
+  ];
+  return <RadioGroup label={t("resit.whole")} options={options} {...forYear} />;
+}
+
+function ResitRules({
+  value,
+  onChange,
+  isCappable,
+}: FieldState<SittingDraft["resitRules"]> & { isCappable: boolean }) {
+  const { t } = useTranslator();
+  return (
+    <>
+      <Choices
+        label={t("resit.rule")}
+        options={[
+          { value: false, label: t("resit.better") },
+          { value: true, label: t("resit.latest") },
+        ]}
+        value={value.resitKeepsLatest}
+        onChange={(resitKeepsLatest) =>
+          onChange({ ...value, resitKeepsLatest })
+        }
+      />
+      {isCappable && (
+        <SwitchRow
+          label={t("rules.resitCapped")}
+          value={value.resitCapped}
+          onChange={(resitCapped) => onChange({ ...value, resitCapped })}
+        />
+      )}
+    </>
+  );
+}
+
+type DetailsProps = Fields<
+  | "name"
+  | "weight"
+  | "maxScore"
+  | "date"
+  | "minimum"
+  | "counting"
+  | "resitRules"
+> & {
+  hasCredits: boolean;
+};
+
+export function SittingDetails({
+  located: { sitting, holder, first },
+  name,
+  weight,
+  maxScore,
+  date,
+  minimum,
+  counting,
+  resitRules,
+  hasCredits,
+}: DetailsProps) {
+  const { t, scale } = useTranslator();
+  const [isPicking, setPicking] = useState(false);
+  const isListed = sitting.name !== "";
+  const isAssessment = isListed && "name" in holder;
+  const isPercent = holder.weightMode === "percent" && !holder.groups;
+  const hasOwnMax = !scale.lowerIsBetter && !(first && "maxScore" in first);
+  return (
+    <>
+      {first && <ResitRules {...resitRules} isCappable={"name" in holder} />}
+      {isListed && <TextField label={t("field.name")} {...name} />}
+      <FieldRow>
+        {isListed && (
+          <TextField
+            isNumber
+            label={t(
+              isPercent ? "field.weight.percent" : "field.weight.subject",
+            )}
+            {...weight}
+          />
+        )}
+        {hasOwnMax && (
+          <TextField isNumber label={t("field.maxScore")} {...maxScore} />
+        )}
+        {isAssessment && (
+          <DateField
+            value={date.value}
+            isPicking={isPicking}
+            onToggle={setPicking}
+          />
+        )}
+      </FieldRow>
+      {isAssessment && isPicking && (
+        <DaysToPick
+          value={date.value}
+          onPick={(day) => {
+            date.onChange(day);
+            setPicking(false);
+          }}
+        />
+      )}
+      {!first && (
+        <More isInUse={minimum.value !== "" || counting.value !== "counts"}>
+          <CountingField {...counting} hasCredits={hasCredits} />
+          {isAssessment && (
+            <TextField
+              isNumber
+              label={t("field.minimum")}
+              placeholder={t("field.optional")}
+              hint={t("field.minimumHint")}
+              {...minimum}
+            />
+          )}
+        </More>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,89 @@
+import { View, useWindowDimensions } from "react-native";
+import { Row, type RowProps } from "@/components/ui";
+import { justUnder, type StatusWord, type Verdict } from "@/engine";
+import { useTranslator } from "@/hooks/use-translator";
+import type { Level } from "@/types/gradebook";
+import { AverageFigure } from "./average-figure";
+import { RemarkLines } from "./remark-lines";
+import { ResultBar } from "./result-bar";
+import { SimulatedBadge, StatusBadge } from "./status-line";
+
+/** With larger text, the name needs the bar's room. */
+const LARGEST_TEXT_WITH_BAR = 1.3;
+
+export interface ResultRowProps extends Omit<
+  RowProps,
+  "name" | "badges" | "end"
+> {
+  verdict: Verdict;
+  name?: string;
+  level: Level;
+  word: StatusWord;
+  target?: number | null;
+  /** Otherwise a plain pass, or no grade, has none. */
+  alwaysHasBadge?: boolean;
+}
+
+export function ResultRow({
+  verdict,
+  name,
+  level,
+  word,
+  target,
+  alwaysHasBadge,
+  children,
+  ...row
+}: ResultRowProps) {
+  const { scale } = useTranslator();
+  const { fontScale } = useWindowDimensions();
+  const { tally } = verdict;
+  const hasBar =
+    tally.average && !row.actions && fontScale <= LARGEST_TEXT_WITH_BAR;
+  const nearMiss = justUnder(verdict.own, scale);
+  return (
+    <Row
+      {...row}
+      name={name ?? verdict.name}
+      badges={
+        <>
+          {(alwaysHasBadge || (word !== "passed" && word !== "incomplete")) && (
+            <StatusBadge
+              level={level}
+              word={word}
+              isShort={!alwaysHasBadge || verdict.kind === "period"}
+            />
+          )}
+          {tally.simulated && (
+            <SimulatedBadge
+              isSign={verdict.kind !== "period" && verdict.kind !== "exam"}
+            />
+          )}
+        </>
+      }
+      end={
+        <View
+          className={`flex-row items-center justify-between gap-2 ${hasBar ? "min-w-[104px]" : ""}`}
+        >
+          {hasBar && (
+            <ResultBar
+              verdict={verdict}
+              word={word}
+              target={target}
+              className="w-[52px]"
+            />
+          )}
+          <AverageFigure tally={tally} />
+        </View>
+      }
+    >
+      {nearMiss.length > 0 ? (
+        <>
+          {children}
+          <RemarkLines remarks={nearMiss} />
+        </>
+      ) : (
+        children
+      )}
+    </Row>
+  );
+}

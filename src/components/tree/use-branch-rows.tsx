@@ -1,0 +1,104 @@
+import { useState, type ReactElement } from "react";
+import { Chip } from "@/components/ui";
+import { resultOf, standingOf } from "@/engine";
+import { childrenOf, levelOf, moveBranch } from "@/gradebook";
+import { useEvaluation } from "@/hooks/use-evaluation";
+import { useEditProfile } from "@/hooks/use-profile";
+import { useTranslator } from "@/hooks/use-translator";
+import { describeWeight, dotted, type Translator } from "@/i18n";
+import type { Branch, GradeNode, Profile } from "@/types/gradebook";
+import { BranchRow, EditableRow } from "./branch-row";
+
+/** Periods say their weights only where those differ and count. Units say what they weigh once one has a coefficient. */
+function noteOn(
+  translator: Translator,
+  branch: Branch,
+  siblings: Branch[],
+  profile: Profile,
+): string {
+  const { t } = translator;
+  const weight = describeWeight(translator, branch.weight);
+  const credits = (count: number) =>
+    t("weight.unit", { count }, [levelOf(branch, profile)]);
+  if (branch.kind === "subject")
+    return dotted([
+      weight,
+      branch.credits !== undefined && credits(branch.credits),
+    ]);
+  if (branch.kind === "period") {
+    const isUnused =
+      profile.type === "university" && profile.rules.weighByUnits;
+    return isUnused || siblings.every((each) => each.weight === branch.weight)
+      ? ""
+      : weight;
+  }
+  const hasAny = siblings.some(
+    (each) => each.kind === "unit" && each.coefficient,
+  );
+  return dotted([
+    credits(branch.weight),
+    branch.coefficient
+      ? describeWeight(translator, branch.coefficient)
+      : hasAny && t("weight.byCredits"),
+  ]);
+}
+
+/** The rows of a node's children, and the one "Edit" that shows their pencils and arrows. `opened` is listed down to its subjects. */
+export function useBranchRows(parent: GradeNode, opened?: Branch) {
+  const translator = useTranslator();
+  const evaluation = useEvaluation();
+  const { profile } = evaluation;
+  const editProfile = useEditProfile();
+  const [wantsEdit, setWantsEdit] = useState(false);
+  const children = childrenOf(parent);
+  if (wantsEdit && children.length === 0) setWantsEdit(false);
+
+  function rowsOf(branch: Branch, isOwn: boolean): ReactElement[] {
+    const result = resultOf(branch.id, evaluation);
+    const below = !isOwn || branch === opened ? childrenOf(branch) : [];
+    return [
+      <BranchRow
+        key={branch.id}
+        branch={branch}
+        result={result}
+        word={result && standingOf(result, evaluation).word}
+        level={levelOf(branch, profile)}
+        target={profile.rules.target}
+        alwaysHasBadge={isOwn && branch.kind !== "subject"}
+        note={isOwn ? noteOn(translator, branch, children, profile) : undefined}
+        rank={
+          branch.kind === "period" || childrenOf(branch).length > 0
+            ? "head"
+            : isOwn || branch.kind === "unit"
+              ? undefined
+              : "under"
+        }
+      />,
+      ...below.flatMap((child) => rowsOf(child, false)),
+    ];
+  }
+
+  return {
+    rows: children.flatMap((child, index) =>
+      wantsEdit ? (
+        <EditableRow
+          key={child.id}
+          branch={child}
+          isFirst={index === 0}
+          isLast={index === children.length - 1}
+          onMove={(id, step) =>
+            void editProfile(moveBranch(parent.id, id, step))
+          }
+        />
+      ) : (
+        rowsOf(child, true)
+      ),
+    ),
+    edit: children.length > 0 && (
+      <Chip
+        label={translator.t(wantsEdit ? "action.done" : "action.editList")}
+        onPress={() => setWantsEdit(!wantsEdit)}
+      />
+    ),
+  };
+}

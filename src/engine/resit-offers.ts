@@ -1,0 +1,60 @@
+// When a resit is offered: only for what is graded, once it or a level that it counts in is failed.
+import type { Holder } from "@/types/gradebook";
+import { examOf, hasExam } from "./exam";
+import { levelsAbove, resultOf } from "./levels";
+import { subjectsMustPass } from "./parent";
+import { reprieveOf } from "./reprieve";
+import type { Evaluation, Verdict } from "./result";
+import { isFail } from "./verdict";
+
+/** Whether a graded assessment in it may be sat again. Where the exam has resits of its own, those choose the papers. */
+export function isResitDue(
+  { kind, id }: Holder,
+  evaluation: Evaluation,
+): boolean {
+  if (kind === "papers")
+    return (
+      evaluation.profile.rules.resitFrom === null && isFail(examOf(evaluation))
+    );
+  const result = resultOf(id, evaluation);
+  return (
+    result !== undefined &&
+    [result, ...levelsAbove(result, evaluation)].some(isFail)
+  );
+}
+
+/** Whether the exam's own resits are open. */
+export function goesToResits(evaluation: Evaluation): boolean {
+  return (
+    hasExam(evaluation.profile) &&
+    reprieveOf(examOf(evaluation), evaluation) !== null
+  );
+}
+
+/** The subject or unit that would take the resit of all of this result, once nothing is left in it. */
+export function holderToResit(
+  verdict: Verdict,
+  evaluation: Evaluation,
+): Holder | undefined {
+  if (
+    verdict.kind === "exam" ||
+    verdict.outlook !== "final" ||
+    verdict.isOpenEnded
+  )
+    return undefined;
+  if (verdict.kind === "yearly") {
+    const isDue =
+      subjectsMustPass(evaluation.profile) && isFail(verdict) && !verdict.resit;
+    return verdict.subjects
+      .flatMap(({ node }) =>
+        isDue && node.kind === "subject" && !node.resit ? node : [],
+      )
+      .pop();
+  }
+  const { node, children } = verdict;
+  const isHolder =
+    (node.kind === "subject" || node.kind === "unit") && children.length === 0;
+  return isHolder && !node.resit && isResitDue(node, evaluation)
+    ? node
+    : undefined;
+}
