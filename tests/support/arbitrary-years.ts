@@ -1,10 +1,11 @@
 import * as fc from "fast-check";
+import { isToAdd, resultsUnder } from "@/engine";
 import {
   assessment,
-  paper,
   period,
   subject,
   unit,
+  unnamed,
   year,
 } from "../../scripts/years/builders";
 
@@ -16,8 +17,9 @@ export const pick = (items, index) => items[index % items.length];
 
 const weight = fc.constantFrom(1, 1, 2, 3, 0.5, 1.5, 12.5, 33.3, 0.333333);
 const list = (item, maxLength) => fc.array(item, { maxLength, size: "max" });
+const never = fc.constant(undefined);
 const oneIn = (count, value) =>
-  fc.oneof({ arbitrary: fc.constant(undefined), weight: count - 1 }, value);
+  fc.oneof({ arbitrary: never, weight: count - 1 }, value);
 const flag = (count) => oneIn(count, fc.constant(true));
 
 /** What is unset has no key, as in storage. */
@@ -42,6 +44,31 @@ function sittingOutOf(maxScore, blanks) {
   };
 }
 
+function resitOutOf(maxScore, forYear) {
+  return fc
+    .record({
+      ...sittingOutOf(maxScore, 2),
+      forYear,
+      imagined: oneIn(5, gradeUpTo(maxScore)),
+    })
+    .map(({ imagined, ...fields }) =>
+      unnamed(
+        null,
+        defined({
+          maxScore,
+          ...fields,
+          ...(imagined !== undefined && {
+            realGrade: null,
+            imaginedGrade: imagined,
+            isImagined: true,
+          }),
+        }),
+      ),
+    );
+}
+
+let lastGroup = 0;
+
 /** Valid years on a scale where higher is better, with every optional rule on in some. */
 function yearsOn(scale, maxima) {
   const outOfTwenty = (...values) =>
@@ -57,60 +84,101 @@ function yearsOn(scale, maxima) {
       ),
     );
 
-  const itemFields = withMaximum((maxScore) => ({
-    weight,
-    ...sittingOutOf(maxScore, 4),
-    minimum:
-      (maxScore * 2) % 1 === 0
-        ? oneIn(8, gradeUpTo(maxScore * 0.6))
-        : fc.constant(undefined),
-    resit: oneIn(12, fc.record(sittingOutOf(maxScore, 2)).map(defined)),
-    excluded: flag(12),
-  }));
-  const built = (build, name) =>
-    itemFields.map((fields) => build(name, fields.realGrade, fields));
-  const wholeScore = (blanks) =>
-    withMaximum((maxScore) => sittingOutOf(maxScore, blanks));
+  const anyItem = (name) =>
+    withMaximum((maxScore) => ({
+      weight,
+      ...sittingOutOf(maxScore, 4),
+      minimum:
+        name === "A" && (maxScore * 2) % 1 === 0
+          ? oneIn(8, gradeUpTo(maxScore * 0.6))
+          : never,
+      resit: oneIn(12, resitOutOf(maxScore, never)),
+      excluded: flag(12),
+    })).map((fields) => assessment(name, fields.realGrade, fields));
+  // The app keeps a blank overall grade only for its own maximum.
+  const anyOverall = withMaximum((maxScore) => sittingOutOf(maxScore, 4)).map(
+    (fields) =>
+      (fields.realGrade ?? fields.imaginedGrade) === null &&
+      fields.maxScore === scale
+        ? []
+        : [unnamed(fields.realGrade, fields)],
+  );
+  const anyGroups = fc
+    .array(
+      fc.record({ items: list(anyItem("A"), 3), weight, excluded: flag(10) }),
+      { minLength: 1, maxLength: 3, size: "max" },
+    )
+    .map((specs) => {
+      const groups = specs.map(({ items, ...fields }, index) =>
+        defined({ id: `g${++lastGroup}`, name: `G${index + 1}`, ...fields }),
+      );
+      const assessments = specs.flatMap(({ items }, index) =>
+        items.map((item) => ({ ...item, groupId: groups[index].id })),
+      );
+      return { groups, assessments };
+    });
 
-  const anySubject = (credits) =>
+  /** What a subject holds, or a unit with no subjects. */
+  const anyHolding = (forYear, groups) =>
     fc
       .record({
-        name: fc.constantFrom("Maths", "maths", "Art", "Law", "Latin"),
-        items: list(built(assessment, "A"), 4),
-        weight,
-        weightMode: fc.constantFrom("coef", "coef", "percent"),
-        overall: oneIn(2, wholeScore(4)),
-        resit: oneIn(9, wholeScore(2)),
-        excluded: flag(15),
-        credits,
-      })
-      .map(({ name, items, overall, ...fields }) =>
-        subject(
-          name,
-          items,
-          defined({ ...fields, ...(items.length === 0 && { overall }) }),
+        held: fc.oneof(
+          {
+            arbitrary: fc.record({ assessments: list(anyItem("A"), 4) }),
+            weight: 6,
+          },
+          fc.record({ assessments: anyOverall }),
+          { arbitrary: anyGroups, weight: groups },
         ),
+        weightMode: fc.constantFrom("coef", "coef", "percent"),
+        resit: oneIn(
+          8,
+          fc.oneof(...maxima.map((maxScore) => resitOutOf(maxScore, forYear))),
+        ),
+      })
+      .map(({ held, ...fields }) => ({ ...held, ...fields }));
+
+  const counting = (count) =>
+    oneIn(
+      count,
+      fc.constantFrom({ excluded: true }, { excluded: true, validated: true }),
+    );
+
+  const anySubject = (ofItsType) =>
+    fc
+      .record({
+        name: fc.constantFrom("Maths", "màths", "Art", "Law", "Latin"),
+        weight,
+        ...ofItsType,
+      })
+      .map(({ name, holding, marks, ...fields }) =>
+        subject(name, [], defined({ ...fields, ...holding, ...marks })),
       );
+  const anyUnitSubject = anySubject({
+    holding: anyHolding(never, 1),
+    marks: counting(12),
+    credits: oneIn(2, weight),
+  });
+  const anySchoolSubject = anySubject({
+    holding: anyHolding(flag(2), 2),
+    excluded: flag(15),
+    isOption: flag(10),
+  });
 
   const anyUnit = fc
     .record({
-      subjects: list(anySubject(oneIn(3, weight)), 3),
+      subjects: list(anyUnitSubject, 3),
+      holding: anyHolding(never, 0),
       weight,
       coefficient: oneIn(6, weight),
       passThreshold: outOfTwenty(null, null, 8, 12),
-      overall: oneIn(2, wholeScore(4)),
-      resit: oneIn(5, wholeScore(2)),
-      excluded: flag(12),
-      validated: flag(3),
+      marks: counting(12),
     })
-    .map(({ subjects, overall, resit, ...fields }) =>
+    .map(({ subjects, holding, marks, ...fields }) =>
       unit(
         "U",
         subjects,
-        defined({
-          ...fields,
-          ...(subjects.length === 0 && { overall, resit }),
-        }),
+        defined({ ...fields, ...marks, ...(subjects.length === 0 && holding) }),
       ),
     );
 
@@ -154,13 +222,13 @@ function yearsOn(scale, maxima) {
     .oneof(
       fc.record({
         type: fc.constant("university"),
-        periods: anyPeriods(list(anyUnit, 3), fc.constant(undefined)),
+        periods: anyPeriods(list(anyUnit, 3), never),
         rules: anyRules([{ creditsToMoveUp: 1.5 }, { creditsToMoveUp: 6 }]),
       }),
       fc.record({
         type: fc.constant("secondary"),
         periods: anyPeriods(
-          list(anySubject(fc.constant(undefined)), 5),
+          list(anySchoolSubject, 5),
           fc.constantFrom(undefined, undefined, true, true, true, false),
         ),
         rules: anyRules([
@@ -168,8 +236,8 @@ function yearsOn(scale, maxima) {
           { allowedFails: 2 },
           { resitUpTo: 3 },
         ]),
-        papers: list(built(paper, "E"), 3),
-        continuous: oneIn(2, list(built(paper, "C"), 2)),
+        papers: list(anyItem("E"), 3),
+        continuous: oneIn(2, list(anyItem("C"), 2)),
       }),
     )
     .map(({ periods, ...fields }) =>
@@ -193,7 +261,7 @@ export const anyYearEitherWay = fc.oneof(
 /** The same year where lower is better: 0 to 5 becomes 6 to 1. */
 export function mirrored(profile) {
   const scale = profile.scale + 1;
-  const turned = (holder, ...keys) => ({
+  const flipped = (holder, ...keys) => ({
     ...holder,
     ...Object.fromEntries(
       keys
@@ -202,16 +270,16 @@ export function mirrored(profile) {
     ),
   });
   const grades = mapSittings(profile, (sitting) => ({
-    ...turned(sitting, "realGrade", "imaginedGrade", "minimum"),
-    ...("maxScore" in sitting && { maxScore: scale }),
+    ...flipped(sitting, "realGrade", "imaginedGrade", "minimum"),
+    maxScore: scale,
   }));
   const limits = ["floorGrade", "target", "finalFloor", "resitFrom"];
   return {
-    ...mapNodes(grades, (node) => turned(node, "passThreshold")),
+    ...mapNodes(grades, (node) => flipped(node, "passThreshold")),
     system: profile.type === "university" ? "germanyFive" : "germanySix",
     scale,
     rules: {
-      ...turned(profile.rules, "passThreshold", ...limits),
+      ...flipped(profile.rules, "passThreshold", ...limits),
       lowerIsBetter: true,
     },
   };
@@ -233,9 +301,10 @@ export function mapNodes(node, change) {
   );
 }
 
+/** Those of subjects and units, overall grades among them. */
 export function mapAssessments(profile, change) {
   return mapNodes(profile, (node) =>
-    node.kind === "subject"
+    node.assessments
       ? { ...node, assessments: node.assessments.map(change) }
       : node,
   );
@@ -243,42 +312,33 @@ export function mapAssessments(profile, change) {
 
 /** The assessments, and the items of the exam too. */
 export function mapItems(profile, change) {
+  const mapped = (list) => ({
+    ...list,
+    assessments: list.assessments.map(change),
+  });
   return {
     ...mapAssessments(profile, change),
-    papers: profile.papers.map(change),
-    continuous: profile.continuous.map(change),
+    papers: mapped(profile.papers),
+    continuous: mapped(profile.continuous),
   };
 }
 
-/** All that takes a grade: items, overall grades, and the resits of either. */
+/** All that takes a grade: items, and the resits of an item or a holder. */
 export function mapSittings(profile, change) {
-  const within = (holder) => ({
-    ...holder,
-    ...(holder.overall && { overall: change(holder.overall) }),
-    ...(holder.resit && { resit: change(holder.resit) }),
-  });
+  const withResit = (first) =>
+    first.resit ? { ...first, resit: change(first.resit) } : first;
   return mapNodes(
-    mapItems(profile, (item) => within(change(item))),
-    within,
+    mapItems(profile, (item) => withResit(change(item))),
+    withResit,
   );
 }
 
-/** Every node of a tree, with the path to it. */
-export function nodesOf(node, path = []) {
-  return [
-    { node, path },
-    ...(node.children ?? []).flatMap((child) =>
-      nodesOf(child, [...path, child.id]),
-    ),
-  ];
+/** Every node of a tree, from its root. */
+export function nodesOf(node) {
+  return [node, ...(node.children ?? []).flatMap(nodesOf)];
 }
 
-/** Every result that counts, with the path to it and the results above it. */
-export function resultsOf(result, path = [], ancestors = []) {
-  return [
-    { result, path, ancestors },
-    ...result.children.flatMap((child) =>
-      resultsOf(child, [...path, child.node.id], [...ancestors, result]),
-    ),
-  ];
+/** Every result under one and itself, but for the periods that are not added yet. */
+export function resultsOf(result) {
+  return [result, ...resultsUnder(result)].filter(({ node }) => !isToAdd(node));
 }

@@ -9,8 +9,8 @@ export function readLines(name) {
 
 /** Every year that has its right results under `expect`. */
 export function readCases() {
-  return ["engine", "what-if", "systems", "year-end"].flatMap((name) =>
-    readLines(`${name}.jsonl`),
+  return ["engine", "what-if", "systems", "year-end", "groups"].flatMap(
+    (name) => readLines(`${name}.jsonl`),
   );
 }
 
