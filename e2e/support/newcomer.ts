@@ -1,6 +1,6 @@
-// What a student does from a fresh install: her system, grades from a transcript, a diploma.
+// What a student does from a fresh install: a system, grades from a transcript, a diploma.
 import { expect, type Locator } from "@playwright/test";
-import { containing, exactly, type Student } from "./student";
+import { containing, exactly, reading, type Student } from "./student";
 
 export function radio({ page }: Student, label: string) {
   return page
@@ -18,8 +18,13 @@ export function chooseType(student: Student, type: string) {
   return student.tap(radio(student, student.t(`profile.${type}`)));
 }
 
-export const systemRow = (student: Student) =>
-  student.inFront(student.row(student.t("system.label")));
+/** A field that opens a choice. It is named by its label, then its value. */
+export function picker(student: Student, key: string) {
+  const name = new RegExp(`^${containing(student.t(key)).source}(,|$)`);
+  return student.inFront(student.page.getByRole("button", { name }));
+}
+
+export const systemRow = (student: Student) => picker(student, "system.label");
 
 export function expectSystem(student: Student, id: string) {
   return expectIn(systemRow(student), student.t(`system.${id}`));
@@ -50,12 +55,20 @@ export async function enterPeriod(student: Student, noun, name = "P1") {
   await student.open(name);
 }
 
-/** Each is its name, its ECTS and its grade, if it has one. */
+/** Units or courses, as the system calls them. Each is its name, its credits and its grade, if it has one. */
 export async function addUnits(student: Student, ...units: string[][]) {
+  const { t, page } = student;
+  const add = student.button(t("add.unit")).or(student.button(t("add.course")));
+  const credits = student.field("field.weight.unit").or(
+    page.getByRole("textbox", {
+      name: exactly(t("field.weight.unit", {}, ["course"])),
+    }),
+  );
   for (const [name, ects, grade = ""] of units) {
-    await student.add("unit", {
+    await student.tap(add);
+    await credits.fill(ects);
+    await student.saveSheet({
       "field.name": name,
-      "field.weight.unit": ects,
       "field.overallGrade": grade,
     });
   }
@@ -68,10 +81,15 @@ export function addSubject(student: Student, name: string, grade: string) {
   });
 }
 
+/** On Welcome or in Rules. */
+export async function chooseDiploma(student: Student, name: string) {
+  await student.tap(picker(student, "diploma.label"));
+  await student.tap(radio(student, name));
+}
+
 export async function takeDiploma(student: Student, name: string) {
   await student.tab("Rules");
-  await student.flip("exam.title");
-  await student.open(name);
+  await chooseDiploma(student, name);
   await expect(student.button(student.t("add.paper"))).toBeVisible();
 }
 
@@ -117,7 +135,6 @@ export async function gradeExam(student: Student, grades) {
   }
 }
 
-/** The last list of the Exam screen. The first has its two sides. */
 export const bandRows = ({ page }: Student) =>
   page.getByRole("list").last().getByRole("listitem");
 
@@ -130,7 +147,7 @@ export function bandRow({ page, t }: Student, band: string, from: number) {
 
 export async function expectIn(holder: Locator, ...texts: string[]) {
   for (const text of texts) {
-    await expect(holder.getByText(exactly(text))).toBeVisible();
+    await expect(holder.getByText(reading(text))).toBeVisible();
   }
 }
 

@@ -7,7 +7,7 @@ import { containing, type Student } from "./student";
 export async function expectWhy(student: Student, ...rows: string[]) {
   await student.press("action.why");
   await expectIn(student.sheet, ...rows);
-  await student.press("action.gotIt");
+  await student.press("action.close");
 }
 
 /** A toast that holds each of these lines. */

@@ -17,6 +17,10 @@ export function containing(text: string): RegExp {
 export const exactly = (text: string) =>
   new RegExp(`^${containing(text).source}$`);
 
+/** All of a text. A figure may leave out the small "/ 20" after it. */
+export const reading = (text: string) =>
+  new RegExp(`^${containing(text).source}(\\s/\\s\\S+)?$`);
+
 /** Uses the app as a student would: by what its controls are, and what they are called. */
 export class Student {
   language = "en";
@@ -111,7 +115,7 @@ export class Student {
 
   async expectCard(...texts: string[]) {
     for (const text of texts) {
-      await expect(this.card.getByText(exactly(text))).toBeVisible();
+      await expect(this.card.getByText(reading(text))).toBeVisible();
     }
   }
 
@@ -155,6 +159,17 @@ export class Student {
     await this.saveSheet(values);
   }
 
+  /** The quiet row of a period that the year still lacks. */
+  get periodToAdd() {
+    return this.row(this.t("list.notAdded")).first();
+  }
+
+  /** Opens the form of the period, unit or subject of this row, from its own screen. */
+  async edit(name: string) {
+    await this.open(name);
+    await this.press("action.edit", { name });
+  }
+
   async saveRules() {
     await this.press("action.save");
     await expect(this.text(this.t("toast.rulesSaved"))).toBeVisible();
@@ -176,12 +191,12 @@ export class Student {
   /** From an empty university year to a subject with no assessment. */
   async enterSubject() {
     await this.enterUnit();
-    await this.add("course", { "field.name": "Maths" });
+    await this.add("unitSubject", { "field.name": "Maths" });
     await this.open("Maths");
   }
 
   async addGradedSubject(name: string, coefficient: string, grade: string) {
-    await this.add("course", {
+    await this.add("unitSubject", {
       "field.name": name,
       "field.weight.subject": coefficient,
     });
