@@ -27,8 +27,10 @@ export function useRulesForm() {
     kept: [typed, (update) => changeTypedRules(profile.id, update)],
     eager: () => true,
     read: (draft) => readRulesDraft(draft, profile),
-    save: (rules, _typed, onSaved) =>
-      editProfile(changeRules(rules), { onSaved }),
+    // Not left to the commit: the draft must go even if a sheet has opened meanwhile.
+    async save(rules, _typed, onSaved) {
+      if ((await editProfile(changeRules(rules))).ok) onSaved();
+    },
     onSaved: () => {
       Keyboard.dismiss();
       showNotice({ kind: "rulesSaved" });

@@ -122,7 +122,7 @@ export async function openBackup(): Promise<Backup | null> {
   return { ...backup, profiles };
 }
 
-/** A profile may be in view only for being the oldest, and an older one would take its place. */
+/** A profile may be in view only for being the oldest, and an older one would replace it. */
 async function keepProfileInView(): Promise<void> {
   const shown = activeProfile(useSnapshotStore.getState().saved);
   if (shown) await commit(switchProfile(shown.id));

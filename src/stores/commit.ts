@@ -1,4 +1,5 @@
 import type { Edit } from "@/gradebook";
+import { unlessOtherSheet } from "./sheet-store";
 import { writeEdit, type CommitResult } from "./snapshot-store";
 import { writePendingDeletions } from "./undo-store";
 
@@ -12,5 +13,5 @@ export function commit(
 ): Promise<CommitResult> {
   // They go into the queue first, so that the edit meets the rows that the student sees.
   void writePendingDeletions();
-  return writeEdit(edit, onSaved);
+  return writeEdit(edit, unlessOtherSheet(onSaved));
 }

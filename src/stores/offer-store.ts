@@ -6,6 +6,7 @@ import type { Profile } from "@/types/gradebook";
 import { timeToUndo } from "./screen-reader-store";
 import { commit } from "./commit";
 import { useSnapshotStore, type CommitResult } from "./snapshot-store";
+import { useUndoStore } from "./undo-store";
 
 export type Done =
   | "scale"
@@ -40,6 +41,11 @@ export function withdrawOffer(): void {
   clearTimeout(timer);
   useOfferStore.setState({ offer: null });
 }
+
+// A deletion is the next edit too, though it is written late.
+useUndoStore.subscribe(({ undoable }, before) => {
+  if (undoable.length > before.undoable.length) withdrawOffer();
+});
 
 export function commitWithOffer(
   id: string,

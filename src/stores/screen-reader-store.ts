@@ -1,6 +1,6 @@
 import { create } from "zustand";
 
-/** She must hear the toast out, and then swipe her way to its button. */
+/** The student must hear the toast out, and then swipe to its button. */
 const TIMES_LONGER = 6;
 
 const useScreenReaderStore = create(() => ({ isOn: false }));

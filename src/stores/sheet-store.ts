@@ -42,6 +42,21 @@ export function closeSheet(): void {
   if (Platform.OS !== "ios" || phase === "opening") onModalGone();
 }
 
+function sheetInFront(): ReactElement | null {
+  const { sheet, phase, next } = useSheetStore.getState();
+  return phase === "closing" ? next : sheet;
+}
+
+/** For what follows a wait. A sheet that was opened meanwhile may hold typed text, and must not be closed or replaced. */
+export function unlessOtherSheet<Result = void>(
+  then?: (result: Result) => void,
+): (result: Result) => void {
+  const own = sheetInFront();
+  return (result) => {
+    if ((sheetInFront() ?? own) === own) then?.(result);
+  };
+}
+
 export function onModalShown(): void {
   const { sheet, phase } = useSheetStore.getState();
   if (sheet && phase === "opening") useSheetStore.setState({ phase: "shown" });

@@ -1,11 +1,10 @@
 import { create } from "zustand";
 import { UNDO_WINDOW_MS } from "@/constants/defaults";
 import type { Edit } from "@/gradebook";
-import { withdrawOffer } from "./offer-store";
 import { timeToUndo } from "./screen-reader-store";
 import { writeEdit } from "./snapshot-store";
 
-/** A row that is hidden but still in the saved snapshot, where Undo finds it in its place. */
+/** A row that is hidden but still in the saved snapshot, so Undo has nothing to write. */
 export interface Deletion {
   id: string;
   name: string;
@@ -61,7 +60,6 @@ export function deleteWithUndo({
 }: Pick<Deletion, "id" | "name" | "edit">): void {
   const { hidden, undoable } = useUndoStore.getState();
   if (hidden.some((deletion) => deletion.id === id)) return;
-  withdrawOffer();
   const deletion: Deletion = {
     id,
     name,

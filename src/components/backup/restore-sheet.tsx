@@ -7,7 +7,7 @@ import { useTranslator } from "@/hooks/use-translator";
 import { dotted } from "@/i18n";
 import type { Backup } from "@/services/backup";
 import { openBackup, restoreBackup } from "@/stores/backup-store";
-import { closeSheet, openSheet } from "@/stores/sheet-store";
+import { closeSheet, openSheet, unlessOtherSheet } from "@/stores/sheet-store";
 import { useSnapshotStore } from "@/stores/snapshot-store";
 import type { Profile } from "@/types/gradebook";
 
@@ -58,9 +58,12 @@ function RestoreSheet(props: RestoreSheetProps) {
   const { t } = useTranslator();
   const [isRestoring, setRestoring] = useState(false);
 
-  async function restore(): Promise<void> {
+  function restore(): void {
     setRestoring(true);
-    const isRestored = await restoreBackup(backup);
+    void restoreBackup(backup).then(unlessOtherSheet(finish));
+  }
+
+  function finish(isRestored: boolean): void {
     // Even if the sheet was closed meanwhile, since it says which came back.
     if (!isRestored) return openSheet(<RestoreSheet {...props} hasFailed />);
     closeSheet();

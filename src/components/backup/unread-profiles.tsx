@@ -2,7 +2,7 @@ import { View } from "react-native";
 import { Banner, Button, Dialog } from "@/components/ui";
 import { useTranslator } from "@/hooks/use-translator";
 import { saveUnread } from "@/stores/backup-store";
-import { closeSheet, openSheet } from "@/stores/sheet-store";
+import { closeSheet, openSheet, unlessOtherSheet } from "@/stores/sheet-store";
 import { removeUnread, useSnapshotStore } from "@/stores/snapshot-store";
 import type { UnreadProfile } from "@/types/snapshot";
 
@@ -11,7 +11,8 @@ function UnreadEntry({ id, name: stored, cause }: UnreadProfile) {
   const name = stored ?? t("unread.unnamed");
 
   async function remove(): Promise<void> {
-    if (await removeUnread(id)) closeSheet();
+    const close = unlessOtherSheet(closeSheet);
+    if (await removeUnread(id)) close();
   }
   const ask = () =>
     openSheet(

@@ -4,7 +4,7 @@ import { removeProfile } from "@/gradebook";
 import { useProfileForm } from "@/hooks/use-profile-form";
 import { useTranslator } from "@/hooks/use-translator";
 import { commit } from "@/stores/commit";
-import { closeSheet } from "@/stores/sheet-store";
+import { closeSheet, unlessOtherSheet } from "@/stores/sheet-store";
 import type { Profile } from "@/types/gradebook";
 import { ProfileFields } from "./profile-fields";
 
@@ -14,8 +14,9 @@ export function ProfileEditor({ profile }: { profile?: Profile }) {
   const form = useProfileForm(profile);
 
   async function remove(id: string): Promise<void> {
+    const close = unlessOtherSheet(closeSheet);
     // Not in `onSaved`: this can pop screens, and a modal must not close in the commit that does.
-    if ((await commit(removeProfile(id))).ok) closeSheet();
+    if ((await commit(removeProfile(id))).ok) close();
   }
 
   return (
