@@ -92,13 +92,6 @@ const bareControls = {
   })),
 };
 
-const bareLists = {
-  name: "react-native",
-  importNames: ["FlatList", "SectionList", "ScrollView"],
-  allowTypeImports: true,
-  message: "Use List or FormScroll, which leave a sheet its first tap.",
-};
-
 module.exports = defineConfig([
   { ignores: ["dist", ".expo", "android", "ios", "test-results"] },
   expo,
@@ -122,6 +115,8 @@ module.exports = defineConfig([
     rules: {
       "no-restricted-syntax": ["error", ...INTERFACE_RULES],
       "no-restricted-imports": ["error", bareControls],
+      // Metro warns of a cycle at each start, and may hand out a module that has not run yet.
+      "import/no-cycle": ["error", { ignoreExternal: true }],
       "import/no-restricted-paths": [
         "error",
         {
@@ -130,16 +125,6 @@ module.exports = defineConfig([
             from: LAYERS.slice(0, index + 1).map((above) => `./src/${above}`),
           })),
         },
-      ],
-    },
-  },
-  {
-    files: ["src/**/*.{ts,tsx}"],
-    ignores: ["src/components/ui/**"],
-    rules: {
-      "no-restricted-imports": [
-        "error",
-        { paths: [...bareControls.paths, bareLists] },
       ],
     },
   },

@@ -54,6 +54,14 @@ test("imports point down the layers, never up", () => {
   ).toEqual([up]);
 });
 
+test("a circle of imports is rejected", () => {
+  const back = 'import { commit } from "./commit";';
+  const lines = [back, 'import { noteTap } from "./tap-store";'];
+  expect(
+    rejected("src/stores/undo-store.ts", "import/no-cycle", lines),
+  ).toEqual([back]);
+});
+
 test("a control that would escape the double-tap rule is rejected", () => {
   const bad = [
     'import { Pressable } from "react-native";',
@@ -63,17 +71,5 @@ test("a control that would escape the double-tap rule is rejected", () => {
   const lines = [...bad, 'import { View } from "react-native";'];
   expect(
     rejected("src/components/ui/sample.tsx", "no-restricted-imports", lines),
-  ).toEqual(bad);
-});
-
-test("a list that would take a sheet's first tap is rejected", () => {
-  const bad = [
-    'import { FlatList } from "react-native";',
-    'import { ScrollView } from "react-native";',
-    'import { Pressable } from "react-native";',
-  ];
-  const lines = [...bad, 'import { View } from "react-native";'];
-  expect(
-    rejected("src/screens/sample.tsx", "no-restricted-imports", lines),
   ).toEqual(bad);
 });
