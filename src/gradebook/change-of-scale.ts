@@ -20,7 +20,7 @@ import { hasGrades, sittingsIn } from "./sittings";
 import { follow, systemOf } from "./systems";
 import { changeAll, patched } from "./tree";
 
-/** A ready-made system, or her own system on another scale. */
+/** A ready-made system, or the present one on another scale. */
 export type ScaleChoice = System | number;
 
 export function scaleChosen(choice: ScaleChoice, { rules }: Profile): Scale {
@@ -43,7 +43,7 @@ export function canConvert(from: Scale, to: Scale): boolean {
   return !from.lowerIsBetter && !to.lowerIsBetter;
 }
 
-/** The rules that a system sets. Those of a diploma that she holds in it stay the diploma's. */
+/** The rules that a system sets. Those of the profile's diploma in it stay the diploma's. */
 function setBy(system: System, profile: Profile): Partial<RuleSet> {
   const preset = presetRules({ ...profile, system: system.id });
   const keys = Object.keys(system.rules) as (keyof RuleSet)[];
@@ -63,14 +63,14 @@ function withThresholds(
 
   function carry(key: keyof Thresholds, fits: (value: number) => boolean) {
     const value = profile.rules[key];
-    const isHers =
+    const isTyped =
       value !== null &&
       value !== follow(preset[key], scaleOf(systemOf(profile)), from);
-    if (isHers && keepsNumbers && !isGrade(to)(value) && fits(value))
+    if (isTyped && keepsNumbers && !isGrade(to)(value) && fits(value))
       return value;
     const set = given?.[key];
-    // A system with no floor takes away the last system's, and leaves her own.
-    return set === undefined || (set === null && isHers)
+    // A system with no floor takes away the last system's, and leaves the student's own.
+    return set === undefined || (set === null && isTyped)
       ? follow(value, from, to)
       : set;
   }

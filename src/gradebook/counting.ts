@@ -19,8 +19,8 @@ export function hasCredits(kind: TreeNode["kind"], profile: Profile): boolean {
 }
 
 export function countingOf({ excluded, validated }: Marks): Counting {
-  if (validated) return "validated";
-  return excluded ? "excluded" : "counts";
+  if (!excluded) return "counts";
+  return validated ? "validated" : "excluded";
 }
 
 /** None where the choice was not touched. */

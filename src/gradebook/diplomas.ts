@@ -11,7 +11,7 @@ export function diplomaOf({ diploma }: Profile): Diploma | undefined {
   return DIPLOMAS.find(({ id }) => id === diploma);
 }
 
-/** The rules as her system and her diploma gave them, on that system's scale. */
+/** The rules as the system and the diploma gave them, on that system's scale. */
 export function presetRules(profile: Profile): RuleSet {
   const diploma = diplomaOf(profile);
   return {
@@ -21,7 +21,7 @@ export function presetRules(profile: Profile): RuleSet {
   };
 }
 
-/** Only those of her own system, while the exam has no paper. */
+/** Only those of the profile's system, while the exam has no paper. */
 export function diplomasFor(profile: Profile): Diploma[] {
   const isOpen =
     profile.type === "secondary" && profile.papers.assessments.length === 0;
@@ -30,7 +30,7 @@ export function diplomasFor(profile: Profile): Diploma[] {
   );
 }
 
-/** Her rules, with those that her diploma set given back to her system. */
+/** The rules, with those that the diploma set given back to the system. */
 function withoutDiploma(profile: Profile): RuleSet {
   const system = systemOf(profile);
   const { rules } = gradingOf(system);
@@ -49,7 +49,7 @@ function withoutDiploma(profile: Profile): RuleSet {
     ...profile.rules,
     ...Object.fromEntries(keys.map((key) => [key, own[key]])),
   };
-  // The two exclude each other, and she chose this one.
+  // The two exclude each other, and the student chose this one.
   return restored.resitUpTo === null
     ? restored
     : { ...restored, allowedFails: null };
@@ -79,14 +79,14 @@ export function takeDiploma(diploma: Diploma, newId: () => string): Overhaul {
   };
 }
 
-/** The rules that she set herself, and that `after` no longer has. */
+/** The rules that the student set, and that `after` no longer has. */
 export function ownRulesReplaced(
   before: Profile,
   after: Profile,
 ): (keyof RuleSet)[] {
-  const hers = changedRules(presetRules(before), before.rules);
+  const typed = changedRules(presetRules(before), before.rules);
   return changedRules(before.rules, after.rules).filter((rule) =>
-    hers.includes(rule),
+    typed.includes(rule),
   );
 }
 

@@ -204,8 +204,7 @@ export function readScore(
   counts: boolean,
 ): Field<number | null> {
   const read = optionalGrade(text, scale, maxScore);
-  if (read.ok || read.problem.code !== "character" || hasDigit(text))
-    return read;
+  if (read.ok || read.problem.code === "noDigit" || hasDigit(text)) return read;
   return counts ? invalid({ code: "word" }) : valid(null);
 }
 

@@ -15,7 +15,7 @@ import {
   type Form,
   type Problem,
 } from "./fields";
-import { editHolder, type ProfileEdit } from "./profile-edits";
+import { editHolder, inOrder, type ProfileEdit } from "./profile-edits";
 import { childrenOf, mapShared, nodesDownTo, patched } from "./tree";
 
 /** Each group's fields are under its id, and each assessment's group under that assessment's. */
@@ -50,6 +50,13 @@ export function readGroupsDraft(draft: GroupsDraft): Form<{ groups: Group[] }> {
     : { ok: true, value: { groups } };
 }
 
+function counterpart(group: Group | undefined, among: Group[] = []) {
+  return (
+    among.find(({ id }) => id === group?.id) ??
+    among.find(({ name }) => name === group?.name)
+  );
+}
+
 /**
  * An assessment goes where `movedTo` says, or stays in the group of the same id or name, or
  * else goes to the first. With no group left, the assessments stay, by their coefficients.
@@ -60,23 +67,42 @@ export function setGroups(
   weightMode: WeightMode,
   movedTo: (assessmentId: string) => string | undefined = () => undefined,
 ): ProfileEdit {
-  return editHolder(holderId, (holder) => ({
-    groups: groups.length > 0 ? groups : undefined,
-    weightMode:
-      groups.length > 0
-        ? weightMode
-        : holder.groups
-          ? "coef"
-          : holder.weightMode,
-    assessments: mapShared(holder.assessments, (assessment) => {
-      const was = groupOf(assessment, holder);
+  return editHolder(holderId, (holder) => {
+    const assessments = mapShared(holder.assessments, (assessment) => {
       const group =
-        groups.find(({ id }) => id === (movedTo(assessment.id) ?? was?.id)) ??
-        groups.find(({ name }) => name === was?.name) ??
+        groups.find(({ id }) => id === movedTo(assessment.id)) ??
+        counterpart(groupOf(assessment, holder), groups) ??
         groups[0];
       return patched(assessment, { groupId: group?.id });
+    });
+    // The form's switch does not know what the end of the term excluded.
+    const marked = groups.map((group) => ({
+      ...group,
+      excluded:
+        group.excluded && (counterpart(group, holder.groups)?.excluded || true),
+    }));
+    if (groups.length > 0) return { groups: marked, weightMode, assessments };
+    return holder.groups
+      ? { groups: undefined, weightMode: "coef", assessments }
+      : {};
+  });
+}
+
+/** Gives its groups to the other subjects. Which of them count stays each subject's own choice. */
+export function giveGroups(
+  holder: Holder,
+  groups: Group[],
+  profile: Profile,
+): ProfileEdit {
+  return inOrder(
+    ...otherSubjects(holder, profile).map((other) => {
+      const given = groups.map((group) => ({
+        ...group,
+        excluded: counterpart(group, other.groups)?.excluded,
+      }));
+      return setGroups(other.id, given, holder.weightMode);
     }),
-  }));
+  );
 }
 
 /** The other subjects of its period, apart from those that have an overall grade. */

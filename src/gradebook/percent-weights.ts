@@ -22,7 +22,7 @@ const HUNDRED = toMillionths(100);
 const LIKE_COEFFICIENTS = { surely: 5, each: 10, total: 30 };
 
 /** Percentages in the same proportions that total exactly 100. Thirds have none. */
-export function proportionsAsPercent(items: Listed[]): number[] | null {
+function proportionsAsPercent(items: Listed[]): number[] | null {
   const millionths = items.map(({ weight }) => toMillionths(weight));
   const common = millionths.reduce(gcd, 0);
   const parts = millionths.map((weight) => weight / common);

@@ -95,7 +95,7 @@ export function moveIntoSubject(unitId: string, weight = 1): ProfileEdit {
     return {
       ...node,
       ...NOTHING_HELD,
-      children: [{ kind: "subject", id: `${unitId}s`, name, weight, ...held }],
+      children: [{ kind: "subject", id: `${unitId}/s`, name, weight, ...held }],
     };
   });
 }

@@ -34,7 +34,7 @@ export function blankOverall(
     holder.assessments.length === 0 &&
     !holder.groups;
   return isBare
-    ? { holder, sitting: blankSitting(`${holder.id}o`, scale) }
+    ? { holder, sitting: blankSitting(`${holder.id}/o`, scale) }
     : undefined;
 }
 

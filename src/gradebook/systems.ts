@@ -33,12 +33,12 @@ export function systemAs(chosen: System, type: ProfileType): System {
     : (all.find(({ home }) => home === chosen.home) ?? all[0]);
 }
 
-/** The one that she chose. Its scale is hers unless she has typed another. */
+/** The one that the student chose, though they may have typed another scale since. */
 export function systemOf({ type, system }: Profile): System {
   return SYSTEMS[type].find(({ id }) => id === system) ?? SYSTEMS[type][0];
 }
 
-/** None while she is on a scale of her own. */
+/** None on a scale of the student's own. */
 export function systemInUse(profile: Profile): System | undefined {
   const system = systemOf(profile);
   return system.scale === profile.scale ? system : undefined;

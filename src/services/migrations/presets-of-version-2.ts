@@ -7,7 +7,7 @@ interface Preset {
   id: string;
   /** Its rules in version 2. */
   was: Rules;
-  /** What version 3 changes in them, unless she has changed one herself. */
+  /** What version 3 changes in them, unless the student has changed one. */
   gains?: Rules;
 }
 
@@ -174,7 +174,7 @@ export function gradingInVersion3(data: unknown) {
     alike.find((each) => each.scale === scale) ?? alike[0] ?? sameWay[0];
   const holds = (some?: Rules) =>
     some && Object.entries(some).every(([key, value]) => rules[key] === value);
-  // She may have changed some papers, but most are as they were.
+  // The student may have changed some papers, but most are as they were.
   const hasPapers = (diploma: Diploma) => {
     const all = Object.entries(diploma.papers);
     const kept = all.filter(([name, weight]) =>

@@ -18,7 +18,7 @@ const STAND_IN_NAMES: unknown[] = [
   "العلامة الإجمالية",
 ];
 
-/** One that she has given a date, a minimum or a weight has become an assessment of her own. */
+/** One that was given a date, a minimum or a weight has become an ordinary assessment. */
 function standInOf(subject: Fields): Fields | undefined {
   const [only, ...others] = v.parse(list, subject.assessments);
   const isAsMade =
@@ -57,7 +57,7 @@ function nodeToVersion3(node: Fields, scale: unknown): Fields {
   if (node.kind === "subject") return subjectToVersion3(node, scale);
   const children = v.parse(list, node.children);
   const own = node.kind === "unit" ? withoutNull("coefficient", node) : node;
-  // A unit's stand-in was in one subject of the unit's own name. With a coefficient of hers, that stays.
+  // A unit's stand-in was in one subject of the unit's own name. With a typed coefficient, that stays.
   const [only] = children;
   const standIn =
     node.kind === "unit" &&

@@ -57,13 +57,12 @@ function resitOf({ id, resit }: Item | Node, more: object) {
 function sittingOf({ date, ...own }: Item, profile: Year, isCovered = false) {
   const isWorst =
     (isCovered || isToSit(own.resit)) &&
+    !own.excluded &&
     (own.resit?.realGrade ?? null) === null;
   return {
     ...own,
-    // An empty name now marks an overall grade, and no form allowed one.
-    name: own.isOverall
-      ? ""
-      : v.parse(v.pipe(v.string(), v.nonEmpty()), own.name),
+    // An empty name now marks an overall grade.
+    name: own.isOverall ? "" : own.name || "?",
     realGrade: own.realGrade ?? (isWorst ? worstIn(profile) : null),
     date: date ?? undefined,
     resit: resitOf(own, { maxScore: own.maxScore }),
@@ -117,11 +116,13 @@ function unitOf(unit: Node, semester: Node, profile: Year) {
     semester.excluded ||
     unit.excluded ||
     (subjects.length > 0 && subjects.every(({ excluded }) => excluded));
+  // On a unit that counts, this was out of sight and did nothing.
+  const validated = isLeftOut ? unit.validated : undefined;
   return {
     ...holderOf(unit, profile),
     weightMode: "coef",
-    // On a unit that counts, this was out of sight and did nothing.
-    validated: isLeftOut ? unit.validated : undefined,
+    excluded: validated || unit.excluded,
+    validated,
     children: subjects.map((subject) => holderOf(subject, profile)),
   };
 }
