@@ -1,15 +1,14 @@
 import { expect } from "@playwright/test";
-import { DIPLOMAS } from "@/constants/diplomas";
 import { LANGUAGE_PACKS } from "@/i18n";
 import { backupOfTexts } from "@/services/backup";
 import { profileFormat } from "@/services/stored-format";
-import { paper, year } from "../../scripts/years/builders";
 import {
   algerianYear,
   bacYear,
+  brevetYear,
   germanYear,
-  inSystem,
   italianYear,
+  pauYear,
   schoolYear,
   universityYear,
 } from "../../scripts/years/showcase";
@@ -19,6 +18,11 @@ import { switchTo } from "./reading";
 const confirm = (student) =>
   student.tap(
     student.page.getByRole("alertdialog").getByRole("button").first(),
+  );
+
+const openPicker = (student, key) =>
+  student.tap(
+    student.inFront(student.page.getByRole("button", { name: student.t(key) })),
   );
 
 async function expectErrors(student, count) {
@@ -43,19 +47,19 @@ async function tourTarget(student, { refused, accepted }, look) {
   await look("year-target");
 }
 
-/** A new period or subject, as a copy. */
-async function tourCopy(student, button, look) {
-  await student.press(button);
+async function tourCopy(student, look) {
+  await student.press("add.unitSubject");
   await student.tap(student.sheet.getByRole("switch").first());
-  await look(`${button}-copy`);
+  await look("subject-copy");
   await student.press("action.close");
   await confirm(student);
 }
 
 async function tourLadder(student, names, look) {
   await student.open(names.exam);
-  await student.tap(student.rung("unit"));
-  await student.press("field.addMinimum");
+  await look("editor");
+  await student.tap(student.rungs.nth(1));
+  await student.press("action.more");
   await student.fill({ "field.minimum": "30" });
   await look("ladder-minimum");
   await student.saveSheet();
@@ -70,6 +74,7 @@ async function tourLadder(student, names, look) {
 
 async function tourSubject(student, names, look) {
   await student.open(names.maths);
+  await look("subject");
   await tourLadder(student, names, look);
   await student.open(names.test);
   await student.tap(student.sheet.getByRole("button", { expanded: false }));
@@ -112,7 +117,7 @@ async function tourRules(student, look) {
   await student.tab("Rules");
   await student.press("rules.more");
   await look("rules");
-  await student.open(student.t("system.label"));
+  await openPicker(student, "system.label");
   await look("systems");
   await student.choose(student.t("system.spain"));
   await student.choose(student.t("rescale.keep", { scale: 10 }));
@@ -137,7 +142,7 @@ async function tourSettings(student, names, look) {
   await look("clear-imagined");
   await student.press("action.cancel");
   await student.press("add.profile");
-  await student.tap(student.sheet.getByRole("switch"));
+  await student.tap(student.sheet.getByRole("switch").last());
   await look("new-profile-copy");
   await student.press("action.close");
   await student.press("action.discard");
@@ -159,29 +164,20 @@ async function tourUniversity(student, language, names, look) {
   await look("priorities");
   await student.tab("Year");
   await student.open(names.first);
-  await student.press("action.reorder");
   await look("period");
+  await student.press("action.editList");
+  await look("period-edit");
+  await student.press("action.done");
   await student.open(names.sciences);
-  await tourCopy(student, "add.course", look);
+  await look("unit");
+  await tourCopy(student, look);
   await tourSubject(student, names, look);
   await tourRules(student, look);
   await tourSettings(student, names, look);
 }
 
-/** Its papers miss their floor. */
-function pauYear(names) {
-  const { id, rules } = DIPLOMAS.find(({ id }) => id === "pau");
-  const item = (name, grade) => paper(name, grade, { maxScore: 10 });
-  return year(names.year, [], {
-    ...inSystem("secondary", "spain", { ...rules, examModeEnabled: true }),
-    diploma: id,
-    papers: [item(names.history, 3), item(names.spanish, null)],
-    continuous: [item(names.maths, 7)],
-  });
-}
-
 async function tourBac(student, look) {
-  await student.open("Baccalauréat général");
+  await student.choose("Baccalauréat général");
   await look("bac");
   await scrollTo(student, student.row("Français écrit"));
   await student.open("Français écrit");
@@ -201,7 +197,9 @@ async function tourSchool(student, language, names, look) {
   await student.launch([schoolYear(names), pauYear(names)], language);
   await expect(student.card).toBeVisible();
   await look("school-year");
-  await tourCopy(student, "add.term", look);
+  await student.open(student.t("default.term", { position: 2 }));
+  await look("next-term");
+  await student.press("action.close");
   await student.tab("Priorities");
   await look("priorities-exam");
   await student.openExam();
@@ -213,7 +211,7 @@ async function tourSchool(student, language, names, look) {
   await student.press("exam.empty");
   await look("empty-exam");
   await confirm(student);
-  await expect(student.text(student.t("diploma.offer"))).toBeInViewport();
+  await expect(student.text(student.t("diploma.label"))).toBeInViewport();
   await look("diplomas");
   await tourBac(student, look);
 
@@ -222,6 +220,7 @@ async function tourSchool(student, language, names, look) {
   await look("only-a-diploma");
   await student.openExam("PAU, nota de acceso");
   await look("pau");
+  await tourWhy(student, "why-exam", look);
   await student.tab("Rules");
   await student.press("rules.more");
   await student.fill({ "rules.ccWeight": "50", "rules.finalFloor": "3" });
@@ -231,7 +230,7 @@ async function tourSchool(student, language, names, look) {
 async function tourWhy(student, screen, look) {
   await student.press("action.why");
   await look(screen);
-  await student.press("action.gotIt");
+  await student.press("action.close");
 }
 
 async function tourDebts(student, names, look) {
@@ -239,20 +238,22 @@ async function tourDebts(student, names, look) {
   await tourWhy(student, "why-year", look);
   await student.open(names.second);
   await look("validated-row");
+  await student.open(names.placement);
+  await look("validated");
   await student.press("action.edit", { name: names.placement });
   await look("validated-editor");
   await student.press("action.close");
+  await student.press("action.back");
   await student.open(names.languages);
   await look("overall-grade");
-  await student.press("add.course");
-  await look("replaces-overall");
+  await student.press("add.subjectsToUnit");
+  await look("overall-question");
   await student.press("action.close");
   await student.press("action.back");
   await student.open(names.sciences);
   await look("credits");
   await student.open(names.maths);
-  await student.press("add.resit");
-  await look("resit-choices");
+  await look("resit-row");
   await tourWhy(student, "why-subject", look);
 
   await student.tab("Year");
@@ -270,16 +271,22 @@ async function tourEndOfTerm(student, names, look) {
   await look("next-test");
   await student.press("term.end", { name: names.lastTerm });
   await look("end-of-term");
-  await student.press("action.close");
+  await student.saveSheet();
+  await look("resit-offers");
   await student.tab("Year");
-  await scrollTo(student, student.row(names.maths));
+  const yearly = student.row(names.maths).nth(1);
+  await scrollTo(student, yearly);
   await look("yearly");
-  await student.open(names.maths);
-  await student.press("add.resit");
-  await student.press("resit.forAll", { name: names.maths });
+  await student.tap(yearly);
+  await look("why-yearly");
+  await student.press("action.close");
+  await student.tap(student.button(student.t("add.resit")).first());
+  await student.fill({ "field.realGrade": "6" });
   await look("yearly-resit");
   await student.saveSheet();
-  await look("pupils-subject");
+  await student.press("add.grade");
+  await student.press("add.resit");
+  await look("add-a-resit");
   await student.press("action.back");
   await scrollToTop(student);
   await student.open(names.lastTerm);
@@ -302,8 +309,33 @@ async function tourJune(student, language, names, look) {
   await tourEndOfTerm(student, names, look);
   await switchTo(student, names.exam);
   await student.openExam("Baccalauréat général");
-  await student.press("add.resit");
+  await look("bac-to-resits");
+  await student.press("resit.choose");
+  for (const index of [0, 1, 2])
+    await student.tap(student.sheet.getByRole("switch").nth(index));
+  await expectErrors(student, 1);
   await look("bac-resits");
+}
+
+async function tourGroups(student, language, names, look) {
+  await student.launch([brevetYear(names)], language);
+  await expect(student.card).toBeVisible();
+  await look("third-term");
+  await student.tap(student.row(names.history).first());
+  await look("groups");
+  await tourWhy(student, "why-groups", look);
+  await student.press("groups.edit");
+  await student.press("action.more");
+  await look("groups-editor");
+  await student.press("action.close");
+  await student.press("add.assessment");
+  await look("grouped-editor");
+  await student.press("action.close");
+  await student.tab("Year");
+  await student.openExam("Brevet");
+  await look("brevet");
+  await student.press("add.option");
+  await look("options");
 }
 
 async function tourRestore(student, names, look) {
@@ -330,6 +362,19 @@ async function tourRestore(student, names, look) {
   await student.press("action.close");
 }
 
+async function tourEmpty(student, names, look) {
+  await expect(student.card).toBeVisible();
+  await look("empty-year");
+  await student.tab("Priorities");
+  await look("empty-priorities");
+  await student.tab("Year");
+  await student.add("term", { "field.name": names.term });
+  await look("empty-term");
+  await student.add("subject", { "field.name": names.maths });
+  await student.open(names.maths);
+  await look("empty-subject");
+}
+
 async function tourFirstLaunch(student, language, names, look) {
   const { page } = student;
   await student.launch([], language);
@@ -344,12 +389,19 @@ async function tourFirstLaunch(student, language, names, look) {
   ).toBeVisible();
   await look("welcome");
   await student.choose(student.t("profile.secondary"));
-  await student.open(student.t("system.label"));
+  await openPicker(student, "system.label");
   await look("welcome-systems");
+  await student.choose(student.t("system.another"));
+  await student.press("welcome.start");
+  await expect(student.field("system.topGrade")).toBeFocused();
+  await look("another-scale");
+  await openPicker(student, "system.label");
+  await student.choose(student.t("system.twenty"));
+  await openPicker(student, "diploma.label");
+  await look("welcome-diplomas");
   await student.fill({ "field.yearName": names.schoolYear });
   await student.press("welcome.start");
-  await expect(student.card).toBeVisible();
-  await look("empty-year");
+  await tourEmpty(student, names, look);
 
   await student.tab("Settings");
   await expect(student.button(student.t("unread.save"))).toBeVisible();
@@ -380,6 +432,7 @@ export const TOURS = {
   "a university year": tourUniversity,
   "a school year and its diplomas": tourSchool,
   "resits and the end of a year": tourJune,
+  "groups and options": tourGroups,
   "the first launch, a restore and a restart": tourFirstLaunch,
 };
 
@@ -393,7 +446,7 @@ export async function tourLowerIsBetter(student, language, names, look) {
   await student.tab("Priorities");
   await look("priorities");
   await student.tab("Year");
-  await student.open(names.first, names.sciences, names.physics);
+  await student.open(names.physics);
   await look("subject");
   await student.open(names.exam);
   await student.fill({ "field.imaginedGrade": "4" });
@@ -408,7 +461,7 @@ export async function tourLowerIsBetter(student, language, names, look) {
   await student.fill({ "rules.floor": "3" });
   await look("rules-error");
   await student.press("action.discard");
-  await student.open(student.t("system.label"));
+  await openPicker(student, "system.label");
   await student.choose(student.t("system.twenty"));
   await look("rescale");
 }

@@ -2,6 +2,7 @@
 import { DIPLOMAS } from "@/constants/diplomas";
 import { SYSTEMS } from "@/constants/systems";
 import type {
+  DiplomaId,
   Profile,
   ProfileType,
   RuleSet,
@@ -16,6 +17,7 @@ export const ENGLISH_NAMES = {
   second: "Semester 2",
   term: "Term 1",
   lastTerm: "Term 2",
+  thirdTerm: "Term 3",
   sciences: "Sciences",
   languages: "Languages",
   placement: "Placement",
@@ -23,9 +25,13 @@ export const ENGLISH_NAMES = {
   physics: "Physics",
   chemistry: "Chemistry",
   spanish: "Spanish",
+  english: "English",
   history: "History",
+  written: "Written",
+  oral: "Oral",
   test: "Midterm",
   lab: "Lab report",
+  talk: "Talk",
   exam: "Final exam",
 };
 
@@ -70,6 +76,34 @@ export function universityYear(names: Names): Profile {
       unit(names.languages, [spanish], { weight: 3 }),
     ]),
     period(names.second, []),
+  ]);
+}
+
+/** The same with more subjects, and with real grades only. */
+export function fullYear(names: Names): Profile {
+  const course = (name: string, grade: number, weight: number) =>
+    subject(
+      name,
+      [
+        assessment(names.test, grade, { weight: 40, date: "2026-11-12" }),
+        assessment(names.exam, null, { weight: 60, date: "2027-01-12" }),
+      ],
+      { weight, weightMode: "percent" },
+    );
+  const sciences = [
+    course(names.maths, 6.5, 2),
+    course(names.physics, 14.25, 3),
+    course(names.chemistry, 11, 1),
+  ];
+  const languages = [
+    course(names.spanish, 17, 1),
+    subject(names.english, [assessment(names.exam, 13)]),
+  ];
+  return year(names.year, [
+    period(names.first, [
+      unit(names.sciences, sciences, { weight: 21 }),
+      unit(names.languages, languages, { weight: 9 }),
+    ]),
   ]);
 }
 
@@ -168,11 +202,12 @@ export function italianYear(names: Names): Profile {
   return year(names.schoolYear, [term(names.term, 4), last], grading);
 }
 
+const diploma = (wanted: DiplomaId) =>
+  DIPLOMAS.find(({ id }) => id === wanted)!;
+
 /** No term, and a bac at 9.29. */
 export function bacYear(names: Names): Profile {
-  const { id, rules, papers, continuous } = DIPLOMAS.find(
-    ({ id }) => id === "bacGeneral",
-  )!;
+  const { id, rules, papers, continuous } = diploma("bacGeneral");
   const grades = [8, 11, 7, 6, 7, 9, 12];
   return year(names.schoolYear, [], {
     type: "secondary",
@@ -184,5 +219,57 @@ export function bacYear(names: Names): Profile {
     continuous: continuous.map(([name, weight]) =>
       assessment(name, 10.5, { weight }),
     ),
+  });
+}
+
+/** The third term, with the brevet ahead. History has written and oral grades. */
+export function brevetYear(names: Names): Profile {
+  const { id, rules, papers } = diploma("brevet");
+  const term = (name: string, maths: number) => {
+    const [written, oral] = [`written ${maths}`, `oral ${maths}`];
+    const history = subject(
+      names.history,
+      [
+        assessment(names.test, 8, { groupId: written, date: "2027-04-02" }),
+        assessment(names.exam, 9.5, { groupId: written, date: "2027-05-13" }),
+        assessment(names.talk, 12, { groupId: oral }),
+      ],
+      {
+        groups: [
+          { id: written, name: names.written, weight: 2 },
+          { id: oral, name: names.oral, weight: 1 },
+        ],
+      },
+    );
+    return period(name, [
+      subject(names.maths, [assessment(names.test, maths)]),
+      history,
+      subject(names.physics, [assessment(names.test, 13)]),
+      subject(names.spanish, [assessment(names.test, 15.5)]),
+      subject(names.english, [assessment(names.test, 12)]),
+    ]);
+  };
+  return year(
+    names.schoolYear,
+    [term(names.term, 7), term(names.lastTerm, 9), term(names.thirdTerm, 11)],
+    {
+      type: "secondary",
+      diploma: id,
+      rules: { ...rules, examModeEnabled: true },
+      papers: papers.map(([name, weight]) => assessment(name, null, { weight })),
+    },
+  );
+}
+
+/** No term, and one paper left. So far the papers miss their floor. */
+export function pauYear(names: Names): Profile {
+  const { id, rules } = diploma("pau");
+  const outOfTen = (name: string, grade: number | null) =>
+    assessment(name, grade, { maxScore: 10 });
+  return year(names.year, [], {
+    ...inSystem("secondary", "spain", { ...rules, examModeEnabled: true }),
+    diploma: id,
+    papers: [outOfTen(names.history, 3), outOfTen(names.spanish, null)],
+    continuous: [outOfTen(names.maths, 8)],
   });
 }
