@@ -256,7 +256,9 @@ export function brevetYear(names: Names): Profile {
       type: "secondary",
       diploma: id,
       rules: { ...rules, examModeEnabled: true },
-      papers: papers.map(([name, weight]) => assessment(name, null, { weight })),
+      papers: papers.map(([name, weight]) =>
+        assessment(name, null, { weight }),
+      ),
     },
   );
 }

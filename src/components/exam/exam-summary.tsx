@@ -40,7 +40,7 @@ export function ExamStrip({ exam }: { exam: ExamResult }) {
 
 /** The way to Exam Mode, with the exam's result and, unless it is brief, what it needs. */
 export function ExamSummary({ isBrief = false }: { isBrief?: boolean }) {
-  const { t, plain } = useTranslator();
+  const { plain } = useTranslator();
   const navigation = useNavigation<NavigationProp<ResultsRoutes>>();
   const evaluation = useEvaluation();
   const { profile } = evaluation;
@@ -54,17 +54,18 @@ export function ExamSummary({ isBrief = false }: { isBrief?: boolean }) {
         rank="head"
         verdict={exam}
         name={diplomaOf(profile)?.name ?? plain("exam.title")}
-        // No card above it says so for the diploma.
-        note={
-          isProvisional && exam.tally.average ? t("result.soFar") : undefined
-        }
+        saysSoFar={isProvisional && word !== "incomplete"}
         level="exam"
         word={word}
         target={examTarget(profile)}
         onPress={() => navigation.navigate("Exam")}
       >
-        {!isBrief && <Honours exam={exam} />}
-        {!isBrief && <RemarkLines remarks={examLines(exam, evaluation)} />}
+        {!isBrief && (
+          <>
+            <Honours exam={exam} />
+            <RemarkLines remarks={examLines(exam, evaluation)} />
+          </>
+        )}
       </ResultRow>
     </View>
   );

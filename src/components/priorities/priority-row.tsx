@@ -1,5 +1,5 @@
 import { WithResitOffer } from "@/components/assessments";
-import { RemarkLines, SimulatedBadge } from "@/components/results";
+import { OutOf, RemarkLines, SimulatedBadge } from "@/components/results";
 import { AppText, Badge, Note, Row, type Tone } from "@/components/ui";
 import {
   ancestorsOf,
@@ -23,7 +23,7 @@ const TONE_BY_TAG: Record<Tag, Tone> = {
 
 export function PriorityRow({ result, tag }: Priority) {
   const translator = useTranslator();
-  const { t, name, list, average, needed } = translator;
+  const { t, name, list, average, figure, needed } = translator;
   const evaluation = useEvaluation();
   const { profile } = evaluation;
   const openNode = useOpenNode();
@@ -50,6 +50,14 @@ export function PriorityRow({ result, tag }: Priority) {
           <>
             <Badge label={t(`tag.${tag}`)} tone={TONE_BY_TAG[tag]} />
             {tally.simulated && <SimulatedBadge isSign />}
+            {ask && (
+              <AppText variant="small" colour="muted" className="w-full">
+                {dotted([
+                  describeOn(translator, ask),
+                  !isRow(result) && t("priorities.unitAlone"),
+                ])}
+              </AppText>
+            )}
           </>
         }
         end={
@@ -57,22 +65,17 @@ export function PriorityRow({ result, tag }: Priority) {
             <Note text={list([status, average(tally.average)])} />
           ) : (
             ask && (
-              <AppText variant={isRow(result) ? "heading" : "body"}>
-                {needed(ask.grade, ask.maxScore)}
-              </AppText>
+              <OutOf
+                variant={isRow(result) ? "figure" : "strong"}
+                grade={figure(ask.grade)}
+                maxScore={ask.maxScore}
+                words={needed(ask.grade, ask.maxScore)}
+              />
             )
           )
         }
       >
-        {ask && (
-          <Note
-            text={dotted([
-              describeOn(translator, ask),
-              !isRow(result) && t("priorities.unitAlone"),
-            ])}
-          />
-        )}
-        <RemarkLines remarks={remarks} />
+        {remarks.length > 0 && <RemarkLines remarks={remarks} />}
       </Row>
     </WithResitOffer>
   );

@@ -12,24 +12,31 @@ export function AverageFigure({ tally }: { tally: Tally }) {
   );
 }
 
+// It keeps the grade's line height, since on Android a lower one would cut the whole line.
+const SMALL_TYPE = { fontSize: 14, fontWeight: "400" } as const;
+
 interface OutOfProps {
   grade: string;
   maxScore: number;
-  variant: "display" | "strong";
-  colour: "ink" | "imagined" | "muted";
+  /** Other words for it, which start with the grade. */
+  words?: string;
+  variant: "display" | "figure" | "strong";
+  colour?: "ink" | "imagined" | "muted";
 }
 
 /** A grade, and in small type what it is out of. */
-export function OutOf({ grade, maxScore, variant, colour }: OutOfProps) {
-  const [first, rest] = useTranslator()
-    .outOf(grade, maxScore)
-    .split(/(?=\u00a0\/)/);
+export function OutOf({ grade, maxScore, words, variant, colour }: OutOfProps) {
+  const { outOf } = useTranslator();
+  const text = words ?? outOf(grade, maxScore);
+  const end = text.indexOf(grade) + grade.length;
   return (
-    <AppText variant={variant} colour={colour}>
-      {first}
-      <AppText variant="small" colour="muted" className="font-normal">
-        {rest}
-      </AppText>
+    <AppText variant={variant} colour={colour} className="max-w-full">
+      {text.slice(0, end)}
+      {end < text.length && (
+        <AppText variant={variant} colour="muted" style={SMALL_TYPE}>
+          {text.slice(end)}
+        </AppText>
+      )}
     </AppText>
   );
 }

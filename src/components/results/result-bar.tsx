@@ -16,22 +16,22 @@ interface ResultBarProps {
   className?: string;
 }
 
-/** An average between the worst grade and the best, with a tick at the pass mark, each band and the target. */
+/** An average between the worst grade and the best, with a tick at the pass mark and the target. A card has room for the exam's bands too. */
 export function ResultBar({ verdict, word, target, ...look }: ResultBarProps) {
   const { scale } = useTranslator();
-  const { average } = verdict.tally;
-  const limits =
-    verdict.kind === "exam"
-      ? verdict.bands.map(({ from }) => from)
-      : [verdict.threshold];
+  const average = word !== "incomplete" && verdict.tally.average;
+  const bands = verdict.kind === "exam" && look.isLarge ? verdict.bands : [];
+  const limits = new Set([
+    verdict.threshold,
+    ...bands.map(({ from }) => from),
+    target ?? verdict.threshold,
+  ]);
   return (
     <Bar
       {...look}
       tone={TONE_BY_STATUS[word]}
       length={average ? alongScale(averageFigure(average, scale), scale) : 0}
-      ticks={[...limits, ...(target ? [target] : [])].map((limit) =>
-        alongScale(limit, scale),
-      )}
+      ticks={[...limits].map((limit) => alongScale(limit, scale))}
     />
   );
 }

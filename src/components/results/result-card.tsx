@@ -18,7 +18,7 @@ import { useTranslator } from "@/hooks/use-translator";
 import { dotted, type Translator } from "@/i18n";
 import { OutOf } from "./average-figure";
 import { ResultBar } from "./result-bar";
-import { StatusLine } from "./status-line";
+import { SimulatedBadge, StatusLine } from "./status-line";
 
 /** Where lower is better, a sign could be read either way, so words say it. */
 function describeGain({ t, signed, figure, scale }: Translator, gain: Figure) {
@@ -39,7 +39,7 @@ function RealOnly({ verdict }: Pick<ResultCardProps, "verdict">) {
   )?.tally.average;
   const { average } = verdict.tally;
   return (
-    <AppText variant="caption" colour="muted" className="shrink">
+    <AppText variant="caption" colour="muted" className="ms-auto shrink">
       {t("format.labelled", {
         label: t("toggle.real"),
         value: spell(real ?? null),
@@ -95,20 +95,26 @@ export function ResultCard({
   return (
     <Card label={label}>
       <View>
-        <View className="flex-row flex-wrap justify-between gap-x-2">
+        <View className="flex-row flex-wrap items-center gap-x-2">
           <AppText variant="caption" colour="muted" className="shrink">
             {dotted([label, term && name(term)])}
           </AppText>
+          {standing.simulated && <SimulatedBadge />}
           {standing.simulated && <RealOnly verdict={verdict} />}
         </View>
-        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+        <View className="flex-row flex-wrap items-center gap-x-2">
           <OutOf
             variant="display"
             colour={standing.simulated ? "imagined" : "ink"}
             grade={average(verdict.tally.average)}
             maxScore={scale.max}
           />
-          <StatusLine level={level} {...standing} />
+          <StatusLine
+            level={level}
+            {...standing}
+            simulated={false}
+            className="min-w-[50%] flex-1 justify-end"
+          />
         </View>
       </View>
       <ResultBar
@@ -116,7 +122,6 @@ export function ResultCard({
         verdict={verdict}
         word={standing.word}
         target={target}
-        className="my-0.5"
       />
       <BarLabels threshold={verdict.threshold} />
       {children}

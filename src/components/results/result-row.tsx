@@ -1,5 +1,5 @@
 import { View, useWindowDimensions } from "react-native";
-import { Row, type RowProps } from "@/components/ui";
+import { AppText, Row, type RowProps } from "@/components/ui";
 import { justUnder, type StatusWord, type Verdict } from "@/engine";
 import { useTranslator } from "@/hooks/use-translator";
 import type { Level } from "@/types/gradebook";
@@ -8,7 +8,7 @@ import { RemarkLines } from "./remark-lines";
 import { ResultBar } from "./result-bar";
 import { SimulatedBadge, StatusBadge } from "./status-line";
 
-/** With larger text, the name needs the bar's room. */
+/** With larger text, or a second badge, the name needs the bar's room. */
 const LARGEST_TEXT_WITH_BAR = 1.3;
 
 export interface ResultRowProps extends Omit<
@@ -22,6 +22,8 @@ export interface ResultRowProps extends Omit<
   target?: number | null;
   /** Otherwise a plain pass, or no grade, has none. */
   alwaysHasBadge?: boolean;
+  /** For a result that no card above it speaks of. */
+  saysSoFar?: boolean;
 }
 
 export function ResultRow({
@@ -31,14 +33,17 @@ export function ResultRow({
   word,
   target,
   alwaysHasBadge,
+  saysSoFar,
   children,
   ...row
 }: ResultRowProps) {
-  const { scale } = useTranslator();
+  const { t, scale } = useTranslator();
   const { fontScale } = useWindowDimensions();
   const { tally } = verdict;
+  const saysSimulated =
+    tally.simulated && (verdict.kind === "period" || verdict.kind === "exam");
   const hasBar =
-    tally.average && !row.actions && fontScale <= LARGEST_TEXT_WITH_BAR;
+    tally.average && !saysSimulated && fontScale <= LARGEST_TEXT_WITH_BAR;
   const nearMiss = justUnder(verdict.own, scale);
   return (
     <Row
@@ -53,11 +58,12 @@ export function ResultRow({
               isShort={!alwaysHasBadge || verdict.kind === "period"}
             />
           )}
-          {tally.simulated && (
-            <SimulatedBadge
-              isSign={verdict.kind !== "period" && verdict.kind !== "exam"}
-            />
+          {saysSoFar && (
+            <AppText variant="caption" colour="muted">
+              {t("result.soFar")}
+            </AppText>
           )}
+          {tally.simulated && <SimulatedBadge isSign={!saysSimulated} />}
         </>
       }
       end={

@@ -46,6 +46,7 @@ export function SimulatedBadge({ isSign = false }: { isSign?: boolean }) {
 
 interface StatusLineProps extends Standing {
   level: Level;
+  className?: string;
   /** What the line starts with. */
   children?: ReactNode;
 }
@@ -56,11 +57,12 @@ export function StatusLine({
   word,
   isProvisional,
   simulated,
+  className,
   children,
 }: StatusLineProps) {
   const { t } = useTranslator();
   return (
-    <Wrap>
+    <Wrap className={className}>
       {children}
       <StatusBadge level={level} word={word} />
       {word !== "incomplete" && (

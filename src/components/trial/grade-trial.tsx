@@ -119,7 +119,8 @@ export function GradeTrial({
       </FormTop>
       <AppText variant="caption" colour="imagined">
         {dotted([
-          rungs.some(({ standing }) => standing.simulated) &&
+          isKnown &&
+            rungs.some(({ standing }) => standing.simulated) &&
             t("result.simulated"),
           typedImagined !== null &&
             (showImagined

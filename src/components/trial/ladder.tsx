@@ -1,19 +1,26 @@
 import { View, useWindowDimensions } from "react-native";
 import { ResultBar, TONE_BY_STATUS } from "@/components/results";
 import { AppText, Tappable, TextLimit, useIsRoomShort } from "@/components/ui";
-import type { Rung } from "@/engine";
+import { withoutDirectionControls, type Rung } from "@/engine";
 import { useProfile } from "@/hooks/use-profile";
 import { useTranslator } from "@/hooks/use-translator";
 import { describeRung } from "@/i18n";
 
-// A rung keeps room for all that a grade can change in it, so that nothing moves under the finger.
+// A rung's height never depends on the grade, so that nothing moves under the finger.
 // These are at ordinary text size.
-const FIGURE_WIDTH = 40;
-const LINE = 19;
+const [SIZE, SMALLEST_SIZE] = [12, 10];
+const FIGURE_WIDTH = 48;
+const LONGEST_GRADE = "00.00 / 100";
 /** The narrowest window where half a line holds the longest status. */
 const WIDE_ENOUGH = 320;
 /** Beyond it, a status would not fit a whole line of that window. */
 const TEXT_LIMIT = 2;
+
+/** An estimate, since measuring would draw each step of the slider twice. Direction marks have no width, and Chinese is square. */
+function widthInEms(text: string): number {
+  const seen = withoutDirectionControls(text);
+  return 0.49 * seen.replace(/[\u2e80-\uffef]/g, "--").length;
+}
 
 interface LadderProps {
   rungs: Rung[];
@@ -23,51 +30,66 @@ interface LadderProps {
 
 interface RungProps extends Omit<LadderProps, "rungs"> {
   rung: Rung;
-  lines: number;
+  /** The width of its lines, at ordinary text size. */
+  room: number;
+  statusLines: number;
   textScale: number;
-  isNarrow: boolean;
+  className: string;
 }
 
 function RungButton({
   rung,
   isKnown,
-  lines,
+  room,
+  statusLines,
   textScale,
-  isNarrow,
+  className,
   onTry,
 }: RungProps) {
   const translator = useTranslator();
+  const { t, isRtl } = translator;
   const isShort = useIsRoomShort();
   const { label, figure, status, need } = describeRung(
     translator,
     rung,
     useProfile(),
   );
-  const { verdict, standing } = rung;
-  const toTry = isKnown ? rung.toTry : null;
+  const { verdict, standing, toTry } = rung;
+  const lineHeight = isRtl ? 19 : 16;
+  const linesFor = (text: string, width: number) =>
+    Math.ceil((widthInEms(text) * SMALLEST_SIZE) / width);
+  const fitted = (text: string, lines: number, width = room) => ({
+    children: text,
+    numberOfLines: lines,
+    style: {
+      lineHeight,
+      minHeight: Math.ceil(lines * lineHeight * textScale),
+      fontSize: Math.min(SIZE, (lines * width) / widthInEms(text)),
+    },
+  });
+  const beside = room - FIGURE_WIDTH;
+  const longestNeed = t("say.rung.then", { bare: LONGEST_GRADE });
   return (
     <Tappable
       role="button"
-      accessibilityHint={translator.t("ladder.try")}
+      accessibilityHint={t("ladder.try")}
       disabled={toTry === null}
       onPress={() => toTry !== null && onTry(toTry)}
-      className={`grow rounded-xl border border-line bg-surface px-2 active:opacity-60 ${isShort ? "" : "py-1"} ${isNarrow ? "basis-full" : "basis-[45%]"}`}
+      className={`grow rounded-xl border border-line bg-surface px-2 active:opacity-60 ${isShort ? "" : "gap-0.5 py-2"} ${className}`}
     >
-      <View className="flex-row items-baseline gap-x-1">
-        <AppText variant="caption" className="min-w-0 flex-1">
-          {label}
-        </AppText>
-        <View
-          className="items-end"
-          style={{ minWidth: FIGURE_WIDTH * textScale }}
+      <View className="grow flex-row items-baseline gap-x-1">
+        <AppText
+          variant="caption"
+          className="min-w-0 flex-1"
+          {...fitted(label, linesFor(label, beside), beside)}
+        />
+        <AppText
+          variant="label"
+          colour={isKnown && standing.simulated ? "imagined" : "ink"}
+          style={{ lineHeight }}
         >
-          <AppText
-            variant="label"
-            colour={standing.simulated ? "imagined" : "ink"}
-          >
-            {isKnown ? figure : translator.average(null)}
-          </AppText>
-        </View>
+          {isKnown ? figure : translator.average(null)}
+        </AppText>
       </View>
       {!isShort && (
         <ResultBar
@@ -76,14 +98,16 @@ function RungButton({
           className="my-1"
         />
       )}
-      <View style={{ minHeight: lines * LINE * textScale }}>
-        <AppText variant="tag" colour={TONE_BY_STATUS[standing.word]}>
-          {isKnown && status}
-        </AppText>
-        <AppText variant="caption" colour="muted">
-          {isKnown && need}
-        </AppText>
-      </View>
+      <AppText
+        variant="tag"
+        colour={TONE_BY_STATUS[standing.word]}
+        {...fitted(isKnown ? status : "", statusLines)}
+      />
+      <AppText
+        variant="caption"
+        colour="muted"
+        {...fitted(need, linesFor(longestNeed, room))}
+      />
     </Tappable>
   );
 }
@@ -94,22 +118,27 @@ export function Ladder({ rungs, isKnown, onTry }: LadderProps) {
   const { width, fontScale } = useWindowDimensions();
   const textScale = Math.min(fontScale, TEXT_LIMIT);
   const isNarrow = width < WIDE_ENOUGH * textScale;
+  const gap = useIsRoomShort() ? 4 : 8;
+  // Less the sheet's margins, then the rung's own.
+  const room = (isNarrow ? width - 32 : (width - 32 - gap) / 2) - 18;
   return (
     <TextLimit value={TEXT_LIMIT}>
       <View
         role="group"
         aria-label={t("ladder.label")}
-        className="flex-row flex-wrap gap-1"
+        className="flex-row flex-wrap"
+        style={{ gap }}
       >
         {rungs.map((rung) => (
           <RungButton
             key={rung.verdict.kind}
             rung={rung}
             isKnown={isKnown}
+            room={room / textScale}
             // The exam's status and its band may take two.
-            lines={rungs.length === 1 && isNarrow ? 3 : 2}
+            statusLines={rungs.length === 1 && isNarrow ? 2 : 1}
             textScale={textScale}
-            isNarrow={isNarrow}
+            className={isNarrow ? "basis-full" : "basis-[45%]"}
             onTry={onTry}
           />
         ))}

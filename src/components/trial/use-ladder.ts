@@ -84,13 +84,16 @@ export function useLadder(
       ? evaluate(putSitting(located, grades)(blank.profile), true, blank)
       : blank;
   const nodes = nodesDownTo(saved.profile, located.holder.id);
+  const rungs = ladderOf(
+    nodes,
+    { id: located.sitting.id, maxScore },
+    blank ?? saved,
+    tried ?? saved,
+  );
   return {
-    rungs: ladderOf(
-      nodes,
-      { id: located.sitting.id, maxScore },
-      blank ?? saved,
-      tried ?? saved,
-    ),
+    rungs: blank
+      ? rungs
+      : rungs.map((rung) => ({ ...rung, remark: null, toTry: null })),
     isKnown: blank !== null,
   };
 }

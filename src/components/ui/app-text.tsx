@@ -14,8 +14,9 @@ export const LABEL_LINE = 22;
 
 // Lines are tall enough for Arabic's marks, and nothing is letter-spaced.
 const VARIANTS = StyleSheet.create({
-  display: { fontSize: 32, lineHeight: 42, fontWeight: "700" },
+  display: { fontSize: 36, lineHeight: 46, fontWeight: "700" },
   title: { fontSize: 28, lineHeight: 42, fontWeight: "700" },
+  figure: { fontSize: 22, lineHeight: 34, fontWeight: "700" },
   heading: { fontSize: 18, lineHeight: 28, fontWeight: "700" },
   strong: { fontSize: 16, lineHeight: 25, fontWeight: "600" },
   body: { fontSize: 16, lineHeight: 25 },

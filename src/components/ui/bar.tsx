@@ -3,7 +3,7 @@ import { HUES } from "@/constants/theme";
 import type { Tone } from "./tone";
 
 interface BarProps {
-  /** From 0, the worst grade, to 1, the best. So are the ticks. */
+  /** From 0, the worst grade, to 1, the best. So are the ticks, of which the first stands out. */
   length: number;
   ticks: number[];
   tone: Tone;
@@ -32,7 +32,7 @@ export function Bar({
       {ticks.map((tick, index) => (
         <View
           key={index}
-          className="absolute -bottom-[3px] -top-[3px] -ms-px w-0.5 bg-ink"
+          className={`absolute -bottom-[3px] -top-[3px] -ms-px w-0.5 ${index === 0 ? "bg-ink" : "bg-outline"}`}
           style={{ start: `${tick * 100}%` }}
         />
       ))}

@@ -15,7 +15,7 @@ export function Card({
     <View
       role="region"
       aria-label={label}
-      className="gap-1.5 overflow-hidden rounded-2xl border border-line px-4 py-3"
+      className="gap-2 overflow-hidden rounded-2xl border border-line px-4 py-3"
     >
       <LinearGradient
         colors={[raised, surface]}

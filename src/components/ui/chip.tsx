@@ -14,7 +14,7 @@ export function Chip({ label, icon, onPress }: ChipProps) {
     <Tappable
       role="button"
       onPress={onPress}
-      className="min-h-11 min-w-11 max-w-full flex-row items-center gap-1.5 self-start rounded-3xl border border-line bg-raised px-3 active:opacity-60"
+      className="min-h-11 min-w-16 max-w-full flex-row items-center justify-center gap-1.5 self-start rounded-3xl border border-line bg-raised px-3 py-1 active:opacity-60"
     >
       {icon && <Icon name={icon} size={16} />}
       <AppText variant="label" className="shrink">

@@ -29,7 +29,6 @@ export function FormLayout({
   children,
 }: FormLayoutProps) {
   const isShort = useIsRoomShort();
-  const roomy = isSheet ? "py-1.5" : "py-2";
   return (
     <>
       {!isShort && header}
@@ -45,7 +44,7 @@ export function FormLayout({
       {buttons && (
         <Pinned>
           <View
-            className={`gap-2 px-4 ${isShort ? "py-0.5" : roomy} ${isSheet || isShort ? "border-t border-line" : ""}`}
+            className={`gap-2 px-4 ${isShort ? "py-0.5" : "py-2"} ${isSheet || isShort ? "border-t border-line" : ""}`}
           >
             {!isShort && notes}
             <View className="flex-row flex-wrap gap-2">{buttons}</View>

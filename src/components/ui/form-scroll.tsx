@@ -24,7 +24,7 @@ export function FormTop({ children }: { children: ReactNode }) {
       <View
         ref={group}
         collapsable={false}
-        className={useIsRoomShort() ? "gap-0.5" : "gap-1"}
+        className={useIsRoomShort() ? "gap-0.5" : "gap-2"}
       >
         {children}
       </View>

@@ -35,7 +35,7 @@ function drawItem({ row, isLast, opens }: Item, margin = "") {
     <View
       key={row.key}
       role="listitem"
-      className={`overflow-hidden border-x border-t border-line bg-surface ${margin} ${opens ? "mt-2 rounded-t-2xl" : ""} ${isLast ? "rounded-b-2xl border-b" : ""}`}
+      className={`overflow-hidden border-x border-t border-line bg-surface ${margin} ${opens ? "mt-3 rounded-t-2xl" : ""} ${isLast ? "rounded-b-2xl border-b" : ""}`}
     >
       {row}
     </View>
@@ -43,7 +43,7 @@ function drawItem({ row, isLast, opens }: Item, margin = "") {
   if (!opens?.title) return box;
   return (
     <View key={row.key}>
-      <View className={`pt-3 ${margin}`}>
+      <View className={`-mb-1.5 pt-3 ${margin}`}>
         <View className="flex-row items-center justify-between gap-2">
           <AppText
             role="heading"
@@ -63,11 +63,13 @@ function drawItem({ row, isLast, opens }: Item, margin = "") {
   );
 }
 
-/** A short group, outside a list. */
+/** A short group, outside a list. Its parent leaves the gap above it. */
 export function Rows(group: RowGroup) {
   return (
     group.rows.length > 0 && (
-      <View role="list">{itemsOf(group).map((item) => drawItem(item))}</View>
+      <View role="list" className="-mt-3">
+        {itemsOf(group).map((item) => drawItem(item))}
+      </View>
     )
   );
 }
@@ -99,7 +101,7 @@ export function RowList({ header, groups, footer, onScroll }: RowListProps) {
       disableVirtualization={Platform.OS === "web"}
       onEndReachedThreshold={1}
       onScroll={onScroll}
-      ListHeaderComponent={<View className="gap-2 px-4 pt-1">{header}</View>}
+      ListHeaderComponent={<View className="gap-3 px-4 pt-1">{header}</View>}
       ListFooterComponent={<View className="gap-3 p-4 pt-3">{footer}</View>}
     />
   );

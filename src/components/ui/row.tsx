@@ -37,7 +37,7 @@ export function Row({
   const text = useTranslator().name(name);
   const [crampedText, setCrampedText] = useState<string | null>(null);
   const isStacked = text === crampedText;
-  const layout = `min-h-11 min-w-0 flex-row flex-wrap content-center items-center justify-end gap-x-3 py-1.5 ${rank === "under" ? "ps-7" : "ps-4"} ${actions ? "flex-1" : "pe-4"}`;
+  const layout = `min-h-11 min-w-0 flex-row flex-wrap content-center items-center justify-end gap-x-3 py-2 ${rank === "under" ? "ps-7" : "ps-4"} ${actions ? "flex-1" : "pe-4"}`;
   const content = (
     <>
       <View

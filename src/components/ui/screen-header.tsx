@@ -31,7 +31,7 @@ export function ScreenHeader({ title, onBack, action }: ScreenHeaderProps) {
     </AppText>
   );
   return (
-    <View className="px-4 py-1">
+    <View className="px-4 py-1.5">
       <View className="min-h-12 flex-row items-center gap-2">
         {onBack && (
           <IconButton

@@ -55,7 +55,7 @@ function Panel({
   const heading = useTitleFocus(question === undefined);
   const toasts = !question && <ToastHost isInSheet />;
   const header = (
-    <View className="flex-row items-center justify-between gap-2 pe-2 ps-4 pt-1">
+    <View className="flex-row items-center justify-between gap-2 pb-1 pe-2 ps-4 pt-3">
       <View className="min-w-0 flex-1">
         <Heading ref={heading} title={title} />
         {note ? (

@@ -1,4 +1,5 @@
 import { usePalette } from "@/hooks/use-palette";
+import { useTranslator } from "@/hooks/use-translator";
 import type { SliderProps } from "./slider";
 
 /** The browser's own. The library's web version knows neither right-to-left nor the keyboard. */
@@ -10,7 +11,9 @@ export function Slider({
   isSet,
   onChange,
 }: SliderProps) {
-  const { imagined } = usePalette();
+  const { imagined, outline, track } = usePalette();
+  const { isRtl } = useTranslator();
+  const filled = isSet ? (100 * stop) / last : 0;
   return (
     <input
       type="range"
@@ -24,8 +27,9 @@ export function Slider({
         width: "100%",
         height: 44,
         margin: 0,
-        accentColor: imagined,
-        filter: isSet ? undefined : "grayscale(1)",
+        appearance: "none",
+        accentColor: isSet ? imagined : outline,
+        background: `linear-gradient(${isRtl ? 270 : 90}deg, ${imagined} ${filled}%, ${track} 0) center / 100% 6px no-repeat`,
       }}
     />
   );

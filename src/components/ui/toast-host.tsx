@@ -49,9 +49,9 @@ function UndoToast({ onUndo, ...toast }: ToastProps & { onUndo: () => void }) {
       <Tappable
         role="button"
         onPress={onUndo}
-        className="min-h-11 min-w-11 justify-center px-2 active:opacity-60"
+        className="-me-3 min-h-11 min-w-11 justify-center rounded-lg bg-page px-3 active:opacity-60"
       >
-        <AppText centred variant="label" colour="page" className="underline">
+        <AppText centred variant="label">
           {t("action.undo")}
         </AppText>
       </Tappable>
