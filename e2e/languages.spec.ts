@@ -2,7 +2,8 @@ import { DIPLOMAS } from "@/constants/diplomas";
 import { LANGUAGES, LANGUAGE_PACKS } from "@/i18n";
 import { year } from "../scripts/years/builders";
 import { ENGLISH_NAMES, inSystem } from "../scripts/years/showcase";
-import { inspect } from "./support/inspect";
+import { inspect, wordsOnCard } from "./support/inspect";
+import { radio, scrollTo } from "./support/newcomer";
 import { switchTo } from "./support/reading";
 import { expect, test } from "./support/test";
 import { TOURS, tourLowerIsBetter } from "./support/tour";
@@ -78,6 +79,9 @@ function walk(what, tour, language) {
     page,
   }) => {
     test.slow();
+    // Colours do not depend on the language, so each theme takes some.
+    const isDark = LANGUAGES.indexOf(language) % 2 === 0;
+    await page.emulateMedia({ colorScheme: isDark ? "dark" : "light" });
     await tour(student, language, LONG_NAMES, async (screen) => {
       await page.evaluate(() =>
         Promise.allSettled(
@@ -89,6 +93,11 @@ function walk(what, tour, language) {
       expect
         .soft([...faults, ...wordingFaults(texts, language)], screen)
         .toEqual([]);
+      if (language !== "en") return;
+      for (const card of await student.card.all()) {
+        const words = await card.evaluate(wordsOnCard);
+        expect.soft(words.length, words.join(" ")).toBeLessThanOrEqual(35);
+      }
     });
   });
 }
@@ -119,18 +128,18 @@ for (const language of ["de", "ar"]) {
       "Brevet",
       "Baccalauréat marocain",
     ]) {
-      await expect(student.row(name)).toBeVisible();
+      await expect(radio(student, name)).toBeVisible();
     }
     await student.press("action.back");
     await switchTo(student, "spain");
     await student.openExam();
-    await student.open("PAU, nota de acceso");
-    await expect(student.row("Lengua extranjera")).toBeVisible();
+    await student.choose("PAU, nota de acceso");
+    await scrollTo(student, student.row("Lengua extranjera"));
     const spanish = ["Suficiente", "Bien", "Notable", "Sobresaliente"];
     // In another script, a Spanish word would say nothing.
     await expect(page.getByRole("listitem")).toContainText(
       language === "ar"
-        ? [10, 12, 14, 18].map((place) => student.t(`band.spain.${place}`))
+        ? [10, 12, 14, 18].map((band) => student.t(`band.spain.${band}`))
         : spanish,
     );
   });

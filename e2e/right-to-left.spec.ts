@@ -19,6 +19,17 @@ for (const language of ["ar", "fr"]) {
     expect(centres).toEqual([...new Set(centres)].sort((a, b) => a - b));
   }
 
+  test(`in ${language}, a stored name that ends in U+202E turns no figure round`, async ({
+    student,
+  }) => {
+    await student.launch(
+      [universityYear({ ...names, maths: "Maths\u2069\u202e" })],
+      language,
+    );
+    await student.open(names.sciences);
+    await expectLeftToRight(student.card.getByText(/Maths/), "6", "5", "0");
+  });
+
   test.describe(language, () => {
     test.beforeEach(({ student }) =>
       student.launch([universityYear(names)], language),
@@ -37,14 +48,10 @@ for (const language of ["ar", "fr"]) {
         student.button(t("action.edit", { name: names.first })),
       );
       const row = student.row(names.languages);
-      const chevron = row.locator("[aria-hidden]");
       await expectReadingOrder(
         row.getByText(names.languages),
+        row.getByTestId("bar"),
         row.getByText(/14.50/),
-        chevron,
-      );
-      await expect(chevron).toHaveText(
-        glyph(isRtl ? "chevron-back" : "chevron-forward"),
       );
       await expect(student.button(t("action.back"))).toHaveText(
         glyph(isRtl ? "arrow-forward" : "arrow-back"),
@@ -65,7 +72,7 @@ for (const language of ["ar", "fr"]) {
       page,
     }) => {
       const { t } = student;
-      await student.open(names.first, names.sciences, names.maths, names.test);
+      await student.open(names.maths, names.test);
       await expectReadingOrder(
         student.sheet.getByRole("heading"),
         student.button(t("action.close")),
@@ -103,7 +110,7 @@ for (const language of ["ar", "fr"]) {
       student,
       page,
     }) => {
-      await student.open(names.first, names.sciences, names.maths);
+      await student.open(names.maths);
       await student.swipe(student.row(names.test), isRtl ? "left" : "right");
       await student.swipe(student.row(names.exam), isRtl ? "right" : "left");
       await expect(student.row(names.exam)).toBeHidden();
@@ -114,8 +121,78 @@ for (const language of ["ar", "fr"]) {
       );
     });
 
+    test("the bar runs from the worst grade to the best, with the reading", async ({
+      student,
+    }) => {
+      await student.press("target.set");
+      await student.saveSheet({ "rules.target": "15" });
+      await student.open(names.maths);
+      await student.expectCard(student.t("average.unitSubject"));
+      const bar = student.card.getByTestId("bar");
+      const whole = await bar.boundingBox();
+      const gradeAt = (x) => {
+        const part = (x - whole.x) / whole.width;
+        return 20 * (isRtl ? 1 - part : part);
+      };
+      // The middles of the average's length, the pass mark's tick and the target's.
+      for (const [index, grade] of [6.5 / 2, 10, 15].entries()) {
+        const { x, width } = await bar.locator("div").nth(index).boundingBox();
+        expect(gradeAt(x + width / 2)).toBeCloseTo(grade, 1);
+      }
+      const labels = student.card.getByTestId("bar-labels");
+      await expectReadingOrder(
+        ...[/^0$/, /10/, /^20$/].map((text) => labels.getByText(text)),
+      );
+    });
+
+    test("a formula and a grade out of 20 read from the left", async ({
+      student,
+    }) => {
+      await student.open(names.spanish);
+      await expectLeftToRight(
+        student.card.getByText(/14.50/),
+        "14",
+        "50",
+        "/",
+        "20",
+      );
+      await student.tab("Priorities");
+      await expectLeftToRight(
+        student.row(names.maths).getByText(/24.67/),
+        "24",
+        "67",
+        "/",
+        "40",
+      );
+      await student.open(names.maths);
+      await student.press("action.why");
+      await expectLeftToRight(
+        student.sheet.getByText(/×/),
+        "6",
+        "50",
+        "×",
+        "40",
+      );
+      await expectLeftToRight(
+        student.sheet.getByText(/÷/),
+        "260",
+        "÷",
+        "40",
+        "=",
+        "50",
+      );
+      await student.press("action.close");
+      // The needed grade is bold, so its maximum is in another piece of the sentence.
+      await expectLeftToRight(
+        student.card.getByText(/24.67/).locator(".."),
+        "24",
+        "/",
+        "40",
+      );
+    });
+
     test("mixed text stays in order", async ({ student }) => {
-      await student.open(names.first, names.sciences);
+      await student.open(names.sciences);
       await expectLeftToRight(
         student.card.getByText(/Maths/),
         "Maths",
@@ -125,7 +202,12 @@ for (const language of ["ar", "fr"]) {
       await expectLeftToRight(student.card.getByText(/\+/), "+", "18");
       await student.open(names.maths);
       const row = student.row(names.test);
-      await expectLeftToRight(row.getByText(/\//), "6", "/", "20");
+      await expectLeftToRight(
+        row.getByText(/\//).locator(".."),
+        "6",
+        "/",
+        "20",
+      );
       await expectLeftToRight(row.getByText(/%/), "40", "%");
       await expectLeftToRight(row.getByText(names.test), "1", "استجواب");
     });

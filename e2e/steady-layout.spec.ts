@@ -10,7 +10,7 @@ const KEYBOARD_UP = { width: 390, height: 400 };
 
 async function openMaths(student, language = "en") {
   await student.launch([universityYear(names)], language);
-  await student.open(names.first, names.sciences, names.maths);
+  await student.open(names.maths);
 }
 
 for (const [language, towards] of [
@@ -23,9 +23,10 @@ for (const [language, towards] of [
   }) => {
     await openMaths(student, language);
     const row = student.row(names.test);
-    await student.swipe(row, towards, { fromEdge: 30 });
+    const { x } = await row.boundingBox();
+    await student.swipe(row, towards, { fromEdge: 30 - x });
     await student.swipe(row, towards, { end: "touchCancel" });
-    await expect.poll(async () => (await row.boundingBox()).x).toBe(0);
+    await expect.poll(async () => (await row.boundingBox()).x).toBe(x);
     await expect(page.getByRole("status")).toHaveCount(0);
 
     const { y } = await row.boundingBox();
@@ -51,23 +52,23 @@ test("each of three quick deletions has its Undo, and none of them moves", async
   await student.launch([
     year("Y", [period("Term", [maths])], { type: "secondary" }),
   ]);
-  await student.open("Term", "Maths");
+  await student.open("Maths");
   const undo = (name) =>
     page.getByRole("status").filter({ hasText: name }).getByRole("button");
   await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 2000);
 
-  const places = {};
+  const boxes = {};
   for (const name of marks) {
     await student.swipe(student.row(name), "left");
     await page.clock.runFor(1000);
-    places[name] = await undo(name).boundingBox();
+    boxes[name] = await undo(name).boundingBox();
   }
-  expect(await undo("Quiz").boundingBox()).toEqual(places.Quiz);
+  expect(await undo("Quiz").boundingBox()).toEqual(boxes.Quiz);
   await undo("Quiz").click();
-  expect(await undo("Oral").boundingBox()).toEqual(places.Oral);
+  expect(await undo("Oral").boundingBox()).toEqual(boxes.Oral);
   await page.clock.runFor(3500);
   await expect(undo("Oral")).toBeHidden();
-  expect(await undo("Essay").boundingBox()).toEqual(places.Essay);
+  expect(await undo("Essay").boundingBox()).toEqual(boxes.Essay);
   await undo("Essay").click();
 
   await page.clock.runFor(6000);
@@ -86,11 +87,11 @@ test("the calendar's arrows stay put through months of four, five and six weeks"
   await student.open(names.test);
   await student.tap(page.getByRole("button", { expanded: false }));
   const next = student.button(student.t("date.nextMonth"));
-  const place = await next.boundingBox();
+  const box = await next.boundingBox();
   for (const month of ["December 2026", "January 2027", "February 2027"]) {
     await next.tap();
     await expect(student.text(month)).toBeVisible();
-    expect(await next.boundingBox()).toEqual(place);
+    expect(await next.boundingBox()).toEqual(box);
   }
 });
 

@@ -9,6 +9,33 @@ export function inspect() {
     element.checkVisibility({ opacityProperty: true }) &&
     !element.closest('[aria-hidden="true"]');
 
+  const channelsOf = (colour) => colour.match(/[\d.]+/g).map(Number);
+
+  /** WCAG's relative luminance. */
+  function luminanceOf(colour) {
+    const [red, green, blue] = channelsOf(colour)
+      .map((channel) => channel / 255)
+      .map((part) =>
+        part <= 0.04045 ? part / 12.92 : ((part + 0.055) / 1.055) ** 2.4,
+      );
+    return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
+  }
+
+  function groundOf(element) {
+    const { backgroundColor } = getComputedStyle(element);
+    const isClear = channelsOf(backgroundColor)[3] === 0;
+    return isClear ? groundOf(element.parentElement) : backgroundColor;
+  }
+
+  function checkContrast(element) {
+    if (element.closest('[aria-disabled="true"]')) return;
+    const both = [getComputedStyle(element).color, groundOf(element)].map(
+      (colour) => luminanceOf(colour) + 0.05,
+    );
+    if (Math.max(...both) / Math.min(...both) < 4.5)
+      faults.push(`low contrast: ${describe(element)}`);
+  }
+
   function checkText(node) {
     const element = node.parentElement;
     const range = document.createRange();
@@ -52,6 +79,7 @@ export function inspect() {
     if (!node.data.trim() || !isShown(node.parentElement)) continue;
     texts.push(node.data);
     checkText(node);
+    checkContrast(node.parentElement);
   }
 
   for (const control of root.querySelectorAll(
@@ -73,4 +101,19 @@ export function inspect() {
     texts.push(control.ariaLabel ?? "", control.placeholder ?? "");
   }
   return { faults, texts };
+}
+
+/** Runs in the page. A card's words, but for its buttons and the bar's labels. A name is one word. */
+export function wordsOnCard(card) {
+  const parts = [];
+  const walker = document.createTreeWalker(card, NodeFilter.SHOW_TEXT);
+  while (walker.nextNode()) {
+    const { data, parentElement } = walker.currentNode;
+    if (!parentElement.closest("button, [aria-hidden]")) parts.push(data);
+  }
+  return parts
+    .join(" ")
+    .replace(/\u2068[^\u2069]*\u2069/g, "name")
+    .split(" ")
+    .filter((word) => /[\p{L}\d—]/u.test(word) && !word.startsWith("\u00a0/"));
 }

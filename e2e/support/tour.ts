@@ -12,7 +12,7 @@ import {
   schoolYear,
   universityYear,
 } from "../../scripts/years/showcase";
-import { scrollTo, scrollToTop } from "./newcomer";
+import { picker, scrollTo, scrollToTop } from "./newcomer";
 import { switchTo } from "./reading";
 
 const confirm = (student) =>
@@ -20,10 +20,7 @@ const confirm = (student) =>
     student.page.getByRole("alertdialog").getByRole("button").first(),
   );
 
-const openPicker = (student, key) =>
-  student.tap(
-    student.inFront(student.page.getByRole("button", { name: student.t(key) })),
-  );
+const openPicker = (student, key) => student.tap(picker(student, key));
 
 async function expectErrors(student, count) {
   const form = (await student.sheet.isVisible()) ? student.sheet : student.page;

@@ -13,7 +13,8 @@ const FIGURE_WIDTH = 48;
 const LONGEST_GRADE = "00.00 / 100";
 /** The narrowest window where half a line holds the longest status. */
 const WIDE_ENOUGH = 320;
-/** Beyond it, a status would not fit a whole line of that window. */
+const WIDEST_SHEET = 576;
+/** Beyond it, a status would not fit a whole line of the narrowest window. */
 const TEXT_LIMIT = 2;
 
 /** An estimate, since measuring would draw each step of the slider twice. Direction marks have no width, and Chinese is square. */
@@ -115,7 +116,8 @@ function RungButton({
 /** Two rungs to a line, so that they and the grade fields fit above a keyboard. Large text has one. */
 export function Ladder({ rungs, isKnown, onTry }: LadderProps) {
   const { t } = useTranslator();
-  const { width, fontScale } = useWindowDimensions();
+  const { width: whole, fontScale } = useWindowDimensions();
+  const width = Math.min(whole, WIDEST_SHEET);
   const textScale = Math.min(fontScale, TEXT_LIMIT);
   const isNarrow = width < WIDE_ENOUGH * textScale;
   const gap = useIsRoomShort() ? 4 : 8;
