@@ -1,6 +1,19 @@
 // Finding sittings, and making new ones.
-import { countedIn, effectiveGrade, isGraded, missingPercent } from "@/engine";
-import type { Grades, Holder, Profile, Sitting } from "@/types/gradebook";
+import {
+  assessmentsIn,
+  countedIn,
+  counts,
+  effectiveGrade,
+  isGraded,
+  missingPercent,
+} from "@/engine";
+import type {
+  Grades,
+  Group,
+  Holder,
+  Profile,
+  Sitting,
+} from "@/types/gradebook";
 import { isFull } from "./refusal";
 import { holdersIn, type TreeNode } from "./tree";
 
@@ -81,8 +94,12 @@ export function coversBlank({ sitting, holder, first }: Located): boolean {
     );
   if ("maxScore" in first) return isBlank(first);
   const covered = countedIn(holder);
+  const isEmpty = (group: Group) => assessmentsIn(group, holder).length === 0;
   return (
-    covered.length === 0 || covered.some(isBlank) || missingPercent(holder) > 0
+    holder.groups?.filter(counts).some(isEmpty) ||
+    covered.length === 0 ||
+    covered.some(isBlank) ||
+    missingPercent(holder) > 0
   );
 }
 

@@ -52,7 +52,7 @@ export interface ToGrade {
   holders: (Subject | Unit)[];
 }
 
-/** Earlier periods that still wait for a grade, the current one and those after it, the exam, then the rest. */
+/** Earlier periods that still wait for a grade, the current one and those after it, the exam, then the rest from the latest. */
 export function listsToGrade({ profile, year }: Evaluation): ToGrade[] {
   const toComeIn = (holders: Holder[]) =>
     holders
@@ -80,7 +80,7 @@ export function listsToGrade({ profile, year }: Evaluation): ToGrade[] {
   return [
     ...periods.filter((each) => !past.includes(each)),
     { period: null, toCome: toComeIn(exam), holders: [] },
-    ...past,
+    ...past.reverse(),
   ].filter(({ toCome, holders }) => toCome.length + holders.length > 0);
 }
 

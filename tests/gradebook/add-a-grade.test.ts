@@ -1,34 +1,29 @@
-import { averageFigure, evaluate } from "@/engine";
-import {
-  currentPeriods,
-  hasAnythingToGrade,
-  levelChanges,
-  putSitting,
-  stillToCome,
-  toResit,
-} from "@/gradebook";
+import { evaluate } from "@/engine";
+import { hasAnythingToGrade, listsToGrade, nextToFill } from "@/gradebook";
 import {
   assessment,
-  paper,
   period,
   subject,
   unit,
+  unnamed,
   year,
 } from "../../scripts/years/builders";
-import { inSystem, pathTo, pupil, score, withDiploma } from "./profiles";
+import { ENGLISH_NAMES, bacYear } from "../../scripts/years/showcase";
+import { group, inSystem, overall, pupil, withDiploma } from "./profiles";
 
-const BLANK = { realGrade: null, imaginedGrade: null };
 const school = (periods, fields) =>
   inSystem("secondary", "twenty", periods, fields);
+const listsOf = (profile) => listsToGrade(evaluate(profile, true));
 
 describe("what is still to come", () => {
   const toCome = (profile) =>
-    stillToCome(evaluate(profile, true)).map(
-      ({ item, nodes, slot }) =>
-        (item ?? nodes.at(-1)).name + (slot.isResit ? " resit" : ""),
-    );
+    listsOf(profile)
+      .flatMap((list) => list.toCome)
+      .map(({ sitting, holder, first }) =>
+        first ? `${first.name} resit` : sitting.name || holder.name,
+      );
 
-  test("has no real grade, and is listed by date, then as the screens list it", () => {
+  test("has no real grade, and is listed by period, then by date, then as the screens list it", () => {
     const profile = school(
       [
         period("T1", [
@@ -47,14 +42,14 @@ describe("what is still to come", () => {
       ],
       {
         rules: { examModeEnabled: true },
-        papers: [paper("Oral", null), paper("Sat", 12)],
-        continuous: [paper("Sport", null)],
+        papers: [assessment("Oral", null), assessment("Sat", 12)],
+        continuous: [assessment("Sport", null)],
       },
     );
     expect(toCome(profile)).toEqual([
-      "December",
       "March",
       "Undated",
+      "December",
       "Imagined",
       "Oral",
       "Sport",
@@ -64,36 +59,49 @@ describe("what is still to come", () => {
   test("leaves out what does not count, and an exam that is off", () => {
     const maths = (fields) =>
       subject("Maths", [assessment("Test", null)], fields);
-    const missed = assessment("Missed", null, { excluded: true, resit: BLANK });
+    const missed = assessment("Missed", null, {
+      excluded: true,
+      resit: unnamed(null),
+    });
     const profile = school(
       [
-        period("T1", [maths({ excluded: true }), subject("Art", [missed])]),
+        period("T1", [
+          maths({ excluded: true }),
+          subject("Art", [missed]),
+          maths({ groups: [group("Oral", 1, { excluded: true })] }),
+        ]),
         { ...period("T2", [maths()]), excluded: true },
       ],
-      { papers: [paper("Oral", null)] },
+      { papers: [assessment("Oral", null)] },
     );
     expect(toCome(profile)).toEqual([]);
   });
 
-  test("has a resit in place of the sitting that it covers, and not at that one's date", () => {
+  test("has each resit that is still to sit, and nothing that a graded one covers", () => {
     const profile = school([
       period("T", [
         subject("Maths", [
-          assessment("Exam", null, { date: "2026-10-01", resit: BLANK }),
+          assessment("Exam", 4, { date: "2026-10-01", resit: unnamed(null) }),
           assessment("Quiz", null, { date: "2026-11-01" }),
+          assessment("Covered", null, { resit: unnamed(12) }),
         ]),
-        subject("Art", [assessment("Covered", null)], { resit: score(null) }),
-        subject("Law", [assessment("Covered", null)], { resit: score(12) }),
+        subject("Art", [assessment("Essay", null)], { resit: unnamed(null) }),
+        subject("Law", [assessment("Covered", null)], { resit: unnamed(12) }),
       ]),
     ]);
-    expect(toCome(profile)).toEqual(["Quiz", "Exam resit", "Art resit"]);
+    expect(toCome(profile)).toEqual([
+      "Quiz",
+      "Exam resit",
+      "Essay",
+      "Art resit",
+    ]);
   });
 
   test("has the overall grade of a bare course or unit, but not of a pupil's subject", () => {
     const units = [
       unit("U", [subject("Course", [])]),
       unit("Module", []),
-      unit("Done", [], { overall: score(12) }),
+      unit("Done", [], overall(12)),
     ];
     expect(toCome(year("Y", [period("S", units)]))).toEqual([
       "Course",
@@ -109,52 +117,83 @@ describe("the subjects for a grade that was not planned", () => {
     graded: { grade: 12 },
     imagined: { fields: { imaginedGrade: 12 } },
     over: { grade: 12, isOver: true },
-    skipped: { isOver: true },
+    skipped: { isOver: true, isEmpty: true },
   };
 
   test.each([
-    ["blank blank blank", [1, 2]],
-    ["graded blank blank", [1, 2]],
-    ["graded blank imagined", [1, 2]],
-    ["graded graded blank", [2, 3]],
-    ["graded graded graded", [3]],
-    ["over blank blank", [2]],
-    ["over skipped blank", [3]],
-    ["over over over", [3]],
-  ])("with terms that are %s are those of %j", (states, expected) => {
+    ["blank blank blank", [1, 2, 3]],
+    ["graded blank imagined", [1, 2, 3]],
+    ["graded graded blank", [2, 3, 1]],
+    ["graded graded graded", [3, 2, 1]],
+    ["blank graded graded", [1, 3, 2]],
+    ["over blank blank", [2, 3, 1]],
+    ["over skipped blank", [3, 2, 1]],
+    ["over over over", [3, 2, 1]],
+  ])("with terms that are %s come in the order %j", (states, expected) => {
     const terms = states.split(" ").map((state, index) => {
-      const { grade = null, fields, isOver } = TERMS[state];
+      const { grade = null, fields, isOver, isEmpty } = TERMS[state];
       return {
         ...period(String(index + 1), [
-          subject("Maths", [assessment("Test", grade, fields)]),
+          subject("Maths", isEmpty ? [] : [assessment("Test", grade, fields)]),
         ]),
         isOver,
       };
     });
     expect(
-      currentPeriods(evaluate(school(terms), true)).map(({ period }) =>
-        Number(period.name),
-      ),
+      listsOf(school(terms)).map(({ period }) => Number(period.name)),
     ).toEqual(expected);
   });
 
-  test("are named with their unit, and count", () => {
-    const profile = year("Y", [
+  test.each([
+    ["twenty", ["Maths", "Tested"]],
+    ["spain", ["Maths", "Tested", "Bare"]],
+  ])("count, and in %s are %j", (system, expected) => {
+    const profile = inSystem("university", system, [
       period("S1", [
         unit("Sciences", [
           subject("Maths", []),
           subject("Sport", [], { excluded: true }),
         ]),
+        unit("Tested", [], { assessments: [assessment("Exam", 4)] }),
+        unit("Bare", []),
       ]),
       period("S2", []),
     ]);
-    expect(currentPeriods(evaluate(profile, true))).toMatchObject([
-      {
-        subjects: [
-          { names: ["Sciences", "Maths"], path: pathTo(profile, "Maths") },
-        ],
-      },
+    expect(
+      listsOf(profile).map(({ holders }) => holders.map(({ name }) => name)),
+    ).toEqual([expected]);
+  });
+
+  test("come before a bac's 19 rows", () => {
+    const lists = listsOf(withDiploma("bacGeneral", pupil()));
+    expect(
+      lists.map(({ holders, toCome }) => [holders.length, toCome.length]),
+    ).toEqual([
+      [1, 0],
+      [0, 19],
     ]);
+  });
+});
+
+describe("the next thing to fill", () => {
+  const over = () => ({
+    ...period("Over", [subject("Maths", [assessment("Test", 12)])]),
+    isOver: true,
+  });
+  const bareUnit = (system) =>
+    inSystem("university", system, [period("S", [unit("U", [])])]);
+
+  test.each([
+    ["no period", school([]), "Y"],
+    ["an empty term", school([period("T", [])]), "T"],
+    ["a subject", pupil(), undefined],
+    ["a bare unit", bareUnit("twenty"), "U"],
+    ["a bare course", bareUnit("spain"), undefined],
+    ["one term, which is over", school([over()]), "Y"],
+    ["an empty term after that", school([over(), period("T2", [])]), "T2"],
+    ["all its terms over", school([over(), over(), over()]), undefined],
+  ])("in a year with %s", (_, profile, expected) => {
+    expect(nextToFill(profile)?.name).toBe(expected);
   });
 });
 
@@ -163,93 +202,13 @@ test.each([
   ["an empty semester", year("Y", [period("S", [])]), false],
   ["a bare unit", year("Y", [period("S", [unit("U", [])])]), true],
   ["a subject", pupil([assessment("Test", 12)]), true],
+  [
+    "only a failed overall grade",
+    year("Y", [period("S", [unit("U", [], overall(4))])]),
+    true,
+  ],
+  ["only a bac that goes to the resits", bacYear(ENGLISH_NAMES), true],
   ["only a diploma", withDiploma("brevet", school([])), true],
 ])("whether a year with %s has anything to grade", (_, profile, expected) => {
   expect(hasAnythingToGrade(evaluate(profile, true))).toBe(expected);
-});
-
-describe("after Save she reads", () => {
-  function changesAfter(profile, place, item, realGrade) {
-    const saved = putSitting(
-      { place, itemId: item.id, isResit: false },
-      { realGrade },
-    )(profile);
-    const [before, after] = [profile, saved].map((each) =>
-      evaluate(each, true),
-    );
-    const shown = (average) => average && averageFigure(average, after.scale);
-    return levelChanges(before, after, place).map((change) => [
-      change.name ?? change.level,
-      shown(change.before),
-      shown(change.after),
-      change.standing.word,
-    ]);
-  }
-  const final = assessment("Final", null);
-  const student = year("Y", [
-    period("S", [
-      unit("U", [subject("Maths", [assessment("Midterm", 8), final])]),
-      unit("V", [], { overall: score(16) }),
-    ]),
-  ]);
-
-  test("the subject and the year", () => {
-    expect(changesAfter(student, pathTo(student, "Maths"), final, 10)).toEqual([
-      ["Maths", "8.00", "9.00", "failed"],
-      ["universityYear", "12.00", "12.50", "passed"],
-    ]);
-  });
-
-  test("each level between them whose status has changed", () => {
-    expect(
-      changesAfter(student, pathTo(student, "Maths"), final, 14).map(
-        ([name]) => name,
-      ),
-    ).toEqual(["Maths", "U", "S", "universityYear"]);
-  });
-
-  test("the exam too, once it has a result, and it alone for a paper", () => {
-    const oral = paper("Oral", null);
-    const sitting = (grade, papers) =>
-      pupil([{ ...final, realGrade: grade }], {
-        rules: { examModeEnabled: true },
-        papers,
-      });
-    const lastFor = (profile) =>
-      changesAfter(profile, pathTo(profile, "Maths"), final, 12).at(-1);
-    expect(lastFor(sitting(null, [oral]))).toEqual([
-      "schoolYear",
-      null,
-      "12.00",
-      "passed",
-    ]);
-    expect(lastFor(sitting(7, [paper("Oral", 14)]))).toEqual([
-      "exam",
-      "11.20",
-      "13.20",
-      "passed",
-    ]);
-    expect(changesAfter(sitting(12, [oral]), "papers", oral, 14)).toEqual([
-      ["exam", null, "13.20", "passed"],
-    ]);
-  });
-});
-
-test("a resit is suggested for what is finished and failed, unless it is made up for or has one", () => {
-  const graded = (name, grade, fields) =>
-    subject(name, [assessment("Exam", grade)], fields);
-  const profile = year("Y", [
-    period("S1", [
-      unit("Lost", [
-        graded("Law", 5),
-        graded("Latin", 4, { resit: { ...BLANK, maxScore: 20 } }),
-        graded("Art", 11),
-      ]),
-      unit("Passed", [graded("Maths", 8), graded("Physics", 13)]),
-      unit("Whole", [], { overall: { ...BLANK, realGrade: 3, maxScore: 20 } }),
-    ]),
-  ]);
-  expect(
-    toResit(evaluate(profile, true)).map(({ names }) => names.join(" ")),
-  ).toEqual(["S1 Lost Law", "S1 Whole"]);
 });

@@ -7,33 +7,35 @@ import {
   changeScale,
   changedRules,
   changedUnits,
-  entriesIn,
   gradingOf,
-  movedEntries,
+  movedMaxima,
+  nodesDownTo,
   readScale,
+  sittingsIn,
   systemInUse,
   topResults,
 } from "@/gradebook";
 import { describeEvaluation } from "../../scripts/cases/case-form";
 import {
   assessment,
-  paper,
   period,
   subject,
   unit,
+  unnamed,
 } from "../../scripts/years/builders";
 import { anyYear } from "../support/arbitrary-years";
 import {
+  gradingOverall,
   inSystem,
   nodeNamed,
+  overall,
   pupil,
   resultOf,
-  score,
   systemNamed,
   withDiploma,
 } from "./profiles";
 
-/** `to` is a scale that she types, or the id of a system. */
+/** `to` is a scale that is typed, or the id of a system. */
 const planFor = (profile, to, keepsNumbers) =>
   changeScale(
     typeof to === "number" ? to : systemNamed(profile.type, to),
@@ -43,19 +45,26 @@ const convert = (profile, to) => carryOut(planFor(profile, to, false))(profile);
 const keep = (profile, to) => carryOut(planFor(profile, to, true))(profile);
 
 function refusal(profile, to, keepsNumbers = true) {
-  const { entry, ...problem } = planFor(
+  const { located, ...problem } = planFor(
     profile,
     to,
     keepsNumbers,
   )(profile).problem;
   const names =
-    entry && [...entry.nodes, entry.item].flatMap((each) => each?.name ?? []);
+    located &&
+    [
+      ...nodesDownTo(profile, located.holder.id),
+      located.first ?? located.sitting,
+    ]
+      .filter((each, index, all) => each.name && all.indexOf(each) === index)
+      .map(({ name }) => name);
   return { ...problem, names };
 }
 
-const maxima = (profile) => entriesIn(profile).map(({ maxScore }) => maxScore);
+const maxima = (profile) =>
+  sittingsIn(profile).map(({ sitting }) => sitting.maxScore);
 const grades = (profile) =>
-  entriesIn(profile).map(({ sitting }) => sitting.realGrade);
+  sittingsIn(profile).map(({ sitting }) => sitting.realGrade);
 const student = (units, rules, system = "twenty") =>
   inSystem("university", system, [period("S", units)], { rules });
 const LIMITS = { floorGrade: 6, target: 13.5, finalFloor: 8, resitFrom: 7 };
@@ -68,7 +77,7 @@ describe("11/20, 10/20 and a quiz of 7/10", () => {
   ]);
 
   test.each(["twenty", 20])(
-    "stay 11.67 when %s is chosen again, whatever she answers",
+    "stay 11.67 when %s is chosen again, whatever the answer",
     (same) => {
       expect(resultOf(profile)).toEqual(["11.67", "passed"]);
       expect(keep(profile, same)).toBe(profile);
@@ -81,7 +90,7 @@ describe("11/20, 10/20 and a quiz of 7/10", () => {
   });
 });
 
-test("choosing the system that is in use keeps her own rules, and a 9/10 as it is", () => {
+test("choosing the system that is in use keeps the typed rules, and a 9/10 as it is", () => {
   const profile = pupil([assessment("Quiz", 9, { maxScore: 10 })], {
     system: "hundred",
     rules: { passThreshold: 50, compensatePeriods: false },
@@ -112,7 +121,7 @@ test("the listing has each rule, switch, unit and maximum that changes, and the 
   const before = student(
     [
       unit("Lab", [maths], { passThreshold: 12 }),
-      unit("Law", [], { overall: score(9), passThreshold: 8 }),
+      unit("Law", [], { ...overall(9), passThreshold: 8 }),
     ],
     { compensatePeriods: false },
   );
@@ -128,8 +137,8 @@ test("the listing has each rule, switch, unit and maximum that changes, and the 
     { name: "Lab", before: 12, after: 6 },
   ]);
   expect(
-    movedEntries(before, after).map(
-      ({ item, nodes }) => (item ?? nodes.at(-1)).name,
+    movedMaxima(before, after).map(
+      ({ sitting, holder }) => sitting.name || holder.name,
     ),
   ).toEqual(["Test", "Law"]);
   const shown = (profile) =>
@@ -144,12 +153,24 @@ test("the listing has each rule, switch, unit and maximum that changes, and the 
   ]);
 });
 
-describe("converting her grades", () => {
+describe("converting the grades", () => {
   test("leaves each its own maximum, so 7/20 counts as 3.50 out of 10", () => {
     const profile = pupil([assessment("Test", 7), assessment("Next", null)]);
     const converted = convert(profile, "spain");
     expect(converted.children).toBe(profile.children);
     expect(resultOf(converted)).toEqual(["3.50", "failed"]);
+  });
+
+  test("puts a new overall grade on the new scale, so a typed 8 passes", () => {
+    const converted = convert(
+      student([unit("Law", [], overall(12)), unit("Art", [])]),
+      10,
+    );
+    const graded = gradingOverall("Art", { realGrade: 8 })(converted);
+    expect([maxima(graded), resultOf(graded, "Art")]).toEqual([
+      [20, 10],
+      ["8.00", "passed"],
+    ]);
   });
 
   test("moves every threshold in proportion, those out of sight too, and no switch", () => {
@@ -183,7 +204,7 @@ describe("converting her grades", () => {
     });
   });
 
-  test("rounds in her favour, so a grade on the pass mark still passes", () => {
+  test("rounds in the student's favour, so a grade on the pass mark still passes", () => {
     const profile = pupil([assessment("Test", 10.25)], {
       rules: { passThreshold: 10.25 },
     });
@@ -243,7 +264,7 @@ describe("converting her grades", () => {
 
 describe("grades that were already out of the new scale", () => {
   test("take it as their maximum if that was the old scale, and no other item is touched", () => {
-    const resit = { realGrade: 9, imaginedGrade: null };
+    const resit = unnamed(9);
     const profile = inSystem(
       "secondary",
       "twenty",
@@ -253,13 +274,13 @@ describe("grades that were already out of the new scale", () => {
             assessment("Test", 7, { minimum: 4, resit }),
             assessment("Quiz", 35, { maxScore: 50 }),
           ]),
-          subject("Art", [], { overall: score(3), resit: score(6) }),
-          subject("Law", [], { overall: score(30, { maxScore: 40 }) }),
+          subject("Art", [], { ...overall(3), resit: unnamed(6) }),
+          subject("Law", [], overall(30, { maxScore: 40 })),
         ]),
       ],
       {
-        papers: [paper("Oral", null)],
-        continuous: [paper("Sport", 8, { excluded: true })],
+        papers: [assessment("Oral", null)],
+        continuous: [assessment("Sport", 8, { excluded: true })],
       },
     );
     const kept = keep(profile, "spain");
@@ -271,7 +292,7 @@ describe("grades that were already out of the new scale", () => {
   });
 
   test.each([10, "spain", "italyTen"])(
-    "keep her pass mark of 5 in %s, so 3/10 fails",
+    "keep a typed pass mark of 5 in %s, so 3/10 fails",
     (to) => {
       const kept = keep(
         pupil([assessment("Test", 3)], { rules: { passThreshold: 5 } }),
@@ -301,11 +322,11 @@ describe("grades that were already out of the new scale", () => {
       { floorGrade: 8 },
       { passThreshold: 5, floorGrade: 4 },
     ],
-  ])("take along her own thresholds that %s", (_, rules, expected) => {
+  ])("take along the typed thresholds that %s", (_, rules, expected) => {
     expect(keep(pupil([], { rules }), 10).rules).toMatchObject(expected);
   });
 
-  test("move the thresholds of her system and her diploma, which she did not type", () => {
+  test("move the thresholds of the system and the diploma, which nobody typed", () => {
     expect(keep(withDiploma("bacGeneral", pupil()), 10).rules).toMatchObject({
       passThreshold: 5,
       resitFrom: 4,
@@ -317,7 +338,7 @@ describe("grades that were already out of the new scale", () => {
     [{ realGrade: 12 }],
     [{ imaginedGrade: 12 }],
     [{ minimum: 12 }],
-    [{ resit: { realGrade: 12, imaginedGrade: null } }],
+    [{ resit: unnamed(12) }],
   ])("are refused by name if %j does not fit", (fields) => {
     const profile = pupil([
       assessment("Quiz", 7),
@@ -333,10 +354,10 @@ describe("grades that were already out of the new scale", () => {
   });
 
   test.each([
-    [["Oral"], pupil([], { papers: [paper("Oral", 15)] })],
-    [["Sport"], pupil([], { continuous: [paper("Sport", 15)] })],
-    [["S", "Law"], student([unit("Law", [], { overall: score(15) })])],
-    [["S", "Art"], student([unit("Art", [], { resit: score(15) })])],
+    [["Oral"], pupil([], { papers: [assessment("Oral", 15)] })],
+    [["Sport"], pupil([], { continuous: [assessment("Sport", 15)] })],
+    [["S", "Law"], student([unit("Law", [], overall(15))])],
+    [["S", "Art"], student([unit("Art", [], { resit: unnamed(15) })])],
   ])("are refused by name in %j too", (names, profile) => {
     expect(refusal(profile, 10)).toMatchObject({ names, grade: 15 });
   });
@@ -355,17 +376,14 @@ describe("a student who converted by mistake", () => {
     ["brevet", "twenty"],
     ["bacMorocco", "twenty"],
     ["pau", "spain"],
-  ])(
-    "has her %s again, with its rules, once she is back",
-    (diploma, system) => {
-      const profile = withDiploma(
-        diploma,
-        pupil([assessment("Test", 7)], { system }),
-      );
-      for (const away of [100, "hundred"])
-        expect(convert(convert(profile, away), system)).toEqual(profile);
-    },
-  );
+  ])("has the %s again, with its rules, once back", (diploma, system) => {
+    const profile = withDiploma(
+      diploma,
+      pupil([assessment("Test", 7)], { system }),
+    );
+    for (const away of [100, "hundred"])
+      expect(convert(convert(profile, away), system)).toEqual(profile);
+  });
 });
 
 describe("where lower is better", () => {
@@ -416,7 +434,23 @@ describe("where lower is better", () => {
     });
   });
 
-  test("on the way back, numbers stay as typed, and only a limit of hers that fits comes along", () => {
+  test.each([
+    [5, {}],
+    [null, { imaginedGrade: 5 }],
+    [null, { resit: unnamed(5, { maxScore: 5 }) }],
+  ])(
+    "%s out of 5 with %j is refused by name, and does not become the worst grade",
+    (typed, fields) => {
+      const profile = typedOutOfTwenty(typed, { maxScore: 5, ...fields });
+      expect(refusal(profile, "germanyFive")).toEqual({
+        code: "ownMaximum",
+        names: ["S", "U", "Maths", "Test"],
+        limit: 5,
+      });
+    },
+  );
+
+  test("on the way back, numbers stay as typed, and only a typed limit that fits comes along", () => {
     const back = convert(
       changeRules({ target: 2, floorGrade: 4.7 })(german),
       "twenty",
@@ -433,7 +467,7 @@ describe("where lower is better", () => {
     });
   });
 
-  test("another worst grade moves no number of hers, and the system's limits follow their distance from it", () => {
+  test("another worst grade moves no typed number, and the system's limits follow their distance from it", () => {
     const changed = keep(changeRules({ target: 2 })(german), 6);
     expect([maxima(changed), resultOf(changed)]).toEqual([
       [6, 6],

@@ -1,5 +1,5 @@
 import { SYSTEMS } from "@/constants/systems";
-import { evaluate, evaluateExam, totalWeight } from "@/engine";
+import { evaluate, examOf, subjectKey, totalWeight } from "@/engine";
 import {
   carryOut,
   changeRules,
@@ -7,11 +7,14 @@ import {
   diplomaOf,
   diplomasFor,
   emptyExam,
+  markOption,
   ownRulesReplaced,
-  removeItem,
+  removeSitting,
 } from "@/gradebook";
-import { assessment, paper } from "../../scripts/years/builders";
+import { assessment, period, subject } from "../../scripts/years/builders";
+import { mapItems } from "../support/arbitrary-years";
 import {
+  answersOf,
   diplomaPlan,
   inSystem,
   pupil,
@@ -62,12 +65,12 @@ describe.each([
   const after = withDiploma(id, before);
 
   test("sets its lists and its rules, and no scale or grade", () => {
-    const exam = evaluateExam(evaluate(after, true));
+    const exam = examOf(evaluate(after, true));
     expect(weights([exam.continuous, exam.final])).toEqual(shares);
-    expect([weights(after.continuous), weights(after.papers)]).toEqual([
-      continuous,
-      papers,
-    ]);
+    expect([
+      weights(after.continuous.assessments),
+      weights(after.papers.assessments),
+    ]).toEqual([continuous, papers]);
     expect(after.rules).toEqual({
       ...before.rules,
       examModeEnabled: true,
@@ -75,13 +78,15 @@ describe.each([
     });
     expect([after.scale, diplomaOf(after).id]).toEqual([before.scale, id]);
     expect(
-      after.papers.every(({ maxScore }) => maxScore === before.scale),
+      after.papers.assessments.every(
+        ({ maxScore }) => maxScore === before.scale,
+      ),
     ).toBe(true);
     expect(after.children).toBe(before.children);
     expect(ownRulesReplaced(before, after)).toEqual([]);
   });
 
-  test("gives her system's own rules back when the exam is emptied", () => {
+  test("gives the system's own rules back when the exam is emptied", () => {
     expect(emptied(after)).toEqual(
       changeRules({ examModeEnabled: true })(before),
     );
@@ -91,17 +96,54 @@ describe.each([
 test("the bac has 21 from première and 19 from terminale, and an option makes it 42 to 60", () => {
   const profile = withDiploma("bacGeneral", pupil());
   const total = (label) =>
-    totalWeight(profile.continuous.filter(({ name }) => name.includes(label)));
+    totalWeight(
+      profile.continuous.assessments.filter(({ name }) => name.includes(label)),
+    );
   expect([total("première"), total("terminale")]).toEqual([21, 19]);
-  const continuous = [
-    ...profile.continuous,
-    paper("Latin", null, { weight: diplomaOf(profile).optionWeight }),
+  const assessments = [
+    ...profile.continuous.assessments,
+    assessment("Latin", null, { weight: diplomaOf(profile).optionWeight }),
   ];
-  const exam = evaluateExam(evaluate({ ...profile, continuous }, true));
+  const exam = examOf(
+    evaluate(
+      { ...profile, continuous: { ...profile.continuous, assessments } },
+      true,
+    ),
+  );
   expect(weights([exam.continuous, exam.final])).toEqual([42, 60]);
 });
 
-test("a pupil is offered her own system's diplomas, while her exam has no paper", () => {
+test("Latin as the brevet's option makes 9.95 of what a thirteenth subject makes 10.03", () => {
+  const term = (latin) =>
+    period("T", [
+      ...Array.from({ length: 12 }, (_, index) =>
+        subject(`S${index}`, [assessment("Test", 7.4)]),
+      ),
+      subject(latin, [assessment("Test", 10)]),
+    ]);
+  const brevet = mapItems(
+    withDiploma(
+      "brevet",
+      inSystem("secondary", "twenty", [term("Latin"), term("latin")]),
+    ),
+    (item) => ({ ...item, realGrade: item.realGrade ?? 11.65 }),
+  );
+  const key = subjectKey({ name: "Latin" });
+  const marked = markOption(key, true)(brevet);
+  // 40 % of (12 × 7.4 + 10) / 13, or of 7.4, and 60 % of 11.65.
+  expect([brevet, marked].map((each) => answersOf(each).exam)).toMatchObject([
+    { overall: "10.03", status: "passed" },
+    { overall: "9.95", status: "failed" },
+  ]);
+  expect(
+    marked.children.map(
+      ({ children }) => children.filter((each) => each.isOption).length,
+    ),
+  ).toEqual([1, 1]);
+  expect(markOption(key, false)(marked)).toEqual(brevet);
+});
+
+test("a pupil is offered their own system's diplomas, while the exam has no paper", () => {
   expect(
     Object.fromEntries(
       SYSTEMS.secondary.map(({ id }) => [
@@ -144,16 +186,11 @@ test("a school's pass mark of 12 is asked about, and 11 then passes the bac", ()
     floorGrade: 6,
     target: 15,
   });
-  const eleven = (items) => items.map((item) => ({ ...item, realGrade: 11 }));
-  const sat = {
-    ...bac,
-    papers: eleven(bac.papers),
-    continuous: eleven(bac.continuous),
-  };
-  expect(evaluateExam(evaluate(sat, true)).status).toBe("passed");
+  const sat = mapItems(bac, (item) => ({ ...item, realGrade: 11 }));
+  expect(examOf(evaluate(sat, true)).status).toBe("passed");
 });
 
-test("a diploma whose pass mark is under her floor is refused by that rule", () => {
+test("a diploma whose pass mark is under the floor is refused by that rule", () => {
   const strict = pupil([], { rules: { passThreshold: 12, floorGrade: 11 } });
   expect(diplomaPlan("brevet")(strict).problem).toEqual({
     code: "ruleMisfit",
@@ -163,8 +200,8 @@ test("a diploma whose pass mark is under her floor is refused by that rule", () 
 
 test("a second diploma keeps no rule of the first", () => {
   const first = withDiploma("bacMorocco", pupil());
-  const bare = first.papers.reduce(
-    (profile, { id }) => removeItem("papers", id)(profile),
+  const bare = first.papers.assessments.reduce(
+    (profile, { id }) => removeSitting(id)(profile),
     first,
   );
   const second = withDiploma("brevet", bare);
@@ -175,7 +212,7 @@ test("a second diploma keeps no rule of the first", () => {
 describe("emptying the exam", () => {
   const pau = withDiploma("pau", pupil([], { system: "spain" }));
 
-  test("on a scale of her own gives her system's pass mark on that scale", () => {
+  test("on a scale of the student's own gives the system's pass mark on that scale", () => {
     const own = carryOut(changeScale(100, false))(pau);
     expect(emptied(own).rules).toMatchObject({
       passThreshold: 50,
@@ -197,18 +234,21 @@ describe("emptying the exam", () => {
     },
   );
 
-  test("keeps the resits that she chose in place of allowed fails", () => {
+  test("keeps the resits that were chosen instead of allowed fails", () => {
     expect(emptied(changeRules({ resitUpTo: 2 })(pau)).rules).toMatchObject({
       resitUpTo: 2,
       allowedFails: null,
     });
   });
 
-  test("of her own papers changes no rule", () => {
+  test("of the student's own papers changes no rule", () => {
     const own = pupil([], {
-      papers: [paper("Oral", 12)],
+      papers: [assessment("Oral", 12)],
       rules: { passThreshold: 12, finalFloor: 8 },
     });
-    expect(emptied(own)).toEqual({ ...own, papers: [] });
+    expect(emptied(own)).toEqual({
+      ...own,
+      papers: { ...own.papers, assessments: [] },
+    });
   });
 });

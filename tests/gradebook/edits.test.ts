@@ -3,22 +3,22 @@ import { evaluate } from "@/engine";
 import { compare } from "@/engine/exact";
 import {
   addMissingPercent,
-  clearAllImagined,
+  clearImagined,
   countContents,
-  countImagined,
   emptyBranch,
+  hasImagined,
   percentWarning,
-  putAssessment,
   putBranch,
-  putItem,
+  putSitting,
   setWeightMode,
   weighInProportion,
 } from "@/gradebook";
 import {
   assessment,
-  paper,
   period,
   subject,
+  unit,
+  unnamed,
   year,
 } from "../../scripts/years/builders";
 import { makeYear } from "../../scripts/years/generated";
@@ -28,19 +28,21 @@ import {
   universityYear,
 } from "../../scripts/years/showcase";
 import { nodesOf } from "../support/arbitrary-years";
+import { overall } from "./profiles";
 
-const firstPath = (profile, kind) =>
-  nodesOf(profile).find(({ node }) => node.kind === kind).path;
+const firstId = (profile, kind) =>
+  nodesOf(profile).find((node) => node.kind === kind).id;
 const addBranch = (parent, kind) => (profile) =>
   putBranch(
-    firstPath(profile, parent),
+    firstId(profile, parent),
     emptyBranch(kind, "new", { name: "N", weight: 1 }),
   )(profile);
-const addAssessment = (profile) =>
-  putAssessment(firstPath(profile, "subject"), assessment("N", 1))(profile);
+const addTo = (id) =>
+  putSitting({ holder: { id }, sitting: assessment("N", 1) });
+const addAssessment = (profile) => addTo(firstId(profile, "subject"))(profile);
 const withExamItems = (list) => (count) =>
   year("Y", [], {
-    [list]: Array.from({ length: count }, () => paper("P", null)),
+    [list]: Array.from({ length: count }, () => assessment("P", null)),
   });
 
 test.each([
@@ -63,13 +65,8 @@ test.each([
     addBranch("unit", "subject"),
   ],
   ["assessment", 50, (count) => makeYear([1, 1, 1, count], 1), addAssessment],
-  ["paper", 30, withExamItems("papers"), putItem("papers", paper("N", 1))],
-  [
-    "continuous",
-    30,
-    withExamItems("continuous"),
-    putItem("continuous", paper("N", 1)),
-  ],
+  ["paper", 30, withExamItems("papers"), addTo("papers")],
+  ["continuous", 30, withExamItems("continuous"), addTo("continuous")],
 ])(
   "a %s is added up to %d, and refused past that",
   (kind, limit, holding, add) => {
@@ -78,15 +75,28 @@ test.each([
   },
 );
 
+test("the question before a deletion counts overall grades and resits too", () => {
+  const semester = period("S", [
+    unit("Law", [], { ...overall(6), resit: unnamed(12) }),
+    unit("Course", [], {
+      assessments: [assessment("Exam", 4, { resit: unnamed(null) })],
+    }),
+    unit("U", [subject("Art", [], overall(9)), subject("Maths", [])]),
+  ]);
+  expect(countContents(semester)).toMatchObject({
+    unit: 3,
+    subject: 2,
+    assessment: 1,
+    overall: 2,
+    resit: 2,
+  });
+});
+
 test("editing a unit keeps its subjects", () => {
   const profile = universityYear(ENGLISH_NAMES);
   const [semester] = profile.children;
   const fields = { name: "Renamed", weight: 9, passThreshold: 12 };
-  const edited = putBranch(
-    [semester.id],
-    semester.children[0],
-    fields,
-  )(profile);
+  const edited = putBranch(semester.id, semester.children[0], fields)(profile);
   expect(edited.children[0].children[0]).toEqual({
     ...profile.children[0].children[0],
     ...fields,
@@ -95,9 +105,9 @@ test("editing a unit keeps its subjects", () => {
 
 test("clearing imagined grades reaches exam papers, and leaves real grades", () => {
   const profile = schoolYear(ENGLISH_NAMES);
-  const cleared = clearAllImagined(profile);
-  expect([countImagined(profile), countImagined(cleared)]).toEqual([1, 0]);
-  expect(cleared.papers[1].realGrade).toBe(13);
+  const cleared = clearImagined()(profile);
+  expect([profile, cleared].map(hasImagined)).toEqual([true, false]);
+  expect(cleared.papers.assessments[1].realGrade).toBe(13);
   expect(cleared.children).toBe(profile.children);
 });
 
@@ -106,12 +116,12 @@ test("the missing weight is added once, however often it is asked for", () => {
     weightMode: "percent",
   });
   const profile = year("Y", [period("T", [maths])]);
-  const path = firstPath(profile, "subject");
+  const id = firstId(profile, "subject");
   const edited = addMissingPercent(
-    path,
+    id,
     "b",
     "B",
-  )(addMissingPercent(path, "a", "A")(profile));
+  )(addMissingPercent(id, "a", "A")(profile));
   expect(
     edited.children[0].children[0].assessments.map(({ weight }) => weight),
   ).toEqual([33.3, 66.7]);
@@ -162,11 +172,11 @@ describe("a % subject whose weights do not total 100", () => {
             type: "secondary",
           });
           const remedy = percentWarning(profile.children[0].children[0]).remedy;
-          const path = firstPath(profile, "subject");
+          const id = firstId(profile, "subject");
           const edit =
             remedy === "coefficients"
-              ? setWeightMode(path, "coef")
-              : weighInProportion(path);
+              ? setWeightMode(id, "coef")
+              : weighInProportion(id);
           const edited = edit(profile);
           const [before, after] = [profile, edited].map(
             (each) => evaluate(each, true).year.tally.average,

@@ -1,8 +1,26 @@
-import { endTerm, hasUngraded, reopenTerm } from "@/gradebook";
-import { assessment, period, subject } from "../../scripts/years/builders";
-import { inSystem, neededIn, pupil, resultOf, score } from "./profiles";
-
-const BLANK = { realGrade: null, imaginedGrade: null };
+import {
+  endTerm,
+  hasUngraded,
+  inOrder,
+  reopenTerm,
+  setGroups,
+} from "@/gradebook";
+import {
+  assessment,
+  period,
+  subject,
+  unnamed,
+} from "../../scripts/years/builders";
+import {
+  group,
+  inSystem,
+  neededIn,
+  nodeNamed,
+  overall,
+  pupil,
+  resultOf,
+  stripped,
+} from "./profiles";
 
 test("a 10.5 needs 9.50 on the next test until the term is over, and again once it is reopened", () => {
   const running = pupil([assessment("Test", 10.5)]);
@@ -22,11 +40,19 @@ describe("a term with ungraded work", () => {
       assessment("Zero", 0),
       assessment("Missed", null, marked),
       assessment("Imagined", null, { imaginedGrade: 15, ...marked }),
-      assessment("Retaken", null, { resit: BLANK }),
+      assessment("Retaken", null, { resit: unnamed(0) }),
+      assessment("Absent", null, { excluded: true }),
     ]),
     subject("Art", [], marked),
-    subject("Law", [], { overall: score(12) }),
-    subject("Latin", [assessment("Covered", null)], { resit: score(null) }),
+    subject("Law", [], overall(12)),
+    subject("Latin", [assessment("Covered", null)], { resit: unnamed(8) }),
+    subject("Music", [], {
+      ...overall(null, { imaginedGrade: 15 }),
+      ...marked,
+    }),
+    subject("German", [assessment("Essay", 9)], {
+      groups: [group("Written"), group("Oral", 1, marked)],
+    }),
     subject("Sport", [assessment("Exempt", null)], { excluded: true }),
   ];
   const withoutIds = (node) =>
@@ -37,7 +63,7 @@ describe("a term with ungraded work", () => {
   ]);
   const [first, second] = profile.children;
 
-  test("keeps it to come, unless she asks", () => {
+  test("keeps it to come, unless the student asks", () => {
     expect(hasUngraded(first)).toBe(true);
     expect(endTerm(first.id, false)(profile).children[0]).toEqual({
       ...first,
@@ -45,14 +71,39 @@ describe("a term with ungraded work", () => {
     });
   });
 
-  test("then excludes only what has no real grade and no resit, with what she typed", () => {
+  test("then excludes only what has no real grade, nor a resit with one, and keeps what was typed", () => {
     const ended = endTerm(first.id, true)(profile);
     const [term, other] = ended.children;
-    expect(JSON.parse(withoutIds(term.children))).toEqual(
-      JSON.parse(withoutIds(build({ excluded: true }))),
+    expect(stripped(term.children, "id")).toEqual(
+      stripped(build({ excluded: "atTermEnd" }), "id"),
     );
     expect(hasUngraded(term)).toBe(false);
     expect(other).toBe(second);
     expect(resultOf(ended, "Maths")).toEqual(["0.00", "failed"]);
+  });
+
+  test("has that taken back when it is reopened, and keeps the student's own exclusions", () => {
+    const ended = inOrder(
+      endTerm(first.id, true),
+      endTerm(second.id, true),
+    )(profile);
+    expect(reopenTerm(first.id)(ended).children).toEqual([
+      first,
+      ended.children[1],
+    ]);
+  });
+
+  test("has a group taken back too that was saved in between", () => {
+    const { id, groups } = nodeNamed(profile, "German");
+    const reopened = inOrder(
+      endTerm(first.id, true),
+      setGroups(
+        id,
+        [group("Written"), group("Oral", 1, { excluded: true })],
+        "coef",
+      ),
+      reopenTerm(first.id),
+    )(profile);
+    expect(nodeNamed(reopened, "German").groups).toEqual(groups);
   });
 });

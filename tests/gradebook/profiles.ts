@@ -1,9 +1,19 @@
 // What the tests of edits share: small profiles, and their results as a student reads them.
 import { DIPLOMAS } from "@/constants/diplomas";
 import { SYSTEMS } from "@/constants/systems";
-import { averageFigure, evaluate, neededFigure, resultAt } from "@/engine";
-import { carryOut, gradingOf, takeDiploma } from "@/gradebook";
-import { period, subject, year } from "../../scripts/years/builders";
+import { evaluate } from "@/engine";
+import {
+  blankOverall,
+  blankResit,
+  carryOut,
+  gradingOf,
+  inOrder,
+  saveSitting,
+  sittingsIn,
+  takeDiploma,
+} from "@/gradebook";
+import { describeEvaluation } from "../../scripts/cases/case-form";
+import { period, subject, unnamed, year } from "../../scripts/years/builders";
 import { nodesOf } from "../support/arbitrary-years";
 
 let lastId = 0;
@@ -13,11 +23,11 @@ export const systemNamed = (type, id) =>
   SYSTEMS[type].find((system) => system.id === id);
 
 export function inSystem(type, id, periods = [], { rules, ...fields } = {}) {
-  const grading = gradingOf(systemNamed(type, id));
+  const preset = gradingOf(systemNamed(type, id));
   return year("Y", periods, {
     type,
-    ...grading,
-    rules: { ...grading.rules, ...rules },
+    ...preset,
+    rules: { ...preset.rules, ...rules },
     ...fields,
   });
 }
@@ -41,37 +51,75 @@ export const diplomaPlan = (id) =>
   );
 export const withDiploma = (id, profile) => carryOut(diplomaPlan(id))(profile);
 
-const find = (profile, name) =>
-  nodesOf(profile).find(({ node }) => node.name === name);
-export const pathTo = (profile, name) => find(profile, name).path;
-export const nodeNamed = (profile, name) => find(profile, name).node;
+export const nodeNamed = (profile, name) =>
+  nodesOf(profile).find((node) => node.name === name);
+export const idOf = (profile, name) => nodeNamed(profile, name).id;
+export const locate = (profile, name) =>
+  sittingsIn(profile).find(({ sitting }) => sitting.name === name);
 
-export const score = (realGrade, fields = {}) => ({
-  maxScore: 20,
-  realGrade,
-  imaginedGrade: null,
+/** The fields of a subject or unit that has only this grade. */
+export const overall = (...grade) => ({ assessments: [unnamed(...grade)] });
+export const group = (name, weight = 1, fields = {}) => ({
+  id: name,
+  name,
+  weight,
   ...fields,
 });
 
-function evaluated(profile, name) {
-  const evaluation = evaluate(profile, true);
-  const result = name
-    ? resultAt(evaluation, pathTo(profile, name))
-    : evaluation.year;
-  return { ...result, scale: evaluation.scale };
+export const adding =
+  (name, ...sittings) =>
+  (profile) =>
+    inOrder(
+      ...sittings.map((sitting) =>
+        saveSitting({ holder: nodeNamed(profile, name), sitting }, {}),
+      ),
+    )(profile);
+
+export const grading = (name, changes) => (profile) =>
+  saveSitting(locate(profile, name), changes)(profile);
+
+export const gradingOverall = (name, changes) => (profile) => {
+  const holder = nodeNamed(profile, name);
+  const located = blankOverall(holder, profile) ?? sittingsIn(holder)[0];
+  return saveSitting(located, changes)(profile);
+};
+
+/** The resit, new or not, of the assessment, paper, subject or unit with that name. */
+export function resitNamed(profile, name) {
+  const { holder = nodeNamed(profile, name), sitting: first = holder } =
+    locate(profile, name) ?? {};
+  return first.resit
+    ? { holder, first, sitting: first.resit }
+    : blankResit(`${name} resit`, holder, first, profile);
 }
 
+export const resitting = (name, changes) => (profile) =>
+  saveSitting(resitNamed(profile, name), changes)(profile);
+
+export const answersOf = (profile, showImagined = true) =>
+  describeEvaluation(evaluate(profile, showImagined));
+
 /** The average and the status of the year, or of the node with that name. */
-export function resultOf(profile, name) {
-  const { tally, status, scale } = evaluated(profile, name);
-  return [tally.average && averageFigure(tally.average, scale), status];
+export function resultOf(profile, name = profile.name, showImagined = true) {
+  const { average, status } = answersOf(profile, showImagined).results[
+    idOf(profile, name)
+  ];
+  return [average, status];
 }
 
 /** Its needed average, or else its outlook. */
-export function neededIn(profile, name) {
-  const { outlook, pass, scale } = evaluated(profile, name);
-  return outlook === "open" ? neededFigure(pass.need, scale) : outlook;
+export function neededIn(profile, name = profile.name) {
+  const { outlook, needed } = answersOf(profile).results[idOf(profile, name)];
+  return outlook === "open" ? needed : outlook;
 }
+
+/** Its JSON, with these keys left out. */
+export const stripped = (node, ...keys) =>
+  JSON.parse(
+    JSON.stringify(node, (key, value) =>
+      keys.includes(key) ? undefined : value,
+    ),
+  );
 
 export const problemsOf = (form) =>
   Object.fromEntries(

@@ -1,140 +1,284 @@
+import { evaluate, goesToResits } from "@/engine";
 import {
-  clearAllImagined,
-  countImagined,
+  applySittingForm,
+  blankResit,
+  chooseResits,
+  clearImagined,
   coversBlank,
-  entriesAt,
+  diplomaOf,
+  endTerm,
+  findSitting,
   inOrder,
-  putAssessment,
-  putSitting,
-  putSittingForm,
-  removeResit,
-  resitSlots,
+  removeSitting,
+  saveSitting,
+  sittingsIn,
+  toResit,
 } from "@/gradebook";
 import {
   assessment,
-  paper,
   period,
   subject,
   unit,
+  unnamed,
   year,
 } from "../../scripts/years/builders";
-import { nodeNamed, pathTo, pupil, resultOf, score } from "./profiles";
+import { mapItems } from "../support/arbitrary-years";
+import {
+  answersOf,
+  grading,
+  group,
+  inSystem,
+  locate,
+  newId,
+  nodeNamed,
+  overall,
+  pupil,
+  resitNamed,
+  resitting,
+  resultOf,
+  withDiploma,
+} from "./profiles";
 
-const exam = assessment("Exam", 6);
-const oral = paper("Oral", 6);
-const profile = pupil([exam, assessment("Missed", null, { excluded: true })], {
-  papers: [oral],
+const profile = pupil([assessment("Exam", 6)], {
+  papers: [assessment("Oral", 6)],
 });
-const place = pathTo(profile, "Maths");
-const resitOf = (place, itemId = null) => ({ place, itemId, isResit: true });
-const SLOTS = [
-  ["an assessment", resitOf(place, exam.id)],
-  ["a subject", resitOf(place)],
-  ["a paper", resitOf("papers", oral.id)],
-];
 
-test.each(SLOTS)(
-  "the resit of %s is a row after the 6, which stays, and it goes without a trace",
-  (_, slot) => {
-    const sat = inOrder(
-      putSitting(slot, { imaginedGrade: 15 }),
-      putSitting(slot, { realGrade: 12 }),
-    )(profile);
-    const rows = entriesAt(sat, slot.place).filter(
-      ({ item }) => !item?.excluded,
-    );
-    expect(rows).toMatchObject([
+describe.each(["Exam", "Maths", "Oral"])("the resit of %s", (name) => {
+  const id = `${name} resit`;
+  const imagine = resitting(name, { imaginedGrade: 15 });
+
+  test("is a row after the 6, which stays, and it goes without a trace", () => {
+    const sat = resitting(name, { realGrade: 12 })(profile);
+    expect(sittingsIn(findSitting(sat, id).holder)).toMatchObject([
       { sitting: { realGrade: 6 } },
-      { slot, maxScore: 20, sitting: { realGrade: 12, imaginedGrade: 15 } },
+      { first: { name }, sitting: { realGrade: 12, maxScore: 20 } },
     ]);
-    expect(countImagined(sat)).toBe(1);
-    expect(clearAllImagined(sat)).toEqual(
-      putSitting(slot, { realGrade: 12 })(profile),
-    );
-    expect(removeResit(slot)(sat)).toEqual(profile);
-  },
-);
+    expect(removeSitting(id)(sat)).toEqual(profile);
+  });
 
-test("editing the first sitting keeps its resit, and the resit's form cannot move their maximum", () => {
+  test("goes with its imagined grade, if it was made for that", () => {
+    for (const clear of [
+      clearImagined(),
+      clearImagined(id),
+      resitting(name, { imaginedGrade: null }),
+    ])
+      expect(clear(imagine(profile))).toEqual(profile);
+  });
+
+  test("stays if it was there to sit before, or has had a real grade since", () => {
+    const plan = resitting(name, {});
+    const sit = resitting(name, { realGrade: 12 });
+    expect(inOrder(plan, imagine, clearImagined())(profile)).toEqual(
+      plan(profile),
+    );
+    expect(inOrder(imagine, sit, clearImagined())(profile)).toEqual(
+      sit(profile),
+    );
+  });
+});
+
+test("editing the first sitting keeps its resit, out of the same maximum", () => {
   const edited = inOrder(
-    putSitting(resitOf(place, exam.id), { realGrade: 12, maxScore: 40 }),
-    putAssessment(place, exam, { realGrade: 7 }),
+    resitting("Exam", { realGrade: 12 }),
+    saveSitting(locate(profile, "Exam"), { realGrade: 7, maxScore: 40 }),
   )(profile);
-  expect(nodeNamed(edited, "Maths").assessments[0]).toEqual({
-    ...exam,
+  expect(locate(edited, "Exam").sitting).toMatchObject({
     realGrade: 7,
-    resit: { realGrade: 12, imaginedGrade: null },
+    resit: { realGrade: 12, maxScore: 40 },
   });
 });
 
 test.each([
-  [{ realGrade: 12 }, "12.00"],
-  [{ realGrade: 12, resitCapped: true }, "10.00"],
-  [{ realGrade: 4 }, "6.00"],
-  [{ realGrade: 4, resitKeepsLatest: true }, "4.00"],
+  [12, {}, "12.00"],
+  [12, { resitCapped: true }, "10.00"],
+  [4, {}, "6.00"],
+  [4, { resitKeepsLatest: true }, "4.00"],
 ])(
-  "a subject at 6, with %j in its resit's form, is at %s",
-  (typed, average) => {
-    const saved = putSittingForm(resitOf(place), typed)(profile);
+  "a subject at 6, with %d and %j in its resit's form, is at %s",
+  (realGrade, resitRules, average) => {
+    const saved = applySittingForm(resitNamed(profile, "Maths"), {
+      realGrade,
+      resitRules,
+    })(profile);
     expect(resultOf(saved, "Maths")[0]).toBe(average);
-    expect(nodeNamed(saved, "Maths").resit).toEqual(score(typed.realGrade));
+    expect(nodeNamed(saved, "Maths").resit).toEqual(
+      unnamed(realGrade, { id: "Maths resit" }),
+    );
   },
 );
-
-test("that form ends the term only when she says so", () => {
-  const isOver = (typed) =>
-    nodeNamed(putSittingForm(resitOf(place), typed)(profile), "T").isOver;
-  expect([isOver({}), isOver({ endsTerm: true })]).toEqual([undefined, true]);
-});
-
-test("a resit is offered for what counts and has none, and for a unit only while it has no subject", () => {
-  const offered = (within, at) =>
-    resitSlots(within, at).map(({ item }) => item?.name ?? "whole");
-  expect([offered(profile, place), offered(profile, "papers")]).toEqual([
-    ["whole", "Exam"],
-    ["Oral"],
-  ]);
-  const taken = inOrder(...SLOTS.map(([, slot]) => putSitting(slot, {})))(
-    profile,
-  );
-  expect([offered(taken, place), offered(taken, "papers")]).toEqual([[], []]);
-  const student = year("Y", [
-    period("S", [unit("Bare", []), unit("Full", [subject("Law", [])])]),
-  ]);
-  expect(
-    ["Bare", "Full", "S"].map((name) =>
-      offered(student, pathTo(student, name)),
-    ),
-  ).toEqual([["whole"], [], []]);
-});
 
 test.each([
   [
     "graded work",
-    subject("M", [
-      assessment("A", 6),
-      assessment("B", null, { excluded: true }),
-    ]),
+    [assessment("A", 6), assessment("B", null, { excluded: true })],
+    {},
     false,
   ],
-  ["an overall grade", subject("M", [], { overall: score(6) }), false],
+  ["an overall grade", [unnamed(6)], {}, false],
   [
     "a grade that is only imagined",
-    subject("M", [assessment("A", null, { imaginedGrade: 6 })]),
+    [assessment("A", null, { imaginedGrade: 6 })],
+    {},
     true,
   ],
   [
     "part of 100 %",
-    subject("M", [assessment("A", 6, { weight: 40 })], {
-      weightMode: "percent",
-    }),
+    [assessment("A", 6, { weight: 40 })],
+    { weightMode: "percent" },
     true,
   ],
-  ["nothing", subject("M", []), true],
+  [
+    "an empty group",
+    [assessment("A", 6)],
+    { groups: [group("Written"), group("Oral")] },
+    true,
+  ],
+  ["nothing", [], {}, true],
 ])(
-  "whether a subject's resit on %s covers a blank sitting",
-  (_, maths, expected) => {
-    const within = year("Y", [period("T", [maths])], { type: "secondary" });
-    expect(coversBlank(within, resitOf(pathTo(within, "M")))).toBe(expected);
+  "whether a subject's resit on %s covers a blank",
+  (_, assessments, fields, expected) => {
+    const maths = subject("M", assessments, fields);
+    expect(coversBlank(blankResit("resit", maths, maths, profile))).toBe(
+      expected,
+    );
   },
 );
+
+describe("the resits that Add a grade offers", () => {
+  const offers = (within) => toResit(evaluate(within, true));
+  const offered = (within) =>
+    offers(within).map(
+      ({ verdict, holder }) => `${holder.name} ${verdict.kind}`,
+    );
+
+  test("are of what is finished and failed, and has none", () => {
+    const graded = (name, grade, fields) =>
+      subject(name, [assessment("Exam", grade)], fields);
+    const student = year("Y", [
+      period("S1", [
+        unit("Lost", [
+          graded("Law", 5),
+          graded("Latin", 4, { resit: unnamed(null) }),
+          graded("Art", 11),
+          subject("Maths", [
+            assessment("Midterm", 9),
+            assessment("Final", null),
+          ]),
+        ]),
+        unit("Whole", [], overall(3)),
+      ]),
+      period("S2", [unit("Next", [subject("Physics", [])])]),
+    ]);
+    expect(offered(student)).toEqual(["Law subject", "Whole unit"]);
+  });
+
+  const pupilWith = (system, grades) =>
+    inSystem(
+      "secondary",
+      system,
+      grades.map((grade) =>
+        period("T", [
+          subject("Maths", [assessment("Test", grade, { maxScore: 10 })]),
+        ]),
+      ),
+    );
+  const ended = (within) => endTerm(within.children.at(-1).id, false)(within);
+
+  test("wait for the end of a pupil's term, and the year's for the end of the last", () => {
+    const [first, last] = [[4], [7, 4]].map((grades) =>
+      pupilWith("italyTen", grades),
+    );
+    expect([first, ended(first), last, ended(last)].map(offered)).toEqual([
+      [],
+      ["Maths subject"],
+      [],
+      ["Maths yearly", "Maths subject"],
+    ]);
+  });
+
+  test.each([
+    ["italyTen", [7, 4], 5, "yearly", "5.50", "failed"],
+    ["italyTen", [7, 4], 6, "yearly", "6.00", "passed"],
+    ["spain", [3, 3, 4], 5, "subject", "3.67", "failed"],
+  ])(
+    "in %s, %j and a resit of %d, offered as %s, give %s over the year",
+    (system, grades, realGrade, kind, average, status) => {
+      const before = ended(pupilWith(system, grades));
+      const { holder } = offers(before).findLast(
+        ({ verdict }) => verdict.kind === kind,
+      );
+      expect(holder).toBe(before.children.at(-1).children[0]);
+      const sat = saveSitting(blankResit("resit", holder, holder, before), {
+        realGrade,
+        forYear: kind === "yearly",
+      })(before);
+      expect([
+        ...Object.values(answersOf(sat).yearly),
+        resultOf(sat)[1],
+      ]).toEqual([average, status]);
+    },
+  );
+});
+
+describe("the bac's resits", () => {
+  const blank = withDiploma("bacGeneral", inSystem("secondary", "twenty"));
+  const allAt = (realGrade) =>
+    mapItems(blank, (item) => ({ ...item, realGrade }));
+  const bac = allAt(9);
+  const choose = (...names) =>
+    chooseResits(
+      names.map((name) => locate(bac, name).sitting.id),
+      newId,
+    );
+  const chosen = (within) =>
+    sittingsIn(within).flatMap(({ first }) => first?.name ?? []);
+  const areOpen = (within) => goesToResits(evaluate(within, true));
+
+  test("are offered only once it goes to them, for two of the written papers", () => {
+    const unfinished = grading("Grand oral", { realGrade: null })(bac);
+    expect([unfinished, allAt(7.9), bac, allAt(10)].map(areOpen)).toEqual([
+      false,
+      false,
+      true,
+      false,
+    ]);
+    const orals = bac.papers.assessments.flatMap(({ name, isOral }) =>
+      isOral ? name : [],
+    );
+    expect([diplomaOf(bac).mostResits, orals]).toEqual([
+      2,
+      ["Français oral", "Grand oral"],
+    ]);
+  });
+
+  test.each([
+    [14.75, "10.00", "passed"],
+    [14, "9.88", "failed"],
+  ])(
+    "stay open after the first, and a second of %d ends them at %s",
+    (realGrade, average, status) => {
+      const first = inOrder(
+        choose("Philosophie", "Spécialité 1"),
+        resitting("Philosophie", { realGrade: 10 }),
+      )(bac);
+      const second = resitting("Spécialité 1", { realGrade })(first);
+      expect([first, second].map(areOpen)).toEqual([true, false]);
+      expect(answersOf(second).exam).toMatchObject({
+        overall: average,
+        status,
+      });
+    },
+  );
+
+  test("can be chosen again, which takes back none that has a grade", () => {
+    const two = choose("Philosophie", "Spécialité 1")(bac);
+    expect(choose()(two)).toEqual(bac);
+    for (const grade of [{ realGrade: 0 }, { imaginedGrade: 12 }]) {
+      const changed = inOrder(
+        resitting("Philosophie", grade),
+        choose("Spécialité 2"),
+      )(two);
+      expect(chosen(changed)).toEqual(["Philosophie", "Spécialité 2"]);
+    }
+  });
+});

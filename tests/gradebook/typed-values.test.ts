@@ -1,16 +1,17 @@
 import * as fc from "fast-check";
 import {
   readBranchDraft,
-  readItemDraft,
   readName,
   readNumber,
   readRulesDraft,
+  readSittingDraft,
   rulesDraftOf,
   schoolYearOf,
   suggestedName,
   suggestedWeight,
   unambiguous,
   unusedName,
+  withRealGrade,
 } from "@/gradebook";
 import { LANGUAGES, describeProblem, translatorFor } from "@/i18n";
 import {
@@ -18,6 +19,7 @@ import {
   period,
   subject,
   unit,
+  unnamed,
   year,
 } from "../../scripts/years/builders";
 import { readLines } from "../support/fixtures";
@@ -64,18 +66,20 @@ test.each(LANGUAGES)(
   },
 );
 
-describe("an assessment", () => {
-  const draft = {
-    name: " Quiz ",
-    weight: "1",
-    maxScore: "20",
-    realGrade: "0",
-    imaginedGrade: " ",
-    minimum: "",
-    date: null,
-    excluded: false,
-  };
+const draft = {
+  name: " Quiz ",
+  weight: "1",
+  maxScore: "20",
+  realGrade: "0",
+  imaginedGrade: " ",
+  minimum: "",
+  counting: "counts",
+};
 
+const readItemDraft = (typed, scale, resit) =>
+  readSittingDraft(typed, { sitting: assessment("A", null, { resit }) }, scale);
+
+describe("an assessment", () => {
   test("keeps a zero, and takes an empty grade as none", () => {
     expect(readItemDraft(draft, TWENTY).value).toEqual({
       name: "Quiz",
@@ -83,7 +87,7 @@ describe("an assessment", () => {
       maxScore: 20,
       realGrade: 0,
       imaginedGrade: null,
-      date: null,
+      counting: "counts",
     });
   });
 
@@ -128,7 +132,7 @@ describe("an assessment", () => {
   });
 
   test("has no maximum under the grade of its resit", () => {
-    const resit = { realGrade: null, imaginedGrade: 12 };
+    const resit = unnamed(null, { imaginedGrade: 12 });
     const read = (maxScore) =>
       problemsOf(readItemDraft({ ...draft, maxScore }, TWENTY, resit));
     expect([read("12"), read("10")]).toEqual([{}, { maxScore: "underResit" }]);
@@ -140,6 +144,8 @@ describe("an assessment", () => {
     ["6½", 10, false, 6.5],
     ["6-", 10, false, 5.75],
     ["10+", 10, false, 10],
+    ["30L", 30, false, 30],
+    ["30 e lode", 30, false, 30],
     ["2+", 6, true, 1.7],
     ["2-", 6, true, 2.3],
     ["1+", 6, true, 1],
@@ -198,11 +204,10 @@ describe("an assessment", () => {
     (weightMode, weights, expected) => {
       const items = weights.map((weight) => assessment("A", null, { weight }));
       expect(
-        suggestedWeight(
-          subject("S", items, { weightMode }),
-          "university",
-          true,
-        ),
+        suggestedWeight(subject("S", items, { weightMode }), undefined, {
+          profile: { type: "university" },
+          showImagined: true,
+        }),
       ).toBe(expected);
     },
   );
@@ -214,7 +219,10 @@ describe("an assessment", () => {
     );
     expect(
       ["secondary", "university"].map((type) =>
-        suggestedWeight(maths, type, true),
+        suggestedWeight(maths, undefined, {
+          profile: { type },
+          showImagined: true,
+        }),
       ),
     ).toEqual([2, 1]);
   });
@@ -241,14 +249,12 @@ describe("thresholds", () => {
         name: "U",
         weight: "6",
         coefficient: "",
-        realGrade: "",
-        imaginedGrade: "",
+        overall: "",
         isCopy: false,
         passThreshold,
       },
       "unit",
       profile,
-      20,
     );
     expect(problemsOf(form)).toEqual(problems);
   });
@@ -351,26 +357,58 @@ test("a suggested name is one that no sibling has", () => {
   ).toBe("Term 3");
 });
 
-test("the school year turns in August", () => {
+test("the school year changes in August", () => {
   expect(schoolYearOf(new Date(2027, 6, 31))).toEqual({ from: 2026, to: 2027 });
   expect(schoolYearOf(new Date(2027, 7, 1))).toEqual({ from: 2027, to: 2028 });
 });
 
-test.each(["ABS", "غائب"])(
-  "%s, as a real grade, points to the switch",
-  (realGrade) => {
-    const draft = {
-      realGrade,
-      imaginedGrade: "",
-      name: "Exam",
-      weight: "1",
-      maxScore: "20",
-      minimum: "",
-      date: null,
-      excluded: false,
-    };
-    expect(readItemDraft(draft, TWENTY).problems).toEqual([
-      ["realGrade", { code: "word" }],
-    ]);
+describe("a word, in every grade field,", () => {
+  const copied = [assessment("Exam", null)];
+  const branch = (fields) =>
+    readBranchDraft(
+      { name: "S", weight: "1", credits: "", overall: "", ...fields },
+      "subject",
+      year("Y", []),
+      copied,
+    );
+  const forms = (word, counting) => ({
+    realGrade: readItemDraft({ ...draft, counting, realGrade: word }, TWENTY),
+    imaginedGrade: readItemDraft(
+      { ...draft, counting, imaginedGrade: word },
+      TWENTY,
+    ),
+    overall: branch({ counting, isCopy: false, overall: word }),
+    grade0: branch({ counting, isCopy: true, grade0: word }),
+  });
+
+  test.each(["abs", "غائب", "idoneo", "bestanden", "n/a"])(
+    "%s says what to type, until it does not count",
+    (word) => {
+      for (const [field, form] of Object.entries(forms(word, "counts")))
+        expect(problemsOf(form)).toEqual({ [field]: "word" });
+      for (const counting of ["excluded", "validated"])
+        for (const [field, form] of Object.entries(forms(word, counting)))
+          expect(form.value[field]).toBeNull();
+    },
+  );
+
+  test("30L is never dropped, since it holds a grade", () => {
+    for (const [field, form] of Object.entries(forms("30L", "excluded")))
+      expect(problemsOf(form)).toEqual({ [field]: "notation" });
+  });
+});
+
+test.each([
+  [["9"], ""],
+  [["1", "12", "1"], ""],
+  [["1", "12", "1", ""], "18"],
+])(
+  "typing the real grade as %j leaves an imagined 18 as '%s'",
+  (texts, imaginedGrade) => {
+    const typed = texts.reduce(
+      (before, text) => ({ ...before, ...withRealGrade(before, text) }),
+      { realGrade: "", imaginedGrade: "18" },
+    );
+    expect(typed).toMatchObject({ realGrade: texts.at(-1), imaginedGrade });
   },
 );
