@@ -1,7 +1,8 @@
 // A backup is a list of stored profiles, each exactly as storage holds it.
 import * as v from "valibot";
 import { MAX_BACKUP_BYTES, MAX_BACKUP_PROFILES } from "@/constants/limits";
-import { descendants, ruleMisfit, sittingsIn } from "@/gradebook";
+import { overallOf } from "@/engine";
+import { descendants, holdersIn, ruleMisfit } from "@/gradebook";
 import type { Profile } from "@/types/gradebook";
 import { parseJson, profileFormat, type ReadFault } from "./stored-format";
 
@@ -35,10 +36,10 @@ export function backupOf(profiles: Profile[]): string | null {
 
 /** Whether the forms could have made it. Version 1.0.0 took a name of invisible characters. */
 export function isRestorable(profile: Profile): boolean {
-  const assessments = sittingsIn(profile).flatMap(({ sitting }) =>
-    sitting.name === "" ? [] : sitting,
+  const held = holdersIn(profile).flatMap((holder) =>
+    overallOf(holder) ? [] : [...holder.assessments, ...(holder.groups ?? [])],
   );
-  const named = [profile, ...descendants(profile), ...assessments];
+  const named = [profile, ...descendants(profile), ...held];
   return named.every(({ name }) => name.trim() !== "") && !ruleMisfit(profile);
 }
 

@@ -4,7 +4,7 @@ import { backupOf, isRestorable, readBackup } from "@/services/backup";
 import { profileFormat } from "@/services/stored-format";
 import { year } from "../../scripts/years/builders";
 import { makeYear } from "../../scripts/years/generated";
-import version3 from "../fixtures/stored-v3.json";
+import version4 from "../fixtures/stored-v4.json";
 import { mapAssessments } from "../support/arbitrary-years";
 
 const TEXT = readFileSync("tests/fixtures/backup-v1.json", "utf8");
@@ -89,7 +89,7 @@ test.each([
 );
 
 describe("a file in the present format", () => {
-  const profiles = Object.values(version3)
+  const profiles = Object.values(version4)
     .slice(1)
     .map(({ data }) => data);
   const text = backupOf(profiles);
@@ -101,6 +101,12 @@ describe("a file in the present format", () => {
     );
     expect(readBackup(padded)).toEqual({ profiles, leftOut: [] });
     expect(readBackup(TEXT.replace(/{/g, '{"note":1,'))).toStrictEqual(whole);
+  });
+
+  test("leaves out a profile with a group that has no name", () => {
+    expect(
+      readBackup(text.replace('"name":"Oraux"', '"name":" "')).leftOut,
+    ).toEqual(["unreadable"]);
   });
 
   test.each([
@@ -175,7 +181,7 @@ describe("a hostile file", () => {
     );
   });
 
-  test.each([1, 2, 3])(
+  test.each([1, 2, 3, 4])(
     "of nested nodes in format %i is unreadable",
     (version) => {
       const nested =

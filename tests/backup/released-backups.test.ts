@@ -1,12 +1,8 @@
 import { readFileSync } from "node:fs";
-import { averageFigure, evaluate, evaluateExam } from "@/engine";
+import { averageFigure, evaluate, examOf } from "@/engine";
 import { readBackup } from "@/services/backup";
 import stored from "../fixtures/stored-v1.json";
-
-const withoutUnset = (key, value) =>
-  value === null && ["minimum", "coefficient"].includes(key)
-    ? undefined
-    : value;
+import { typedIn } from "../storage/older-formats";
 
 function yearAverage(profile, showImagined) {
   const { year, scale } = evaluate(profile, showImagined);
@@ -15,10 +11,7 @@ function yearAverage(profile, showImagined) {
 
 function examAverage(profile) {
   const evaluation = evaluate(profile, true);
-  return averageFigure(
-    evaluateExam(evaluation).tally.average,
-    evaluation.scale,
-  );
+  return averageFigure(examOf(evaluation).tally.average, evaluation.scale);
 }
 
 // The fixture is what the first release with backups wrote. It never changes: every later release must open it.
@@ -30,7 +23,7 @@ describe("a version 1 backup", () => {
   test("opens whole", () => {
     expect(leftOut).toEqual([]);
     expect(profiles).toMatchObject(
-      JSON.parse(text, withoutUnset).profiles.map(({ data }) => data),
+      JSON.parse(text).profiles.map(({ data }) => typedIn(data)),
     );
     expect(profiles.map(({ system }) => system)).toEqual([
       "twenty",
@@ -65,9 +58,9 @@ test("profiles of format 1 inside a backup are migrated, with the same averages"
     }),
   );
   expect(leftOut).toEqual([]);
-  expect(profiles).toMatchObject(old.map(({ data }) => data));
+  expect(profiles).toMatchObject(old.map(({ data }) => typedIn(data)));
   expect(profiles[0]).toMatchObject({
-    continuous: [],
+    continuous: { assessments: [] },
     rules: { target: null },
   });
   expect(yearAverage(profiles[0], true)).toBe("11.95");

@@ -10,11 +10,12 @@ import {
 import { loadSnapshot, useSnapshotStore } from "@/stores/snapshot-store";
 import { useToastStore } from "@/stores/toast-store";
 import { year } from "../../scripts/years/builders";
-import version3 from "../fixtures/stored-v3.json";
+import version4 from "../fixtures/stored-v4.json";
 import { withRules } from "../support/arbitrary-years";
 import disk from "../support/async-storage";
 import { storedEntries } from "../support/memory-storage";
 
+jest.mock("react-native", () => ({}));
 jest.mock("@/services/files", () => ({
   pickText: jest.fn(),
   saveFile: jest.fn(),
@@ -22,7 +23,7 @@ jest.mock("@/services/files", () => ({
 }));
 jest.useFakeTimers();
 
-const [algerian, bac] = Object.values(version3)
+const [algerian, brevet] = Object.values(version4)
   .slice(1)
   .map(({ data }) => data);
 const sharedText = () => shareFile.mock.lastCall[1];
@@ -32,25 +33,26 @@ async function launch(profile, ...entries) {
   await loadSnapshot();
 }
 
-test("a restore after Start opens the latest year restored, and not the empty one", async () => {
+test("a restore after Start opens the latest year that has grades, and not an empty one", async () => {
   await launch(
     year("Just started", [], { createdAt: "2027-09-01T00:00:00.000Z" }),
   );
-  pickText.mockResolvedValue({ text: backupOf([bac, algerian]) });
+  const next = year("Next year", [], { createdAt: "2028" });
+  pickText.mockResolvedValue({ text: backupOf([next, brevet, algerian]) });
   await restoreBackup(await openBackup());
   const { saved } = useSnapshotStore.getState();
-  expect(saved.profiles).toHaveLength(3);
-  expect(activeProfile(saved)).toEqual({ ...bac, id: expect.any(String) });
+  expect(saved.profiles).toHaveLength(4);
+  expect(activeProfile(saved)).toEqual({ ...brevet, id: expect.any(String) });
 });
 
 test("a backup says which profile it leaves out", async () => {
-  await launch(bac, [
+  await launch(brevet, [
     "grade-simulation/profile/cut",
     '{"version":3,"data":{"name":"Licence 1","chil',
   ]);
   await saveBackup();
   expect(readBackup(saveFile.mock.lastCall[1])).toEqual({
-    profiles: [bac],
+    profiles: [brevet],
     leftOut: [],
   });
   expect(useToastStore.getState().notice).toEqual({
@@ -59,12 +61,12 @@ test("a backup says which profile it leaves out", async () => {
   });
 });
 
-test.each([algerian, bac])(
-  "the file of $name without grades has no grade, resit, exclusion or target",
+test.each([algerian, brevet])(
+  "the file of $name without grades has no grade, resit, credit or target",
   async (profile) => {
     await saveWithoutGrades(withRules(profile, { target: 14 }));
     expect(sharedText()).not.toMatch(
-      /(Grade|target)":\d|"(overall|resit|excluded|validated|isOver)"/,
+      /(Grade|target)":\d|"(resit|atTermEnd|validated|isOver)"|"name":""/,
     );
     expect(readBackup(sharedText()).profiles).toEqual([
       withoutResults(profile),
@@ -73,7 +75,7 @@ test.each([algerian, bac])(
 );
 
 test("no file is written that a restore would refuse", async () => {
-  const nameless = { ...bac, name: "" };
+  const nameless = { ...brevet, name: "" };
   await launch(nameless);
   jest.clearAllMocks();
   await saveBackup();

@@ -5,6 +5,8 @@ import { pupil } from "../gradebook/profiles";
 import disk from "../support/async-storage";
 import { launch, savedProfile } from "./offer-app";
 
+jest.mock("react-native", () => ({}));
+
 const profile = pupil();
 const renaming = inProfile(profile.id, rename("New"));
 

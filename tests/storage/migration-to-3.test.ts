@@ -3,7 +3,7 @@ import { changedRules, presetRules } from "@/gradebook";
 import { backupOfTexts, readBackup } from "@/services/backup";
 import { profileFormat } from "@/services/stored-format";
 import { describeEvaluation } from "../../scripts/cases/case-form";
-import { nodeNamed, resultOf, score } from "../gradebook/profiles";
+import { nodeNamed, resultOf } from "../gradebook/profiles";
 import { readLines } from "../support/fixtures";
 
 // Version 1.1.0 made these profiles with its own edits, and worked out their `results`. They never change.
@@ -90,7 +90,7 @@ test.each([
     undefined,
     ["allowedFails", "compensateInUnit", "floorGrade", "passThreshold"],
   ],
-])("%s keeps the rules that she set", (name, system, diploma, changed) => {
+])("%s keeps the rules that were typed", (name, system, diploma, changed) => {
   const profile = migrated(name);
   const before = {
     ...migrated("secondary twenty").rules,
@@ -110,36 +110,33 @@ test("a German pupil with 5, 5, 5, 4, 1, 2, 2 in both halves no longer passes", 
 
 describe("the stand-in for an overall grade", () => {
   const profile = migrated("stand-ins");
+  const alone = (realGrade, fields) => [
+    { name: "", maxScore: 20, realGrade, imaginedGrade: null, ...fields },
+  ];
 
   test.each([
-    ["Alone", score(11.25)],
-    ["Under the floor", score(5)],
-    ["Imagined", score(9, { maxScore: 50, imaginedGrade: 35 })],
+    ["Alone", alone(11.25)],
+    ["Under the floor", alone(5)],
+    ["Imagined", alone(9, { maxScore: 50, imaginedGrade: 35 })],
   ])(
-    "becomes that of the unit %s, which loses the subject that she never made",
-    (name, overall) => {
+    "becomes that of the unit %s, which loses the subject that the student never made",
+    (name, assessments) => {
       expect(nodeNamed(profile, name)).toMatchObject({
         kind: "unit",
-        overall,
+        assessments,
         children: [],
       });
     },
   );
 
   test.each([
-    ["Reweighed", [{ weight: 3, overall: score(12), assessments: [] }]],
-    [
-      "Joined",
-      [
-        { overall: score(13), assessments: [] },
-        { overall: score(7), assessments: [] },
-      ],
-    ],
+    ["Reweighed", [{ weight: 3, assessments: alone(12) }]],
+    ["Joined", [{ assessments: alone(13) }, { assessments: alone(7) }]],
   ])(
-    "becomes that of a subject in %s, where she has worked on the subjects",
+    "becomes that of a subject in %s, where the student has worked on the subjects",
     (name, children) => {
       expect(nodeNamed(profile, name)).toMatchObject({ children });
-      expect(nodeNamed(profile, name).overall).toBeUndefined();
+      expect(nodeNamed(profile, name).assessments).toEqual([]);
     },
   );
 
@@ -150,16 +147,19 @@ describe("the stand-in for an overall grade", () => {
     "One percent",
     "Her own",
   ])("stays an assessment in %s", (name) => {
-    const { overall, assessments } = nodeNamed(profile, name);
+    const { assessments } = nodeNamed(profile, name);
     const before = nodeNamed(released("stand-ins").data, name).assessments;
-    expect(overall).toBeUndefined();
     expect(assessments).toEqual(
-      before.map((item) => ({ ...item, minimum: item.minimum ?? undefined })),
+      before.map((item) => ({
+        ...item,
+        date: item.date ?? undefined,
+        minimum: item.minimum ?? undefined,
+      })),
     );
   });
 
   test("that a copy left blank leaves nothing behind", () => {
     const [law] = nodeNamed(migrated("copied stand-in"), "S2").children;
-    expect([law.overall, law.children]).toEqual([undefined, []]);
+    expect([law.assessments, law.children]).toEqual([[], []]);
   });
 });

@@ -3,12 +3,13 @@ import {
   activeProfile,
   createProfile,
   emptyBranch,
+  emptyProfile,
   gradingOf,
   inProfile,
-  putAssessment,
   putBranch,
-  removeItem,
+  putSitting,
   removeProfile,
+  removeSitting,
   switchProfile,
 } from "@/gradebook";
 import { commit } from "@/stores/commit";
@@ -23,8 +24,10 @@ import { assessment } from "../../scripts/years/builders";
 import { seededRandom } from "../../scripts/years/generated";
 import disk from "../support/async-storage";
 
+jest.mock("react-native", () => ({}));
+
 const STEPS = 4_000;
-const PATH = ["term", "subject"];
+const holder = emptyBranch("subject", "subject", { name: "S", weight: 1 });
 
 /** A profile as the reference sees it: its assessments' ids and grades, in order. */
 const outline = ({ profiles }) =>
@@ -40,24 +43,20 @@ const outline = ({ profiles }) =>
 
 const newProfile = (id, step) => (snapshot) =>
   [
-    createProfile({
-      id,
-      name: id,
-      type: "secondary",
-      createdAt: String(step).padStart(6, "0"),
-      ...gradingOf(SYSTEMS.secondary[0]),
-    }),
-    inProfile(
-      id,
-      putBranch([], emptyBranch("period", "term", { name: "T", weight: 1 })),
+    createProfile(
+      emptyProfile({
+        id,
+        name: id,
+        type: "secondary",
+        createdAt: String(step).padStart(6, "0"),
+        ...gradingOf(SYSTEMS.secondary[0]),
+      }),
     ),
     inProfile(
       id,
-      putBranch(
-        ["term"],
-        emptyBranch("subject", "subject", { name: "S", weight: 1 }),
-      ),
+      putBranch(id, emptyBranch("period", "term", { name: "T", weight: 1 })),
     ),
+    inProfile(id, putBranch("term", holder)),
   ].reduce((next, edit) => edit(next), snapshot);
 
 test("random edits, failed writes, undos and restarts lose no acknowledged edit", async () => {
@@ -97,7 +96,10 @@ test("random edits, failed writes, undos and restarts lose no acknowledged edit"
     return save(
       inProfile(
         profile,
-        putAssessment(PATH, assessment("A", realGrade, { id })),
+        putSitting(
+          { holder, sitting: assessment("A", null, { id }) },
+          { realGrade },
+        ),
       ),
       () => {
         const index = saved[profile].findIndex((item) => item[0] === id);
@@ -117,7 +119,7 @@ test("random edits, failed writes, undos and restarts lose no acknowledged edit"
     deleteWithUndo({
       id,
       name: "A",
-      edit: inProfile(profile, removeItem(PATH, id)),
+      edit: inProfile(profile, removeSitting(id)),
     });
     waiting.push({ profile, id, due: Date.now() + 5000 });
   }

@@ -1,34 +1,47 @@
 // Random sequences of the actions that replace typed values, judged by the stored text alone.
 import * as fc from "fast-check";
 import { SYSTEMS } from "@/constants/systems";
+import { assessmentsIn, overallOf, subjectKey } from "@/engine";
 import * as edits from "@/gradebook";
 import { backupOf, readBackup } from "@/services/backup";
 import { commitWithOffer, takeOffer } from "@/stores/offer-store";
 import { commit } from "@/stores/commit";
 import { assessment, subject } from "../../scripts/years/builders";
-import { newId } from "../gradebook/profiles";
+import { group, newId } from "../gradebook/profiles";
 import { anyYearEitherWay, nodesOf, pick } from "../support/arbitrary-years";
 import { launch, savedProfile, standingOffer, storedText } from "./offer-app";
 
-const NUMBERS = [
+jest.mock("react-native", () => ({}));
+
+const TYPED = [
   "realGrade",
   "imaginedGrade",
   "maxScore",
   "minimum",
   "weight",
   "passThreshold",
+  "groupId",
+  "excluded",
+  "validated",
+  "isOption",
+  "forYear",
 ];
 
-/** Every typed number and every rule in a stored text, under keys such as "id7.resit.realGrade". */
+/** A group's id is its own only within its subject. */
+function ownerOf({ id }, key, above) {
+  if (above.endsWith(".groups")) return `${above}.${id}`;
+  return id ?? (key === "rules" ? key : `${above}.${key}`);
+}
+
+/** Every typed number, every choice and every rule in a stored text, under keys such as "id7.realGrade". */
 function factsIn(text) {
   const { data } = JSON.parse(text);
   const facts = new Map([["scale", data.scale]]);
   function walk(value, owner) {
     for (const [key, inner] of Object.entries(value)) {
       if (inner === null) continue;
-      if (typeof inner === "object")
-        walk(inner, inner.id ?? (key === "rules" ? key : `${owner}.${key}`));
-      else if (owner === "rules" || NUMBERS.includes(key))
+      if (typeof inner === "object") walk(inner, ownerOf(inner, key, owner));
+      else if (owner === "rules" || TYPED.includes(key))
         facts.set(`${owner}.${key}`, inner);
     }
   }
@@ -36,11 +49,13 @@ function factsIn(text) {
   return facts;
 }
 
-/** What was changed or dropped, and each grade or rule that is new. */
+/** What was changed or dropped, and each grade, choice or rule that is new. */
 function differences(before, after) {
   const [was, now] = [factsIn(before), factsIn(after)];
   const added = [...now.keys()].filter(
-    (key) => !was.has(key) && /Grade$|^rules/.test(key),
+    (key) =>
+      !was.has(key) &&
+      (/Grade$|^rules/.test(key) || was.has(key.replace(/\w+$/, "weight"))),
   );
   return [
     ...[...was.keys()].filter((key) => was.get(key) !== now.get(key)),
@@ -48,27 +63,23 @@ function differences(before, after) {
   ].sort();
 }
 
-const keyOf = ({ place, itemId, isResit }) =>
-  itemId === null
-    ? `${place.at(-1)}.${isResit ? "resit" : "overall"}`
-    : `${itemId}${isResit ? ".resit" : ""}`;
 const rulesListed = (before, after) =>
   edits.changedRules(before.rules, after.rules).map((rule) => `rules.${rule}`);
-const examItems = ({ papers, continuous }) =>
-  [...papers, ...continuous].map(({ id }) => id);
+const idsIn = (...nodes) =>
+  nodes.flatMap(edits.sittingsIn).map(({ sitting }) => sitting.id);
+const examItems = ({ papers, continuous }) => idsIn(papers, continuous);
 
 function scaleListing(before, after) {
-  const maximumOf = ({ slot }) => `${slot.itemId ?? keyOf(slot)}.maxScore`;
   const movesAll = before.rules.lowerIsBetter || after.rules.lowerIsBetter;
   // Any other maximum that moves is left out, and so fails the test though it is listed.
   const moved = edits
-    .movedEntries(before, after)
-    .filter(({ maxScore }) => movesAll || maxScore === before.scale);
+    .movedMaxima(before, after)
+    .filter(({ sitting }) => movesAll || sitting.maxScore === before.scale);
   return [
     ...(before.scale === after.scale ? [] : ["scale"]),
     ...rulesListed(before, after),
     ...edits.changedUnits(before, after).map(({ id }) => `${id}.passThreshold`),
-    ...new Set(moved.map(maximumOf)),
+    ...moved.map(({ sitting }) => `${sitting.id}.maxScore`),
   ];
 }
 
@@ -76,8 +87,79 @@ const rescaled = (choice, keeps) => ({
   plan: edits.changeScale(choice, keeps),
   listing: scaleListing,
 });
-const bareIn = (profile) =>
-  nodesOf(profile).filter(({ node }) => edits.isBare(node));
+const NOTHING = () => [];
+
+/** An action on one of the subjects or units that take grades, if any is such. */
+const onHolder = (isSuch, action) => (profile, n) => {
+  const holders = nodesOf(profile).filter(
+    (node) =>
+      node.assessments && !node.children?.length && isSuch(node, profile),
+  );
+  return holders.length > 0 && action(pick(holders, n), profile, n);
+};
+const onSitting = (isSuch, action) => (profile, n) => {
+  const located = pick(edits.sittingsIn(profile).filter(isSuch), n);
+  return located && action(located, profile);
+};
+const onTerm =
+  (action) =>
+  ({ type, children }, n) =>
+    type === "secondary" && children.length > 0 && action(pick(children, n), n);
+
+const addBlank = (holder, { scale }) =>
+  edits.saveSitting(
+    { holder, sitting: assessment("A", null, { maxScore: scale }) },
+    {},
+  );
+const addResit = (holder, first, profile) => {
+  const id = newId();
+  return {
+    edit: edits.saveSitting(edits.blankResit(id, holder, first, profile), {
+      realGrade: 2,
+    }),
+    names: () => [`${id}.realGrade`],
+  };
+};
+const groupings = (...holders) =>
+  holders.flatMap(({ id, assessments }) => [
+    `${id}.groups`,
+    ...assessments.map((each) => `${each.id}.groupId`),
+  ]);
+const someGroups = (n) => [group("G2", 2), group("Oral")].slice(n % 3);
+
+/** The marks of the subjects, groups and assessments of a term for which `isSuch` holds. */
+const exclusionsIn = ({ children }, isSuch) =>
+  children
+    .flatMap((each) => [
+      each,
+      ...each.assessments,
+      ...(each.groups ?? []).map((own) => ({
+        ...own,
+        id: `${each.id}.groups.${own.id}`,
+        assessments: assessmentsIn(own, each),
+      })),
+    ])
+    .filter(isSuch)
+    .map(({ id }) => `${id}.excluded`);
+
+/** An overall grade out of the scale is not stored once it is blank. */
+const isOnlyForItsGrade = ({ scale }, located) =>
+  located.sitting.realGrade === null &&
+  edits.roleOf(located) === "overall" &&
+  located.sitting.maxScore === scale;
+const blankOveralls = (profile) =>
+  edits
+    .sittingsIn(profile)
+    .flatMap((located) =>
+      isOnlyForItsGrade(profile, located) &&
+      located.sitting.imaginedGrade === null
+        ? located.sitting.id
+        : [],
+    );
+const imaginedPart = (located, profile) =>
+  located.sitting.isImagined || isOnlyForItsGrade(profile, located)
+    ? located.sitting.id
+    : `${located.sitting.id}.imaginedGrade`;
 
 /**
  * Each gives a plan or an edit, or nothing where the app would not offer it. A `listing` is
@@ -91,7 +173,7 @@ const ACTIONS = {
   diploma(profile, n) {
     const diploma = pick(edits.diplomasFor(profile), n);
     const preset = edits.presetRules(profile);
-    const notHers = Object.keys(preset).filter(
+    const untyped = Object.keys(preset).filter(
       (rule) => preset[rule] === profile.rules[rule],
     );
     return (
@@ -99,7 +181,7 @@ const ACTIONS = {
         plan: edits.takeDiploma(diploma, newId),
         names: (after) => [
           ...examItems(profile),
-          ...[...notHers, ...edits.ownRulesReplaced(profile, after)].map(
+          ...[...untyped, ...edits.ownRulesReplaced(profile, after)].map(
             (rule) => `rules.${rule}`,
           ),
         ],
@@ -110,34 +192,19 @@ const ACTIONS = {
     plan: edits.emptyExam,
     names: (after) => [...examItems(profile), ...rulesListed(profile, after)],
   }),
-  clearImagined(profile, n) {
-    const entry = pick(
-      edits
-        .entriesIn(profile)
-        .filter(({ sitting }) => sitting.imaginedGrade !== null),
-      n,
-    );
-    return (
-      entry && {
-        edit: edits.putSitting(entry.slot, { imaginedGrade: null }),
-        names: () => [
-          `${keyOf(entry.slot)}.imaginedGrade`,
-          ...maximumIfBlank(profile, entry),
-        ],
-      }
-    );
-  },
+  clearImagined: onSitting(
+    ({ sitting }) => sitting.imaginedGrade !== null,
+    (located, profile) => ({
+      edit: edits.clearImagined(located.sitting.id),
+      names: () => [imaginedPart(located, profile)],
+    }),
+  ),
   clearAllImagined: (profile) => ({
-    edit: edits.clearAllImagined,
+    edit: edits.clearImagined(),
     names: () =>
-      edits
-        .entriesIn(profile)
-        .flatMap((entry) => [
-          `${keyOf(entry.slot)}.imaginedGrade`,
-          ...maximumIfBlank(profile, entry),
-        ]),
+      edits.sittingsIn(profile).map((each) => imaginedPart(each, profile)),
   }),
-  copyPeriod(profile) {
+  copyPeriod(profile, n) {
     const model = edits.modelPeriod(profile);
     const next = edits.emptyBranch("period", newId(), {
       name: "Next",
@@ -146,101 +213,115 @@ const ACTIONS = {
     return (
       model && {
         edit: edits.inOrder(
-          edits.putBranch([], next),
-          edits.copyPeriod([next.id], model, newId),
-        ),
-        listing: () => [],
-      }
-    );
-  },
-  copyAssessments(profile, n) {
-    const empty = pick(
-      bareIn(profile).filter(
-        ({ node }) => node.kind === "subject" && !node.overall,
-      ),
-      n,
-    );
-    const model = edits.modelSubject(profile, profile);
-    return (
-      empty &&
-      model && {
-        edit: edits.copyAssessments(empty.path, model, () => null, newId),
-        listing: () => [],
-      }
-    );
-  },
-  overall(profile, n) {
-    const bare = pick(bareIn(profile), n);
-    const slot = { place: bare?.path, itemId: null, isResit: false };
-    return (
-      bare && {
-        edit: edits.putSitting(slot, { realGrade: 2 }),
-        names: () => [`${keyOf(slot)}.realGrade`],
-      }
-    );
-  },
-  replaceOverall(profile, n) {
-    const bare = pick(
-      bareIn(profile).filter(({ node }) => node.overall),
-      n,
-    );
-    if (!bare) return null;
-    const { node, path } = bare;
-    return node.kind === "unit"
-      ? {
-          edit: edits.putBranch(path, subject("S", [])),
-          names: () => [`${node.id}.overall`, `${node.id}.resit`],
-        }
-      : {
-          edit: edits.putAssessment(
-            path,
-            assessment("A", null, { maxScore: profile.scale }),
+          edits.putBranch(profile.id, next),
+          edits.copyPeriod(
+            next.id,
+            n % 2 ? model : edits.withoutTests(model),
+            newId,
           ),
-          names: () => [`${node.id}.overall`],
-        };
-  },
-  addResit(profile, n) {
-    const places = [...nodesOf(profile).map(({ path }) => path), "papers"];
-    const { slot } =
-      pick(
-        places.flatMap((place) => edits.resitSlots(profile, place)),
-        n,
-      ) ?? {};
-    return (
-      slot && {
-        edit: edits.putSittingForm(slot, { realGrade: 2 }),
-        listing: () => [`${keyOf(slot)}.realGrade`],
+        ),
+        listing: NOTHING,
       }
     );
   },
-  removeResit(profile, n) {
-    const entry = pick(
-      edits.entriesIn(profile).filter(({ slot }) => slot.isResit),
-      n,
-    );
+  copyAssessments: onHolder(edits.isEmpty, ({ id, kind }, profile) => {
+    const model = edits.modelHolder(kind, profile, profile);
     return (
-      entry && {
-        edit: edits.removeResit(entry.slot),
-        names: () => [keyOf(entry.slot)],
+      model && {
+        edit: edits.copyAssessments(id, model, newId),
+        listing: NOTHING,
       }
     );
-  },
-  endTerm({ type, children }, n) {
-    const term = type === "secondary" && pick(children, n);
-    return (
-      term && { edit: edits.endTerm(term.id, n % 3 > 0), listing: () => [] }
-    );
-  },
+  }),
+  overall: onHolder(edits.blankOverall, (holder, profile) => {
+    const located = edits.blankOverall(holder, profile);
+    return {
+      edit: edits.saveSitting(located, { realGrade: 2 }),
+      names: () => [`${located.sitting.id}.realGrade`],
+    };
+  }),
+  keepOverall: onHolder(overallOf, (holder, profile) => ({
+    edit: edits.inOrder(
+      edits.keepOverall(holder.id, "So far", 3),
+      addBlank(holder, profile),
+    ),
+    names: () => [`${overallOf(holder).id}.weight`],
+  })),
+  dropOverall: onHolder(overallOf, (holder, profile) => ({
+    edit: edits.inOrder(
+      edits.dropOverall(holder.id),
+      addBlank(holder, profile),
+    ),
+    names: () => idsIn(holder),
+  })),
+  firstSubject: onHolder(
+    ({ kind }) => kind === "unit",
+    ({ id }) => ({
+      edit: edits.putBranch(id, subject("S", [])),
+      listing: NOTHING,
+    }),
+  ),
+  setGroups: onHolder(
+    (holder) => !overallOf(holder),
+    (holder, _, n) => ({
+      edit: edits.setGroups(holder.id, someGroups(n), holder.weightMode),
+      names: () => groupings(holder),
+    }),
+  ),
+  giveGroups: onHolder(Boolean, (holder, profile, n) => ({
+    edit: edits.giveGroups(holder, someGroups(n), profile),
+    names: () => groupings(...edits.otherSubjects(holder, profile)),
+  })),
+  resitWhole: onHolder(
+    ({ resit }) => !resit,
+    (holder, profile) => addResit(holder, holder, profile),
+  ),
+  resitOne: onSitting(
+    ({ sitting }) => sitting.name && !sitting.resit,
+    ({ holder, sitting }, profile) => addResit(holder, sitting, profile),
+  ),
+  removeResit: onSitting(
+    ({ first }) => first,
+    ({ sitting }) => ({
+      edit: edits.removeSitting(sitting.id),
+      names: () => [sitting.id],
+    }),
+  ),
+  chooseResits: ({ papers: { assessments } }, n) => ({
+    edit: edits.chooseResits([pick(assessments, n)?.id], newId),
+    names: () =>
+      assessments.flatMap(({ resit }) =>
+        resit ? [`${resit.id}.weight`, `${resit.id}.maxScore`] : [],
+      ),
+  }),
+  option: onHolder(
+    (_, { type }) => type === "secondary",
+    (holder, profile, n) => ({
+      edit: edits.markOption(subjectKey(holder), n % 2 === 0),
+      names: () =>
+        nodesOf(profile).flatMap((node) =>
+          subjectKey(node) === subjectKey(holder) ? `${node.id}.isOption` : [],
+        ),
+    }),
+  ),
+  endTerm: onTerm(({ id }) => ({
+    edit: edits.endTerm(id, false),
+    listing: NOTHING,
+  })),
+  endTermExcluding: onTerm((term) => ({
+    edit: edits.endTerm(term.id, true),
+    names: () =>
+      exclusionsIn(
+        term,
+        (each) =>
+          !each.excluded && !/"realGrade":\d/.test(JSON.stringify(each)),
+      ),
+  })),
+  reopenTerm: onTerm((term) => ({
+    edit: edits.reopenTerm(term.id),
+    names: () => exclusionsIn(term, ({ excluded }) => excluded === "atTermEnd"),
+  })),
 };
-
-/** An overall grade out of the scale is not stored once it is blank. */
-function maximumIfBlank({ scale }, { slot, sitting, maxScore }) {
-  const goes =
-    keyOf(slot).endsWith(".overall") &&
-    sitting.realGrade === null &&
-    maxScore === scale;
-  return goes ? [`${keyOf(slot)}.maxScore`] : [];
-}
 
 const anyStep = fc.record({
   action: fc.constantFrom(...Object.keys(ACTIONS), "diploma", "emptyExam"),
@@ -248,7 +329,7 @@ const anyStep = fc.record({
   next: fc.constantFrom("goOn", "goOn", "undo", "edit"),
 });
 
-test("no stored number changes unless it was named, and Undo gives the profile back until her next edit", async () => {
+test("no stored value changes unless it was named, and Undo gives the profile back until the next edit", async () => {
   jest.useFakeTimers();
   const happened = new Set();
 
@@ -275,7 +356,7 @@ test("no stored number changes unless it was named, and Undo gives the profile b
         listing(before, after).sort(),
       ]);
     else {
-      const named = names(after);
+      const named = [...names(after), ...blankOveralls(before)];
       const unsaid = changed.filter(
         (key) => !named.some((name) => `${key}.`.startsWith(`${name}.`)),
       );

@@ -2,37 +2,37 @@ import { OFFER_MS } from "@/constants/defaults";
 import {
   carryOut,
   changeScale,
-  clearAllImagined,
+  clearImagined,
   inProfile,
-  itemsIn,
-  removeItem,
+  removeSitting,
+  sittingsIn,
   switchProfile,
 } from "@/gradebook";
 import { commitWithOffer, takeOffer } from "@/stores/offer-store";
 import { commit } from "@/stores/commit";
 import { deleteWithUndo, writePendingDeletions } from "@/stores/undo-store";
 import { assessment } from "../../scripts/years/builders";
-import { pathTo, pupil } from "../gradebook/profiles";
+import { pupil } from "../gradebook/profiles";
 import disk from "../support/async-storage";
 import { launch, savedProfile, standingOffer, storedText } from "./offer-app";
+
+jest.mock("react-native", () => ({}));
 
 const quiz = assessment("Quiz", 4);
 const profile = pupil([quiz, assessment("Exam", 6, { imaginedGrade: 15 })]);
 const other = pupil();
 
-const clear = () =>
-  commitWithOffer(profile.id, clearAllImagined, "allImagined");
+const clear = () => commitWithOffer(profile.id, clearImagined(), "allImagined");
 const swipe = () =>
   deleteWithUndo({
     id: quiz.id,
     name: quiz.name,
-    edit: inProfile(profile.id, removeItem(pathTo(profile, "Maths"), quiz.id)),
+    edit: inProfile(profile.id, removeSitting(quiz.id)),
   });
 const stored = () =>
-  itemsIn(JSON.parse(storedText()).data).map(({ name, imaginedGrade }) => [
-    name,
-    imaginedGrade,
-  ]);
+  sittingsIn(JSON.parse(storedText()).data).map(
+    ({ sitting: { name, imaginedGrade } }) => [name, imaginedGrade],
+  );
 
 beforeEach(async () => {
   jest.useFakeTimers();

@@ -1,7 +1,7 @@
 import * as fc from "fast-check";
 import { DIPLOMAS } from "@/constants/diplomas";
 import { SYSTEMS } from "@/constants/systems";
-import { scaleOf } from "@/engine";
+import { scaleOf, subjectKey } from "@/engine";
 import * as edits from "@/gradebook";
 import { fitsAsName } from "@/gradebook/fields";
 import { assessment, period, subject } from "../../scripts/years/builders";
@@ -51,7 +51,13 @@ const anyStep = fc.record({
     "😀".repeat(60),
     "x".repeat(61),
   ),
-  date: fc.constantFrom(null, null, "2028-02-29", "2027-02-29", "soon"),
+  date: fc.constantFrom(
+    undefined,
+    undefined,
+    "2028-02-29",
+    "2027-02-29",
+    "soon",
+  ),
 });
 
 let lastId = 0;
@@ -60,17 +66,22 @@ const newId = () => `new${++lastId}`;
 /** Every edit that the app can make, with values that no form has checked. */
 function everyEdit(profile, { index, a, b, name, date }) {
   const all = nodesOf(profile);
-  const { node, path } = pick(all, index);
-  const parent = path.slice(0, -1);
-  const subjects = all.filter((each) => each.node.kind === "subject");
-  const held = subjects.length > 0 ? pick(subjects, index) : { node, path };
+  const node = pick(all, index);
+  const parentOf = (child) =>
+    all.find(({ children }) => children?.includes(child))?.id;
+  const parent = parentOf(node);
+  const holder =
+    pick(
+      all.filter(({ kind }) => kind === "subject"),
+      index,
+    ) ?? subject("M", []);
   const added = assessment(name, a, {
     id: newId(),
     weight: b,
     maxScore: profile.scale,
     date,
   });
-  const item = pick([...(held.node.assessments ?? []), added], index);
+  const item = pick([...holder.assessments, added], index);
   const list = pick(["papers", "continuous"], index);
   const field = pick(
     ["realGrade", "imaginedGrade", "minimum", "weight", "maxScore"],
@@ -98,51 +109,64 @@ function everyEdit(profile, { index, a, b, name, date }) {
     { name, weight: a },
   );
   const { id, type, system, createdAt, rules } = profile;
-  const whole = { place: path, itemId: null, isResit: false };
-  const resit = {
-    place: held.path,
-    itemId: index % 2 ? item.id : null,
-    isResit: true,
-  };
+  const overall = edits.blankOverall(holder, profile);
+  const resit = edits.blankResit(
+    newId(),
+    holder,
+    index % 2 ? item : holder,
+    profile,
+  );
   const changeScale = (choice) =>
     edits.carryOut(edits.changeScale(choice, index % 2 === 0));
   const term = pick(profile.children, index) ?? period("P", []);
   const copied = (kind, copy) => {
     const empty = edits.emptyBranch(kind, newId(), { name, weight: a });
-    const above = kind === "period" ? [] : held.path.slice(0, -1);
     return edits.inOrder(
-      edits.putBranch(above, empty),
-      copy([...above, empty.id]),
+      edits.putBranch(kind === "period" ? id : parentOf(holder), empty),
+      copy(empty.id),
     );
   };
 
   const inThisProfile = {
-    putAssessment: edits.putAssessment(held.path, item, { [field]: a, date }),
-    putItem: edits.putItem(list, added),
-    removeAssessment: edits.removeItem(held.path, item.id),
-    removeExamItem: edits.removeItem(list, profile[list][0]?.id),
-    editBranch:
-      path.length > 0
-        ? edits.putBranch(parent, node, fields)
-        : edits.rename(name),
-    addBranch: edits.putBranch(path, branch),
-    putOverall: edits.putSitting(whole, { realGrade: b }),
-    putResit: edits.putSitting(resit, { realGrade: a }),
+    putAssessment: edits.putSitting(
+      { holder, sitting: item },
+      { [field]: a, date },
+    ),
+    putItem: edits.putSitting({ holder: profile[list], sitting: added }),
+    removeAssessment: edits.removeSitting(item.id),
+    removeExamItem: edits.removeSitting(profile[list].assessments[0]?.id),
+    editBranch: parent
+      ? edits.putBranch(parent, node, fields)
+      : edits.rename(name),
+    addBranch: edits.putBranch(node.id, branch),
+    putOverall: overall
+      ? edits.saveSitting(overall, { realGrade: b })
+      : edits.inOrder(),
+    putResit: edits.saveSitting(resit, { realGrade: a }),
+    keepOverall: edits.inOrder(
+      ...all.map((each) => edits.keepOverall(each.id, name, a)),
+    ),
+    setGroups: edits.setGroups(
+      holder.id,
+      [{ id: newId(), name, weight: a }],
+      "coef",
+    ),
+    chooseResits: edits.chooseResits(
+      [profile.papers.assessments[0]?.id],
+      newId,
+    ),
+    markOption: edits.markOption(subjectKey(holder), true),
     copyPeriod: copied("period", (at) => edits.copyPeriod(at, term, newId)),
     copyAssessments: copied("subject", (at) =>
-      edits.copyAssessments(
-        at,
-        subjects.length > 0 ? held.node : subject("M", []),
-        () => b,
-        newId,
-      ),
+      edits.copyAssessments(at, holder, newId, [b]),
     ),
     removeBranch: edits.removeBranch(parent, node.id),
     moveBranch: edits.moveBranch(parent, node.id, index % 2 ? 1 : -1),
-    setWeightMode: edits.setWeightMode(held.path, "percent"),
-    addMissingPercent: edits.addMissingPercent(held.path, newId(), name),
-    weighInProportion: edits.weighInProportion(held.path),
-    clearImagined: edits.clearAllImagined,
+    setWeightMode: edits.setWeightMode(holder.id, "percent"),
+    addMissingPercent: edits.addMissingPercent(holder.id, newId(), name),
+    weighInProportion: edits.weighInProportion(holder.id),
+    clearImagined: edits.clearImagined(),
+    reopenTerm: edits.reopenTerm(term.id),
     endTerm: edits.endTerm(term.id, true),
     rename: edits.rename(name),
     changeRules: edits.changeRules({ [rule]: a }),
@@ -160,15 +184,17 @@ function everyEdit(profile, { index, a, b, name, date }) {
     ]),
     [
       "createProfile",
-      edits.createProfile({
-        id: newId(),
-        name,
-        type,
-        createdAt: `${createdAt}+`,
-        system,
-        scale: a,
-        rules,
-      }),
+      edits.createProfile(
+        edits.emptyProfile({
+          id: newId(),
+          name,
+          type,
+          createdAt: `${createdAt}+`,
+          system,
+          scale: a,
+          rules,
+        }),
+      ),
     ],
   ];
 }
@@ -177,7 +203,9 @@ const partsOf = ({ profiles }) =>
   profiles.flatMap((profile) => [
     profile,
     ...edits.descendants(profile),
-    ...edits.itemsIn(profile),
+    ...edits
+      .holdersIn(profile)
+      .flatMap(({ assessments, groups = [] }) => [...assessments, ...groups]),
   ]);
 
 async function opened(profile) {
@@ -245,6 +273,8 @@ test("every save is refused with nothing written, or reads back equal after chec
       "addBranch",
       "putOverall",
       "putResit",
+      "keepOverall",
+      "setGroups",
       "changeRules",
       "createProfile",
     ]),
@@ -255,12 +285,15 @@ describe("one grade", () => {
   async function saveGrade(shape, realGrade) {
     const { disk, storage, loaded } = await opened(makeYear(shape, 1));
     const [profile] = loaded.profiles;
-    const { node, path } = nodesOf(profile).at(-1);
-    const edit = edits.putAssessment(path, node.assessments[0], {
-      realGrade,
-      maxScore: 20,
-      imaginedGrade: null,
-    });
+    const holder = nodesOf(profile).at(-1);
+    const edit = edits.saveSitting(
+      { holder, sitting: holder.assessments[0] },
+      {
+        realGrade,
+        maxScore: 20,
+        imaginedGrade: null,
+      },
+    );
     fitsAsName.mockClear();
     const refusal = await storage
       .save(edits.inProfile(profile.id, edit)(loaded))

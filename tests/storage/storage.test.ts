@@ -4,17 +4,18 @@ import {
   activeProfile,
   addProfile,
   changeSettings,
+  clearImagined,
   createProfile,
   descendants,
-  entriesIn,
+  emptyProfile,
   gradingOf,
   inProfile,
-  itemsIn,
-  putSitting,
   removeProfile,
   rename,
+  sittingsIn,
   switchProfile,
 } from "@/gradebook";
+import { unnamed } from "../../scripts/years/builders";
 import {
   ENGLISH_NAMES,
   schoolYear,
@@ -33,13 +34,15 @@ const [university, school] = [
 ];
 const SETTINGS = "grade-simulation/settings";
 const keyOf = ({ id }) => `grade-simulation/profile/${id}`;
-const create = createProfile({
-  id: "new",
-  name: "New",
-  type: "secondary",
-  createdAt: "2027",
-  ...gradingOf(SYSTEMS.secondary[0]),
-});
+const create = createProfile(
+  emptyProfile({
+    id: "new",
+    name: "New",
+    type: "secondary",
+    createdAt: "2027",
+    ...gradingOf(SYSTEMS.secondary[0]),
+  }),
+);
 
 async function open(disk) {
   const storage = memoryStorage(disk);
@@ -111,8 +114,8 @@ test("a failed write that lands all the same is put right by the next save", asy
 });
 
 describe("a profile that cannot be read", () => {
-  const text = JSON.stringify({ version: 3, data: university });
-  const SCORE = '{"maxScore":20,"realGrade":9,"imaginedGrade":null}';
+  const text = JSON.stringify({ version: 4, data: university });
+  const SCORE = JSON.stringify(unnamed(9));
 
   test.each([
     ["cut-off JSON", text.slice(0, 200), "unreadable"],
@@ -146,10 +149,10 @@ describe("a profile that cannot be read", () => {
     ],
     [
       "another profile's id",
-      JSON.stringify({ version: 3, data: school }),
+      JSON.stringify({ version: 4, data: school }),
       "unreadable",
     ],
-    ["a newer format", '{"version":4,"years":[]}', "newer"],
+    ["a newer format", '{"version":5,"years":[]}', "newer"],
     [
       "version 1 in a shape that cannot be migrated",
       '{"version":1,"data":{"children":[null]}}',
@@ -172,13 +175,13 @@ describe("a profile that cannot be read", () => {
       "a resit over its maximum",
       text.replace(
         '"realGrade":6.5',
-        '$&,"resit":{"realGrade":21,"imaginedGrade":null}',
+        `$&,"resit":${JSON.stringify(unnamed(21))}`,
       ),
       "unreadable",
     ],
     [
       "an overall grade beside assessments",
-      text.replace('"weightMode"', `"overall":${SCORE},$&`),
+      text.replace(/"assessments":\[(?={)/, `$&${SCORE},`),
       "unreadable",
     ],
     [
@@ -250,7 +253,7 @@ describe("a profile that cannot be read", () => {
   });
 
   const storedAs = (name) =>
-    JSON.stringify({ version: 4, data: { ...university, name } });
+    JSON.stringify({ version: 5, data: { ...university, name } });
 
   test.each([
     ["cut off after it", text.slice(0, 90), university.name],
@@ -280,12 +283,13 @@ describe("a profile that cannot be read", () => {
 });
 
 test("ids that repeat under different parents no longer change together", async () => {
+  const itemsIn = (each) => sittingsIn(each).map(({ sitting }) => sitting);
   const sameId = (item) => ({ ...item, id: "same", imaginedGrade: 5 });
   const repeating = mapNodes(mapItems(school, sameId), (node) =>
     node.kind === "subject" ? { ...node, id: "same" } : node,
   );
   const disk = createDisk([
-    [keyOf(school), JSON.stringify({ version: 3, data: repeating })],
+    [keyOf(school), JSON.stringify({ version: 4, data: repeating })],
   ]);
   const app = await open(disk);
   const [profile] = app.profiles;
@@ -296,10 +300,7 @@ test("ids that repeat under different parents no longer change together", async 
   expect((await open(disk)).profiles).toEqual([profile]);
 
   const saved = await app.apply(
-    inProfile(
-      school.id,
-      putSitting(entriesIn(profile)[1].slot, { imaginedGrade: null }),
-    ),
+    inProfile(school.id, clearImagined(itemsIn(profile)[1].id)),
   );
   expect(itemsIn(saved.profiles[0]).map((item) => item.imaginedGrade)).toEqual([
     5,
