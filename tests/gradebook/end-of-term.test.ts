@@ -55,8 +55,6 @@ describe("a term with ungraded work", () => {
     }),
     subject("Sport", [assessment("Exempt", null)], { excluded: true }),
   ];
-  const withoutIds = (node) =>
-    JSON.stringify(node, (key, value) => (key === "id" ? undefined : value));
   const profile = inSystem("secondary", "twenty", [
     period("T1", build({})),
     period("T2", build({})),
