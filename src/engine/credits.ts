@@ -34,7 +34,8 @@ function earnedBy(
   }
   const subjects = children.flatMap((subject) => {
     const own = result?.children.find(({ node }) => node === subject);
-    return subject.credits && (own ? isSettled(own) : subject.validated)
+    return subject.credits &&
+      (own ? isSettled(own) : subject.excluded && subject.validated)
       ? { weight: subject.credits, simulated: own?.tally.simulated === true }
       : [];
   });

@@ -14,7 +14,6 @@ import type {
 import { bestPoints, toPoints } from "./scale";
 import { countedIn, isGraded } from "./sittings";
 import {
-  allAhead,
   combined,
   fixedAt,
   hasAverage,
@@ -95,26 +94,26 @@ function sidesOf(
     meanOf(partsOf(papers, read, setting)),
   );
   const terms = continuousByYearly ? meanOfYearly(evaluation) : year.tally;
-  const isHeld =
+  const { average, simulated, how, parts } = terms;
+  const holdsTerms =
     mayHold &&
+    average !== null &&
     termsCountInExam(profile) &&
     final.weight > 0 &&
     final.tally.leftCount > 0;
-  const held = terms.average
-    ? fixedAt(terms.average, terms.simulated)
-    : allAhead();
+  // What is held keeps its parts, for the working.
+  const fromTerms = holdsTerms
+    ? { ...fixedAt(average, simulated), how, parts }
+    : terms;
   const continuous = sideOf(
     ownList,
     ccWeightPct,
     hasOwnList(profile)
       ? meanOf(partsOf(ownList, withItsResit, setting))
-      : isHeld
-        ? held
-        : terms,
+      : fromTerms,
   );
 
   const sides = [continuous, final].filter(({ weight }) => weight > 0);
-  const holdsTerms = isHeld && terms.average !== null;
   return {
     continuous,
     final,

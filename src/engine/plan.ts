@@ -66,16 +66,17 @@ function ownPoints(
   );
 }
 
-/** Takes each average in order, and raises the lowest marks under it until it reaches its limit. */
+/** Takes each average in order, and raises the lowest marks under it until it reaches its limit. It asks no less than `before`. */
 function planFor(
   starts: Plan["rows"],
   averages: [Verdict, Reach][],
   usual: Exact,
   scale: Scale,
+  before?: Plan,
 ): Plan {
   const plan: Plan = { rows: starts, elsewhere: new Map() };
   const byTally = new Map<Tally, Planned>();
-  for (const [{ tally, resat }, planned] of starts) {
+  for (const [{ tally, resat }, planned] of plan.rows) {
     byTally.set(tally, planned);
     if (resat) byTally.set(resat.resit, planned).set(resat.without, planned);
   }
@@ -109,10 +110,12 @@ function planFor(
         Object.assign(row, { points: next, raisedBy: level });
     }
     for (const other of others) {
-      plan.elsewhere.set(
-        other,
-        raised(plan.elsewhere.get(other) ?? usual, lowest, scale),
+      const least = raised(
+        usual,
+        (before ?? plan).elsewhere.get(other) ?? "any",
+        scale,
       );
+      plan.elsewhere.set(other, raised(least, lowest, scale));
     }
   }
   return plan;
@@ -138,11 +141,11 @@ function plannedLevels(evaluation: Evaluation): Verdict[] {
 
 export const passPlan = oncePer((evaluation) => {
   const { profile, scale, year } = evaluation;
-  const starts: Plan["rows"] = new Map();
+  const rows: Plan["rows"] = new Map();
   for (const row of resultsUnder(year)) {
     if (!isRow(row) || row.outlook === "final") continue;
     const alone = ownPoints(row, scale);
-    starts.set(row, { points: alone, alone, raisedBy: null });
+    rows.set(row, { points: alone, alone, raisedBy: null });
   }
   const averages = plannedLevels(evaluation).flatMap((level) => {
     const hasFloor = level.kind === "yearly" && failsAllowed(profile) !== null;
@@ -153,7 +156,7 @@ export const passPlan = oncePer((evaluation) => {
       .filter((each) => each !== null)
       .map((each): [Verdict, Reach] => [level, each]);
   });
-  return planFor(starts, averages, toPoints(scale, year.threshold), scale);
+  return planFor(rows, averages, toPoints(scale, year.threshold), scale);
 });
 
 /** The second figures, which also bring the year to the target. Null with no target. */
@@ -161,14 +164,20 @@ export const targetPlan = oncePer((evaluation) => {
   const { scale, year } = evaluation;
   const target = targetOf(year, evaluation);
   if (!target) return null;
-  const starts: Plan["rows"] = new Map();
+  const rows: Plan["rows"] = new Map();
   for (const [row, { points }] of passPlan(evaluation).rows) {
     const alone = raised(
       points,
       lowestReaching(row.tally, target.own.points),
       scale,
     );
-    starts.set(row, { points: alone, alone, raisedBy: null });
+    rows.set(row, { points: alone, alone, raisedBy: null });
   }
-  return planFor(starts, [[year, target.own]], target.own.points, scale);
+  return planFor(
+    rows,
+    [[year, target.own]],
+    target.own.points,
+    scale,
+    passPlan(evaluation),
+  );
 });

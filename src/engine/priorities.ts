@@ -102,7 +102,7 @@ function tagAhead(
   return isSecured(rank) && mayRelax() ? "relax" : "watch";
 }
 
-function tagFinished(result: NodeResult, evaluation: Evaluation): Tag {
+export function tagFinished(result: NodeResult, evaluation: Evaluation): Tag {
   const { profile, year } = evaluation;
   const yearly = yearlyAbove(result.node, evaluation);
   const isYearEnough =

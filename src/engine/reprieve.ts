@@ -1,6 +1,6 @@
 // Results that are not a pass, and not the end either. They change no status and no figure.
 import { mayFail } from "./conditions";
-import { creditsOf, type Credits } from "./credits";
+import { creditsOf } from "./credits";
 import {
   compare,
   divide,
@@ -17,7 +17,7 @@ import { countedIn, isGraded, resitOf } from "./sittings";
 import { isFail } from "./verdict";
 
 export type Reprieve =
-  | { rule: "creditsToMoveUp"; credits: Credits; limit: number }
+  | { rule: "creditsToMoveUp"; limit: number }
   | { rule: "resitUpTo"; subjects: YearlyResult[] }
   /** What the papers must gain, each at its coefficient. */
   | { rule: "resitFrom"; points: Exact };
@@ -27,9 +27,8 @@ function ofYear(evaluation: Evaluation): Reprieve | null {
   const { creditsToMoveUp: limit, resitUpTo } = profile.rules;
   if (profile.type === "university") {
     if (limit === null) return null;
-    const credits = creditsOf(profile.children, evaluation);
-    return credits.earned >= limit
-      ? { rule: "creditsToMoveUp", credits, limit }
+    return creditsOf(profile.children, evaluation).earned >= limit
+      ? { rule: "creditsToMoveUp", limit }
       : null;
   }
   const subjects = yearly.filter(isFail);

@@ -1,5 +1,5 @@
 // An average as a student would work it out by hand. All its values are in points.
-import { exact, multiply, subtract, type Exact } from "./exact";
+import { compare, exact, multiply, subtract, type Exact } from "./exact";
 import { totalWeight } from "./percent";
 import { round } from "./rounding";
 import { toGrade, type Scale } from "./scale";
@@ -29,14 +29,15 @@ export interface Line {
   tally: Tally;
 }
 
-/** The two numbers whose quotient is the mean, and whether the lines, as they are shown, fall short of exact. */
+/** The two numbers whose quotient is the mean, and whether the total or a line is rounded to be shown. */
 export function sumOf({ lines, start }: Working, scale: Scale) {
   const weight = totalWeight(lines);
+  const total = multiply(toGrade(scale, start), exact(weight));
   return {
-    total: round(multiply(toGrade(scale, start), exact(weight)), "halfUp"),
+    total: round(total, "halfUp"),
     weight,
-    isRounded: lines.some(
-      ({ value }) => round(value, "up") !== round(value, "down"),
+    isRounded: [total, ...lines.map(({ value }) => toGrade(scale, value))].some(
+      (value) => round(value, "up") !== round(value, "down"),
     ),
   };
 }
@@ -62,7 +63,8 @@ export function workingOf(tally: Tally): Working {
   const [first, second, from] = parts.map((part) => part.tally);
   const working = workingOf(first!);
   const value = second!.average;
-  if (!value) return working;
+  const isIdle = how === "capped" && compare(result, first!.average!) === 0;
+  if (!value || isIdle) return working;
   const step = {
     kind: how,
     value: from ? subtract(value, from.earned) : value,

@@ -6,6 +6,7 @@ export {
   today,
 } from "./dates";
 export { dotted } from "./dotted";
+export { fitCard } from "./fit-card";
 export * from "./labels";
 export { LANGUAGES, LANGUAGE_PACKS, firstSupported } from "./languages";
 export { describeProblem } from "./problems";

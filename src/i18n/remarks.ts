@@ -16,22 +16,23 @@ export function describeLevel(
   level: LevelName,
   form: "above" | "for" | "goal" = "above",
   limit = 0,
+  variants?: string[],
 ): string {
-  return typeof level === "string"
-    ? translator.t(`${form}.${level}`, { limit })
-    : translator.t(`${form}.named`, {
-        limit,
-        name: spell(translator, [level.name]),
-      });
+  const [kind, name] =
+    typeof level === "string"
+      ? [level]
+      : ["named" as const, spell(translator, [level.name])];
+  return translator.t(`${form}.${kind}`, { limit, name }, variants);
 }
 
 /** What a grade is to be scored on. */
 export function describeOn(
   translator: Translator,
   { on, path, weight }: Ask,
+  variants?: string[],
 ): string {
   const name = spell(translator, path);
-  const words = on ? translator.t(`on.${on}`, { name, weight }) : "";
+  const words = on ? translator.t(`on.${on}`, { name, weight }, variants) : "";
   return on === "assessment" || path.length === 0
     ? words
     : `${words} (${translator.name(name)})`;
@@ -44,36 +45,27 @@ export function describeRemark(
 ): string {
   const { t, name, list, figure, needed, signed, thePercent, outOf, scale } =
     translator;
-  const {
-    code,
-    ask,
-    level,
-    causes,
-    others,
-    limit,
-    earned,
-    percent,
-    band,
-    rule,
-  } = remark;
+  const { code, ask, level, causes, others, limit, percent, band, rule } =
+    remark;
   const named = causes?.map(
     ({ path, average }) =>
       name(spell(translator, path)) + (average ? ` (${figure(average)})` : ""),
   );
-  const grade = ask && needed(ask.grade, ask.maxScore);
-  const on = ask && describeOn(translator, ask);
+  // Without "or better", where a line has no room for it.
+  const bare =
+    ask &&
+    (ask.maxScore === scale.max
+      ? figure(ask.grade)
+      : outOf(figure(ask.grade), ask.maxScore));
+  const grade = ask && !remark.isShort ? needed(ask.grade, ask.maxScore) : bare;
+  const variants = remark.isShort ? ["short"] : [];
+  const on = ask && describeOn(translator, ask, variants);
   const params = {
     limit,
-    earned,
     grade,
     on,
     ask: ask?.on ? t("format.ask", { grade, on }) : grade,
-    // Without "or better", where a line has no room for it.
-    bare:
-      ask &&
-      (ask.maxScore === scale.max
-        ? figure(ask.grade)
-        : outOf(figure(ask.grade), ask.maxScore)),
+    bare,
     figure: remark.figure && figure(remark.figure),
     percent: percent && thePercent(percent),
     band: band && t(`band.${band}`),
@@ -82,8 +74,8 @@ export function describeRemark(
     ...(level && {
       level: describeLevel(translator, level),
       for: describeLevel(translator, level, "for"),
-      goal: describeLevel(translator, level, "goal", limit),
+      goal: describeLevel(translator, level, "goal", limit, variants),
     }),
   };
-  return t(`say.${code}`, params, level ? ["named"] : []);
+  return t(`say.${code}`, params, level ? [...variants, "named"] : variants);
 }

@@ -123,13 +123,13 @@ describe("agreement with fraction.js", () => {
   function referenceAverage(node) {
     const decimal = (typed) => new Fraction(typed.toFixed(6));
     const graded = (
-      node.assessments?.map(({ weight, realGrade, maxScore }) => [
+      node.children?.map((child) => [child.weight, referenceAverage(child)]) ??
+      node.assessments.map(({ weight, realGrade, maxScore }) => [
         weight,
         realGrade === null
           ? null
           : decimal(realGrade).div(decimal(maxScore)).mul(20),
-      ]) ??
-      node.children.map((child) => [child.weight, referenceAverage(child)])
+      ])
     ).filter(([, value]) => value !== null);
     if (graded.length === 0) return null;
     const total = (term) =>

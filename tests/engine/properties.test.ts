@@ -2,29 +2,38 @@
 import * as fc from "fast-check";
 import {
   bestPoints,
+  countedIn,
   effectiveGrade,
   evaluate,
-  evaluateExam,
+  examOf,
+  flipped,
   isPass,
-  missingPercent,
+  overallOf,
+  planLines,
   scaleOf,
-  turn,
 } from "@/engine";
 import { compare } from "@/engine/exact";
 import {
   BLANK,
+  NOTHING_HELD,
   carryOut,
   changeScale,
-  entriesIn,
+  blankOverall,
+  blankResit,
+  clearImagined,
+  holdersIn,
+  nodesDownTo,
+  saveSitting,
+  sittingsIn,
   inOrder,
   putSitting,
 } from "@/gradebook";
 import { describeEvaluation } from "../../scripts/cases/case-form";
 import {
   assessment,
-  paper,
   period,
   subject,
+  unnamed,
   year,
 } from "../../scripts/years/builders";
 import {
@@ -46,21 +55,20 @@ fc.configureGlobal({ ...fc.readConfigureGlobal(), numRuns: 200 });
 const answers = (profile, showImagined = true) =>
   describeEvaluation(evaluate(profile, showImagined));
 const isGraded = (sitting) => effectiveGrade(sitting, true) !== null;
-const counted = (items) => items.filter(({ excluded }) => !excluded);
 
 /** Every node that counts, each yearly average, and the exam. */
 function verdictsOf(profile) {
   const evaluation = evaluate(profile, true);
   return [
-    ...resultsOf(evaluation.year).map(({ result }) => result),
+    ...resultsOf(evaluation.year),
     ...evaluation.yearly,
-    evaluateExam(evaluation),
+    examOf(evaluation),
   ];
 }
 
 function expectNoPassLost(before, after) {
-  const lost = before.flatMap(({ status }, index) =>
-    isPass(status) && !isPass(after[index].status) ? index : [],
+  const lost = before.flatMap((verdict, index) =>
+    isPass(verdict) && !isPass(after[index]) ? index : [],
   );
   expect(lost).toEqual([]);
 }
@@ -80,17 +88,20 @@ test("raising a grade never lowers an average, or turns a pass into a fail", () 
   const tenths = fc.integer({ min: 1, max: 100 });
   fc.assert(
     fc.property(anyYearEitherWay, fc.nat(), tenths, (profile, index, rise) => {
-      const graded = entriesIn(profile).filter(({ sitting }) =>
+      const graded = sittingsIn(profile).filter(({ sitting }) =>
         isGraded(sitting),
       );
       fc.pre(graded.length > 0);
-      const { slot, sitting, maxScore } = pick(graded, index);
+      const located = pick(graded, index);
+      const { sitting } = located;
       const scale = scaleOf(profile);
       const points = Math.min(
-        bestPoints(scale, maxScore),
-        typed(turn(scale, effectiveGrade(sitting, true)) + rise / 10),
+        bestPoints(scale, sitting.maxScore),
+        typed(flipped(scale, effectiveGrade(sitting, true)) + rise / 10),
       );
-      const raise = putSitting(slot, { imaginedGrade: turn(scale, points) });
+      const raise = putSitting(located, {
+        imaginedGrade: flipped(scale, points),
+      });
       const [before, after] = [profile, raise(profile)].map(verdictsOf);
       expectNoPassLost(before, after);
       const lowered = before.flatMap(({ tally: { average } }, level) =>
@@ -103,62 +114,137 @@ test("raising a grade never lowers an average, or turns a pass into a fail", () 
   );
 });
 
-function isAllGraded(node) {
-  if (node.overall) return isGraded(node.overall);
-  const items = counted(node.assessments ?? []);
-  return (
-    items.length > 0 && items.every(isGraded) && missingPercent(node) === 0
-  );
-}
-
-test("an ungraded resit on graded work changes no average and no status", () => {
+test("an ungraded resit changes no average and no status", () => {
+  const withResit = (first) => ({ resit: unnamed(null), ...first });
   fc.assert(
     fc.property(anyYearEitherWay, fc.boolean(), (profile, isWhole) => {
-      const resit = { ...BLANK, maxScore: profile.scale };
       const resat = isWhole
         ? mapNodes(profile, (node) =>
-            isAllGraded(node) ? { resit, ...node } : node,
+            node.assessments && countedIn(node).length > 0
+              ? withResit(node)
+              : node,
           )
-        : mapItems(profile, (item) =>
-            isGraded(item) ? { resit: { ...BLANK }, ...item } : item,
-          );
+        : mapItems(profile, withResit);
       expectSameStandings(profile, resat);
+      expect(answers(resat).exam?.band).toBe(answers(profile).exam?.band);
     }),
+  );
+});
+
+test("adding a period that the year lacks, empty and at the last one's weight, changes no figure", () => {
+  function figures(profile, addedId) {
+    // An added term is running, so the year is no longer settled, which tags depend on.
+    const { priorities, ...all } = answers(profile);
+    delete all.results[addedId];
+    delete all.credits?.[addedId];
+    return [
+      all,
+      planLines(evaluate(profile, true)).flatMap(({ code, ask }) =>
+        ask && !/wouldTake/.test(code) ? ask.grade : [],
+      ),
+    ];
+  }
+  fc.assert(
+    fc.property(anyYearEitherWay, (profile) => {
+      fc.pre(profile.children.length < profile.rules.usualPeriods);
+      const last = resultsOf(evaluate(profile, true).year).findLast(
+        ({ kind }) => kind === "period",
+      );
+      const added = { ...period("P", []), weight: last?.weight ?? 1 };
+      const longer = { ...profile, children: [...profile.children, added] };
+      expect(figures(longer, added.id)).toEqual(figures(profile));
+    }),
+  );
+});
+
+test("imagining any grade or resit changes no real result, and clearing it gives them all back", () => {
+  const imaginable = (profile) => [
+    ...sittingsIn(profile),
+    ...holdersIn(profile)
+      .flatMap((holder) => [
+        blankOverall(holder, profile) ?? [],
+        ...[holder, ...holder.assessments]
+          .filter(
+            (first) => first.name && !first.resit && !first.children?.length,
+          )
+          .map((first) => blankResit(`${first.id}r`, holder, first, profile)),
+      ])
+      .flat(),
+  ];
+  const indices = fc.array(fc.nat(), { minLength: 1, maxLength: 5 });
+  fc.assert(
+    fc.property(
+      anyYearEitherWay.map(clearImagined()),
+      indices,
+      (profile, picks) => {
+        fc.pre(imaginable(profile).length > 0);
+        const tried = picks.reduce(
+          (each, index) =>
+            saveSitting(pick(imaginable(each), index), {
+              imaginedGrade: 1 + (index % 4),
+            })(each),
+          profile,
+        );
+        const real = answers(profile);
+        expect(answers(tried, false)).toEqual(real);
+        expect(answers(clearImagined()(tried))).toEqual(real);
+      },
+    ),
   );
 });
 
 test("the grades of what does not count change no result", () => {
   fc.assert(
     fc.property(anyYearEitherWay, (profile) => {
-      const excluded = entriesIn(profile).filter(({ nodes, item }) =>
-        [...nodes, item].some((each) => each?.excluded),
+      const excluded = sittingsIn(profile).filter(
+        ({ sitting, holder, first = sitting }) =>
+          nodesDownTo(profile, holder.id).some((node) => node.excluded) ||
+          (first !== holder && !countedIn(holder).includes(first)),
       );
       fc.pre(excluded.length > 0);
-      const swaps = excluded.map(({ slot, sitting }) =>
-        putSitting(slot, isGraded(sitting) ? BLANK : { realGrade: 1 }),
+      const swaps = excluded.map((located) =>
+        putSitting(
+          located,
+          isGraded(located.sitting) ? BLANK : { realGrade: 1 },
+        ),
       );
       expect(answers(inOrder(...swaps)(profile))).toEqual(answers(profile));
     }),
   );
 });
 
-test("an overall grade equals one assessment at 100 %, in one subject for a unit", () => {
+test("an overall grade equals one assessment at 100 %, and a unit's own grades one subject", () => {
   const added = new Set();
-  function spelledOut({ overall, ...node }) {
-    if (!overall) return node;
-    const assessments = [assessment("A", null, { ...overall, weight: 100 })];
-    if (node.kind === "subject")
-      return { ...node, assessments, weightMode: "percent" };
-    const { resit, ...unit } = node;
-    const only = subject("S", assessments, { weightMode: "percent", resit });
+  function spelledOut(node) {
+    if (!node.assessments?.length) return node;
+    const { weightMode, assessments, groups, resit } = node;
+    const overall = overallOf(node);
+    const held = {
+      weightMode: overall ? "percent" : weightMode,
+      assessments: overall
+        ? [{ ...overall, name: "A", weight: 100 }]
+        : assessments,
+    };
+    if (node.kind === "subject") return { ...node, ...held };
+    const only = subject("S", [], { ...held, groups, resit });
     added.add(only.id);
-    return { ...unit, children: [only] };
+    return { ...node, ...NOTHING_HELD, children: [only] };
   }
   const isOwn = ([id]) => !added.has(id);
   function ownAnswers(profile) {
-    const { results, stakes, priorities, ...others } = answers(profile);
-    const lists = [Object.entries(results), Object.entries(stakes), priorities];
-    return [others, ...lists.map((list) => list.filter(isOwn))];
+    const {
+      results,
+      plan,
+      targetPlan = {},
+      priorities,
+      ...others
+    } = answers(profile);
+    return [
+      others,
+      Object.entries(results).filter(isOwn),
+      Object.values(plan),
+      Object.values(targetPlan),
+    ];
   }
   fc.assert(
     fc.property(anyYearEitherWay, (profile) => {
@@ -172,8 +258,8 @@ test("an overall grade equals one assessment at 100 %, in one subject for a unit
 
 const changeSiblings = (profile, change) =>
   mapNodes(profile, (node) => {
-    const key = node.kind === "subject" ? "assessments" : "children";
-    return { ...node, [key]: change(node[key], node) };
+    const key = node.assessments?.length ? "assessments" : "children";
+    return { ...node, [key]: node[key] && change(node[key], node) };
   });
 
 test("the order of siblings changes no result, but for that of a pupil's terms", () => {
@@ -190,12 +276,12 @@ test("the order of siblings changes no result, but for that of a pupil's terms",
 });
 
 const byCoefficients = (node) =>
-  node.kind === "subject" ? { ...node, weightMode: "coef" } : node;
+  node.assessments ? { ...node, weightMode: "coef" } : node;
 
 test("the weight mode changes no average and no status, unless a resit covers a missing percentage", () => {
   // A subject in which nothing counts is kept in by what it lacks of 100.
-  const isPlain = ({ resit, assessments = [] }) =>
-    !resit && counted(assessments).length > 0;
+  const isPlain = (node) =>
+    node.assessments && !node.resit && countedIn(node).length > 0;
   fc.assert(
     fc.property(anyYearEitherWay, (profile) => {
       expectSameStandings(
@@ -233,7 +319,7 @@ test("multiplying all sibling coefficients changes no result but the credits", (
 
 test("a target changes no status and no needed average", () => {
   const apartFromTarget = (profile) => {
-    const { results, priorities, stakes, ...others } = answers(profile);
+    const { results, priorities, targetPlan, ...others } = answers(profile);
     return [
       Object.values(results).map((result) => ({ ...result, target: null })),
       others,
@@ -309,7 +395,7 @@ test.each([3, 7, 13.37, 1000])(
           examModeEnabled: true,
           finalFloor: 10.1,
         },
-        papers: [paper("P", 10.1)],
+        papers: [assessment("P", 10.1)],
       },
     );
     const statuses = (each) => verdictsOf(each).map(({ status }) => status);
@@ -320,13 +406,12 @@ test.each([3, 7, 13.37, 1000])(
   },
 );
 
-test("'Real only' equals the same year with no imagined grades", () => {
+test("'Real only' equals the same year with no imagined grades or resits", () => {
   fc.assert(
     fc.property(anyYearEitherWay, (profile) => {
-      const stripped = mapSittings(profile, (sitting) => ({
-        ...sitting,
-        imaginedGrade: null,
-      }));
+      const stripped = mapSittings(profile, (sitting) =>
+        sitting.isImagined ? undefined : { ...sitting, imaginedGrade: null },
+      );
       expect(answers(profile, false)).toEqual(answers(stripped, true));
     }),
   );

@@ -1,44 +1,49 @@
 // An evaluation that is given an earlier one.
 import * as fc from "fast-check";
-import { evaluate, explain, resultAt, standingOf } from "@/engine";
+import { evaluate, resultOf, standingOf } from "@/engine";
 import {
   changeRules,
   changeScale,
   carryOut,
-  clearAllImagined,
-  entriesAt,
+  blankResit,
+  clearImagined,
   moveBranch,
-  putAssessment,
   putBranch,
   putSitting,
   removeBranch,
-  removeItem,
-  resitSlots,
+  removeSitting,
+  sittingsIn,
 } from "@/gradebook";
 import { describeEvaluation } from "../../scripts/cases/case-form";
 import { assessment, period } from "../../scripts/years/builders";
 import { makeYear } from "../../scripts/years/generated";
-import { anyYear, nodesOf, pick, resultsOf } from "../support/arbitrary-years";
+import { anyYear, nodesOf, pick } from "../support/arbitrary-years";
+import { tellingsOf } from "../support/tellings";
 
-function editsAt(profile, { node, path }, value) {
+function editsAt(profile, node, value) {
   if (node.kind === "year") {
     return [
-      clearAllImagined,
+      clearImagined(),
       changeRules({ compensateInUnit: value > 10 }),
       carryOut(changeScale(pick([20, 100], value), false)),
-      putBranch([], period("P", [])),
+      putBranch(profile.id, period("P", [])),
     ];
   }
-  const parent = path.slice(0, -1);
+  const parent = nodesOf(profile).find(({ children }) =>
+    children?.includes(node),
+  ).id;
   const change = (fields) => putBranch(parent, node, fields);
   const grade = { realGrade: value % 5 ? value / 4 : null };
-  const slots = [...entriesAt(profile, path), ...resitSlots(profile, path)];
   const ownEdits = {
     period: () => [change({ isOver: !node.isOver })],
     unit: () => [change({ passThreshold: 8 + value / 2 })],
     subject: () => [
-      putAssessment(path, assessment("A", grade.realGrade)),
-      removeItem(path, node.assessments[0]?.id),
+      putSitting({ holder: node, sitting: assessment("A", grade.realGrade) }),
+      putSitting(blankResit(`${node.id}r`, node, node, profile), {
+        ...grade,
+        forYear: value % 2 === 0,
+      }),
+      removeSitting(node.assessments[0]?.id),
     ],
   };
   return [
@@ -47,16 +52,16 @@ function editsAt(profile, { node, path }, value) {
     change({ name: "Art", weight: value + 1 }),
     change({ excluded: !node.excluded }),
     ...ownEdits[node.kind](),
-    ...slots.map(({ slot }) => putSitting(slot, grade)),
+    ...sittingsIn(node).map((located) => putSitting(located, grade)),
   ];
 }
 
 /** Remarks find their way by the identity of nodes and tallies, so they would show a stale one. */
 const allTold = (evaluation) => [
   describeEvaluation(evaluation),
-  resultsOf(evaluation.year).map(({ result, ancestors }) => [
-    standingOf(result, evaluation),
-    explain(result, ancestors, evaluation).remarks,
+  tellingsOf(evaluation).map(({ verdict, remarks }) => [
+    standingOf(verdict, evaluation),
+    remarks,
   ]),
 ];
 
@@ -86,17 +91,17 @@ test("results after a run of edits equal those computed afresh", () => {
 
 test("an edit recomputes its own path, and nothing else", () => {
   const profile = makeYear([2, 3, 3, 3], 1);
-  const { node, path } = nodesOf(profile).at(-1);
+  const holder = nodesOf(profile).at(-1);
   const before = evaluate(profile, true);
-  const edited = putAssessment(path, {
-    ...node.assessments[0],
-    realGrade: 1.25,
-  })(profile);
+  const edited = putSitting(
+    { holder, sitting: holder.assessments[0] },
+    { realGrade: 1.25 },
+  )(profile);
   const after = evaluate(edited, true, before);
   const recomputed = nodesOf(profile).filter(
-    (each) => resultAt(before, each.path) !== resultAt(after, each.path),
+    ({ id }) => resultOf(id, before) !== resultOf(id, after),
   );
-  expect(recomputed.map((each) => each.node.kind)).toEqual([
+  expect(recomputed.map((each) => each.kind)).toEqual([
     "year",
     "period",
     "unit",

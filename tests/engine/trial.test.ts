@@ -2,136 +2,198 @@ import * as fc from "fast-check";
 import {
   bestPoints,
   evaluate,
+  flipped,
   gradeRange,
-  isInReach,
   isPass,
-  leastGrades,
-  neededFigure,
+  ladderOf,
   scaleOf,
-  turn,
-  verdictsAt,
 } from "@/engine";
 import {
-  entriesIn,
-  entryAt,
-  gradeToTry,
+  BLANK,
   isGrade,
+  nodesDownTo,
   putSitting,
   readNumber,
+  roleOf,
+  sittingsIn,
   sliderStops,
 } from "@/gradebook";
+import { describeRung, translatorFor } from "@/i18n";
+import { assessment, unit } from "../../scripts/years/builders";
+import { pick, typed } from "../support/arbitrary-years";
+import { endingsOf } from "../support/endings";
 import {
-  anyYearEitherWay,
-  pick,
-  typed,
-  withRules,
-} from "../support/arbitrary-years";
+  BEST,
+  WORST,
+  justShortOf,
+  playable,
+  scoreOf,
+} from "../support/play-out";
+import {
+  exam,
+  graded,
+  running,
+  school,
+  university,
+  withUnit,
+} from "../support/said";
+import { sampleYears } from "../support/tellings";
 
-const anyYearWithResitPaper = anyYearEitherWay
-  .filter(({ papers }) => papers.length > 0)
-  .map((profile) => {
-    const slot = {
-      place: "papers",
-      itemId: profile.papers[0].id,
-      isResit: true,
-    };
-    return putSitting(slot, {})(withRules(profile, { examModeEnabled: true }));
-  });
-
-const counts = ({ nodes, item }) =>
-  ![...nodes, item].some((each) => each?.excluded);
-
-/** Each rung of a sitting's ladder: its least grade, and its verdict once a grade is saved. */
-function rungsOf(start, { slot, maxScore }, showImagined) {
-  const scale = scaleOf(start);
-  const withGrade = (realGrade) =>
-    putSitting(slot, { realGrade, imaginedGrade: null })(start);
-  // A real grade can end an earlier term, so the editor asks with one in place.
-  const graded = evaluate(withGrade(gradeRange(scale).worst), showImagined);
-  const { sitting } = entryAt(graded.profile, slot);
-  return leastGrades(graded, slot.place, sitting).map((least, rung) => ({
-    least,
-    scale,
-    maxScore,
-    verdictWith: (grade) =>
-      verdictsAt(evaluate(withGrade(grade), showImagined, graded), slot.place)[
-        rung
-      ],
-  }));
-}
-
-/** Says which kind of least grade it was. */
-function expectLeastHolds({ least, scale, maxScore, verdictWith }) {
-  const { worst, best } = gradeRange(scale, maxScore);
-  if (least === null) {
-    expect(verdictWith(worst).tally.average).toEqual(
-      verdictWith(best).tally.average,
-    );
-    return "no say";
-  }
-  const passesWith = (grade) => isPass(verdictWith(grade).status);
-  const grade = gradeToTry(least, scale, maxScore);
-  expect(isGrade(scale, maxScore)(grade)).toBeNull();
-  if (!isInReach(least, scale)) {
-    expect([grade, passesWith(grade)]).toEqual([best, false]);
-    return "none";
-  }
-  expect(passesWith(grade)).toBe(true);
-  if (neededFigure(least, scale, maxScore) === null) {
-    expect(grade).toBe(worst);
-    return "any";
-  }
-  const less = Math.max(0, typed(turn(scale, grade) - 0.01));
-  expect(passesWith(turn(scale, less))).toBe(false);
-  return "grade";
-}
-
-function kindOf({ slot: { place, itemId, isResit } }) {
-  const first = itemId === null ? "overall" : "assessment";
-  return `${typeof place === "string" ? place : first}${isResit ? " resit" : ""}`;
-}
-
-test("a level's least grade passes it, and 0.01 less does not, on either sitting and for the exam too", () => {
-  const seen = new Set();
-  fc.assert(
-    fc.property(
-      fc.oneof(anyYearEitherWay, anyYearWithResitPaper),
-      fc.nat(),
-      fc.boolean(),
-      (profile, index, showImagined) => {
-        const entries = entriesIn(profile).filter(counts);
-        for (const kind of new Set(entries.map(kindOf))) {
-          const entry = pick(
-            entries.filter((each) => kindOf(each) === kind),
-            index,
-          );
-          const { place } = entry.slot;
-          rungsOf(profile, entry, showImagined).forEach((rung, level) => {
-            const isExam = typeof place === "string" || level > place.length;
-            const outcome = expectLeastHolds(rung);
-            seen
-              .add(outcome)
-              .add(`${kind}, ${isExam ? "exam" : "tree"}: ${outcome}`);
-          });
-        }
-      },
-    ),
+/** The year and the editor's rungs, once `realGrade` is typed. */
+function typing(realGrade, located, profile) {
+  const blank = evaluate(putSitting(located, BLANK)(profile), true);
+  const tried = evaluate(
+    putSitting(located, { realGrade })(blank.profile),
+    true,
+    blank,
   );
+  const nodes = nodesDownTo(profile, located.holder.id);
+  return { tried, rungs: ladderOf(nodes, located.sitting, blank, tried) };
+}
+
+function isTrue({ verdict, remark: { code, ask } }, located, tried) {
+  const { scale, profile } = tried;
+  const { worst, best } = gradeRange(scale, located.sitting.maxScore);
+  const passesWith = (grade) =>
+    isPass(
+      typing(grade, located, profile).rungs.find(
+        (each) => each.verdict.kind === verdict.kind,
+      ).verdict,
+    );
+  const rest = (score) => endingsOf(tried)(verdict).isMetWith(score);
+  const grade = Number(ask?.grade);
+  const less = flipped(scale, Math.max(0, typed(flipped(scale, grade) - 0.01)));
+  switch (code) {
+    case "rung.from":
+      return (
+        ask.maxScore === located.sitting.maxScore &&
+        passesWith(grade) &&
+        !passesWith(less)
+      );
+    case "rung.any":
+      return passesWith(worst);
+    case "rung.none":
+      return !passesWith(best);
+    case "rung.all":
+    case "rung.then":
+      return (
+        rest(scoreOf(grade, scale, ask.maxScore)) &&
+        !rest(justShortOf(grade, scale, ask.maxScore))
+      );
+    case "rung.thenShort":
+      return !rest(BEST);
+    default:
+      return rest(WORST);
+  }
+}
+
+test("each rung of the ladder is true, on any kind of sitting", () => {
+  const [seen, untrue] = [new Set(), []];
+  sampleYears(300)
+    .map(playable)
+    .forEach((profile, index) => {
+      const all = sittingsIn(profile);
+      for (const role of new Set(all.map(roleOf))) {
+        const located = pick(
+          all.filter((each) => roleOf(each) === role),
+          index,
+        );
+        const { tried, rungs } = typing(
+          pick([null, 1, 3.5], index),
+          located,
+          profile,
+        );
+        for (const rung of rungs.filter(({ remark }) => remark)) {
+          const { remark, verdict, toTry } = rung;
+          seen
+            .add(remark.code)
+            .add(`${role} ${remark.code}`)
+            .add(`${verdict.kind} ${remark.code}`);
+          if (!isTrue(rung, located, tried))
+            untrue.push(
+              `Year ${index}, ${role}, ${verdict.kind}: ${remark.code}`,
+            );
+          if (toTry !== null)
+            expect(
+              isGrade(tried.scale, located.sitting.maxScore)(toTry),
+            ).toBeNull();
+          if (remark.code === "rung.from")
+            expect(toTry).toBe(Number(remark.ask.grade));
+        }
+      }
+    });
+  expect(untrue).toEqual([]);
   expect([...seen]).toEqual(
     expect.arrayContaining([
-      "any",
-      "none",
-      "no say",
-      "assessment, tree: grade",
-      "assessment, exam: grade",
-      "assessment resit, tree: grade",
-      "overall, tree: grade",
-      "overall resit, tree: grade",
-      "papers, exam: grade",
-      "papers resit, exam: grade",
-      "continuous, exam: grade",
+      ...["any", "none", "all", "then", "thenAny", "thenShort", "enough"].map(
+        (code) => `rung.${code}`,
+      ),
+      ...[
+        "assessment",
+        "overall",
+        "resit",
+        "paper",
+        "continuous",
+        "yearly",
+        "year",
+      ].map((kind) => `${kind} rung.from`),
     ]),
   );
+});
+
+describe("the ladder", () => {
+  /** For the first blank. */
+  function rungsOf(profile, grade) {
+    const located = sittingsIn(profile).find(
+      ({ sitting }) => sitting.realGrade === null,
+    );
+    return typing(grade, located, profile).rungs.map((rung) =>
+      Object.values(describeRung(translatorFor("en"), rung, profile)).join(
+        ", ",
+      ),
+    );
+  }
+
+  test("says what a level then needs on the rest, unless this grade is all that it waits for", () => {
+    const profile = university(
+      [
+        [
+          unit("U", [graded("Maths", 18, null)]),
+          unit("V", [graded("Art", 12, null)]),
+        ],
+      ],
+      { usualPeriods: 2 },
+    );
+    expect(rungsOf(profile, 4)).toEqual([
+      "Subject, 11.00, Passed, passes from 2.00",
+      "Unit, 11.00, Passed, passes from 2.00",
+      "Semester so far, 11.50, Passed, then 6.00 on the rest",
+      "Year so far, 11.50, Passed, then 9.20 on the rest",
+    ]);
+    expect(rungsOf(profile, null)[2]).toBe(
+      "Semester so far, 15.00, Passed, 5.00 on all that is left",
+    );
+  });
+
+  test("gives a term's test a rung for the diploma", () => {
+    const maths = graded("Maths", exam(16, { weight: 3 }), null);
+    const profile = school(
+      [[maths]],
+      { examModeEnabled: true },
+      { papers: [assessment("Paper", 7.5)] },
+    );
+    expect(rungsOf(profile, 7).at(-1)).toBe(
+      "Diploma, 10.00, Passed, passes from 7.00",
+    );
+  });
+
+  test("promises any mark on the rest only where the rest is known", () => {
+    const maths = graded("Maths", 20, null, null);
+    expect(rungsOf(withUnit([maths]), 20)[0]).toMatch(/any mark on the rest$/);
+    expect(rungsOf(running(school([[maths]])), 20)[0]).toMatch(
+      /enough so far$/,
+    );
+  });
 });
 
 describe("the slider", () => {
@@ -186,7 +248,7 @@ describe("the slider", () => {
     (max, lowerIsBetter, step) => {
       const scale = scaleOf({ scale: max, rules: { lowerIsBetter } });
       const { last, gradeAt } = sliderStops(scale, max);
-      expect(turn(scale, gradeAt(1))).toBe(step);
+      expect(flipped(scale, gradeAt(1))).toBe(step);
       expect(typed(last * step)).toBe(bestPoints(scale));
     },
   );

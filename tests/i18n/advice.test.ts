@@ -1,12 +1,16 @@
-// Years in which a figure is right for its own level, and would fail her at another.
-import { evaluate, leastGrades, neededFigure, verdictsAt } from "@/engine";
-import { assessment, paper, unit } from "../../scripts/years/builders";
+// Years in which a figure is right for its own level, and would fail the student at another.
+import {
+  assessment,
+  subject,
+  unit,
+  unnamed,
+} from "../../scripts/years/builders";
 import {
   about,
   aboutExam,
-  badgeOf,
   exam,
   graded,
+  running,
   school,
   university,
   withUnit,
@@ -19,38 +23,69 @@ const alone = (name, grades, ects = 6) =>
 const seventeen = () =>
   graded("Maths", exam(17, { weight: 3 }), exam(null, { weight: 2 }));
 const withPaper = (grade, terms) =>
-  school(terms, { examModeEnabled: true }, { papers: [paper("Paper", grade)] });
+  school(
+    terms,
+    { examModeEnabled: true },
+    { papers: [assessment("Paper", grade)] },
+  );
 const sixteen = () => graded("Maths", exam(16, { weight: 3 }), null);
 
 // prettier-ignore
 test.each([
   ["the year rests on a secured subject of a lost unit", "Maths",
     university([[unit("Sciences", [heavy(graded("Art", 4), 2), seventeen()]), alone("Law", [13, 11.74])]]),
-    { tag: "watch", row: [OWN, "S1 needs at least 11.73 on Exam."] }],
+    { tag: "watch", figure: "11.73 on Exam", row: [OWN, "Raised for S1."] }],
   ["the diploma rests on a term's test", "Maths",
     withPaper(7.5, [[sixteen()]]),
-    { tag: "watch", row: [OWN, "The diploma needs at least 7.00 on Exam."] }],
-  ["its unit needs 17 of a secured subject", "Maths",
+    { tag: "watch", figure: "7.00 on Exam", row: [OWN, "Raised for the diploma."] }],
+  ["the semester needs 17 of a secured subject", "Maths",
     withUnit([graded("Art", 3), seventeen()]),
-    { tag: "focus", row: [OWN, "Sciences needs at least 17.00 on Exam."] }],
+    { tag: "focus", figure: "17.00 on Exam", row: [OWN, "Raised for S1."] }],
   ["the semester needs 10 where the subject needs 2", "Maths 1",
     university([[alone("Maths", [18, null]), alone("Law", [6])], []]),
-    { tag: "watch", row: ["To pass, you need 2.00 on Exam.", "S1 needs at least 10.00 on Exam."] }],
+    { tag: "watch", figure: "10.00 on Exam", row: ["Raised for S1. Alone, it needs 2.00."] }],
   ["a finished subject of a passed unit is Relax", "Maths",
     university([[unit("Sciences", [graded("Maths", 7), graded("Art", 15)]), alone("Law", [5])]]),
     { tag: "relax", row: ["Sciences makes up for it."] }],
   ["11 is needed on each, where 15 and 7 would miss a minimum", "Maths",
     withUnit([graded("Maths", 8, null, exam(null, { minimum: 8 }))]),
-    { card: ["To pass, you need 11.00 on each grade that is left."] }],
+    { card: ["11.00 on each grade left is enough to pass."] }],
   ["a unit that must pass alone fails the year, by name", "Y",
     university([[alone("Maths", [4]), alone("Law", [14], 24)], [alone("Art", [14], 30)]], { compensateUnits: false }),
-    { badge: "13.00 Failed", card: ["Not passed, and not offset: S1 › Maths (4.00)."], why: expect.arrayContaining(["Credits earned: 54 of 60."]) }],
+    { badge: "13.00 Failed", card: ["Not passed, and not offset: S1 › Maths (4.00)."], credits: "54 of 60" }],
   ["nothing makes up for that unit", "Maths",
     university([[alone("Maths", [4]), alone("Law", [14], 24)], [alone("Art", [14], 30)]], { compensateUnits: false }),
     { tag: "focus", row: [] }],
   ["with a target, each figure says what it is for", "Maths",
     withUnit([graded("Maths", 7, null)], { target: 12 }),
-    { row: ["For your target, you need 17.00 on Exam.", "To pass, you need 13.00 on Exam."] }],
+    { figure: "13.00 on Exam", row: ["Target 12 in Maths: score 17.00."] }],
+  ["one exam's minimum is enough on each, and is named", "Maths",
+    withUnit([graded("Maths", 18, null, assessment("Final", null, { minimum: 8 }))]),
+    { card: ["8.00 on each grade left is enough to pass.", "Set by Final."] }],
+  ["a missed floor leaves the others their figure, which the resit will need", "Maths",
+    withUnit([graded("Art", 5), seventeen()], { floorGrade: 8 }),
+    { tag: "focus", figure: "12.00 on Exam" }],
+  ["the year's lost target leaves the figure that passes", "Maths",
+    withUnit([graded("Art", 5), seventeen()], { target: 12 }),
+    { figure: "12.00 on Exam", row: [OWN, "Raised for S1."], card: [OWN, "Aim at 12.00 for S1.", "Target 12 in Maths: score 4.50 on Exam."] }],
+  ["Priorities says that the target is lost", "Y",
+    withUnit([graded("Art", 5), seventeen()], { target: 12 }),
+    { plan: ["Score each figure below, and you pass the year.", "Target 12 this year: out of reach."] }],
+  ["a secured year has no Focus", "Maths",
+    withUnit([graded("Maths", 4, null), graded("Art", 20)]),
+    { tag: "relax", above: expect.arrayContaining(["Your year is secured."]) }],
+  ["a secured year still says what passes its second semester", "Y",
+    withUnit([graded("Maths", 20)], { usualPeriods: 2 }),
+    { plan: ["Your year is secured.", "Score 10.00 on all else to come, to pass what can still be passed."] }],
+  ["with no row, Priorities gives the figure for the semester to come", "Y",
+    withUnit([graded("Maths", 9)], { usualPeriods: 2 }),
+    { plan: ["Score 11.00 throughout Semester 2, and you pass the year."] }],
+  ["a subject that the running term does not list has its figure on the card", "Y",
+    running(school([[graded("Maths", 6), graded("Art", 12)], [graded("Art", 12)]], { compensateInUnit: false })),
+    { plan: ["Score each figure below, and 14.00 on all else to come, and you pass the year."] }],
+  ["a raised figure is not 'on average' where a resit can be wasted", "Maths",
+    withUnit([graded("Art", 4), graded("Maths", exam(16, { weight: 3, resit: unnamed(null) }), null)]),
+    { figure: "16.00 on each grade left" }],
   ["a missed minimum is not called a floor", "Maths",
     withUnit([graded("Maths", 15, assessment("Final", 7, { minimum: 8 }))]),
     { badge: "11.00 Minimum missed", card: ["Minimum of 8 missed: Final."] }],
@@ -68,7 +103,7 @@ test.each([{ realGrade: 14 }, { imaginedGrade: 14 }])(
     expect(about("Y", profile).badge).toBe(
       "11.59 Passed by compensation, so far",
     );
-    expect(about("S1", profile).why).toContain("Credits earned: 3 of 30.");
+    expect(about("S1", profile).credits).toBe("3 of 30");
   },
 );
 
@@ -80,7 +115,7 @@ test("with every paper graded, the exam says what the term's tests need", () => 
   expect(aboutExam(withPaper(6.9, [term(), term(), term(null)]))).toMatchObject(
     {
       badge: "10.27 Passed, so far",
-      summary: ["To pass, you need 7.14 on average on what is left."],
+      summary: ["To pass: 7.14 on average on what is left."],
       bands: [
         "Needed on what is left of continuous assessment.",
         "Each figure is an average.",
@@ -89,44 +124,42 @@ test("with every paper graded, the exam says what the term's tests need", () => 
   );
 });
 
-describe("the ladder", () => {
-  /** For the last assessment of the first subject. */
-  function rungsOf(profile) {
-    const evaluation = evaluate(profile, true);
-    const path = [];
-    let node = profile;
-    while (node.children) path.push((node = node.children[0]).id);
-    const least = leastGrades(evaluation, path, node.assessments.at(-1));
-    return verdictsAt(evaluation, path).map((verdict, rung) => [
-      badgeOf(verdict, evaluation),
-      neededFigure(least[rung], evaluation.scale),
-    ]);
-  }
-
-  test("says 'so far' of a year with one semester, which any grade passes", () => {
-    expect(rungsOf(withUnit([graded("Maths", 20, 10)])).slice(-2)).toEqual([
-      ["15.00 Passed", null],
-      ["15.00 Passed, so far", null],
-    ]);
+test("two subjects make up what a lost one leaves", () => {
+  const at60 = (name, grade) =>
+    subject(name, [exam(grade, { weight: 60 }), exam(null, { weight: 40 })], {
+      weightMode: "percent",
+    });
+  const profile = university([
+    [alone("Art", [10])],
+    [unit("U", [graded("Law", 5), at60("Maths", 17), at60("Physics", 12)])],
+  ]);
+  expect(about("Maths", profile)).toMatchObject({
+    tag: "watch",
+    figure: "9.50 on Exam",
   });
-
-  test("says 'so far' where its least grade is not the card's figure", () => {
-    const withGrade = (grade) =>
-      university([[alone("Maths", [12.66, grade])], []]);
-    expect(about("Y", withGrade(null)).card).toEqual([
-      "To pass, you need 9.12 on average on what is left.",
-    ]);
-    expect(rungsOf(withGrade(7.34)).at(-1)).toEqual([
-      "10.00 Passed, so far",
-      "7.34",
-    ]);
-  });
-
-  test("gives a term's test a rung for the diploma", () => {
-    const maths = graded("Maths", exam(16, { weight: 3 }), 7);
-    expect(rungsOf(withPaper(7.5, [[maths]])).at(-1)).toEqual([
-      "10.00 Passed, so far",
-      "7.00",
-    ]);
+  expect(about("Physics", profile)).toMatchObject({
+    figure: "9.50 on Exam",
+    row: ["Raised for S2. Alone, it needs 7.00."],
   });
 });
+
+test("two exams both need what the year does", () => {
+  const profile = university([
+    [alone("Law", [8])],
+    [unit("U", [graded("Maths", 11, null), graded("Art", 11.5, null)])],
+  ]);
+  expect(["Maths", "Art"].map((name) => about(name, profile).figure)).toEqual([
+    "12.75 on Exam",
+    "12.75 on Exam",
+  ]);
+});
+
+test.each([1, 3])(
+  "in the first term the year needs the same with %d of 3 terms added",
+  (count) => {
+    const terms = [[graded("Maths", 14.2)], [], []].slice(0, count);
+    expect(
+      about("Y", running(school(terms, { usualPeriods: 3 }))).card,
+    ).toEqual(["To pass: 9.16 on average on what is left."]);
+  },
+);

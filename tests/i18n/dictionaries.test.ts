@@ -27,16 +27,19 @@ const OPTIONAL = new RegExp(
     ...baseKeys.flatMap((key) => key.match(/^level\.(\w+)$/)?.[1] ?? []),
   ].join("|")})$`,
 );
+// A sentence may have a short form too, which can leave parameters out.
+const BRIEF = /^((?:say|on|goal)\..+):short$/;
 const required = (messages) =>
-  Object.keys(messages).filter((key) => !OPTIONAL.test(key));
+  Object.keys(messages).filter(
+    (key) => !OPTIONAL.test(key) && !(key.match(BRIEF)?.[1] in english),
+  );
 const paramsOf = (key) => paramsIn(formsOf(english[key]).other);
 
 describe.each(LANGUAGES)("%s", (language) => {
   const { messages } = LANGUAGE_PACKS[language];
-  const entries = Object.entries(messages).map(([key, message]) => [
-    key.replace(OPTIONAL, "$1"),
-    message,
-  ]);
+  const entries = Object.entries(messages)
+    .filter(([key]) => !BRIEF.test(key))
+    .map(([key, message]) => [key.replace(OPTIONAL, "$1"), message]);
 
   test("has English's keys, and no other but variants of a status", () => {
     expect(required(messages)).toEqual(required(english));

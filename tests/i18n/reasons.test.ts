@@ -83,7 +83,6 @@ test("a subject failed all year fails the year, by name", () => {
     card: ["Not passed over the year: Maths (4.00)."],
     why: [
       "Not passed over the year: Maths (4.00).",
-      "The average must reach 10.",
       "Compensation is off: Between subjects.",
     ],
   });
@@ -123,18 +122,30 @@ test("where lower is better, a near miss reads 'worse'", () => {
 });
 
 describe("'Why?' gives what the card leaves out", () => {
-  test("every cause with its average, the credits, and the periods covered", () => {
+  test("every cause with its average", () => {
     const units = [7, 9, 8, 20].map((grade, index) =>
       unit(`U${index + 1}`, [graded("Maths", grade)]),
     );
     expect(about("S1", university([units])).why).toEqual([
+      "The average reaches 10.",
       "Offset by the average: U1 (7.00), U3 (8.00), U2 (9.00).",
-      "The average must reach 10.",
-      "Credits earned: 24 of 24.",
     ]);
-    expect(about("Y", university([units])).why.at(-1)).toBe(
-      "This covers only S1. Periods in a whole year: 2.",
-    );
+  });
+
+  test("each condition that holds, by what it is on", () => {
+    const rules = {
+      floorGrade: 5,
+      compensateUnits: false,
+      compensatePeriods: false,
+    };
+    expect(about("Y", withUnit([graded("Maths", 7), art], rules)).why).toEqual([
+      "The average reaches 10.",
+      "Nothing misses the floor of 5.",
+      "No unit is failed.",
+      "Compensation is off: Between units.",
+      "No semester is failed.",
+      "Compensation is off: Between semesters.",
+    ]);
   });
 
   test("what each level above needs", () => {
@@ -143,13 +154,13 @@ describe("'Why?' gives what the card leaves out", () => {
       unit("Arts", [graded("Law", 8)]),
     ];
     expect(about("Maths", university([units, []])).above).toEqual([
-      "To pass, you need 8.00 on Maths › Exam.",
-      "To pass, you need 12.00 on Maths › Exam.",
-      "To pass, you need 10.40 on average on what is left.",
+      "To pass: 8.00 on Maths › Exam.",
+      "To pass: 12.00 on Maths › Exam.",
+      "To pass: 10.40 on average on what is left.",
     ]);
   });
 
-  test("what is left that she did not enter", () => {
+  test("what is left that was not entered", () => {
     const percent = subject("Maths", [exam(16, { weight: 30 })], {
       weightMode: "percent",
     });
@@ -172,5 +183,5 @@ test("a failed year says how many credits moving up takes", () => {
   ];
   expect(
     about("Y", university([units], { creditsToMoveUp: 30 })).why,
-  ).toContain("Credits earned: 6. Moving up takes 30.");
+  ).toContain("Credits needed to move up: 30.");
 });

@@ -61,13 +61,12 @@ test.each(["{count}", "{limit}", "$&", "$1", "<b>", "__proto__", "🎓"])(
   "the name %s stays as typed",
   (name) => {
     expect(
-      translatorFor("en").t("ask.item", {
+      translatorFor("en").t("on.assessment", {
         name,
-        grade: "8.00",
         count: 1,
         limit: 2,
       }),
-    ).toBe(`8.00 on \u2068${name}\u2069`);
+    ).toBe(`on \u2068${name}\u2069`);
   },
 );
 
@@ -93,7 +92,7 @@ test.each(LANGUAGES)(
   "in %s, nothing in a name can turn the sentence around it",
   (language) => {
     const { t } = translatorFor(language);
-    const sentence = (name) => t("ask.item", { name, grade: "7.25" });
+    const sentence = (name) => t("on.assessment", { name });
     const basicPlane = Array.from({ length: 0x10000 }, (_, code) =>
       String.fromCharCode(code),
     );
@@ -142,7 +141,7 @@ test.each([
 
 test("where lower is better, a message takes its own wording if it has one, and a grade no maximum", () => {
   const { t, outOf } = translatorFor("en", { max: 5, lowerIsBetter: true });
-  expect(t("say.justUnder", { limit: 4, average: "4.004" })).toBe(
+  expect(t("say.justUnder", { limit: 4, figure: "4.004" })).toBe(
     "Just worse than 4 (4.004).",
   );
   expect(t("say.threshold", { limit: 4 })).toBe("The average must reach 4.");

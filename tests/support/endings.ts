@@ -1,5 +1,12 @@
 // Questions about how a year can end, answered by playing it out.
-import { evaluateExam, hasOwnList, isPass, resultAt, routeTo } from "@/engine";
+import {
+  evaluate,
+  examOf,
+  hasOwnList,
+  isPass,
+  resultOf,
+  subjectKey,
+} from "@/engine";
 import { compare } from "@/engine/exact";
 import { leftIn, playOut } from "./play-out";
 
@@ -7,28 +14,25 @@ const asNumber = ({ n, d }) => Number((BigInt(n) * 10n ** 12n) / BigInt(d));
 
 /** How to tell what a verdict has left, and how to find it in an ended year. */
 function locate({ pass: { owner }, key, ...exam }, evaluation) {
+  const isInYear = ({ within }) => within[0].kind === "period";
+  if (owner.kind === "year") return [isInYear, ({ year }) => year];
   if (owner.kind === "yearly") {
-    const isIn = ({ place }) =>
-      Array.isArray(place) && place.at(-1).name.toLowerCase() === key;
+    const isIn = (left) =>
+      isInYear(left) && subjectKey(left.within.at(-1)) === key;
     return [isIn, ({ yearly }) => yearly.find((each) => each.key === key)];
   }
   if (owner.kind === "exam") {
-    const isContinuous = (place) =>
-      hasOwnList(evaluation.profile)
-        ? place === "continuous"
-        : Array.isArray(place) && !exam.holdsTerms;
-    const isIn = ({ place }) =>
-      place === "papers"
+    const continuous = hasOwnList(evaluation.profile)
+      ? "continuous"
+      : !exam.holdsTerms && "period";
+    const isIn = ({ within: [{ kind }] }) =>
+      kind === "papers"
         ? exam.final.weight > 0
-        : exam.continuous.weight > 0 && isContinuous(place);
-    return [isIn, (ended) => evaluateExam(ended)];
+        : exam.continuous.weight > 0 && kind === continuous;
+    return [isIn, examOf];
   }
-  const path = routeTo(evaluation.year, ({ node }) => node === owner).map(
-    ({ node }) => node.id,
-  );
-  const isIn = ({ place }) =>
-    Array.isArray(place) && path.every((id, depth) => place[depth]?.id === id);
-  return [isIn, (ended) => resultAt(ended, path)];
+  const isIn = ({ within }) => within.some(({ id }) => id === owner.id);
+  return [isIn, (ended) => resultOf(owner.id, ended)];
 }
 
 export function endingsOf(evaluation) {
@@ -59,13 +63,29 @@ export function endingsOf(evaluation) {
       left: allLeft.filter(isLeftIn),
       /** With one score on all that is left, or a function that gives each its own. */
       isMetWith(score) {
-        const { status, tally } = endWith(score);
+        const end = endWith(score);
         return (
-          isPass(status) &&
-          (aim === undefined || compare(tally.average, aim) >= 0)
+          isPass(end) &&
+          (aim === undefined || compare(end.tally.average, aim) >= 0)
         );
       },
       averageWith: (score) => asNumber(endWith(score).tally.average),
     };
   };
 }
+
+/** The goal of each band. Honours are earned as if no paper had a resit. */
+export const bandEndingsOf = (evaluation) => (band) => {
+  const { profile } = evaluation;
+  const assessments = profile.papers.assessments.map(
+    ({ resit, ...paper }) => paper,
+  );
+  const judged =
+    band.outOfTwenty === 10
+      ? evaluation
+      : evaluate(
+          { ...profile, papers: { ...profile.papers, assessments } },
+          true,
+        );
+  return endingsOf(judged)(examOf(judged), band.start);
+};

@@ -1,29 +1,34 @@
 // Plays a year to its end, to hold what the engine foresees against what then happens.
 import {
+  assessmentsIn,
   bestPoints,
+  counts,
   effectiveGrade,
   evaluate,
-  evaluateExam,
+  examOf,
+  flipped,
+  isGraded,
+  isOption,
+  isToAdd,
   missingPercent,
-  runningTerms,
+  subjectKey,
   totalWeight,
-  turn,
 } from "@/engine";
-import { nextTestWeight } from "@/engine/terms";
+import { nextTestWeight, runningTerms } from "@/engine/terms";
 import {
   assessment,
-  paper,
   period,
   subject,
   unit,
 } from "../../scripts/years/builders";
+import { mapNodes } from "./arbitrary-years";
 
-/** A score is a share of the way from the worst grade to the best. */
+/** A score is how far a grade is from the worst to the best. */
 export const WORST = 0;
 export const BEST = 1;
 
 export function scoreOf(grade, scale, maxScore = scale.max) {
-  return turn(scale, Number(grade)) / bestPoints(scale, maxScore);
+  return flipped(scale, Number(grade)) / bestPoints(scale, maxScore);
 }
 
 /** 0.01 less than a grade, on each sitting, and down to a typed number so that it stays less. */
@@ -36,9 +41,6 @@ export function justShortOf(grade, scale, maxScore = scale.max) {
   };
 }
 
-const keyOf = ({ name }) => name.toLowerCase();
-const counted = (items) => items.filter(({ excluded }) => !excluded);
-
 /**
  * A subject that a running term does not list is to come in its yearly average and in
  * no term's, which no finished year can show. So here the term lists it as excluded.
@@ -48,110 +50,141 @@ export function playable(profile) {
   const subjects = profile.children.flatMap(({ children }) => children);
   const children = profile.children.map((term, index) => {
     if (!running[index]) return term;
-    if (counted(term.children).length === 0) return { ...term, children: [] };
-    const unlisted = new Set(subjects.map(keyOf));
-    term.children.forEach((listed) => unlisted.delete(keyOf(listed)));
+    if (!term.children.some(counts)) return { ...term, children: [] };
+    const unlisted = new Set(subjects.map(subjectKey));
+    term.children.forEach((listed) => unlisted.delete(subjectKey(listed)));
     const added = [...unlisted].map((name) =>
       subject(name, [], { excluded: true }),
     );
     return { ...term, children: [...term.children, ...added] };
   });
-  return { ...profile, children };
+  const listed = { ...profile, children };
+  // Nor can one show the subjects that the exam awaits where it has only options.
+  return evaluate(listed, true).yearly.every(isOption)
+    ? mapNodes(listed, ({ isOption, ...node }) => node)
+    : listed;
 }
 
-/** What an empty node gets. */
-function firstChildren({ kind }, { profile, year, yearly }) {
-  if (kind === "year") return [period("", [])];
-  if (kind === "unit") return [subject("", [])];
+/** What an empty period gets. */
+function firstChildren({ profile, year, yearly }) {
   if (profile.type === "secondary") {
-    const names = yearly.length > 0 ? yearly.map(keyOf) : [""];
+    const names = yearly.length > 0 ? yearly.map(subjectKey) : [""];
     return names.map((name) => subject(name, []));
   }
   const weights = year.children.map(({ children }) => totalWeight(children));
   return [unit("", [], { weight: Math.max(0, ...weights) || 1 })];
 }
 
-/** The profile with a score on all that the rules call left. `scoreFor` is told of each in turn. */
+/** The profile with a score on all that the rules call left. `scoreFor` is told of each. */
 function filledIn(evaluation, scoreFor) {
-  const { profile, scale, showImagined } = evaluation;
-  const isBlank = (sitting) => effectiveGrade(sitting, showImagined) === null;
+  const { profile, scale, year } = evaluation;
   let index = 0;
 
-  function sat(sitting, place, kind, { name, maxScore } = sitting) {
-    if (!isBlank(sitting)) return sitting;
-    const score = scoreFor({ index: index++, place, kind, name, maxScore });
+  function sat(sitting, within, kind, name = sitting.name) {
+    if (effectiveGrade(sitting, true) !== null) return sitting;
+    const { maxScore, weight } = sitting;
+    const score = scoreFor({
+      index: index++,
+      within,
+      kind,
+      name,
+      maxScore,
+      weight,
+    });
     const millionths = score * bestPoints(scale, maxScore) * 1e6;
     // Up to a typed number, so that a score that is just enough stays so.
     const points = Math.max(0, Math.ceil(millionths - 1e-3)) / 1e6;
-    return { ...sitting, realGrade: turn(scale, points) };
+    return { ...sitting, realGrade: flipped(scale, points) };
   }
 
-  function satItem(item, place, isCovered) {
-    if (item.excluded) return item;
-    if (item.resit)
-      return { ...item, resit: sat(item.resit, place, "resit", item) };
-    return isCovered ? item : sat(item, place, "item");
-  }
+  function satHolder(holder, within, isRunning) {
+    const isCovered = isGraded(holder.resit, true);
+    if (isCovered && profile.rules.resitKeepsLatest) return holder;
+    const added = (kind, weight, groupId) =>
+      sat(
+        assessment("New", null, { weight, groupId, maxScore: scale.max }),
+        within,
+        kind,
+      );
 
-  function toCome(node, isRunning) {
-    const missing = missingPercent(node);
-    if (missing > 0) return ["rest", missing];
-    if (counted(node.assessments).length === 0) return ["rest", 1];
-    return ["nextTest", isRunning ? nextTestWeight(node, showImagined) : 0];
-  }
-
-  function satSubject(node, place, isRunning) {
-    const { overall, resit } = node;
-    if (resit && !isBlank(resit) && profile.rules.resitKeepsLatest) return node;
-    if (overall && !resit)
-      return { ...node, overall: sat(overall, place, "overall") };
-    const items = node.assessments?.map((item) => satItem(item, place, resit));
-    if (resit) {
-      const own = { resit: sat(resit, place, "resit") };
-      return { ...node, ...own, ...(items && { assessments: items }) };
+    function satItem(item) {
+      if (item.excluded) return item;
+      const first =
+        isCovered || isGraded(item, true)
+          ? item
+          : sat(item, within, item.name ? "assessment" : "overall");
+      return item.resit
+        ? { ...first, resit: sat(item.resit, within, "resit", item.name) }
+        : first;
     }
-    const [kind, weight] = toCome(node, isRunning);
-    if (weight > 0) {
-      const added = assessment("", null, { weight, maxScore: scale.max });
-      items.push(sat(added, place, kind));
-    }
-    return { ...node, assessments: items };
-  }
 
-  function filled(node, result, place) {
-    if (node.kind === "subject" || node.overall || node.resit)
-      return satSubject(node, place, result?.isOpenEnded);
-    const results = result?.children ?? [];
-    const children = node.children.map((child) => {
-      const own = results.find((each) => each.node === child);
-      return own ? filled(child, own, [...place, child]) : child;
+    const groups = holder.groups?.filter((group) => {
+      const own = assessmentsIn(group, holder);
+      return (
+        counts(group) && (isRunning || own.length === 0 || own.some(counts))
+      );
     });
-    for (const child of results.length > 0
-      ? []
-      : firstChildren(node, evaluation))
-      children.push(filled(child, undefined, [...place, child]));
+    const missing = isCovered
+      ? 0
+      : missingPercent(holder) || Number(groups?.length === 0);
+    const assessments = (holder.groups ?? [undefined]).flatMap((group) => {
+      const own = assessmentsIn(group, holder);
+      if (group && !groups.includes(group)) return own;
+      const items = own.map(satItem);
+      if (isCovered || (missing > 0 && !group)) return items;
+      if (!own.some(counts)) return [...items, added("rest", 100, group?.id)];
+      const hasTests = group || (holder.weightMode === "coef" && own[0].name);
+      const weight = isRunning && hasTests && nextTestWeight(own, true);
+      return weight ? [...items, added("nextTest", weight, group?.id)] : items;
+    });
+    const rest =
+      missing > 0 ? [{ id: "rest", name: "Rest", weight: missing }] : [];
     return {
-      ...node,
-      children,
-      // New grades in a later term would end it.
-      ...(node.kind === "period" && { isOver: !result?.isOpenEnded }),
+      ...holder,
+      assessments: [
+        ...assessments,
+        ...rest.map(({ id }) => added("rest", missing, id)),
+      ],
+      groups: holder.groups?.concat(rest),
+      resit: holder.resit && sat(holder.resit, within, "resit"),
     };
   }
 
-  const lacksPapers =
-    counted(profile.papers).length === 0 &&
-    evaluateExam(evaluation).final.weight > 0;
+  function filled(node, result, within) {
+    if (node.assessments && !node.children?.length)
+      return satHolder(node, within, result?.isOpenEnded);
+    const children = node.children.map((child) => {
+      const own = result.children.find((each) => each.node === child);
+      return own ? filled(child, own, [...within, child]) : child;
+    });
+    for (const child of result.children.length > 0
+      ? []
+      : firstChildren(evaluation))
+      children.push(filled(child, undefined, [...within, child]));
+    // New grades in a later term would end it.
+    return { ...node, children, isOver: !result.isOpenEnded };
+  }
+
+  const lacking = year.children.filter(({ node }) => isToAdd(node));
+  // A year in which no period counts is left as a whole.
+  if (year.children.length === 0)
+    lacking.push({ node: period("", []), children: [] });
   const { papers, continuous } = profile;
+  const { children } = filled(
+    { children: [...profile.children, ...lacking.map(({ node }) => node)] },
+    { children: [...year.children, ...lacking] },
+    [],
+  );
+  const satList = (list, isSat) => (isSat ? satHolder(list, [list]) : list);
   return {
-    ...filled(profile, evaluation.year, []),
-    papers: lacksPapers
-      ? [sat(paper("", null, { maxScore: scale.max }), "papers", "rest")]
-      : papers.map((item) => satItem(item, "papers")),
-    continuous: continuous.map((item) => satItem(item, "continuous")),
+    ...profile,
+    children,
+    papers: satList(papers, examOf(evaluation).final.weight > 0),
+    continuous: satList(continuous, continuous.assessments.some(counts)),
   };
 }
 
-/** All that is left, each with its `index`, `kind`, `name`, `maxScore` and `place`: the nodes above it, or a list of the exam. */
+/** All that is left, each with its `index`, `kind`, `name`, `maxScore`, `weight` and `within`: the nodes above it, or a list of the exam. */
 export function leftIn(evaluation) {
   const all = [];
   filledIn(evaluation, (left) => all.push(left) && WORST);
@@ -160,10 +193,9 @@ export function leftIn(evaluation) {
 
 /** The year as it ends. With `holdsTerms`, only the exam's own lists are sat. */
 export function playOut(evaluation, scoreFor, holdsTerms = false) {
-  const { profile, showImagined } = evaluation;
   const ended = filledIn(evaluation, scoreFor);
   return evaluate(
-    holdsTerms ? { ...ended, children: profile.children } : ended,
-    showImagined,
+    holdsTerms ? { ...ended, children: evaluation.profile.children } : ended,
+    true,
   );
 }

@@ -1,19 +1,16 @@
 // Small years, and what the screens say of them in English.
 import { SYSTEMS } from "@/constants/systems";
 import {
-  cardLines,
+  creditsIn,
   evaluate,
-  evaluateExam,
-  examLines,
-  explain,
-  explainBands,
-  rankPriorities,
-  reasonsFor,
-  rowLines,
+  examOf,
   standingOf,
+  aheadOfPass,
+  cardLines,
+  levelsAbove,
 } from "@/engine";
 import { gradingOf } from "@/gradebook";
-import { translatorFor } from "@/i18n";
+import { describeOn, translatorFor } from "@/i18n";
 import {
   assessment,
   period,
@@ -21,8 +18,7 @@ import {
   unit,
   year,
 } from "../../scripts/years/builders";
-import { resultsOf } from "./arbitrary-years";
-import { inEnglish } from "./tellings";
+import { inEnglish, readable, tellingsOf } from "./tellings";
 
 export const exam = (grade, fields = {}) => assessment("Exam", grade, fields);
 
@@ -33,18 +29,19 @@ export const graded = (name, ...grades) =>
     grades.map((grade) => (grade?.id ? grade : exam(grade))),
   );
 
+/** Unless its rules say otherwise, it lacks no semester. */
 export const university = (semesters, rules = {}) =>
   year(
     "Y",
     semesters.map((units, index) => period(`S${index + 1}`, units)),
-    { rules },
+    { rules: { usualPeriods: semesters.length, ...rules } },
   );
 
 /** One semester, of the one unit Sciences. */
 export const withUnit = (subjects, rules = {}) =>
   university([[unit("Sciences", subjects)]], rules);
 
-/** Every term is over. */
+/** Every term is over and, unless its rules say otherwise, it lacks none. */
 export const school = (terms, rules = {}, fields = {}) =>
   year(
     "Y",
@@ -52,7 +49,11 @@ export const school = (terms, rules = {}, fields = {}) =>
       ...period(`T${index + 1}`, subjects),
       isOver: true,
     })),
-    { type: "secondary", rules, ...fields },
+    {
+      type: "secondary",
+      rules: { usualPeriods: terms.length || 1, ...rules },
+      ...fields,
+    },
   );
 
 /** Its last term is running. */
@@ -74,38 +75,52 @@ export function badgeOf(verdict, evaluation) {
   return isProvisional ? `${badge}, ${t("result.soFar")}` : badge;
 }
 
-/** Of the first node of that name. The year is "Y". */
-export function about(name, profile) {
+/** What each screen says of the first verdict that `isWanted`. */
+function saidOf(profile, isWanted) {
   const evaluation = evaluate(profile, true);
-  const { result, ancestors } = resultsOf(evaluation.year).find(
-    (each) => each.result.node.name === name,
+  const tellings = tellingsOf(evaluation);
+  const { verdict } = tellings.find((each) =>
+    isWanted(each.verdict, evaluation),
   );
-  const [card, row, why] = [cardLines, rowLines, explain].map((tell) =>
-    tell(result, ancestors, evaluation),
-  );
-  const { ahead, finished } = rankPriorities(evaluation);
+  const own = tellings.filter((each) => each.verdict === verdict);
+  const { tag, ask } = own.find(({ where }) => where === "row") ?? {};
+  const english = translatorFor("en", evaluation.scale);
+  const { honours, node } = verdict;
+  const credits = node && creditsIn(node, evaluation);
   return {
-    badge: badgeOf(result, evaluation),
-    tag: [...ahead, ...finished].find((each) => each.result === result)?.tag,
-    card: inEnglish(card.remarks, evaluation),
-    row: inEnglish(row.remarks, evaluation),
-    why: inEnglish(why.remarks, evaluation),
-    above: why.above.flatMap(({ ahead }) => inEnglish(ahead, evaluation)),
-    simulated: row.simulated,
+    ...Object.fromEntries(
+      own.map(({ where, remarks }) => [where, inEnglish(remarks, evaluation)]),
+    ),
+    badge: badgeOf(verdict, evaluation),
+    band: honours && `${english.t(`band.${honours.name}`)} (${honours.from})`,
+    credits: credits && `${credits.earned} of ${credits.entered}`,
+    tag,
+    figure:
+      ask &&
+      readable(
+        `${english.needed(ask.grade, ask.maxScore)} ${describeOn(english, ask)}`,
+      ),
+    above: levelsAbove(verdict, evaluation).flatMap((level) =>
+      inEnglish(aheadOfPass(level, evaluation), evaluation),
+    ),
+    simulated: node && cardLines(verdict, evaluation).simulated,
   };
 }
 
+/** Of the first node of that name. The year is "Y". */
+export const about = (name, profile) =>
+  saidOf(profile, (verdict) => verdict.name === name);
+
+export const aboutYearly = (name, profile) =>
+  saidOf(
+    profile,
+    (verdict) => verdict.kind === "yearly" && verdict.name === name,
+  );
+
 export function aboutExam(profile) {
-  const evaluation = evaluate(profile, true);
-  const result = evaluateExam(evaluation);
-  const { t } = translatorFor("en");
-  return {
-    badge: badgeOf(result, evaluation),
-    band:
-      result.honours &&
-      `${t(`band.${result.honours.name}`)} (${result.honours.from})`,
-    card: inEnglish(reasonsFor(result, evaluation, true), evaluation),
-    summary: inEnglish(examLines(result, evaluation), evaluation),
-    bands: inEnglish(explainBands(result, evaluation), evaluation),
-  };
+  const { examCard, ...said } = saidOf(
+    profile,
+    (verdict, evaluation) => verdict === examOf(evaluation),
+  );
+  return { ...said, card: examCard };
 }

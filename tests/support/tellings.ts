@@ -1,17 +1,23 @@
 // All that the screens say of a year, as the components ask the engine for it.
 import * as fc from "fast-check";
 import {
+  aheadOfPass,
   cardLines,
-  evaluateExam,
   examLines,
-  explain,
+  examOf,
+  explainAhead,
   explainBands,
+  findingsOf,
   hasExam,
   levelsAbove,
-  reasonsFor,
-  rowLines,
+  mainReason,
+  planLines,
+  priorityLines,
+  rankPriorities,
+  subjectsMustPass,
 } from "@/engine";
-import { describeRemark, translatorFor } from "@/i18n";
+import { clearImagined } from "@/gradebook";
+import { describeRemark, fitCard, translatorFor } from "@/i18n";
 import {
   anyYearEitherWay,
   mapItems,
@@ -21,9 +27,10 @@ import {
 
 /** A remark points at things by name, so each has its own, but for a subject, which recurs over the terms. */
 export function sampleYears(count) {
-  const named = (each) => ({ ...each, name: each.id });
+  const named = (each) => ({ ...each, name: each.name && each.id });
   return fc
     .sample(anyYearEitherWay, count)
+    .map((profile, index) => (index % 2 ? clearImagined()(profile) : profile))
     .map((profile) =>
       mapNodes(mapItems(profile, named), (node) =>
         node.kind === "subject" && profile.type === "secondary"
@@ -33,59 +40,58 @@ export function sampleYears(count) {
     );
 }
 
-export const isRanked = ({ node }) =>
-  node.kind === "unit" || node.kind === "subject";
+/** The lines of "Why?" under its working. */
+export const whyOf = (verdict, evaluation) => [
+  ...findingsOf(verdict, evaluation).flatMap(({ remarks }) => remarks),
+  ...explainAhead(verdict, evaluation),
+];
 
-/** Each list of remarks, with `where` it shows, the `verdict` that it is about, and the `levels` above that. */
+export const cardOf = (result, evaluation) =>
+  fitCard(cardLines(result, evaluation).remarks, evaluation, result);
+
+export const planOf = (evaluation) =>
+  fitCard(planLines(evaluation), evaluation);
+
+/** Each list of remarks, with `where` it shows, the `verdict` that it is about, and the `levels` above that. A row has its `ask` and `tag` too. */
 export function tellingsOf(evaluation) {
-  const ofNodes = resultsOf(evaluation.year).flatMap(
-    ({ result, path, ancestors }) => {
-      const levels = levelsAbove(result, ancestors, evaluation);
-      const about = { verdict: result, path, levels };
-      const { above, ...why } = explain(result, ancestors, evaluation);
-      return [
-        {
-          where: "card",
-          ...about,
-          ...cardLines(result, ancestors, evaluation),
-        },
-        ...(isRanked(result)
-          ? [
-              {
-                where: "row",
-                ...about,
-                ...rowLines(result, ancestors, evaluation),
-              },
-            ]
-          : []),
-        { where: "why", ...about, ...why },
-        ...above.map(({ level, ahead }) => ({
-          where: "above",
-          verdict: level,
-          levels: levels.slice(levels.indexOf(level) + 1),
-          remarks: ahead,
-        })),
-      ];
-    },
-  );
-  if (!hasExam(evaluation.profile)) return ofNodes;
-  const verdict = evaluateExam(evaluation);
-  return [
-    ...ofNodes,
-    {
-      where: "examCard",
+  const { year, yearly, profile } = evaluation;
+  const results = resultsOf(year);
+  const overYear = subjectsMustPass(profile) ? yearly : [];
+  const exam = hasExam(profile) ? [examOf(evaluation)] : [];
+  const told = (where, verdicts, tell) =>
+    verdicts.map((verdict) => ({
+      where,
       verdict,
-      remarks: reasonsFor(verdict, evaluation, true),
-    },
-    { where: "summary", verdict, remarks: examLines(verdict, evaluation) },
-    { where: "bands", verdict, remarks: explainBands(verdict, evaluation) },
-  ];
+      remarks: tell(verdict, evaluation),
+    }));
+  return [
+    ...told("card", results, cardOf),
+    ...told("plan", [year], () => planOf(evaluation)),
+    ...Object.values(rankPriorities(evaluation))
+      .flat()
+      .map(({ result, tag }) => ({
+        where: "row",
+        verdict: result,
+        tag,
+        ...priorityLines(result, evaluation),
+      })),
+    ...told("why", [...results, ...overYear, ...exam], whyOf),
+    ...told("above", levelsAbove(year, evaluation), aheadOfPass),
+    ...told("examCard", exam, mainReason),
+    ...told("summary", exam, examLines),
+    ...told("bands", exam, explainBands),
+  ].map((telling) => ({
+    ...telling,
+    levels: levelsAbove(telling.verdict, evaluation),
+  }));
 }
 
 export const readable = (text) =>
   text.replace(/[\u2068\u2069]/g, "").replace(/\u00a0/g, " ");
 
-export function inEnglish(remarks, { scale }) {
+export function inEnglish(remarks, { scale, profile }) {
   const english = translatorFor("en", scale);
-  return remarks.map((remark) => readable(describeRemark(english, remark)));
+  return remarks.map((remark) =>
+    readable(describeRemark(english, remark, profile.type)),
+  );
 }

@@ -11,6 +11,7 @@ import { currentPeriod, hasRealGrade, planLines, standingOf } from "@/engine";
 import { levelOf } from "@/gradebook";
 import { useEvaluation } from "@/hooks/use-evaluation";
 import { useTranslator } from "@/hooks/use-translator";
+import { fitCard } from "@/i18n";
 
 /** What scoring the figures under it leads to, and what that counts on besides. */
 export function YearOutlook() {
@@ -32,7 +33,7 @@ export function YearOutlook() {
         target={profile.rules.target}
         className="my-1"
       />
-      <RemarkLines remarks={planLines(evaluation)} />
+      <RemarkLines remarks={fitCard(planLines(evaluation), evaluation)} />
       <Wrap>
         <Why id={profile.id} />
         {term && hasRealGrade(term) && !term.isOver && (

@@ -4,6 +4,7 @@ import { ancestorsOf, cardLines, creditsIn, resultOf } from "@/engine";
 import { levelOf } from "@/gradebook";
 import { useEvaluation } from "@/hooks/use-evaluation";
 import { useTranslator } from "@/hooks/use-translator";
+import { fitCard } from "@/i18n";
 import type { GradeNode } from "@/types/gradebook";
 import { RemarkLines } from "./remark-lines";
 import { ResultCard } from "./result-card";
@@ -61,7 +62,7 @@ export function NodeCard({ node, children }: NodeCardProps) {
       }
       target={profile.rules.target}
     >
-      <RemarkLines remarks={lines.remarks} />
+      <RemarkLines remarks={fitCard(lines.remarks, evaluation, result)} />
       {foot}
     </ResultCard>
   );

@@ -2,8 +2,9 @@
 import { levelsAbove } from "../levels";
 import type { Evaluation, Goal, Verdict } from "../result";
 import { leftIn, onlyLeftIn } from "../tally";
-import { targetOf } from "../verdict";
+import { isSettled, targetOf } from "../verdict";
 import { askOf, levelName } from "./naming";
+import { justUnder } from "./reason";
 import type { Ask, GoalState, Remark } from "./remark";
 
 /** Lower grades on some of it might do too, so the figure is only said to be enough. */
@@ -24,25 +25,42 @@ export function stateOf(
   return isMet ? "secured" : "lost";
 }
 
+/** What is left in it may still matter to the year's target, or to a level above. */
+export function mattersAbove(
+  verdict: Verdict,
+  evaluation: Evaluation,
+): boolean {
+  return (
+    targetOf(evaluation.year, evaluation)?.outlook === "open" ||
+    !levelsAbove(verdict, evaluation).every(isSettled)
+  );
+}
+
 function secured(verdict: Verdict, evaluation: Evaluation): Remark {
   if (verdict.kind === "year") return { code: "pass.securedYear" };
   if (verdict.kind === "exam") return { code: "pass.securedExam" };
-  const isOpenAbove =
-    targetOf(evaluation.year, evaluation)?.outlook === "open" ||
-    levelsAbove(verdict, evaluation).some(
-      ({ outlook, isOpenEnded }) => outlook !== "secured" || isOpenEnded,
-    );
-  return { code: isOpenAbove ? "pass.securedOwn" : "pass.secured" };
+  return {
+    code: mattersAbove(verdict, evaluation)
+      ? "pass.securedOwn"
+      : "pass.secured",
+  };
 }
 
+/** What is out of reach says that this is without a resit, unless it counts on one already. */
+const resitSuffix = ({ tally }: Verdict) =>
+  leftIn(tally).some(({ kind }) => kind === "resit") ? "" : "WithoutResit";
+
 function lost(verdict: Verdict, evaluation: Evaluation): Remark {
-  const how = leftIn(verdict.tally).some(({ kind }) => kind === "resit")
-    ? ""
-    : "WithoutResit";
-  const ask = askOf(verdict, evaluation);
-  return ask
-    ? { code: `pass.wouldTake${how}`, ask }
-    : { code: `pass.lost${how}` };
+  const ask = askOf(verdict, evaluation) ?? undefined;
+  return {
+    code: `pass.${ask ? "wouldTake" : "lost"}${resitSuffix(verdict)}`,
+    ask,
+  };
+}
+
+/** For a level above, whose pass is out of reach. */
+export function lostAbove(level: Verdict): Remark["code"] {
+  return level.isOpenEnded ? "level.short" : `level.lost${resitSuffix(level)}`;
 }
 
 /** None when nothing is left. */
@@ -80,7 +98,11 @@ export function aheadOfTarget(
   if (typeof state === "string") {
     const lacksPass =
       goal.outlook === "final" && goal.pass.isMissed && !goal.own.isMissed;
-    return [{ code: `target.${lacksPass ? "needsPass" : state}`, ...about }];
+    const mayBeNear = state === "missed" && about.limit !== verdict.threshold;
+    return [
+      { code: `target.${lacksPass ? "needsPass" : state}`, ...about },
+      ...(mayBeNear ? justUnder(goal.own, evaluation.scale) : []),
+    ];
   }
   const ask = state.on === said?.on ? { ...state, on: null } : state;
   return [

@@ -1,7 +1,6 @@
 // The exam's table of bands.
 import { examTarget } from "../exam";
 import type { Evaluation, ExamResult } from "../result";
-import type { Part } from "../tally";
 import { targetOf } from "../verdict";
 import { stateOf } from "./ahead";
 import { hardestCondition } from "./reason";
@@ -21,14 +20,29 @@ export function bandRows(exam: ExamResult, evaluation: Evaluation) {
     .map((band) => ({
       name: band.name,
       from: band.from,
+      sides: band.pass.tally.parts,
       state: stateOf(band, exam, evaluation),
     }));
 }
 
-function scoredOn({ continuous, final }: ExamResult) {
-  const isLeft = ({ weight, tally }: Part) => weight > 0 && tally.leftCount > 0;
-  if (!isLeft(continuous)) return "papers";
-  return isLeft(final) ? "both" : "continuous";
+/** What the figures are to be scored on. A resit counts for the pass alone, so that can differ between rows. */
+function scoredOn(rows: ReturnType<typeof bandRows>): Remark[] {
+  const open = rows.flatMap(({ state, sides }) =>
+    typeof state === "object" ? { ask: state, sides } : [],
+  );
+  const ask = open[0]?.ask;
+  if (!ask) return [];
+  const on = open.every((each) => each.ask.on === ask.on) ? ask.on : "each";
+  if (on !== "average" && on !== "each") return [{ code: "left.one", ask }];
+  const [first, second] = (["papers", "continuous"] as const).filter((side) =>
+    open.some(({ sides }) =>
+      sides.some(({ name, tally }) => name === side && tally.leftCount > 0),
+    ),
+  );
+  return [
+    { code: `left.${second ? "both" : first!}` },
+    { code: on === "average" ? "left.onAverage" : "left.onEach" },
+  ];
 }
 
 /** What holds for every row. */
@@ -36,23 +50,8 @@ export function explainBands(
   exam: ExamResult,
   evaluation: Evaluation,
 ): Remark[] {
-  const asks = bandRows(exam, evaluation).flatMap(({ state }) =>
-    typeof state === "object" ? state : [],
-  );
-  const [first] = asks;
-  const scored: Remark[] =
-    first?.on === "average" || first?.on === "each"
-      ? [
-          { code: `left.${scoredOn(exam)}` },
-          {
-            code: asks.every(({ on }) => on === "average")
-              ? "left.onAverage"
-              : "left.onEach",
-          },
-        ]
-      : [{ code: "left.one", ask: first }];
   return [
-    ...(first ? scored : []),
+    ...scoredOn(bandRows(exam, evaluation)),
     ...hardestCondition(exam, evaluation),
     ...(exam.holdsTerms ? [{ code: "ifHeld" as const }] : []),
   ];

@@ -3,7 +3,7 @@ import { levelsAbove, madeUpBy } from "../levels";
 import { passPlan } from "../plan";
 import type { Evaluation, ExamResult, NodeResult, Verdict } from "../result";
 import { isSettled } from "../verdict";
-import { aheadOfPass, aheadOfTarget } from "./ahead";
+import { aheadOfPass, aheadOfTarget, lostAbove, mattersAbove } from "./ahead";
 import { askOf, levelName } from "./naming";
 import { hardestCondition, mainReason } from "./reason";
 import type { Remark } from "./remark";
@@ -31,19 +31,20 @@ function fromAbove(
     ask.grade !== askOf(result, evaluation)?.grade
   )
     return [planned.raisedBy, { code: "plan.asks", ask: { ...ask, on: null } }];
-  const above = !isSettled(result) && madeUpBy(result, evaluation);
+  const above =
+    !isSettled(result) &&
+    (result.outlook === "final" || !mattersAbove(result, evaluation)) &&
+    madeUpBy(result, evaluation);
   if (above) return [above, { code: "level.makesUp" }];
   const lost =
     result.outlook === "secured" &&
     levelsAbove(result, evaluation).find(
       ({ outlook }) => outlook === "unreachable",
     );
-  return lost
-    ? [lost, { code: lost.isOpenEnded ? "level.short" : "level.lost" }]
-    : undefined;
+  return lost ? [lost, { code: lostAbove(lost) }] : undefined;
 }
 
-/** The reason, where the figure does not explain the badge, then the pass and the target. Others get what room is left. */
+/** The reason, where the figure does not explain the badge, then the pass and the target. */
 export function cardLines(result: NodeResult, evaluation: Evaluation): Lines {
   const pass = aheadOfPass(result, evaluation);
   const setBy =
@@ -60,13 +61,17 @@ export function cardLines(result: NodeResult, evaluation: Evaluation): Lines {
           String(causes?.[0]?.path) !== String(reason[0]?.causes?.[0]?.path),
       )
       .map(({ causes }): Remark => ({ code: "setBy", causes })),
-    ...aheadOfTarget(result, evaluation, pass[0]?.ask),
   ];
+  const target = aheadOfTarget(result, evaluation, pass[0]?.ask);
   const [level, remark] = fromAbove(result, evaluation) ?? [];
-  if (!level || !remark || (remarks.length > 1 && !remark.ask))
-    return { remarks, simulated: false };
+  if (!level || !remark)
+    return { remarks: [...remarks, ...target], simulated: false };
   return {
-    remarks: [...remarks, { ...remark, level: levelName(level, evaluation) }],
+    remarks: [
+      ...remarks,
+      { ...remark, level: levelName(level, evaluation) },
+      ...target,
+    ],
     simulated:
       !result.tally.simulated &&
       (remark.ask ? evaluation.year : level).tally.simulated,

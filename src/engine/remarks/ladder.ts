@@ -40,33 +40,25 @@ function levelsOver(nodes: Branch[], evaluation: Evaluation): Verdict[] {
   ];
 }
 
-const WORDS = {
-  // This grade is all that the level waits for.
-  alone: { open: "rung.from", secured: "rung.any", unreachable: "rung.none" },
-  blank: {
-    open: "rung.all",
-    secured: "rung.thenAny",
-    unreachable: "rung.thenShort",
-  },
-  graded: {
-    open: "rung.then",
-    secured: "rung.thenAny",
-    unreachable: "rung.thenShort",
-  },
-} as const;
-
+/** `open` is "from" where this grade is all that the level waits for. */
 function remarkOn(
-  { outlook, pass, tally }: Verdict,
-  words: keyof typeof WORDS,
+  { outlook, pass, tally, isOpenEnded }: Verdict,
+  open: "from" | "all" | "then",
   { scale }: Evaluation,
 ): Remark | null {
   if (outlook === "final") return null;
+  if (outlook === "unreachable")
+    return { code: open === "from" ? "rung.none" : "rung.thenShort" };
   const maxScore = onlyLeftIn(tally)?.maxScore ?? scale.max;
-  const grade = outlook === "open" && neededFigure(pass.need, scale, maxScore);
-  return {
-    code: WORDS[words][outlook],
-    ask: grade ? { grade, maxScore, on: null, path: [], weight: 0 } : undefined,
-  };
+  const grade = neededFigure(pass.need, scale, maxScore);
+  if (grade)
+    return {
+      code: `rung.${open}`,
+      ask: { grade, maxScore, on: null, path: [], weight: 0 },
+    };
+  // In a running term, the rest may be more than is entered.
+  const rest = isOpenEnded ? "rung.enough" : "rung.thenAny";
+  return { code: open === "from" ? "rung.any" : rest };
 }
 
 /** `blank` is the year under the form's values but for this grade, and `tried` is with it. */
@@ -102,8 +94,8 @@ export function ladderOf(
         average &&
         figureAgainst(average, toPoints(scale, verdict.threshold), scale),
       remark: isAlone
-        ? remarkOn(before, "alone", blank)
-        : remarkOn(verdict, tried === blank ? "blank" : "graded", tried),
+        ? remarkOn(before, "from", blank)
+        : remarkOn(verdict, tried === blank ? "all" : "then", tried),
       toTry: before.outlook === "final" ? null : Number(least),
     };
   });

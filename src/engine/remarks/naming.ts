@@ -11,8 +11,11 @@ import { leftIn, onlyLeftIn, type Left } from "../tally";
 import { isOnAverage } from "./on-average";
 import type { Ask, Cause, LevelName, Name } from "./remark";
 
-function nameOf(owner: Owner, { type }: Profile): Name {
-  const level = type === "university" ? "semester" : "term";
+export const periodLevel = ({ type }: Profile) =>
+  type === "university" ? "semester" : "term";
+
+function nameOf(owner: Owner, profile: Profile): Name {
+  const level = periodLevel(profile);
   return isToAdd(owner) ? { level, position: owner.position } : owner.name;
 }
 
@@ -71,10 +74,10 @@ function onOne({ kind, holder, weight }: Left): Ask["on"] {
 
 function onSeveral(pass: Condition, evaluation: Evaluation): Ask["on"] {
   const { owner, tally } = pass;
+  const left = owner.kind === "subject" ? leftIn(tally) : [];
   const areNextTests =
-    owner.kind === "subject" &&
-    leftIn(tally).filter((left) => onOne(left) === "nextTest").length ===
-      tally.leftCount;
+    left.length >= tally.leftCount &&
+    left.every((each) => onOne(each) === "nextTest");
   if (areNextTests) return "nextTests";
   return isOnAverage(pass, evaluation) ? "average" : "each";
 }

@@ -36,9 +36,8 @@ export function isOnAverage(pass: Condition, evaluation: Evaluation): boolean {
       // A yearly average weighs the same grades in other proportions than the year does.
       (owner.kind !== "yearly" || owner === pass.owner) &&
       tally.leftCount === pass.tally.leftCount &&
-      isPlainMean(tally) &&
       !awaitsConditions(condition, evaluation)
     );
   }
-  return holds(pass);
+  return isPlainMean(pass.tally) && holds(pass);
 }

@@ -3,10 +3,11 @@ import { compare } from "../exact";
 import { levelsAbove, madeUpBy, yearlyAbove } from "../levels";
 import { isInReach, isSecured } from "../need";
 import { passPlan, pools, targetPlan, type Plan } from "../plan";
+import { tagFinished } from "../priorities";
 import type { Evaluation, NodeResult } from "../result";
 import { neededFigure } from "../rounding";
 import { isFail, isPass, isSettled, targetOf } from "../verdict";
-import { aheadOfPass, aheadOfTarget } from "./ahead";
+import { aheadOfPass, aheadOfTarget, lostAbove } from "./ahead";
 import { askOf, levelName } from "./naming";
 import { mainReason } from "./reason";
 import type { Ask, Remark } from "./remark";
@@ -54,23 +55,20 @@ export function planLines(evaluation: Evaluation): Remark[] {
   const hasFigures = [...plan.rows.values()].some(
     ({ points }) => !isSecured(points),
   );
-  const suffix = elsewhere ? "With" : "";
-  const forPass: Remark[] =
-    year.outlook === "open"
-      ? [
-          {
-            code: hasFigures ? `plan.passes${suffix}` : "plan.only",
-            ...elsewhere,
-          },
-        ]
-      : [
-          ...(year.outlook === "secured" ? [] : mainReason(year, evaluation)),
-          ...aheadOfPass(year, evaluation),
-          ...(hasFigures && !isSettled(year)
-            ? [{ code: `plan.partly${suffix}` as const, ...elsewhere }]
-            : []),
-        ];
-  return [...forPass, ...forTarget(evaluation)];
+  const isOpen = year.outlook === "open";
+  const figures = !elsewhere ? "" : hasFigures ? "With" : "Only";
+  const promise: Remark = {
+    code: `plan.${isOpen ? "passes" : "partly"}${figures}`,
+    ...elsewhere,
+  };
+  return [
+    ...(isOpen || year.outlook === "secured"
+      ? []
+      : mainReason(year, evaluation)),
+    ...(isOpen ? [] : aheadOfPass(year, evaluation)),
+    ...(hasFigures || elsewhere ? [promise] : []),
+    ...forTarget(evaluation),
+  ];
 }
 
 /** Its second figure, and whose average that is for. None where the first figure already does. */
@@ -104,6 +102,7 @@ function finishedLines(result: NodeResult, evaluation: Evaluation): Remark[] {
   const yearly = yearlyAbove(result.node, evaluation);
   const above =
     isFail(result) &&
+    tagFinished(result, evaluation) === "relax" &&
     (madeUpBy(result, evaluation) ?? (yearly && isSettled(yearly) && yearly));
   const lines: Remark[] = mainReason(result, evaluation);
   if (above)
@@ -122,8 +121,9 @@ export function priorityLines(
   if (outlook === "final")
     return { ask: null, remarks: finishedLines(result, evaluation) };
   const planned = passPlan(evaluation).rows.get(result);
-  const remarks =
-    outlook === "unreachable" ? aheadOfPass(result, evaluation) : [];
+  const isTold =
+    outlook === "unreachable" || (planned && outlook === "secured");
+  const remarks = isTold ? aheadOfPass(result, evaluation) : [];
   if (!planned)
     return {
       ask: outlook === "open" ? askOf(result, evaluation) : null,
@@ -140,7 +140,9 @@ export function priorityLines(
         : { code: "plan.raised", level },
     );
   }
-  if (outlook === "secured") remarks.push(...aheadOfPass(result, evaluation));
+  const yearly = yearlyAbove(result.node, evaluation);
+  if (yearly?.outlook === "unreachable" && outlook !== "unreachable")
+    remarks.push({ code: lostAbove(yearly), level: "yearly" });
   const helped =
     !ask &&
     levelsAbove(result, evaluation).find(

@@ -116,13 +116,7 @@ export function aboutBadge(telling: Telling): Remark[] {
   const reprieve = reprieveOf(verdict, evaluation);
   switch (reprieve?.rule) {
     case "creditsToMoveUp":
-      return [
-        {
-          code: "debts",
-          earned: reprieve.credits.earned,
-          limit: reprieve.limit,
-        },
-      ];
+      return [{ code: "debts", limit: reprieve.limit }];
     case "resitUpTo":
       return [
         naming(
@@ -170,7 +164,12 @@ export function hardestCondition(
   evaluation: Evaluation,
 ): Remark[] {
   let condition: Condition | null = verdict.pass;
-  while (condition && !isReach(condition)) condition = condition.setBy;
+  let isMust = true;
+  while (condition && !isReach(condition)) {
+    // Where some may fail, another could pass instead.
+    isMust &&= condition.allowed === 0;
+    condition = condition.setBy;
+  }
   const isAsking =
     verdict.outlook === "open" || verdict.outlook === "unreachable";
   if (!condition || !isAsking || condition.rule === "target") return [];
@@ -181,7 +180,7 @@ export function hardestCondition(
   const isYearly = rule === "threshold" && owner.kind === "yearly";
   return [
     {
-      code: `must.${isYearly ? "yearly" : rule}`,
+      code: isMust ? `must.${isYearly ? "yearly" : rule}` : "setBy",
       causes: [{ path, average: null }],
       limit,
     },

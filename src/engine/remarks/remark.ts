@@ -33,12 +33,13 @@ export type RemarkCode =
   | `pass.${"enough" | "enoughNext" | "short" | "shortNext"}`
   | `pass.${"lost" | "lostWithoutResit" | "wouldTake" | "wouldTakeWithoutResit"}`
   | `target.${"open" | "eachIsEnough" | "needsPass" | GoalState}`
-  | `plan.${"passes" | "passesWith" | "only" | "partly" | "partlyWith" | "raised" | "alone" | "helps" | "asks"}`
-  | `plan.${"target" | "targetWith"}`
-  | `rung.${"from" | "any" | "none" | "all" | "then" | "thenAny" | "thenShort"}`
-  | `level.${"makesUp" | "short" | "lost"}`
+  | `plan.${"passes" | "partly"}${"" | "With" | "Only"}`
+  | `plan.${"raised" | "alone" | "helps" | "asks" | "target" | "targetWith"}`
+  | `rung.${"from" | "any" | "none" | "all" | "then" | "thenAny" | "thenShort" | "enough"}`
+  | `level.${"makesUp" | "short" | "lost" | "lostWithoutResit"}`
   | `missed.${"threshold" | "floor" | "ownFloor" | "finalFloor" | "minimum" | "alone" | "yearly" | "tooMany"}`
-  | `holds.${"threshold" | "floors" | "finalFloor" | "minimums" | "members"}`
+  | `holds.${"threshold" | "floors" | "finalFloor" | "minimums" | "yearlyFloors"}`
+  | `holds.${"semester" | "term" | "unit" | "subject" | "yearly"}`
   | `excused.${"offset" | "allowed" | "resits"}`
   | `must.${"threshold" | "yearly" | "floor" | "minimum" | "finalFloor"}`
   | `left.${"papers" | "continuous" | "both" | "one" | "onAverage" | "onEach"}`
@@ -61,7 +62,6 @@ export interface Remark {
   ask?: Ask;
   figure?: Figure;
   limit?: number;
-  earned?: number;
   percent?: number;
   level?: LevelName;
   causes?: Cause[];
@@ -69,4 +69,6 @@ export interface Remark {
   others?: number;
   band?: BandName;
   rule?: keyof RuleSet;
+  /** On a crowded card it takes its brief wording, if it has one. */
+  isShort?: boolean;
 }

@@ -4,10 +4,11 @@ import { isBarrier, isReach, type AllOf, type Condition } from "../conditions";
 import { creditsOf } from "../credits";
 import { COMPENSATION, childKind } from "../parent";
 import { missingPercent } from "../percent";
-import type { Evaluation, Verdict } from "../result";
+import type { Evaluation, NodeResult, Verdict } from "../result";
 import { leftIn } from "../tally";
 import { isFail } from "../verdict";
 import { aheadOfPass, aheadOfTarget } from "./ahead";
+import { periodLevel } from "./naming";
 import { aboutBadge, aboutCondition, hardestCondition } from "./reason";
 import type { Remark } from "./remark";
 
@@ -16,20 +17,31 @@ export interface Finding {
   remarks: Remark[];
 }
 
+/** What the members of a condition on them are. */
+function memberKind({ rule, owner }: AllOf, { profile }: Evaluation) {
+  if (rule === "children" && "children" in owner)
+    return childKind(owner, profile);
+  return rule === "units" ? "unit" : "subject";
+}
+
 /** The rule by which its members must pass, unless they offset each other. */
-function ruleOf(
-  { rule, allowed, owner }: AllOf,
-  { profile }: Evaluation,
-): Remark[] {
+function ruleOf(condition: AllOf, evaluation: Evaluation): Remark[] {
+  const { rule, allowed } = condition;
   if (allowed > 0)
     return rule === "subjects" ? [{ code: "mayFail", limit: allowed }] : [];
-  const kind =
-    rule === "children" && "children" in owner
-      ? childKind(owner, profile)
-      : rule === "units"
-        ? "unit"
-        : "subject";
-  return [{ code: "off", rule: COMPENSATION[kind] }];
+  return [
+    { code: "off", rule: COMPENSATION[memberKind(condition, evaluation)] },
+  ];
+}
+
+/** It names its members, since something further down may be failed or under the floor. */
+function whatHolds(condition: AllOf, evaluation: Evaluation) {
+  const { rule, members } = condition;
+  const isYearly = members[0]!.owner.kind === "yearly";
+  if (isYearly) return rule === "floors" ? "yearlyFloors" : "yearly";
+  if (rule === "floors" || rule === "minimums") return rule;
+  const kind = memberKind(condition, evaluation);
+  return kind === "period" ? periodLevel(evaluation.profile) : kind;
 }
 
 function findingOn(
@@ -62,8 +74,10 @@ function findingOn(
       },
     ];
   }
-  const { rule, isExcused, members } = condition;
+  const { isExcused, members } = condition;
   const rules = isBarrier(condition) ? [] : ruleOf(condition, evaluation);
+  // A level that does not pass offsets nothing.
+  if (isExcused && rules.length === 0 && isFail(verdict)) return [];
   if (isMissed || isExcused)
     return [
       {
@@ -72,20 +86,12 @@ function findingOn(
       },
     ];
   if (!tally.average || members.length === 0) return [];
-  if (rule === "floors" || rule === "minimums")
-    return [
-      {
-        state: "holds",
-        remarks: [
-          {
-            code: `holds.${rule}`,
-            limit: evaluation.profile.rules.floorGrade ?? 0,
-          },
-        ],
-      },
-    ];
-  return rules.length > 0
-    ? [{ state: "holds", remarks: [{ code: "holds.members" }, ...rules] }]
+  const holds: Remark = {
+    code: `holds.${whatHolds(condition, evaluation)}`,
+    limit: evaluation.profile.rules.floorGrade ?? 0,
+  };
+  return isBarrier(condition) || rules.length > 0
+    ? [{ state: "holds", remarks: [holds, ...rules] }]
     : [];
 }
 
@@ -107,16 +113,15 @@ export function creditsIn(node: GradeNode, evaluation: Evaluation) {
 }
 
 /** What counts as left though no row shows it, and what a failed year lacks to move up. */
-function factsOf(verdict: Verdict, evaluation: Evaluation): Remark[] {
-  if (verdict.kind === "exam" || verdict.kind === "yearly") return [];
+function factsOf(verdict: NodeResult, evaluation: Evaluation): Remark[] {
   const { node, tally } = verdict;
   if (node.kind === "year" || node.kind === "period") {
     const limit =
       node.kind === "year" && isFail(verdict) && node.rules.creditsToMoveUp;
     const { earned } = creditsIn(node, evaluation);
-    return limit && earned < limit ? [{ code: "debts", earned, limit }] : [];
+    return limit && earned < limit ? [{ code: "debts", limit }] : [];
   }
-  const percent = tally.leftCount > 0 && missingPercent(node);
+  const percent = !verdict.resat?.resit.average && missingPercent(node);
   const weights = leftIn(tally).flatMap(({ kind, weight }) =>
     kind === "nextTest" ? weight : [],
   );
@@ -133,14 +138,16 @@ export function explainAhead(
   verdict: Verdict,
   evaluation: Evaluation,
 ): Remark[] {
-  return [
+  const ahead = [
     ...aboutBadge({ verdict, evaluation, isBrief: false }),
     ...aheadOfPass(verdict, evaluation),
+  ];
+  if (verdict.kind === "exam")
+    return verdict.holdsTerms ? [...ahead, { code: "ifHeld" }] : ahead;
+  return [
+    ...ahead,
     ...hardestCondition(verdict, evaluation),
-    ...(verdict.kind === "exam" ? [] : aheadOfTarget(verdict, evaluation)),
-    ...(verdict.kind === "exam" && verdict.holdsTerms
-      ? [{ code: "ifHeld" as const }]
-      : []),
-    ...factsOf(verdict, evaluation),
+    ...aheadOfTarget(verdict, evaluation),
+    ...(verdict.kind === "yearly" ? [] : factsOf(verdict, evaluation)),
   ];
 }
