@@ -170,11 +170,9 @@ for (const language of LANGUAGES) {
     page,
   }) => {
     await page.setViewportSize({ width: 375, height: 667 });
+    const plain = licence("L2", [[maths(), graded("Physics", 18)]]);
     const years = wordiestYears();
-    await student.launch(
-      [licence("L2", [[maths(), graded("Physics", 18)]]), ...years],
-      language,
-    );
+    await student.launch([plain, ...years], language);
     await student.open("Maths");
     await expectInView(student, ASSESSMENTS);
     await student.tab("Year");

@@ -39,7 +39,7 @@ const licence = (exam = {}) =>
 
 async function openMaths(student, profile = licence(), language = "en") {
   await student.launch([profile], language);
-  await student.open("Maths");
+  await student.open("S1", "Sciences", "Maths");
 }
 
 /** Each rung's average and status, from the subject up. */
@@ -133,7 +133,7 @@ test("a new assessment says what the next test needs, out of its own maximum", a
   student,
 }) => {
   await student.launch([licence()]);
-  await student.open("Physics");
+  await student.open("S1", "Sciences", "Physics");
   await student.press("add.assessment");
   await expect(student.rung("unitSubject")).toContainText("passes from 8.00");
   await student.fill({ "field.weight.subject": "2", "field.maxScore": "50" });
@@ -316,6 +316,7 @@ function ladders() {
     licence({ minimum: 2, weight: 4 }),
   ];
   papers.papers.assessments = grades();
+  four.children.reverse();
   four.children[0].children[0].children[0].assessments.push(grades()[1]);
   const pupil = (fields, maths?) =>
     year("", [period("T1", [subject("Maths", grades(), maths)])], {

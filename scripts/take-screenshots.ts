@@ -8,25 +8,33 @@ import { PHONE, seed, withBuiltApp } from "./browser/built-app";
 import { tap } from "./browser/tap";
 import {
   ENGLISH_NAMES,
-  schoolYear,
-  universityYear,
+  brevetYear,
+  fullYear,
   type Names,
 } from "./years/showcase";
 
-const FRENCH_NAMES: Names = {
+const GERMAN_NAMES: Names = {
   ...ENGLISH_NAMES,
-  first: "Semestre 1",
-  physics: "Physique",
-  exam: "Examen final",
+  thirdTerm: "Trimester 3",
+  history: "Geschichte",
+  written: "Schriftlich",
+  oral: "Mündlich",
+  test: "Test",
+  exam: "Klausur",
+  talk: "Referat",
 };
 
 const ARABIC_NAMES: Names = {
   ...ENGLISH_NAMES,
+  year: "علوم الأحياء",
   first: "السداسي 1",
   sciences: "العلوم",
+  languages: "اللغات",
   maths: "الرياضيات",
   physics: "الفيزياء",
   chemistry: "الكيمياء",
+  spanish: "الإسبانية",
+  english: "الإنجليزية",
 };
 
 interface Shot {
@@ -38,44 +46,32 @@ interface Shot {
 }
 
 const { t } = translatorFor("en");
+const { maths, exam, sciences } = ENGLISH_NAMES;
+const inEnglish = { language: "en", profile: fullYear(ENGLISH_NAMES) } as const;
 const SHOTS: Shot[] = [
+  { ...inEnglish, colorScheme: "light", taps: [] },
+  { ...inEnglish, colorScheme: "dark", taps: [t("tab.Priorities")] },
   {
-    language: "en",
+    ...inEnglish,
     colorScheme: "light",
-    profile: universityYear(ENGLISH_NAMES),
-    taps: [],
+    taps: [maths, exam, t("say.rung.from", { bare: "" })],
   },
   {
-    language: "fr",
-    colorScheme: "light",
-    profile: universityYear(FRENCH_NAMES),
-    taps: [
-      FRENCH_NAMES.first,
-      FRENCH_NAMES.sciences,
-      FRENCH_NAMES.physics,
-      FRENCH_NAMES.exam,
-    ],
+    language: "de",
+    profile: brevetYear(GERMAN_NAMES),
+    colorScheme: "dark",
+    taps: [GERMAN_NAMES.thirdTerm, GERMAN_NAMES.history],
   },
+  { ...inEnglish, colorScheme: "light", taps: [sciences, t("action.why")] },
   {
     language: "ar",
-    colorScheme: "light",
-    profile: universityYear(ARABIC_NAMES),
-    taps: [ARABIC_NAMES.first, ARABIC_NAMES.sciences],
-  },
-  {
-    language: "en",
+    profile: fullYear(ARABIC_NAMES),
     colorScheme: "dark",
-    profile: universityYear(ENGLISH_NAMES),
-    taps: [t("tab.Priorities")],
-  },
-  {
-    language: "en",
-    colorScheme: "dark",
-    profile: schoolYear(ENGLISH_NAMES),
-    taps: [t("exam.title")],
+    taps: [],
   },
 ];
 
+const ACROSS = 3;
 const DENSITY = 1.5;
 const BORDER = 12;
 
@@ -93,7 +89,7 @@ async function take(
   await seed(page, [profile], language);
   await page.goto(url);
   for (const text of taps) {
-    await tap(page.getByText(text).filter({ visible: true }).last());
+    await tap(page.getByText(text).filter({ visible: true }).first());
   }
   // Lists fill in over a few frames.
   await page.waitForTimeout(500);
@@ -106,7 +102,7 @@ void withBuiltApp(async (browser, url) => {
   );
   const background = "#A3A3A3";
   const strip = await sharp(pictures, {
-    join: { across: SHOTS.length, shim: BORDER, background },
+    join: { across: ACROSS, shim: BORDER, background },
   })
     .png()
     .toBuffer();
