@@ -103,7 +103,7 @@ export function inspect() {
   return { faults, texts };
 }
 
-/** Runs in the page. A card's words, but for its buttons and the bar's labels. A name is one word. */
+/** Runs in the page. An English card's words, but for its buttons, the bar's labels and the real-only figure. A name is one word. */
 export function wordsOnCard(card) {
   const parts = [];
   const walker = document.createTreeWalker(card, NodeFilter.SHOW_TEXT);
@@ -114,6 +114,7 @@ export function wordsOnCard(card) {
   return parts
     .join(" ")
     .replace(/\u2068[^\u2069]*\u2069/g, "name")
+    .replace(/Real only: \S+( +\(.*?\))?/, "")
     .split(" ")
     .filter((word) => /[\p{L}\d—]/u.test(word) && !word.startsWith("\u00a0/"));
 }
