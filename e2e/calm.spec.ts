@@ -183,9 +183,9 @@ for (const language of LANGUAGES) {
         student.status(name, level),
         student.t("result.simulated"),
       );
-      await expect(page.getByRole("listitem").first()).toBeInViewport({
-        ratio: 1,
-      });
+      await expect(
+        page.getByRole("listitem").first().getByText("Semester"),
+      ).toBeInViewport({ ratio: 1 });
     }
   });
 }

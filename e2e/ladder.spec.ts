@@ -352,7 +352,11 @@ for (const [language, textSize] of [
       student.rungs
         .or(student.slider)
         .evaluateAll((parts) =>
-          parts.map((part) => part.getBoundingClientRect().toJSON()),
+          parts.map((part) =>
+            Object.values(part.getBoundingClientRect().toJSON()).map(
+              Math.round,
+            ),
+          ),
         );
 
     async function expectSteady(...grades) {

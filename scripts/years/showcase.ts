@@ -231,7 +231,7 @@ export function brevetYear(names: Names): Profile {
       names.history,
       [
         assessment(names.test, 8, { groupId: written, date: "2027-04-02" }),
-        assessment(names.exam, 9.5, { groupId: written, date: "2027-05-13" }),
+        assessment(names.exam, 9.5, { groupId: written, date: "2027-04-23" }),
         assessment(names.talk, 12, { groupId: oral }),
       ],
       {

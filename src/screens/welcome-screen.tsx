@@ -1,4 +1,4 @@
-import { Image, View } from "react-native";
+import { Image, View, useWindowDimensions } from "react-native";
 import appIcon from "@/assets/icon.png";
 import { UnreadProfiles, pickAndRestore } from "@/components/backup";
 import { LoadProblems } from "@/components/feedback";
@@ -15,18 +15,25 @@ import {
 import { useProfileForm } from "@/hooks/use-profile-form";
 import { useTranslator } from "@/hooks/use-translator";
 
+/** In a narrower window the name would take two lines. */
+const ROOM_FOR_TITLE = 360;
+
 function Introduction() {
+  const { width } = useWindowDimensions();
   const { t } = useTranslator();
   return (
     <TextLimit value={BAR_TEXT_LIMIT}>
-      <View className="flex-row items-center gap-3 px-4 pb-2 pt-4">
+      <View className="flex-row items-center gap-3 px-4 pb-3 pt-5">
         <Image
           aria-hidden
           source={appIcon}
           style={{ width: 60, height: 60, borderRadius: 16 }}
         />
         <View className="flex-1">
-          <AppText role="heading" variant="title">
+          <AppText
+            role="heading"
+            variant={width < ROOM_FOR_TITLE ? "large" : "title"}
+          >
             {t("welcome.title")}
           </AppText>
           <Note text={t("welcome.about")} />

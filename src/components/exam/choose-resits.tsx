@@ -48,7 +48,10 @@ function ResitsSheet() {
         areTooMany ? (
           <ErrorLine message={t("resit.most", { limit })} />
         ) : (
-          <RemarkLines remarks={aheadOfPass(examOf(after), after)} />
+          <>
+            {limit !== undefined && <Note text={t("resit.most", { limit })} />}
+            <RemarkLines remarks={aheadOfPass(examOf(after), after)} />
+          </>
         )
       }
       footer={
@@ -60,14 +63,13 @@ function ResitsSheet() {
         />
       }
     >
-      {limit !== undefined && <Note text={t("resit.most", { limit })} />}
       {countedIn(profile.papers)
         .filter(({ isOral, resit }) => !isOral || resit)
         .map((paper) => (
           <SwitchRow
             key={paper.id}
-            label={dotted([
-              name(paper.name),
+            label={name(paper.name)}
+            note={dotted([
               outOf(
                 number(effectiveGrade(paper, showImagined)),
                 paper.maxScore,

@@ -66,7 +66,7 @@ export function PriorityRow({ result, tag }: Priority) {
           ) : (
             ask && (
               <OutOf
-                variant={isRow(result) ? "figure" : "strong"}
+                variant={isRow(result) ? "large" : "strong"}
                 grade={figure(ask.grade)}
                 maxScore={ask.maxScore}
                 words={needed(ask.grade, ask.maxScore)}

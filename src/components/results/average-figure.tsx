@@ -20,7 +20,7 @@ interface OutOfProps {
   maxScore: number;
   /** Other words for it, which start with the grade. */
   words?: string;
-  variant: "display" | "figure" | "strong";
+  variant: "display" | "large" | "strong";
   colour?: "ink" | "imagined" | "muted";
 }
 

@@ -113,7 +113,7 @@ export function ResultCard({
             level={level}
             {...standing}
             simulated={false}
-            className="min-w-[50%] flex-1 justify-end"
+            className="min-w-[45%] flex-1 justify-end"
           />
         </View>
       </View>

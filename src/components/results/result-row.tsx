@@ -8,8 +8,8 @@ import { RemarkLines } from "./remark-lines";
 import { ResultBar } from "./result-bar";
 import { SimulatedBadge, StatusBadge } from "./status-line";
 
-/** With larger text, or a second badge, the name needs the bar's room. */
-const LARGEST_TEXT_WITH_BAR = 1.3;
+/** The narrowest windows that leave the name enough room beside a bar, at ordinary text size. */
+const WIDTH_FOR_BAR = { withBadge: 340, without: 290 };
 
 export interface ResultRowProps extends Omit<
   RowProps,
@@ -38,12 +38,16 @@ export function ResultRow({
   ...row
 }: ResultRowProps) {
   const { t, scale } = useTranslator();
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const { tally } = verdict;
   const saysSimulated =
     tally.simulated && (verdict.kind === "period" || verdict.kind === "exam");
+  const hasBadge =
+    alwaysHasBadge || (word !== "passed" && word !== "incomplete");
   const hasBar =
-    tally.average && !saysSimulated && fontScale <= LARGEST_TEXT_WITH_BAR;
+    tally.average &&
+    !saysSimulated &&
+    width >= fontScale * WIDTH_FOR_BAR[hasBadge ? "withBadge" : "without"];
   const nearMiss = justUnder(verdict.own, scale);
   return (
     <Row
@@ -51,7 +55,7 @@ export function ResultRow({
       name={name ?? verdict.name}
       badges={
         <>
-          {(alwaysHasBadge || (word !== "passed" && word !== "incomplete")) && (
+          {hasBadge && (
             <StatusBadge
               level={level}
               word={word}

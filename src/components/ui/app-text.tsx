@@ -16,7 +16,7 @@ export const LABEL_LINE = 22;
 const VARIANTS = StyleSheet.create({
   display: { fontSize: 36, lineHeight: 46, fontWeight: "700" },
   title: { fontSize: 28, lineHeight: 42, fontWeight: "700" },
-  figure: { fontSize: 22, lineHeight: 34, fontWeight: "700" },
+  large: { fontSize: 22, lineHeight: 34, fontWeight: "700" },
   heading: { fontSize: 18, lineHeight: 28, fontWeight: "700" },
   strong: { fontSize: 16, lineHeight: 25, fontWeight: "600" },
   body: { fontSize: 16, lineHeight: 25 },

@@ -27,7 +27,7 @@ export function Choice({
       role="radio"
       aria-checked={isChosen}
       onPress={onPress}
-      className={`min-h-11 flex-row items-center justify-center gap-2 rounded-xl border-2 px-2 py-1.5 active:opacity-70 ${isChosen ? "border-ink bg-warn-tint" : "border-surface bg-surface"} ${className}`}
+      className={`min-h-11 flex-row items-center justify-center gap-2 rounded-xl border-2 px-2 py-1.5 active:opacity-70 ${isChosen ? "border-ink bg-warn-tint" : "border-line bg-surface"} ${className}`}
     >
       {hint !== undefined && (
         <Icon

@@ -20,10 +20,11 @@ export function ScreenHeader({ title, onBack, action }: ScreenHeaderProps) {
   const isBelow = title === crampedTitle;
   const longest =
     LONGEST_LARGE_TITLE[onBack && action ? "betweenButtons" : "otherwise"];
+  const smaller = title.length > 1.25 * longest ? "heading" : "large";
   const heading = (
     <AppText
       role="heading"
-      variant={title.length > longest ? "heading" : "title"}
+      variant={title.length > longest ? smaller : "title"}
       maxFontSizeMultiplier={BAR_TEXT_LIMIT}
       onCramped={onBack && !isBelow ? () => setCrampedTitle(title) : undefined}
     >
