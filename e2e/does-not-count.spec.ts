@@ -9,14 +9,43 @@ import {
   ENGLISH_NAMES as names,
   algerianYear,
 } from "../scripts/years/showcase";
-import { addUnits, expectIn } from "./support/newcomer";
-import { expectWhy } from "./support/reading";
+import {
+  addUnits,
+  expectAlert,
+  expectIn,
+  install,
+  radio,
+} from "./support/newcomer";
 import { expect, test } from "./support/test";
 
 const licence = (...subjects) =>
   year("L2", [period("S1", [unit("Sciences", subjects, { weight: 4 })])]);
 
-test("an absence stays listed with what she typed, and the test to come needs 12", async ({
+/** Makes the one choice of something that has credits, and comes back to its row. */
+async function count(student, name: string, way: string, isInUse = false) {
+  await student.edit(name);
+  if (!isInUse) await student.press("action.more");
+  await student.tap(radio(student, student.t(`counting.${way}`)));
+  await student.saveSheet();
+  await student.press("action.back");
+}
+
+test('"abs" is told what to do, and is saved as no grade once it does not count', async ({
+  student,
+  page,
+}) => {
+  await student.launch([licence(subject("Maths", [assessment("Quiz", null)]))]);
+  await student.open("Maths", "Quiz");
+  await student.fill({ "field.realGrade": "abs" });
+  await expectAlert(student, "switch on “Does not count”, under “More”.");
+  await student.press("action.more");
+  await student.flip("counting.excluded");
+  await expect(page.getByRole("alert")).toBeHidden();
+  await student.saveSheet();
+  await expectIn(student.row("Quiz"), "— / 20", "Does not count");
+});
+
+test("an absence stays listed with its grade, and the test to come needs 12", async ({
   student,
 }) => {
   await student.launch([
@@ -28,11 +57,12 @@ test("an absence stays listed with what she typed, and the test to come needs 12
       ]),
     ),
   ]);
-  await student.open("S1", "Sciences", "Maths", "Missed");
-  await student.flip("field.excluded");
+  await student.open("Maths", "Missed");
+  await student.press("action.more");
+  await student.flip("counting.excluded");
   await student.saveSheet();
   await expectIn(student.row("Missed"), "0 / 20", "Does not count");
-  await student.expectCard("8.00", "To pass, you need 12.00 on Exam.");
+  await student.expectCard("8.00", "To pass: 12.00 on Exam.");
 });
 
 test("a subject that does not count leaves the average and the lists, and can still be opened", async ({
@@ -44,10 +74,12 @@ test("a subject that does not count leaves the average and the lists, and can st
       subject("Sport", [assessment("Run", 2), assessment("Swim", null)]),
     ),
   ]);
-  await student.open("S1", "Sciences");
-  await student.press("action.edit", { name: "Sport" });
-  await student.flip("field.excluded");
+  await student.open("Sciences");
+  await student.edit("Sport");
+  await student.press("action.more");
+  await student.flip("counting.excluded");
   await student.saveSheet();
+  await student.press("action.back");
   await student.expectCard("12.00", "Passed");
   await expectIn(student.row("Sport"), "Does not count");
   await student.open("Sport");
@@ -69,14 +101,10 @@ test("a unit that is validated without a grade earns its credits, and is asked f
   await student.launch([licence(subject("Maths", [assessment("Exam", 18)]))]);
   await student.open("S1");
   await addUnits(student, ["Placement", "3"]);
-  await expectWhy(student, "Credits earned: 4 of 7.");
-  await student.press("action.edit", { name: "Placement" });
-  await student.flip("field.excluded");
-  await student.flip("field.validated");
-  await student.saveSheet();
-  await expectIn(student.row("Placement"), "Does not count", "Validated");
-  await student.expectCard("18.00", "on the grades entered");
-  await expectWhy(student, "Credits earned: 7 of 7.");
+  await student.expectCard("4 of 7 credits");
+  await count(student, "Placement", "validated");
+  await expectIn(student.row("Placement"), "Passed without a grade");
+  await student.expectCard("18.00", "on the grades entered", "7 of 7 credits");
 });
 
 test("beside units with a coefficient, one that does not count is not said to weigh its ECTS", async ({
@@ -85,5 +113,55 @@ test("beside units with a coefficient, one that does not count is not said to we
   await student.launch([algerianYear(names)]);
   await student.open(names.second);
   await expectIn(student.row(names.languages), "4 ECTS · weighs its ECTS");
-  await expectIn(student.row(names.placement), "6 ECTS", "Validated");
+  await expectIn(
+    student.row(names.placement),
+    "6 ECTS",
+    "Passed without a grade",
+  );
+});
+
+test.describe("in Algeria", () => {
+  test.use({ locale: "ar-DZ" });
+
+  test("a validated placement's 4 credits move the student up, and go when it only does not count", async ({
+    student,
+  }) => {
+    const { t } = student;
+    const expectYear = (earned: number, word: string) =>
+      student.expectCard(
+        t("result.credits", { earned, count: 60 }),
+        student.status(word, "universityYear"),
+      );
+    await install(student, "ar", "university");
+    await student.add("semester");
+    await student.press("add.unit");
+    await student.saveAndAdd({
+      "field.weight.unit": "28",
+      "field.overallGrade": "10",
+    });
+    await student.saveSheet({
+      "field.weight.unit": "2",
+      "field.overallGrade": "2",
+    });
+    await student.tap(student.periodToAdd);
+    await student.saveSheet();
+    await student.open(t("default.semester", { position: 2 }));
+    await addUnits(student, ["المنهجية", "30"]);
+    await student.open("المنهجية");
+    await student.press("add.unitSubject");
+    await student.saveAndAdd({
+      "field.name": "إحصاء",
+      "field.overallGrade": "6",
+      "field.credits": "26",
+    });
+    await student.saveSheet({ "field.name": "تربص", "field.credits": "4" });
+    await student.tab("Year");
+    await expectYear(28, "failed");
+
+    await count(student, "تربص", "validated");
+    await expectIn(student.row("تربص"), t("counting.validated"));
+    await expectYear(32, "withDebts");
+    await count(student, "تربص", "excluded", true);
+    await expectYear(28, "failed");
+  });
 });

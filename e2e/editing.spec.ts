@@ -12,7 +12,7 @@ import {
   schoolYear,
   universityYear,
 } from "../scripts/years/showcase";
-import { expectAlert, expectIn } from "./support/newcomer";
+import { expectAlert, expectIn, picker } from "./support/newcomer";
 import { containing } from "./support/student";
 import { expect, test } from "./support/test";
 
@@ -21,7 +21,7 @@ const confirm = (page, name) =>
 
 async function openMaths(student) {
   await student.launch([universityYear(names)]);
-  await student.open(names.first, names.sciences, names.maths);
+  await student.open(names.maths);
 }
 
 test("a grade takes three steps: add, type, save", async ({
@@ -29,7 +29,7 @@ test("a grade takes three steps: add, type, save", async ({
   page,
 }) => {
   await student.launch([universityYear(names)]);
-  await student.open(names.first, names.languages, names.spanish);
+  await student.open(names.spanish);
   await student.press("add.assessment");
   await page.keyboard.type("15,5");
   await student.press("action.save");
@@ -42,16 +42,17 @@ test("a unit is edited, reordered, and deleted after a question with its counts"
 }) => {
   await student.launch([universityYear(names)]);
   await student.open(names.first);
+  await student.press("action.editList");
   await student.press("action.edit", { name: names.languages });
+  await student.press("action.more");
   await student.saveSheet({
     "field.name": "Tongues",
     "field.weight.unit": "4,5",
     "field.ownThreshold": "15",
   });
-  await expect(student.row("Tongues")).toContainText(/4.5 ECTS.*Failed/);
-
-  await student.press("action.reorder");
   await student.press("action.moveUp", { name: "Tongues" });
+  await student.press("action.done");
+  await expect(student.row("Tongues")).toContainText(/4.5 ECTS.*Failed/);
   await expect(page.getByRole("button", { name: /ECTS/ })).toHaveText([
     containing("Tongues"),
     containing("Sciences"),
@@ -87,38 +88,177 @@ test("bad input gets its message, keeps every value, and is not thrown away unas
   await student.expectCard("13.00");
 });
 
-test("an editor of a passing student has one switch, to which a coefficient of 0 points", async ({
+test("a form keeps “Does not count” under “More”, to which a coefficient of 0 points", async ({
   student,
 }) => {
-  const switches = student.sheet.getByRole("switch");
+  async function expectUnderMore() {
+    await expect(student.field("field.name")).toBeVisible();
+    await expect(student.sheet).not.toContainText(
+      /Does not count|Own pass mark|Minimum|Weight in the year/,
+    );
+    await student.press("action.more");
+    await expectIn(student.sheet, "Does not count");
+  }
   await student.launch([universityYear(names)]);
   for (const name of [names.first, names.sciences, names.physics]) {
-    await student.press("action.edit", { name });
-    await expect(switches).toHaveText(["Does not count"]);
+    await student.edit(name);
+    await expectUnderMore();
     await student.press("action.close");
-    await student.open(name);
   }
   await expect(student.button("Add a resit")).toBeHidden();
   await student.open(names.test);
-  await expect(switches).toHaveText(["Does not count"]);
+  await expectUnderMore();
 
   await student.fill({ "field.weight.subject": "0" });
   await student.press("action.save");
-  await expectAlert(student, "To leave it out, switch on “Does not count”.");
-  await student.flip("field.excluded");
+  await expectAlert(student, "To leave it out, use “Does not count”");
+  await student.flip("counting.excluded");
   await student.saveSheet({ "field.weight.subject": "1" });
   await expectIn(student.row(names.test), "12.5 / 20", "Does not count");
   await student.expectCard("15.33");
 });
 
-test("a grade typed as on a report is told what to type", async ({
+test("a grade typed as on a report is told what to type, in every grade field", async ({
   student,
 }) => {
+  async function expectAdvice(field, forWord: string) {
+    for (const [typed, advice] of [
+      ["14/20", "Type one number, out of 20, such as 14."],
+      ["30L", "Type one number, out of 20"],
+      ["idoneo", forWord],
+      ["bestanden", forWord],
+    ]) {
+      await field.fill(typed);
+      await expectAlert(student, advice);
+      await field.fill("");
+    }
+  }
+  const exclude = "switch on “Does not count”";
   await student.launch([universityYear(names)]);
   await student.open(names.first);
   await student.press("add.unit");
-  await student.fill({ "field.overallGrade": "14/20" });
-  await expectAlert(student, "Type one number, out of 20, such as 14.");
+  await expectAdvice(
+    student.field("field.overallGrade"),
+    "choose “Passed without a grade”",
+  );
+  await student.saveSheet({ "field.name": "Law", "field.overallGrade": "2" });
+  await student.open("Law");
+  await student.press("add.resit");
+  await expectAdvice(
+    student.field("field.realGrade"),
+    "type the grade that it gets",
+  );
+  await student.press("action.close");
+  await student.press("action.back");
+
+  await student.open(names.sciences);
+  await student.press("add.unitSubject");
+  await student.flip("copy.subject", { name: names.chemistry });
+  await expectAdvice(
+    student.field("field.gradeOf", { name: names.lab }),
+    exclude,
+  );
+  await student.saveSheet();
+  await student.open(names.chemistry, names.exam);
+  await expectAdvice(student.field("field.realGrade"), exclude);
+  await expectAdvice(student.field("field.imaginedGrade"), exclude);
+});
+
+test.describe('after "Save and add another"', () => {
+  test.beforeEach(async ({ student }) => {
+    const maths = subject("Maths", [], { weightMode: "percent" });
+    await student.launch([year("L2", [period("S1", [unit("U1", [maths])])])]);
+    await student.open("Maths");
+    await student.press("add.assessment");
+  });
+
+  test("the last form's imagined grade does not come back", async ({
+    student,
+    page,
+  }) => {
+    await student.saveAndAdd({
+      "field.weight.percent": "40",
+      "field.imaginedGrade": "18",
+      "field.realGrade": "9",
+    });
+    await page.keyboard.type("1");
+    await expect(student.field("field.realGrade")).toHaveValue("1");
+    await page.keyboard.press("Backspace");
+    await student.saveSheet();
+    await expectIn(student.row("Assessment 2"), "— / 20");
+    await student.expectCard("9.00");
+  });
+
+  test("an exam to come is saved though its values are the suggested ones", async ({
+    student,
+    page,
+  }) => {
+    await student.saveAndAdd({
+      "field.realGrade": "8",
+      "field.weight.percent": "40",
+    });
+    await expect(student.field("field.weight.percent")).toHaveValue("60");
+    await student.tap(student.field("field.weight.percent"));
+    await page.keyboard.type("60");
+    await student.saveSheet();
+    await expectIn(student.row("Assessment 2"), "60%", "— / 20");
+    // (10 − 0.4 × 8) / 0.6
+    await student.expectCard("To pass: 11.34 on Assessment 2.");
+  });
+
+  test("an untouched form says Done, and adds nothing", async ({
+    student,
+    page,
+  }) => {
+    await student.saveAndAdd({
+      "field.realGrade": "8",
+      "field.weight.percent": "40",
+    });
+    await student.press("action.done");
+    await expect(student.sheet).toBeHidden();
+    await expect(page.getByRole("listitem")).toHaveText([/Assessment 1/]);
+  });
+});
+
+test("dated assessments are in date order, and the weighting is a labelled setting under them", async ({
+  student,
+  page,
+}) => {
+  const maths = subject("Maths", [
+    assessment("Oral", 12),
+    assessment("Final", null, { date: "2027-01-20" }),
+    assessment("Quiz", 8, { date: "2026-11-12" }),
+  ]);
+  await student.launch([year("L2", [period("S1", [unit("U1", [maths])])])]);
+  await student.open("Maths");
+  const setting = page.getByRole("radiogroup", {
+    name: "Assessments are weighted by",
+  });
+  await expect(
+    page
+      .getByRole("listitem")
+      .or(student.text("Assessments are weighted by"))
+      .or(setting),
+  ).toHaveText([
+    /Quiz/,
+    /Final/,
+    /Oral/,
+    /weighted by/,
+    "CoefficientsPercentages",
+  ]);
+});
+
+test("French keeps its space before the colon of joined text", async ({
+  student,
+}) => {
+  await student.launch([universityYear(names)], "fr");
+  await student.press("add.grade");
+  await expect(student.row("Maths")).toContainText(/\S\s: .Final exam/);
+  await student.open("Spanish");
+  await student.saveSheet({ "field.realGrade": "15,5" });
+  await expect(student.page.getByRole("status")).toContainText(
+    containing("Spanish : 15,00"),
+  );
 });
 
 test("three equal shares are warned of in view, and become coefficients in a tap", async ({
@@ -131,13 +271,13 @@ test("three equal shares are warned of in view, and become coefficients in a tap
   const maths = subject("Maths", shares, { weightMode: "percent" });
   await page.setViewportSize({ width: 375, height: 667 });
   await student.launch([year("L2", [period("S1", [unit("U1", [maths])])])]);
-  await student.open("S1", "U1", "Maths");
+  await student.open("Maths");
   await expectAlert(student, "The weights total 150%");
   await expect(page.getByRole("alert")).toBeInViewport({ ratio: 1 });
   await student.press("mode.useCoefficients");
   await expect(page.getByRole("alert")).toBeHidden();
   await student.expectCard("11.00");
-  await expect(student.row("Quiz")).toContainText("Coefficient");
+  await expectIn(student.row("Quiz"), "× 50");
 });
 
 test("when a keyboard takes half the screen, the focused field and Save stay in view", async ({
@@ -161,20 +301,23 @@ for (const timezoneId of ["Pacific/Kiritimati", "Pacific/Pago_Pago"]) {
     }) => {
       await openMaths(student);
       await student.open(names.test);
-      await student.button("Change the date, 12 November 2026").click();
+      await student.tap(student.button("Date, 12 Nov"));
       await student.press("date.nextMonth");
       await expect(student.text("December 2026")).toBeVisible();
       await student.sheet
         .getByRole("button", { name: /^(Today, )?1 December 2026$/ })
         .click();
       await student.saveSheet();
-      await expect(student.row(names.test)).toContainText("· 1 December 2026");
+      await expect(student.row(names.test)).toContainText(
+        containing("· 1 Dec"),
+      );
       expect(await student.stored()).toContain("2026-12-01");
 
       await student.open(names.test);
+      await student.tap(picker(student, "field.date"));
       await student.press("date.clear");
       await student.saveSheet();
-      await expect(student.row(names.test)).not.toContainText("2026");
+      await expect(student.row(names.test)).not.toContainText("Dec");
     });
   });
 }
@@ -198,7 +341,7 @@ test("past a limit, Add is refused at once, and a long list is virtualised", asy
   page,
 }) => {
   await student.launch([makeYear([1, 1, 1, 50], 1)]);
-  await student.open("Semester 1", "Unit 1", "Subject 1");
+  await student.open("Subject 1");
   await student.press("add.assessment");
   await expect(page.getByRole("status")).toContainText(
     "at most 50 assessments",
@@ -277,7 +420,7 @@ test("one imagined grade is cleared in a tap, and Undo brings it back", async ({
   student,
 }) => {
   await student.launch([universityYear(names)]);
-  await student.open(names.first, names.sciences, names.physics);
+  await student.open(names.physics);
   await student.press("grade.clearImagined", { name: names.exam });
   await expectIn(student.row(names.exam), "— / 20");
   await student.press("action.undo");
@@ -290,11 +433,10 @@ test("odd names show as typed, inside sentences too", async ({
 }) => {
   const name = "{count} $& <b> __proto__ 🎓";
   await student.launch([universityYear(names)]);
-  await student.open(names.first, names.sciences);
-  await student.press("action.edit", { name: names.maths });
+  await student.edit(names.maths);
   await student.saveSheet({ "field.name": name });
   await page.reload();
-  await student.open(names.first, names.sciences);
+  await student.open(names.sciences);
   await expect(student.row(name)).toBeVisible();
   await student.press("action.why");
   await expectIn(student.sheet, `Offset by the average: ${name} (6.50).`);
@@ -307,10 +449,11 @@ test("typing replaces a pre-filled value, and loses no key", async ({
   await student.launch([universityYear(names)]);
   await student.press("add.semester");
   await page.keyboard.type("Summer");
-  await student.field("field.weight.period").tap();
+  await student.press("action.more");
+  await student.tap(student.field("field.weight.period"));
   await page.keyboard.type("2,5");
   await student.saveSheet();
-  await expect(student.row("Summer")).toContainText("Weight 2.5");
+  await expectIn(student.row("Summer"), "× 2.5");
 });
 
 test("a double tap on the editor's Delete can still be undone", async ({

@@ -1,6 +1,7 @@
 import { expect, type Locator, type Page } from "@playwright/test";
 import type { Scale } from "@/engine";
 import { translatorFor } from "@/i18n";
+import { DOUBLE_TAP_MS } from "@/stores/tap-store";
 import { seed } from "../../scripts/browser/built-app";
 import { tap } from "../../scripts/browser/tap";
 
@@ -40,6 +41,14 @@ export class Student {
 
   /** In place of `click`, which is quick enough to pass for a double tap. */
   tap = tap;
+
+  /** Both touches go to where the control was at first. */
+  async doubleTap(control: Locator) {
+    await control.click({ trial: true });
+    await this.page.waitForTimeout(DOUBLE_TAP_MS);
+    await control.dblclick({ delay: 50 });
+    await this.page.waitForTimeout(DOUBLE_TAP_MS);
+  }
 
   async launch(profiles?, language = "en") {
     this.language = language;
@@ -152,6 +161,13 @@ export class Student {
     await this.fill(values);
     await this.press("action.save");
     await expect(this.sheet).toBeHidden();
+  }
+
+  /** Leaves the sheet open on an untouched form. */
+  async saveAndAdd(values: Record<string, string>) {
+    await this.fill(values);
+    await this.press("action.saveAndAdd");
+    await expect(this.button(this.t("action.done"))).toBeVisible();
   }
 
   async add(noun: string, values: Record<string, string> = {}) {
