@@ -199,15 +199,13 @@ test.describe("on results day", () => {
 
   test("a double tap skips no result, one can be left blank, and stopping keeps the others", async ({
     student,
-    page,
   }) => {
     await student.launch([semester()]);
     await student.press("add.grade");
     await student.open("Subject 6 › Exam");
     await typeFor(student, 6);
     await student.doubleTap(student.button("Save and go to the next"));
-    await typeFor(student, 7);
-    await page.keyboard.press("Backspace");
+    await expectIn(student.sheet, "Subject 7 › Exam");
     await student.press("action.saveAndNext");
     await typeFor(student, 8);
     await student.press("action.close");

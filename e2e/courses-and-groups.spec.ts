@@ -31,6 +31,10 @@ for (const [type, system, steps] of [
     await page.keyboard.type("19");
     await student.saveSheet();
     await student.expectCard("Year average", "19.00", "Set a target");
+
+    // The second one needs no other screen either.
+    await student.add(steps[1], { "field.overallGrade": "20" });
+    await student.expectCard("Year average", "19.50");
   });
 }
 
@@ -82,7 +86,9 @@ test.describe("in Bavaria", () => {
     );
   const expectChange = (student, before: string, after: string) =>
     expect(
-      student.sheet.getByText(new RegExp(`Mathe.*${before}.*${after}`)),
+      student.sheet.getByText(
+        new RegExp(["Mathe", ...new Set([before, after])].join(".*")),
+      ),
     ).toBeInViewport({ ratio: 1 });
 
   let effortOf;

@@ -13,6 +13,7 @@ import {
   systemRow,
   toggle,
 } from "./support/newcomer";
+import { exactly } from "./support/student";
 import { expect, test } from "./support/test";
 
 const OVERALL = "Overall grade";
@@ -39,7 +40,7 @@ for (const [level, name, add, gradeField, keptAs] of [
   test.describe(`the overall grade of a ${level}`, () => {
     test.beforeEach(({ student }) => openInLicence(student, name));
 
-    test("is imagined, typed later, and corrected in the editor alone", async ({
+    test("is imagined, corrected in the editor alone, and counted before a deletion", async ({
       student,
     }) => {
       await student.open(OVERALL);
@@ -57,6 +58,8 @@ for (const [level, name, add, gradeField, keptAs] of [
       await student.press("action.edit", { name });
       await expect(student.field("field.name")).toHaveValue(name);
       await expect(student.field("field.overallGrade")).toBeHidden();
+      await student.press("action.delete");
+      await expectIn(student.page.getByRole("alertdialog"), "1 overall grade");
     });
 
     test("goes or stays, as the student says, and is untouched if the form is given up", async ({
@@ -140,7 +143,7 @@ test("after a change of scale, an overall grade's editor shows what it is out of
   await student.expectCard("6.00 / 10");
   await student.open(OVERALL);
   await expect(student.field("field.maxScore")).toHaveValue("20");
-  await expect(student.sheet.getByText("/ 20")).toHaveCount(2);
+  await expect(student.sheet.getByText(exactly("/ 20"))).toHaveCount(2);
   await student.saveSheet({ "field.realGrade": "8", "field.maxScore": "10" });
   await student.expectCard("8.00 / 10", "Passed");
 });

@@ -53,9 +53,9 @@ test("a resit is out of sight until a result is failed", async ({
   await expect(student.button("Add a resit")).toBeInViewport();
 });
 
-for (const [choice, path, need] of [
-  ["all of it", [], "10.00"],
-  ["its exam", ["Exam"], "12.00"],
+for (const [choice, path, need, on] of [
+  ["all of it", [], "10.00", "at the resit"],
+  ["its exam", ["Exam"], "12.00", "at the resit (Exam)"],
 ]) {
   test(`from a failed subject, at most 3 taps put on its card what a resit needs: ${choice}`, async ({
     student,
@@ -77,7 +77,7 @@ for (const [choice, path, need] of [
       "6.00",
       "Failed",
       "so far",
-      `To pass: ${need} at the resit.`,
+      `To pass: ${need} ${on}.`,
     );
   });
 }
@@ -185,7 +185,7 @@ test('"Add a grade" takes the resit of a module that has only its overall grade'
   await student.launch([year("L2", [period("S1", [law])])]);
   await student.press("add.grade");
   await student.doubleTap(student.button("Add a resit"));
-  await student.tap(student.inFront(student.row("Law")));
+  await student.tap(student.row("Law").filter({ hasText: "S1" }));
   await expect(student.field("field.realGrade")).toBeFocused();
   await page.keyboard.type("13");
   await student.saveSheet();
@@ -211,7 +211,7 @@ test("an Italian pupil's September resits are offered once the last term is over
   await expect(radio(student, "For the whole year")).toBeChecked();
   await student.saveSheet({ "field.realGrade": "6" });
   // The mean of the terms would be 5.
-  await expectIn(yearly, "6.00");
+  await expectIn(yearly, "6.00", "Term 1: 4.00 · Term 2: 5.00 · Resit: 6.00");
   await student.expectCard("Goes to the resits", "To resit: Physics (5.50).");
 
   await student.press("add.grade");

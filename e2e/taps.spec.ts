@@ -360,15 +360,20 @@ test.describe("limits", () => {
   test("a copy that would make the profile too large is refused", async ({
     student,
   }) => {
-    const full = () => many(50, (name) => assessment(name, 12));
+    const full = () => many(50, (name) => assessment(name, null));
     const subjects = () => many(30, (name) => subject(name, full()));
-    await student.launch([
-      university(many(7, (name) => unit(name, subjects()))),
-    ]);
-    await scrollTo(student, student.periodToAdd);
+    const profile = university();
+    profile.rules.usualPeriods = 3;
+    profile.children.push(
+      period(
+        "S2",
+        many(7, (name) => unit(name, subjects())),
+      ),
+    );
+    await student.launch([profile]);
     await student.tap(student.periodToAdd);
     const before = await student.stored();
-    await student.flip("copy.period", { name: "S1" });
+    await student.flip("copy.period", { name: "S2" });
     await student.press("action.save");
     await expect(student.sheet).toContainText("a profile holds at most 1.5 MB");
     expect((await student.stored()) === before).toBe(true);

@@ -107,6 +107,8 @@ test.describe("once a term is over", () => {
     student,
     page,
   }) => {
+    await expect(student.periodToAdd).toBeVisible();
+    await expect(student.text("Subjects over the year")).toBeHidden();
     await student.press("add.grade");
     await student.add("term");
     await student.tap(named(student, "Maths"));
@@ -163,5 +165,5 @@ test("an empty semester that starts as a copy takes the first one's weight", asy
   await expect(student.field("field.weight.period")).toHaveValue("30");
   await student.saveSheet();
   await student.press("action.back");
-  await student.expectCard("To pass: 9.00 on Exam.");
+  await student.expectCard("To pass: 9.00 on S2 › Torts › Exam.");
 });

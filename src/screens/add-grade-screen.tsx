@@ -6,9 +6,8 @@ import {
   openResit,
 } from "@/components/assessments";
 import { ChooseResits } from "@/components/exam";
-import { addBranch } from "@/components/tree";
+import { AddBranchButton } from "@/components/tree";
 import {
-  Button,
   Chip,
   Icon,
   Row,
@@ -16,9 +15,8 @@ import {
   Screen,
   type RowGroup,
 } from "@/components/ui";
-import { childKind, examOf, resultOf, type Evaluation } from "@/engine";
+import { examOf, resultOf, type Evaluation } from "@/engine";
 import {
-  branchLevel,
   listsToGrade,
   nextToFill,
   roleOf,
@@ -165,27 +163,19 @@ export function AddGradeScreen({
       <RowList
         header={
           <>
-            {toFill && (
-              <Button
-                icon="add"
-                label={t(
-                  `add.${branchLevel(childKind(toFill, profile), profile)}`,
-                )}
-                onPress={() => addBranch(toFill, profile)}
-              />
-            )}
+            {toFill && <AddBranchButton parent={toFill} />}
             <ChooseResits />
-            {resits.length > 0 && (
+            {resits.length > 0 && !showsResits && (
               <Chip
                 icon="refresh"
                 label={t("add.resit")}
-                onPress={() => setShowsResits(!showsResits)}
+                onPress={() => setShowsResits(true)}
               />
             )}
           </>
         }
         groups={[
-          { rows: showsResits ? resits : [] },
+          { title: t("add.resit"), rows: showsResits ? resits : [] },
           ...listsToGrade(evaluation).flatMap(groupsOf),
         ]}
       />

@@ -92,7 +92,7 @@ function Detail({ node, onBack }: { node: Branch; onBack: () => void }) {
           ...sittings,
         ]}
         closing={
-          isGradedDirectly ? (
+          isGradedDirectly && !node.excluded ? (
             <HolderTools holder={holder}>{chip}</HolderTools>
           ) : (
             chip

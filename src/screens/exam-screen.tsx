@@ -52,7 +52,7 @@ export function ExamScreen({
       <ResultList
         key={listKey}
         card={
-          isBlank && !exam.continuous.tally.average ? (
+          isBlank && !exam.tally.average ? (
             <EmptyState title={t("empty.paper")} hint={t("emptyHint.paper")} />
           ) : (
             <ExamCard exam={exam} />

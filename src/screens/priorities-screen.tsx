@@ -1,8 +1,10 @@
 import { ExamSummary } from "@/components/exam";
 import { PriorityRow, YearOutlook } from "@/components/priorities";
 import { ResultList } from "@/components/results";
+import { AddBranchButton } from "@/components/tree";
 import { EmptyState, Note, Screen } from "@/components/ui";
 import { hasExam, rankPriorities, type Priority } from "@/engine";
+import { nextToFill } from "@/gradebook";
 import { useEvaluation } from "@/hooks/use-evaluation";
 import { useTranslator } from "@/hooks/use-translator";
 
@@ -17,8 +19,12 @@ export function PrioritiesScreen() {
   const { rows, units, laterRows, laterUnits, finished } =
     rankPriorities(evaluation);
   const hasRows = rows.length + finished.length > 0;
+  const toFill = hasRows && nextToFill(profile);
   return (
-    <Screen title={t("tab.Priorities")}>
+    <Screen
+      title={t("tab.Priorities")}
+      footer={toFill && <AddBranchButton parent={toFill} />}
+    >
       <ResultList
         card={
           <>

@@ -5,6 +5,7 @@ import { NodeCard, ResultList } from "@/components/results";
 import { TargetButton } from "@/components/rules";
 import { ProfileSwitcher } from "@/components/settings";
 import {
+  AddBranchButton,
   FirstStep,
   YearlyRow,
   addBranch,
@@ -27,6 +28,7 @@ import {
 } from "@/gradebook";
 import { useEvaluation } from "@/hooks/use-evaluation";
 import { useTranslator } from "@/hooks/use-translator";
+import type { Parent } from "@/types/gradebook";
 import type { ResultsRoutes } from "@/types/navigation";
 
 export function YearScreen() {
@@ -34,7 +36,8 @@ export function YearScreen() {
   const navigation = useNavigation<NavigationProp<ResultsRoutes>>();
   const evaluation = useEvaluation();
   const { profile, year, yearly } = evaluation;
-  const { rows, edit } = useBranchRows(profile, currentPeriod(profile));
+  const period = currentPeriod(profile);
+  const { openedRows, rows, edit, isEditing } = useBranchRows(profile, period);
   const periodLevel = branchLevel("period", profile);
   const isOnlyDiploma =
     hasExam(profile) && !termsCountInExam(profile) && isEmpty(profile);
@@ -45,24 +48,39 @@ export function YearScreen() {
       .flatMap(holdersIn)
       .every(({ assessments }) => assessments.length === 0) &&
     !year.tally.average;
-  const addPeriod = () => addBranch(profile, profile);
-  const toAdd = year.children.flatMap(({ node }) =>
-    isToAdd(node) && rows.length > 0 ? (
-      <Row
-        key={node.id}
-        isMuted
-        name={plain(`default.${periodLevel}`, { position: node.position })}
-        note={t("list.notAdded")}
-        end={<Icon name="add" colour="muted" />}
-        onPress={addPeriod}
-      />
-    ) : (
-      []
-    ),
+  const quietRow = (parent: Parent, name: string, note?: string) => (
+    <Row
+      key={name}
+      isMuted
+      name={name}
+      note={note}
+      end={<Icon name="add" colour="muted" />}
+      onPress={() => addBranch(parent, profile)}
+    />
   );
+  const toAdd = year.children.flatMap(({ node }) =>
+    isToAdd(node) && !isEmpty(profile)
+      ? quietRow(
+          profile,
+          plain(`default.${periodLevel}`, { position: node.position }),
+          t("list.notAdded"),
+        )
+      : [],
+  );
+  const toAddInPeriod =
+    period && !period.isOver && period !== toFill && !isEditing
+      ? [
+          quietRow(
+            period,
+            plain(`add.${branchLevel(childKind(period, profile), profile)}`),
+          ),
+        ]
+      : [];
   // In the first term they would only repeat its rows.
   const showsYearly =
-    !year.isOpenEnded || yearly.some(({ subjects }) => subjects.length > 1);
+    !isEditing &&
+    ((!year.isOpenEnded && toAdd.length === 0) ||
+      yearly.some(({ subjects }) => subjects.length > 1));
 
   return (
     <Screen
@@ -71,13 +89,7 @@ export function YearScreen() {
       action={<ProfileSwitcher />}
       footer={
         <>
-          {toFill && adds && (
-            <Button
-              icon="add"
-              label={t(`add.${adds}`)}
-              onPress={() => addBranch(toFill, profile)}
-            />
-          )}
+          {toFill && <AddBranchButton parent={toFill} />}
           {(!toFill || hasAnythingToGrade(evaluation)) && (
             <Button
               variant={toFill ? "compact" : "primary"}
@@ -107,6 +119,7 @@ export function YearScreen() {
           </>
         }
         groups={[
+          { rows: [...openedRows, ...toAddInPeriod] },
           { rows: [...rows, ...toAdd] },
           {
             title: t("list.yearly"),
@@ -123,7 +136,7 @@ export function YearScreen() {
               <Chip
                 icon="add"
                 label={t(`add.${periodLevel}`)}
-                onPress={addPeriod}
+                onPress={() => addBranch(profile, profile)}
               />
             )}
             {edit}

@@ -28,8 +28,8 @@ import type { Holder, Profile } from "@/types/gradebook";
 import { AfterOverall } from "./after-overall";
 import { useGroupsForm } from "./use-groups-form";
 
-/** The first of `ids` before and after, and each of the others that changes. */
-function useResultChanges(ids: string[], edited: Profile): string[] {
+/** Spells a node's result before and after, or once if it stays. */
+function useResultChange(edited: Profile) {
   const translator = useTranslator();
   const { t, name } = translator;
   const before = useEvaluation();
@@ -44,13 +44,15 @@ function useResultChanges(ids: string[], edited: Profile): string[] {
       standing: standingOf(result, evaluation),
     });
   }
-  return ids.flatMap((id, index) => {
+  return (id: string) => {
     const line = { before: spell(id, before), after: spell(id, after) };
     const what = name(nodesDownTo(edited, id).pop()?.name ?? edited.name);
-    return index === 0 || line.before !== line.after
-      ? t("change.line", { what, ...line })
-      : [];
-  });
+    const stays = line.before === line.after;
+    const text = stays
+      ? t("format.labelled", { label: what, value: line.after })
+      : t("change.line", { what, ...line });
+    return { stays, text };
+  };
 }
 
 function GroupsForm({ holder }: { holder: Holder }) {
@@ -61,10 +63,12 @@ function GroupsForm({ holder }: { holder: Holder }) {
   const { draft, others } = form;
   const edited = form.value?.edit(profile) ?? profile;
   const grouped = findHolder(edited, holder.id) ?? holder;
-  const [own, ...changes] = useResultChanges(
-    [holder.id, ...others.map(({ id }) => id), profile.id],
-    edited,
-  );
+  const changeOf = useResultChange(edited);
+  const changesIn = (nodes: { id: string }[]) =>
+    nodes.map(({ id }) => {
+      const { stays, text } = changeOf(id);
+      return !stays && <Note key={id} text={text} />;
+    });
   const path = holderPath(translator, holder, profile);
   const nameOf = (id: string) => draft[`name ${id}`] ?? "";
   return (
@@ -73,12 +77,12 @@ function GroupsForm({ holder }: { holder: Holder }) {
       title={t("groups.title")}
       note={name(path)}
       form={form}
-      notes={form.value && own && <Note text={own} />}
+      notes={form.value && <Note text={changeOf(holder.id).text} />}
     >
       <Note text={t(draft.ids.length > 0 ? "groups.hint" : "groups.none")} />
       {draft.ids.map((id) => (
         <View key={id} className="flex-row items-start gap-2">
-          <View className="flex-1 gap-2">
+          <View className="flex-1">
             <FieldRow>
               <TextField
                 label={t("field.name")}
@@ -113,6 +117,7 @@ function GroupsForm({ holder }: { holder: Holder }) {
           {...form.field("isForAll")}
         />
       )}
+      {changesIn(others)}
       {draft.ids.length > 1 &&
         grouped.assessments.map((assessment) => (
           <Choices
@@ -140,9 +145,7 @@ function GroupsForm({ holder }: { holder: Holder }) {
           ))}
         </More>
       )}
-      {changes.map((line, index) => (
-        <Note key={index} text={line} />
-      ))}
+      {changesIn([profile])}
     </FormSheet>
   );
 }

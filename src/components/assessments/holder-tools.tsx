@@ -23,7 +23,6 @@ export function HolderTools({
   const result = resultOf(id, useEvaluation());
   return (
     <>
-      {result && <ResitOffer verdict={result} />}
       {!overallOf(holder) && (
         <Choices<WeightMode>
           label={t(groups ? "mode.labelGroups" : "mode.label")}
@@ -36,6 +35,7 @@ export function HolderTools({
         />
       )}
       <Wrap>
+        {result && <ResitOffer verdict={result} className="max-w-full" />}
         <Chip
           icon="layers-outline"
           label={t(groups ? "groups.edit" : "groups.split")}

@@ -37,9 +37,14 @@ export interface EditorOptions {
 type Opened = Located & { isNew?: true };
 
 /** The form suggests its name and its weight. */
-export function newAssessment(holder: Holder, { scale }: Profile): Opened {
+export function newAssessment(
+  holder: Holder,
+  { scale }: Profile,
+  groupId?: string,
+): Opened {
   const id = newId();
-  return { holder, sitting: blankSitting(id, scale, id), isNew: true };
+  const sitting = { ...blankSitting(id, scale, id), groupId };
+  return { holder, sitting, isNew: true };
 }
 
 interface SittingSheetProps extends EditorOptions {
@@ -65,6 +70,12 @@ function SittingSheet({
   const form = useSittingForm(located, { isNew, isOption, onSaved });
   const [justSaved, setJustSaved] = useState<string>();
   const name = sittingName(translator, located);
+  // The period and the subject, without the unit between them.
+  const path = holderPath(translator, holder, profile).filter(
+    (_, index, all) => index !== 1 || all.length < 3,
+  );
+  // In a run of results that are all called "Exam", the subject must catch the eye.
+  const isInRun = following.length > 0;
 
   const next =
     following[
@@ -75,7 +86,7 @@ function SittingSheet({
     : next !== undefined;
   const goOn = useLatestCallback(() => {
     if (isNew) setJustSaved(form.value?.name);
-    open(next ?? newAssessment(holder, profile));
+    open(next ?? newAssessment(holder, profile, form.draft.groupId));
   });
   const resit = useLatestCallback(() =>
     form.submitAndRestart(() =>
@@ -101,12 +112,12 @@ function SittingSheet({
   return (
     <FormSheet
       isTall
-      title={isNew ? t(`new.${listedIn(holder)}`) : translator.name(name)}
-      note={translator.name(
-        holderPath(translator, holder, profile).filter(
-          (_, index, all) => index !== 1 || all.length < 3,
-        ),
-      )}
+      title={
+        isNew
+          ? t(`new.${listedIn(holder)}`)
+          : translator.name(isInRun ? [...path.slice(-1), name] : name)
+      }
+      note={isInRun ? undefined : translator.name(path)}
       form={form}
       onward={
         canGoOn
@@ -118,7 +129,7 @@ function SittingSheet({
       }
       justSaved={justSaved}
       removal={
-        isStored && following.length === 0
+        isStored && !isInRun
           ? removalOf(translator, located, profile.id)
           : undefined
       }

@@ -1,9 +1,11 @@
 import { useState } from "react";
 import {
+  giveGroups,
   inOrder,
   otherSubjects,
   readGroupsDraft,
   setGroups,
+  suggestedName,
   type GroupsDraft,
   type ProfileEdit,
 } from "@/gradebook";
@@ -38,17 +40,15 @@ export function useGroupsForm(holder: Holder) {
   }
 
   function editFor(draft: GroupsDraft, groups: Group[]): ProfileEdit {
-    const holders = [holder, ...(draft.isForAll ? others : [])];
-    return inOrder(
-      ...holders.map(({ id }) =>
-        setGroups(
-          id,
-          groups,
-          holder.weightMode,
-          (each) => draft[`groupOf ${each}`],
-        ),
-      ),
+    const own = setGroups(
+      holder.id,
+      groups,
+      holder.weightMode,
+      (id) => draft[`groupOf ${id}`],
     );
+    return draft.isForAll
+      ? inOrder(own, giveGroups(holder, groups, profile))
+      : own;
   }
 
   const form = useForm<GroupsDraft, { edit: ProfileEdit }>({
@@ -73,7 +73,10 @@ export function useGroupsForm(holder: Holder) {
     others,
     add(): void {
       const id = newId();
-      const name = plain("default.group", { position: ids.length + 1 });
+      const name = suggestedName(
+        ids.map((each) => ({ name: form.draft[`name ${each}`] ?? "" })),
+        (position) => plain("default.group", { position }),
+      );
       form.change({
         ...fieldsOf([{ id, name, weight: 1 }]),
         ids: [...ids, id],

@@ -34,7 +34,7 @@ import { ScaleChanges } from "./scale-changes";
 import { SystemPicker } from "./system-picker";
 
 interface ScaleDraft {
-  /** Null once she types a scale of her own. */
+  /** Null once the student types a scale. */
   system: System | null;
   scale: string;
   keepsNumbers: boolean;

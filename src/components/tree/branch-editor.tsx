@@ -1,8 +1,9 @@
 import { useState } from "react";
 import { AfterOverall } from "@/components/assessments";
-import { FormSheet, Note, SheetGone } from "@/components/ui";
+import { Button, FormSheet, Note, SheetGone } from "@/components/ui";
 import { childKind } from "@/engine";
 import {
+  branchLevel,
   childrenOf,
   isFull,
   levelOf,
@@ -99,6 +100,18 @@ export function addBranch(
     ) : (
       editor
     ),
+  );
+}
+
+export function AddBranchButton({ parent }: { parent: Parent }) {
+  const { t } = useTranslator();
+  const profile = useProfile();
+  return (
+    <Button
+      icon="add"
+      label={t(`add.${branchLevel(childKind(parent, profile), profile)}`)}
+      onPress={() => addBranch(parent, profile)}
+    />
   );
 }
 

@@ -1,4 +1,4 @@
-export { addBranch, editBranch } from "./branch-editor";
+export { AddBranchButton, addBranch, editBranch } from "./branch-editor";
 export { contentsOf, deletionQuestion } from "./deletion-question";
 export { EndOfTerm } from "./end-of-term";
 export { FirstStep } from "./first-step";

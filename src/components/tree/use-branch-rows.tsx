@@ -39,19 +39,19 @@ function noteOn(
     credits(branch.weight),
     branch.coefficient
       ? describeWeight(translator, branch.coefficient)
-      : hasAny && t("weight.byCredits"),
+      : hasAny && !branch.excluded && t("weight.byCredits"),
   ]);
 }
 
-/** The rows of a node's children, and the one "Edit" that shows their pencils and arrows. `opened` is listed down to its subjects. */
+/** The rows of a node's children, and the one "Edit" that shows their pencils and arrows. `opened` has its own rows, down to its subjects. */
 export function useBranchRows(parent: GradeNode, opened?: Branch) {
   const translator = useTranslator();
   const evaluation = useEvaluation();
   const { profile } = evaluation;
   const editProfile = useEditProfile();
-  const [wantsEdit, setWantsEdit] = useState(false);
+  const [isEditing, setEditing] = useState(false);
   const children = childrenOf(parent);
-  if (wantsEdit && children.length === 0) setWantsEdit(false);
+  if (isEditing && children.length === 0) setEditing(false);
 
   function rowsOf(branch: Branch, isOwn: boolean): ReactElement[] {
     const result = resultOf(branch.id, evaluation);
@@ -79,8 +79,10 @@ export function useBranchRows(parent: GradeNode, opened?: Branch) {
   }
 
   return {
+    isEditing,
+    openedRows: opened && !isEditing ? rowsOf(opened, true) : [],
     rows: children.flatMap((child, index) =>
-      wantsEdit ? (
+      isEditing ? (
         <EditableRow
           key={child.id}
           branch={child}
@@ -90,14 +92,16 @@ export function useBranchRows(parent: GradeNode, opened?: Branch) {
             void editProfile(moveBranch(parent.id, id, step))
           }
         />
+      ) : child === opened ? (
+        []
       ) : (
         rowsOf(child, true)
       ),
     ),
     edit: children.length > 0 && (
       <Chip
-        label={translator.t(wantsEdit ? "action.done" : "action.editList")}
-        onPress={() => setWantsEdit(!wantsEdit)}
+        label={translator.t(isEditing ? "action.done" : "action.editList")}
+        onPress={() => setEditing(!isEditing)}
       />
     ),
   };

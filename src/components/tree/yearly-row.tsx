@@ -7,11 +7,12 @@ import { useTranslator } from "@/hooks/use-translator";
 import { dotted } from "@/i18n";
 import { openSheet } from "@/stores/sheet-store";
 
-/** A pupil's subject over the year, with its terms. */
+/** A pupil's subject over the year, with its terms and its resit. */
 export function YearlyRow({ subject }: { subject: YearlyResult }) {
   const evaluation = useEvaluation();
   const { t, name, average } = useTranslator();
-  const terms = hasAverage(subject) ? workingOf(subject.tally).lines : [];
+  const working = hasAverage(subject) && workingOf(subject.tally);
+  const parts = working ? [...working.lines, ...working.steps] : [];
   return (
     <WithResitOffer verdict={subject}>
       <ResultRow
@@ -23,10 +24,11 @@ export function YearlyRow({ subject }: { subject: YearlyResult }) {
       >
         <AppText variant="caption" colour="muted">
           {dotted(
-            terms.map((term) =>
+            parts.map((part) =>
               t("format.labelled", {
-                label: name(term.name),
-                value: average(term.value),
+                label:
+                  "name" in part ? name(part.name) : t(`working.${part.kind}`),
+                value: average(part.value),
               }),
             ),
           )}
