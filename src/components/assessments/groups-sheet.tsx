@@ -18,7 +18,13 @@ import {
   standingOf,
   type Evaluation,
 } from "@/engine";
-import { findHolder, isFull, levelOf, nodesDownTo } from "@/gradebook";
+import {
+  findHolder,
+  hasGrades,
+  isFull,
+  levelOf,
+  nodesDownTo,
+} from "@/gradebook";
 import { useEvaluation } from "@/hooks/use-evaluation";
 import { useProfile } from "@/hooks/use-profile";
 import { useTranslator } from "@/hooks/use-translator";
@@ -77,7 +83,10 @@ function GroupsForm({ holder }: { holder: Holder }) {
       title={t("groups.title")}
       note={name(path)}
       form={form}
-      notes={form.value && <Note text={changeOf(holder.id).text} />}
+      notes={
+        form.value &&
+        hasGrades(holder) && <Note text={changeOf(holder.id).text} />
+      }
     >
       <Note text={t(draft.ids.length > 0 ? "groups.hint" : "groups.none")} />
       {draft.ids.map((id) => (

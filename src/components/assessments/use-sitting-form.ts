@@ -94,7 +94,8 @@ export function useSittingForm(
         done: !isNew && typed.groupId ? "groups" : undefined,
         onSaved() {
           close();
-          onSaved?.(located);
+          // One that was skipped has no change to tell of.
+          if (Object.keys(typed).length > 0) onSaved?.(located);
         },
       }),
   });
