@@ -2,7 +2,6 @@ import { expectIn } from "./support/newcomer";
 import { expect, test } from "./support/test";
 
 async function enterUnitExample(student) {
-  await student.start("university");
   await student.enterUnit();
   await student.addGradedSubject("Maths", "2", "7");
   await student.addGradedSubject("Physics", "3", "15");
@@ -37,6 +36,7 @@ test("1. first launch", async ({ student }) => {
 });
 
 test("2. unit pass example", async ({ student }) => {
+  await student.start("university");
   await enterUnitExample(student);
   await student.expectCard(
     "11.80",
@@ -47,6 +47,7 @@ test("2. unit pass example", async ({ student }) => {
 });
 
 test("3. compensation off", async ({ student }) => {
+  await student.start("university");
   await enterUnitExample(student);
   await student.tab("Rules");
   await student.flip("rules.withinUnit");
@@ -60,6 +61,7 @@ test("3. compensation off", async ({ student }) => {
 });
 
 test("4. floor grade", async ({ student }) => {
+  await student.start("university");
   await enterUnitExample(student);
   await student.tab("Rules");
   await student.fill({ "rules.floor": "8" });
@@ -123,6 +125,7 @@ test("9. exam weight sum", async ({ student, page }) => {
 });
 
 test("10. Arabic layout", async ({ student, page }) => {
+  await student.start("university");
   await enterUnitExample(student);
   await student.tab("Settings");
   await student.choose("العربية");
@@ -140,9 +143,9 @@ test("10. Arabic layout", async ({ student, page }) => {
 });
 
 test("11. offline persistence", async ({ student, page, context }) => {
-  await expect(student.button("Start")).toBeVisible();
-  // Welcome's picture is part of the install.
-  await page.waitForLoadState("networkidle");
+  // A browser fetches Welcome's picture, which a phone has installed.
+  await student.start("university");
+  await expect(student.card).toBeVisible();
   await context.setOffline(true);
   await enterUnitExample(student);
   await student.expectCard("11.80");

@@ -1,5 +1,5 @@
 // A tap is a touch or a press of the Next key. Text goes to whichever field has the focus.
-import { MAX_COUNT } from "@/constants/limits";
+import { MAX_COUNT, MAX_PROFILE_BYTES } from "@/constants/limits";
 import {
   assessment,
   period,
@@ -375,7 +375,9 @@ test.describe("limits", () => {
     const before = await student.stored();
     await student.flip("copy.period", { name: "S2" });
     await student.press("action.save");
-    await expect(student.sheet).toContainText("a profile holds at most 1.5 MB");
+    await expect(student.sheet).toContainText(
+      `a profile holds at most ${MAX_PROFILE_BYTES / 1e6} MB`,
+    );
     expect((await student.stored()) === before).toBe(true);
   });
 

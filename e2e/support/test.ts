@@ -17,7 +17,8 @@ export const test = base.extend<{ student: Student }, { appUrl: string }>({
     const faults: string[] = [];
     page.on("pageerror", (error) => faults.push(String(error)));
     page.on("console", (message) => {
-      if (message.type() === "error") faults.push(message.text());
+      if (message.type() === "error")
+        faults.push(`${message.text()} (${message.location().url})`);
     });
     await page.route(
       (url) => !url.href.startsWith(appUrl),

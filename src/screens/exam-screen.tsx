@@ -52,11 +52,17 @@ export function ExamScreen({
       <ResultList
         key={listKey}
         card={
-          isBlank && !exam.tally.average ? (
-            <EmptyState title={t("empty.paper")} hint={t("emptyHint.paper")} />
-          ) : (
-            <ExamCard exam={exam} />
-          )
+          <>
+            <DiplomaPicker startsOpen onTaken={startAgain} />
+            {isBlank && !exam.tally.average ? (
+              <EmptyState
+                title={t("empty.paper")}
+                hint={t("emptyHint.paper")}
+              />
+            ) : (
+              <ExamCard exam={exam} />
+            )}
+          </>
         }
         pinned={<ExamStrip exam={exam} />}
         groups={hasList ? [papers, continuous] : [continuous, papers]}
@@ -73,7 +79,6 @@ export function ExamScreen({
         }
       >
         <ChooseResits />
-        <DiplomaPicker startsOpen onTaken={startAgain} />
         {(!isBlank || exam.continuous.tally.average) && (
           <BandTable exam={exam} />
         )}
