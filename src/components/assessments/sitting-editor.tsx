@@ -9,6 +9,7 @@ import {
   coversBlank,
   findHolder,
   findSitting,
+  isEmpty,
   isFull,
   listedIn,
   roleOf,
@@ -177,7 +178,8 @@ export function SittingEditor({
   const { first } = current;
   if (
     !holder ||
-    (first && first.id !== holder.id && !findSitting(profile, first.id))
+    (first && first.id !== holder.id && !findSitting(profile, first.id)) ||
+    (!stored && roleOf(current) === "overall" && !isEmpty(holder))
   )
     return <SheetGone />;
   return (
