@@ -56,10 +56,11 @@ beforeEach(async () => {
       ],
       {
         type: "secondary",
+        rules: { usualPeriods: 2 },
       },
     ),
   ]);
-  await openRow("Term", "Maths");
+  await openRow("Maths");
 });
 
 describe("a deletion", () => {
@@ -91,7 +92,7 @@ describe("a deletion", () => {
 
   test("is forgotten if the app is killed first", async () => {
     await launch();
-    await openRow("Term", "Maths");
+    await openRow("Maths");
     expect(rows()).toEqual(["Quiz 1", "Quiz 2", "Quiz 3"]);
   });
 

@@ -51,7 +51,7 @@ async function launchYear() {
 
 async function openMaths() {
   await launchYear();
-  await openRow("Term", "Maths");
+  await openRow("Maths");
 }
 
 describe(`a second tap on the same spot after ${GAP_MS} ms`, () => {
@@ -111,7 +111,7 @@ describe(`a second tap on the same spot after ${GAP_MS} ms`, () => {
   test("on a reorder arrow does not swap back", async () => {
     await launchYear();
     await openRow("Term");
-    await tap(t("action.reorder"));
+    await tap(t("action.editList"));
     await touch(button("action.moveUp", { name: "Art" }));
     await touch(button("action.moveUp", { name: "Maths" }), GAP_MS);
     expect(
@@ -120,7 +120,8 @@ describe(`a second tap on the same spot after ${GAP_MS} ms`, () => {
   });
 
   test("on Back goes back one screen", async () => {
-    await openMaths();
+    await launchYear();
+    await openRow("Term", "Maths");
     await touch(button("action.back"));
     await touch(button("action.back"), GAP_MS);
     expect(control(named("Term"), "heading")).toBeOnTheScreen();

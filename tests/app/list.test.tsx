@@ -1,12 +1,28 @@
-import { render, screen } from "@testing-library/react-native";
-import { List } from "@/components/ui";
+import { screen } from "@testing-library/react-native";
+import { Row, RowList } from "@/components/ui";
+import {
+  assessment,
+  period,
+  subject,
+  year,
+} from "../../scripts/years/builders";
+import { launch, openRow, tap, type } from "../support/phone-app";
 
-test("a list draws again only the row that changed", () => {
-  jest.useFakeTimers();
-  const renderItem = jest.fn(() => null);
-  const list = (...data) => <List data={data} renderItem={renderItem} />;
-  render(list("Maths", "Art", "Law"));
-  renderItem.mockClear();
-  screen.rerender(list("Maths", "Music", "Law"));
-  expect(renderItem.mock.calls.map(([{ item }]) => item)).toEqual(["Music"]);
+test("a save draws again only the row that changed", async () => {
+  const tests = ["Quiz", "Oral", "Essay"].map((name) => assessment(name, 10));
+  const term = period("Term", [subject("Maths", tests)]);
+  await launch([year("Y", [term], { type: "secondary" })]);
+  await openRow("Maths");
+  const rows = () =>
+    screen
+      .UNSAFE_getAllByType(RowList)
+      .at(-1)
+      .findAllByType(Row)
+      .map(({ props }) => props);
+  const before = rows();
+  await openRow("Oral");
+  type("Real grade", "12");
+  await tap("Save");
+  const redrawn = rows().filter((props) => !before.includes(props));
+  expect(redrawn.map(({ name }) => name)).toEqual(["Oral"]);
 });

@@ -1,7 +1,8 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { Modal, Platform, ScrollView } from "react-native";
+import { Dimensions, Modal, Platform, ScrollView } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { Dialog, Sheet } from "@/components/ui";
+import { Room } from "@/components/ui/room";
 import { inProfile, removeBranch, removeProfile } from "@/gradebook";
 import { useForm } from "@/hooks/use-form";
 import { commit } from "@/stores/commit";
@@ -33,7 +34,7 @@ beforeEach(() => {
 });
 
 test("opening a sheet redraws nothing of its screen", async () => {
-  await openRow("Term", "Maths");
+  await openRow("Maths");
   const views = screen.UNSAFE_root.findAll(
     ({ type }) => typeof type === "string",
   );
@@ -43,7 +44,7 @@ test("opening a sheet redraws nothing of its screen", async () => {
 });
 
 test("a saved form is not drawn again", async () => {
-  await openRow("Term", "Maths", "Test");
+  await openRow("Maths", "Test");
   type("Real grade", "12");
   // Its fields take the focus a moment after it is up.
   await act(() => jest.advanceTimersByTimeAsync(100));
@@ -63,7 +64,7 @@ test("one sheet replaces another in the same modal, which takes its name", () =>
 });
 
 test("Back asks before anything typed is lost, and takes that question back", async () => {
-  await openRow("Term", "Maths", "Test");
+  await openRow("Maths", "Test");
   type("Real grade", "12");
   goBack();
   expect(heading(t("discard.title"))).toBeOnTheScreen();
@@ -102,6 +103,24 @@ test.each([true, false])(
   },
 );
 
+test("over the keyboard of a 360 × 800 phone at 1.15× text, the editor still names its subject", async () => {
+  jest
+    .spyOn(Dimensions, "get")
+    .mockReturnValue({ width: 360, height: 800, scale: 3, fontScale: 1.15 });
+  await openRow("Maths", "Test");
+  fireEvent(screen.UNSAFE_getByType(Room).children[0], "layout", {
+    nativeEvent: { layout: { height: 800 - 348 } },
+  });
+  fireEvent.scroll(theModal().findByType(ScrollView), {
+    nativeEvent: { contentOffset: { y: 60 } },
+  });
+  const line = screen.getByTestId("pinned-line", {
+    includeHiddenElements: true,
+  });
+  expect(line).toHaveTextContent(/Maths/);
+  expect(line).toHaveStyle({ opacity: 1 });
+});
+
 test("a sheet that is closed before it is up waits for nothing", () => {
   modal.isSlow = true;
   act(() => {
@@ -114,7 +133,9 @@ test("a sheet that is closed before it is up waits for nothing", () => {
 test("an editor goes with a term that is deleted elsewhere, and then its screen does", async () => {
   await openRow("Term");
   await tap("Add subject");
-  await act(() => commit(inProfile(school.id, removeBranch([], term.id))));
+  await act(() =>
+    commit(inProfile(school.id, removeBranch(school.id, term.id))),
+  );
   expect(theModal()).toBeNull();
   expect(heading(named("Y"))).toBeOnTheScreen();
 });
@@ -122,12 +143,12 @@ test("an editor goes with a term that is deleted elsewhere, and then its screen 
 test("a sheet outlives a profile that is deleted elsewhere", async () => {
   await tap(t("action.why"));
   await act(() => commit(removeProfile(school.id)));
-  await tap("Got it");
+  await tap("Close");
   expect(screen.getByText(t("welcome.start"))).toBeOnTheScreen();
 });
 
 test("an overall grade's editor closes when Undo brings an assessment back", async () => {
-  await openRow("Term", "Maths", "Test");
+  await openRow("Maths", "Test");
   await tap("Delete");
   await tap(/Overall grade/);
   await tap("Undo");

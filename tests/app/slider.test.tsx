@@ -10,7 +10,6 @@ import {
   TextInput,
 } from "react-native";
 import { SYSTEMS } from "@/constants/systems";
-import { itemsIn } from "@/gradebook";
 import {
   assessment,
   period,
@@ -19,7 +18,7 @@ import {
 } from "../../scripts/years/builders";
 import disk from "../support/async-storage";
 import { phoneLanguages } from "../support/localization";
-import { launch, openRow, saved, t, tap } from "../support/phone-app";
+import { launch, openRow, savedSittings, t, tap } from "../support/phone-app";
 
 const {
   id: system,
@@ -34,7 +33,7 @@ async function openEditor(fields = {}, { language = "en", ...grading } = {}) {
   await launch([year("Y", terms, { type: "secondary", ...grading })], {
     language,
   });
-  await openRow("Term", "Maths", "Quiz");
+  await openRow("Maths", "Quiz");
 }
 
 const spoken = () =>
@@ -123,7 +122,7 @@ test.each([
     expect(tried()).toBe(String(grade));
     expect(native().props.value ?? 0).toBe(Math.round(stop));
     await tap("Save");
-    expect(itemsIn(saved().profiles[0])).toMatchObject([
+    expect(savedSittings()).toMatchObject([
       { realGrade: null, imaginedGrade: grade },
     ]);
   },

@@ -1,21 +1,22 @@
-import { screen } from "@testing-library/react-native";
-import { itemsIn } from "@/gradebook";
+import { act, screen } from "@testing-library/react-native";
+import { backupOf } from "@/services/backup";
 import {
   assessment,
-  paper,
   period,
   subject,
   year,
 } from "../../scripts/years/builders";
+import disk from "../support/async-storage";
 import {
   holdWrites,
   launch,
   openRow,
-  saved,
+  savedSittings,
   t,
   tap,
   type,
 } from "../support/phone-app";
+import { phone } from "../support/phone-files";
 
 const imagined = { imaginedGrade: 15 };
 const school = year(
@@ -24,13 +25,13 @@ const school = year(
   {
     type: "secondary",
     rules: { examModeEnabled: true },
-    papers: [paper("Oral", 10, imagined)],
+    papers: [assessment("Oral", 10, imagined)],
   },
 );
 
 describe.each([
-  ["Quiz", () => openRow("Term", "Maths")],
-  ["Oral", () => tap(/^Exam mode/)],
+  ["Quiz", () => openRow("Maths")],
+  ["Oral", () => openRow("Exam mode")],
 ])(
   "the editor of %s, opened while its imagined grade is being cleared",
   (name, goThere) => {
@@ -38,7 +39,7 @@ describe.each([
 
     async function stored() {
       await launch();
-      return itemsIn(saved().profiles[0]).find((item) => item.name === name);
+      return savedSittings().find((item) => item.name === name);
     }
 
     beforeEach(async () => {
@@ -81,3 +82,82 @@ describe.each([
     });
   },
 );
+
+async function tapEach(...names) {
+  for (const name of names) await tap(name);
+}
+
+const inSettings = async (...names) => {
+  await tap("Settings", "tab");
+  await tapEach(...names);
+};
+
+async function restore() {
+  await inSettings("Restore a backup");
+  await act(async () => phone.picker.pick(backupOf([school])));
+  await tapEach("Restore", "Close");
+}
+
+test.each([
+  [
+    "an editor's Save",
+    async () => {
+      await openRow("Maths", "Quiz");
+      type("Real grade", "12");
+      await tapEach("Save", "Close", "Discard");
+    },
+  ],
+  ["a dialog's answer", () => inSettings(t("clear.button"), "Clear", "Cancel")],
+  [
+    "a profile's deletion",
+    () =>
+      inSettings(
+        t("action.edit", { name: "Other" }),
+        "Delete",
+        "Delete",
+        "Cancel",
+        "Close",
+      ),
+  ],
+  [
+    "an unread profile's deletion",
+    () => inSettings("Delete", "Delete", "Cancel"),
+  ],
+  ["a restore", restore],
+  [
+    "a restore that fails",
+    () => {
+      Object.assign(disk, { writesBeforeFailure: 0, staysBroken: true });
+      return restore();
+    },
+  ],
+])(
+  "%s, landing after its sheet was closed, leaves the next sheet and its text",
+  async (_, writeAndClose) => {
+    await launch([school, year("Other", [])]);
+    disk.values.set("grade-simulation/profile/cut", "{");
+    await launch();
+    const land = holdWrites();
+    await writeAndClose();
+    await inSettings("Add profile");
+    type("Name of the year", "Next year");
+    expect(disk.written).toEqual([]);
+    await land();
+    expect(screen.getByDisplayValue("Next year")).toBeOnTheScreen();
+  },
+);
+
+test("rules that land under a sheet leave no draft behind", async () => {
+  await launch([school]);
+  await tap("Rules", "tab");
+  type("Target", "13");
+  const land = holdWrites();
+  await tap("Save");
+  await tap("Year", "tab");
+  await tap("Set a target");
+  type("Target", "14");
+  await land();
+  await tap("Save");
+  await tap("Rules", "tab");
+  expect(screen.getByLabelText("Target")).toHaveDisplayValue("14");
+});

@@ -17,7 +17,7 @@ async function openMaths(language) {
   await launch([year("Y", [period("Term", [maths])], { type: "secondary" })], {
     language,
   });
-  await openRow("Term", "Maths");
+  await openRow("Maths");
 }
 
 async function pan(translationX, velocityX, state) {

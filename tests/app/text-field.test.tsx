@@ -2,22 +2,21 @@ import { fireEvent, render, screen } from "@testing-library/react-native";
 import { Profiler } from "react";
 import { Dimensions, Platform, StyleSheet, TextInput } from "react-native";
 import { FieldRow, TextField } from "@/components/ui";
-import { year } from "../../scripts/years/builders";
 import { ENGLISH_NAMES, schoolYear } from "../../scripts/years/showcase";
 import { launch, openRow, t, tap } from "../support/phone-app";
 
 test.each(["ar", "fr"])(
   "in %s, only a field aligned right on Android is multiline, and Enter still submits",
   async (language) => {
-    await launch([year("L2", [])], { language });
-    await tap(t("add.semester"));
+    await launch([schoolYear(ENGLISH_NAMES)], { language });
+    await openRow("Maths", "Midterm");
     const multiline = language === "ar" && Platform.OS === "android";
     const field = (key) => screen.getByLabelText(t(key)).props;
     expect(field("field.name")).toMatchObject({
       multiline,
       submitBehavior: "submit",
     });
-    expect(field("field.weight.period")).toMatchObject({
+    expect(field("field.maxScore")).toMatchObject({
       multiline,
       submitBehavior: "blurAndSubmit",
     });
@@ -31,7 +30,7 @@ describe("an iPhone's number pad", () => {
 
   test("says Next or Done in the app's language", async () => {
     await launch([schoolYear(ENGLISH_NAMES)], { language: "fr" });
-    await openRow("Term 1", "Maths", "Midterm");
+    await openRow("Maths", "Midterm");
     expect(toolbarOf("field.realGrade")).toBe(onIos("Suivant"));
     expect(toolbarOf("field.maxScore")).toBe(onIos("Terminé"));
     expect(toolbarOf("field.name")).toBeUndefined();

@@ -4,8 +4,11 @@ import {
   render,
   screen,
   userEvent,
+  within,
 } from "@testing-library/react-native";
+import { Modal, StyleSheet } from "react-native";
 import { App } from "@/app";
+import { sittingsIn } from "@/gradebook";
 import { translatorFor } from "@/i18n";
 import { useRulesStore } from "@/stores/rules-store";
 import { useSheetStore } from "@/stores/sheet-store";
@@ -40,8 +43,21 @@ export const t = (key, params?) =>
 /** A student's own name for something, as every screen shows it. */
 export const named = (name) => `\u2068${name}\u2069`;
 
-export const pass = (milliseconds) =>
-  act(() => jest.advanceTimersByTimeAsync(milliseconds));
+/** What a browser and Jest draw well, and a phone does not. Android gives a line the height of its last nested Text. */
+function checkText(drawn, parent?) {
+  const isInText = parent?.type === "Text";
+  const lineOf = ({ props }) => StyleSheet.flatten(props.style)?.lineHeight;
+  if (typeof drawn === "string" && !isInText)
+    throw new Error(`"${drawn}" is in no Text`);
+  if (drawn?.type === "Text" && isInText && lineOf(drawn) < lineOf(parent))
+    throw new Error(`"${drawn.children}" lowers its line`);
+  drawn?.children?.forEach((child) => checkText(child, drawn));
+}
+
+export async function pass(milliseconds) {
+  await act(() => jest.advanceTimersByTimeAsync(milliseconds));
+  checkText({ children: [screen.toJSON()].flat() });
+}
 
 /** Starts the app on what the disk holds, and on nothing from an earlier launch. */
 export async function launch(profiles?, settings?) {
@@ -63,8 +79,11 @@ export async function press(element) {
   await pass(0);
 }
 
-export const tap = (name, role = "button") =>
-  press(screen.getByRole(role, { name }));
+/** An open modal covers its screen. */
+export function tap(name, role = "button") {
+  const front = screen.UNSAFE_queryByType(Modal) ?? screen.UNSAFE_root;
+  return press(within(front).getByRole(role, { name }));
+}
 
 export function type(label, text) {
   const isField = (element) => element.type === "TextInput";
@@ -77,16 +96,21 @@ export async function openRow(...names) {
 
 export const saved = () => useSnapshotStore.getState().saved;
 
+export const savedSittings = () =>
+  sittingsIn(saved().profiles[0]).map(({ sitting }) => sitting);
+
 export const onDisk = () => [...disk.values.values()].join();
 
 /** Holds every write back until the function that it returns is called. */
 export function holdWrites() {
-  const { setItem } = disk;
   let release;
   const released = new Promise((resolve) => (release = resolve));
-  jest
-    .spyOn(disk, "setItem")
-    .mockImplementation((...entry) => released.then(() => setItem(...entry)));
+  for (const method of ["setItem", "multiRemove"]) {
+    const write = disk[method];
+    jest
+      .spyOn(disk, method)
+      .mockImplementation((...entry) => released.then(() => write(...entry)));
+  }
   return async () => {
     release();
     await pass(0);
