@@ -118,10 +118,10 @@ export function useForm<Draft extends object, Value extends object>({
   }
 
   const submit = useLatestCallback(async () => {
-    if (isIdle) return onSaved?.();
+    if (isIdle) return onSaved();
     await trySave(() => {
       if (kept) empty();
-      onSaved?.();
+      onSaved();
     });
   });
 
