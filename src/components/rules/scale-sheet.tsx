@@ -86,6 +86,13 @@ function ScaleSheet() {
       isTall
       showsMore
       title={t("rules.grades")}
+      notes={
+        outcome?.ok === false && (
+          <ErrorLine
+            message={describeProblem(onNewScale, outcome.problem, { profile })}
+          />
+        )
+      }
       footer={
         <Button
           label={t("action.save")}
@@ -134,11 +141,6 @@ function ScaleSheet() {
             />
           ))}
         </View>
-      )}
-      {outcome?.ok === false && (
-        <ErrorLine
-          message={describeProblem(onNewScale, outcome.problem, { profile })}
-        />
       )}
       {outcome?.ok && outcome.value !== profile && (
         <View>
