@@ -104,7 +104,7 @@ function RestoreSheet(props: RestoreSheetProps) {
 }
 
 export async function pickAndRestore(onRestored?: () => void): Promise<void> {
+  const open = unlessOtherSheet(openSheet);
   const backup = await openBackup();
-  if (backup)
-    openSheet(<RestoreSheet backup={backup} onRestored={onRestored} />);
+  if (backup) open(<RestoreSheet backup={backup} onRestored={onRestored} />);
 }
