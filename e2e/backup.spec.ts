@@ -131,7 +131,7 @@ test("a classmate gets the subjects and no grade", async ({ student }) => {
   await reinstall(student);
   await pick(student, file);
   await student.press("restore.confirm");
-  await student.open("Semester 1", "Sciences", "Maths");
+  await student.open("Maths");
   await student.expectCard("Incomplete");
   await expect(student.row("Midterm")).toBeVisible();
 });

@@ -28,13 +28,13 @@ test("a sheet and a question over it take the focus, and give it back", async ({
   page,
 }) => {
   await student.launch([schoolYear(names)]);
-  await student.open(names.term, names.maths);
-  const title = (key) => page.getByRole("heading", { name: student.t(key) });
+  await student.open(names.maths);
+  const title = (name) => page.getByRole("heading", { name });
   await student.row(names.test).press("Enter");
-  await expect(title("edit.assessment")).toBeFocused();
+  await expect(title(names.test)).toBeFocused();
   await student.fill({ "field.realGrade": "3" });
   await page.keyboard.press("Escape");
-  await expect(title("discard.title")).toBeFocused();
+  await expect(title("Discard your changes?")).toBeFocused();
   await student.press("action.discard");
   await expect(student.row(names.test)).toBeFocused();
 });

@@ -1,6 +1,6 @@
 import { expect, test } from "@playwright/test";
 import { spawnSync } from "node:child_process";
-import { readFileSync, statSync } from "node:fs";
+import { readFileSync, readdirSync, statSync } from "node:fs";
 import path from "node:path";
 
 const COMPILERS = {
@@ -9,6 +9,8 @@ const COMPILERS = {
   "darwin arm64": "osx-bin/hermesc",
   "win32 x64": "win64-bin/hermesc.exe",
 };
+
+const STYLES = "dist/_expo/static/css";
 
 const machine = `${process.platform} ${process.arch}`;
 const compiler = COMPILERS[machine];
@@ -23,6 +25,21 @@ for (const platform of ["android", "ios"]) {
     const code = readFileSync(`dist/${bundle}`, "utf8");
     expect(/"--page":\{light:"#ffffff",dark:"#000000"\}/.test(code)).toBe(true);
     expect(assets.filter(({ ext }) => ext === "ttf")).toHaveLength(1);
+  });
+
+  test(`the ${platform} bundle has a style for each class that the browser has`, () => {
+    const css = readdirSync(STYLES)
+      .map((file) => readFileSync(`${STYLES}/${file}`, "utf8"))
+      .join("");
+    // Without a hyphen, it may be a word of a comment that Tailwind took for a class.
+    const classes = [...css.matchAll(/[{}]\.((?:\\.|[\w-])+)/g)]
+      .map(([, name]) => name.replaceAll("\\", ""))
+      .filter((name) => name.includes("-") && !name.startsWith("web:"));
+    const code = readFileSync(`dist/${exported(platform).bundle}`, "utf8");
+    expect(classes).toContain("flex-row");
+    expect(classes.filter((name) => !code.includes(`"${name}":{n:[`))).toEqual(
+      [],
+    );
   });
 
   test(`the ${platform} bundle compiles to Hermes bytecode`, () => {

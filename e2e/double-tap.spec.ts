@@ -32,7 +32,7 @@ async function doubleTap(page, spot, settle) {
 
 async function openMaths(student) {
   await student.launch([universityYear(names)]);
-  await student.open(names.first, names.sciences, names.maths);
+  await student.open(names.maths);
 }
 
 test.beforeEach(({ page }) => page.clock.install());
@@ -73,7 +73,7 @@ test.describe(`two taps ${GAP_MS} ms apart`, () => {
 
   test('on "Save and add another" add one', async ({ student, page }) => {
     await student.launch([universityYear(names)]);
-    await student.open(names.first, names.languages, names.spanish);
+    await student.open(names.spanish);
     await student.press("add.assessment");
     await student.fill({ "field.realGrade": "12" });
     const spot = await centreOf(student.button("Save and add another"));

@@ -17,24 +17,28 @@ async function edit(student, name, values?) {
   await (values ? student.fill(values) : student.press("action.delete"));
 }
 
+async function editFirstPeriod(student, values?) {
+  await student.press("action.editList");
+  await edit(student, names.first, values);
+}
+
 async function openSchool(student) {
   await student.press("profile.switch");
   await student.choose(names.schoolYear);
   await student.openExam();
 }
 
-const openPhysics = (student) =>
-  student.open(names.first, names.sciences, names.physics);
+const openPhysics = (student) => student.open(names.physics);
 
 // How to get to each write, and the tap that makes it.
 const WRITES = {
   "a period": [
-    (student) => edit(student, names.first, { "field.name": "Autumn" }),
+    (student) => editFirstPeriod(student, { "field.name": "Autumn" }),
     save,
   ],
-  "a period's deletion": [(student) => edit(student, names.first), confirm],
+  "a period's deletion": [(student) => editFirstPeriod(student), confirm],
   "a move": [
-    (student) => student.press("action.reorder"),
+    (student) => student.press("action.editList"),
     (student) => student.press("action.moveUp", { name: names.second }),
   ],
   "the toggle": [() => undefined, (student) => student.choose("Real only")],
@@ -49,6 +53,13 @@ const WRITES = {
   "the weighting mode": [
     openPhysics,
     (student) => student.choose("Percentages"),
+  ],
+  "the groups": [
+    async (student) => {
+      await openPhysics(student);
+      await student.press("groups.split");
+    },
+    save,
   ],
   "one imagined grade's removal": [
     openPhysics,

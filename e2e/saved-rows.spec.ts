@@ -36,18 +36,41 @@ test("so does a subject, and the last of several added in a row", async ({
 }) => {
   await student.launch([makeYear([1, 1, 20, 1], 1)]);
   await student.open("Semester 1", "Unit 1");
-  await student.press("add.course");
+  await student.press("add.unitSubject");
   await student.press("action.saveAndAdd");
   await expect(student.field("field.name")).toHaveValue("Subject 22");
   await student.saveSheet({ "field.name": "Latin" });
   await expect(student.row("Latin")).toBeInViewport({ ratio: 0.99 });
 });
 
+test("the year and Priorities still open on their card after a subject is added elsewhere", async ({
+  student,
+}) => {
+  const subjects = Array.from({ length: 15 }, (_, index) =>
+    subject(`Subject ${index + 1}`, [assessment("Exam", null)]),
+  );
+  subjects[0].assessments.push(assessment("Quiz", 12));
+  await student.launch([year("L2", [period("S1", [unit("U1", subjects)])])]);
+  await student.tab("Priorities");
+  await student.tab("Year");
+  await student.open("U1");
+  await student.add("unitSubject", { "field.overallGrade": "12" });
+  for (const goThere of [
+    () => student.press("action.back"),
+    () => student.tab("Priorities"),
+  ]) {
+    await goThere();
+    // A list scrolls a moment after its rows are laid out.
+    await student.page.waitForTimeout(500);
+    await expect(student.card).toBeInViewport({ ratio: 1 });
+  }
+});
+
 for (const [noun, path, key] of [
   ["assessment", ["Semester 1", "Unit 1", "Subject 1"], "field.realGrade"],
-  ["course", ["Semester 1", "Unit 1"], "field.overallGrade"],
+  ["unitSubject", ["Semester 1", "Unit 1"], "field.overallGrade"],
 ]) {
-  test(`"Save and add another", then Save, adds no blank ${noun}`, async ({
+  test(`"Save and add another", then Done, adds no blank ${noun}`, async ({
     student,
   }) => {
     const name = (position) => student.t(`default.${noun}`, { position });
@@ -57,7 +80,7 @@ for (const [noun, path, key] of [
     await student.fill({ [key]: "12" });
     await student.press("action.saveAndAdd");
     await expect(student.field("field.name")).toHaveValue(name(3));
-    await student.saveSheet();
+    await student.press("action.done");
     await expect(student.row(name(2))).toContainText("12");
     expect(await student.stored()).not.toContain(name(3));
   });
@@ -78,7 +101,7 @@ test('from "Add a grade", those two taps lead back to the year too', async ({
   await student.fill({ "field.realGrade": "14" });
   await student.press("action.saveAndAdd");
   await expect(student.field("field.name")).toHaveValue("Assessment 3");
-  await student.saveSheet();
+  await student.press("action.done");
   await student.expectCard("Year average", "13.00");
   await expect(student.page.getByRole("status")).toContainText(
     containing("was 12.00"),

@@ -51,7 +51,7 @@ test("a typed scale lists what it changes, in view, before it is saved", async (
   await student.page.keyboard.type("100");
   await expect(changes(student)).toHaveText(
     [
-      "Year average: from 11.67 / 20 (Passed) to 58.33 / 100 (Passed)",
+      "Year average: from 11.67 / 20 (Passed so far) to 58.33 / 100 (Passed so far)",
       "Grade scale: from 20 to 100",
       "Pass mark: from 10 to 50",
       "Floor grade: from 7.77 to 38.85",
@@ -64,7 +64,7 @@ test("a typed scale lists what it changes, in view, before it is saved", async (
   await expect(student.field("rules.threshold")).toHaveValue("50");
   await expect(student.button("Save")).toBeDisabled();
   await student.tab("Year");
-  await student.expectCard("58.33", "out of 100", "Passed");
+  await student.expectCard("58.33 / 100", "Passed");
 });
 
 test("a system names the switches that it resets, and each maximum that moves", async ({
@@ -82,12 +82,12 @@ test("a system names the switches that it resets, and each maximum that moves", 
   );
   await student.saveSheet();
   await student.tab("Year");
-  await student.open("S1", "U1", "Maths");
+  await student.open("Maths");
   await expectIn(student.row("Exam"), "11 / 100");
   await expectIn(student.row("Quiz"), "7 / 10");
 });
 
-test("her own system, chosen again or after another, offers no change", async ({
+test("the system in use, chosen again or after another, offers no change", async ({
   student,
 }) => {
   await student.launch([law({ passThreshold: 11 })]);
@@ -149,7 +149,7 @@ test.describe("Undo", () => {
     expect(await storedProfiles(student)).toEqual(before);
   });
 
-  test("lapses at her next edit, typed or saved, and with time", async ({
+  test("lapses at the next edit, typed or saved, and with time", async ({
     student,
     page,
   }) => {
@@ -164,7 +164,7 @@ test.describe("Undo", () => {
 
     await changeSystem(student, "hundred");
     await student.tab("Year");
-    await student.press("add.semester");
+    await student.tap(student.periodToAdd);
     await expect(undo).toBeVisible();
     await student.saveSheet();
     await expect(undo).toBeHidden({ timeout: OFFER_MS / 4 });
@@ -206,10 +206,10 @@ test.describe("in Spain", () => {
 });
 
 test.describe("grades that were already on the new scale", () => {
-  const school = (grade: number, rules = {}) =>
+  const school = (grade: number, rules = {}, fields = {}) =>
     year(
       "School",
-      [period("T1", [subject("History", [assessment("Test", grade)])])],
+      [period("T1", [subject("History", [assessment("Test", grade, fields)])])],
       { type: "secondary", rules },
     );
 
@@ -234,6 +234,16 @@ test.describe("grades that were already on the new scale", () => {
     await expect(student.button("Save")).toBeEnabled();
   });
 
+  test("5 / 5 is refused by name, since a German scale would make it the worst grade", async ({
+    student,
+  }) => {
+    await student.launch([school(5, {}, { maxScore: 5 })]);
+    await student.tab("Rules");
+    await chooseSystem(student, "germanySix");
+    await expectAlert(student, "T1 › History › Test is out of 5,");
+    await expect(student.button("Save")).toBeDisabled();
+  });
+
   test("are the only way to a scale where lower is better", async ({
     student,
   }) => {
@@ -249,6 +259,6 @@ test.describe("grades that were already on the new scale", () => {
     await student.saveSheet();
     await expect(student.field("rules.threshold")).toHaveValue("4.49");
     await student.tab("Year");
-    await student.expectCard("2.00", "from 1 to 6", "Passed");
+    await student.expectCard("2.00", "Passed");
   });
 });

@@ -12,12 +12,12 @@ const profiles = ["Mine", "Copy"].map((name) =>
 const test = base.extend<{ second: Student }>({
   second: async ({ student, context, appUrl }, provide) => {
     await student.launch(profiles);
-    await student.open("Term", "Maths");
+    await student.open("Maths");
     const second = new Student(await context.newPage(), appUrl);
     const errors: Error[] = [];
     second.page.on("pageerror", (error) => errors.push(error));
     await second.launch();
-    await second.open("Term", "Maths");
+    await second.open("Maths");
     await provide(second);
     expect(errors).toEqual([]);
   },
@@ -34,7 +34,7 @@ async function expectAfterReload(
   rows: string[],
 ) {
   await student.page.reload();
-  await student.open("Term", "Maths");
+  await student.open("Maths");
   await student.expectCard(average);
   for (const name of rows) await expect(student.row(name)).toBeVisible();
 }

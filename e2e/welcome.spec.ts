@@ -1,6 +1,13 @@
 import { LANGUAGES, LANGUAGE_PACKS } from "@/i18n";
 import {
+  addUnits,
+  chooseDiploma,
   chooseSystem,
+  enterPeriod,
+  expectAlert,
+  expectIn,
+  picker,
+  storedProfiles,
   chooseType,
   expectSystem,
   radio,
@@ -54,7 +61,7 @@ test.describe("a phone in Germany", () => {
     );
   });
 
-  test("a system that she chose outlasts a change of language or of school", async ({
+  test("a system that was chosen outlasts a change of language or of school", async ({
     student,
   }) => {
     await student.launch();
@@ -66,7 +73,7 @@ test.describe("a phone in Germany", () => {
     await expectSystem(student, "italyTen");
   });
 
-  test("so does the preselected one, if she confirmed it", async ({
+  test("so does the preselected one, once it is confirmed", async ({
     student,
   }) => {
     await student.launch();
@@ -74,6 +81,72 @@ test.describe("a phone in Germany", () => {
     await student.choose("Deutsch");
     student.language = "de";
     await expectSystem(student, "twenty");
+  });
+});
+
+test('"Another scale" takes a top grade and a pass mark that fits it', async ({
+  student,
+}) => {
+  await student.launch();
+  await chooseSystem(student, "another");
+  await student.fill({ "system.topGrade": "10", "rules.threshold": "60" });
+  await student.press("welcome.start");
+  await expectAlert(student, "It cannot be above the scale of 10.");
+  await expect(student.field("rules.threshold")).toBeFocused();
+  await student.fill({ "rules.threshold": "6" });
+  await student.press("welcome.start");
+
+  await enterPeriod(student, "semester");
+  await addUnits(student, ["Law", "6", "5.9"]);
+  await student.expectCard("5.90 / 10", "Failed", "Pass 6");
+  await student.tab("Rules");
+  await expectIn(systemRow(student), "Your own scale, up to 10");
+});
+
+test.describe("a diploma", () => {
+  const BAC = "Baccalauréat général";
+
+  test.beforeEach(async ({ student }) => {
+    await student.launch();
+    await chooseType(student, "secondary");
+    await chooseDiploma(student, BAC);
+  });
+
+  test("is there after Start, with its papers", async ({ student }) => {
+    await student.press("welcome.start");
+    await student.openExam(BAC);
+    await student.open("Philosophie");
+    await student.saveSheet({ "field.realGrade": "12" });
+    await student.expectCard("12.00");
+  });
+
+  test("is one of the chosen system's, and does not stay behind unseen", async ({
+    student,
+  }) => {
+    const diploma = picker(student, "diploma.label");
+    await chooseSystem(student, "spain");
+    await expectIn(diploma, "None");
+    await student.tap(diploma);
+    await expect(
+      student.page
+        .getByRole("radiogroup", { name: "Diploma this year" })
+        .getByRole("radio"),
+    ).toHaveText([/None/, /PAU/]);
+    await student.press("welcome.start");
+    await expect(student.button("Add term")).toBeVisible();
+    expect(await storedProfiles(student)).toMatchObject([
+      { system: "spain", scale: 10, papers: { assessments: [] } },
+    ]);
+  });
+
+  test("is not for a university student", async ({ student }) => {
+    await chooseType(student, "university");
+    await expect(picker(student, "diploma.label")).toBeHidden();
+    await student.press("welcome.start");
+    await expect(student.button("Add semester")).toBeVisible();
+    expect(await storedProfiles(student)).toMatchObject([
+      { rules: { examModeEnabled: false }, papers: { assessments: [] } },
+    ]);
   });
 });
 
@@ -116,10 +189,8 @@ for (const language of LANGUAGES) {
       await expect(student.button(t("welcome.start"))).toBeInViewport(WHOLLY);
       const last = student.button(t("backup.restore"));
       const cue = page.getByTestId("more-below");
-      // Chinese is short enough to fit.
-      const fits = language === "zh";
-      await (fits ? expect(last) : expect(last).not).toBeInViewport(WHOLLY);
-      await expect(cue).toBeVisible({ visible: !fits });
+      await expect(last).not.toBeInViewport(WHOLLY);
+      await expect(cue).toBeVisible();
       await page.mouse.move(160, 200);
       await page.mouse.wheel(0, 600);
       await expect(last).toBeInViewport(WHOLLY);
