@@ -3,7 +3,7 @@ import { Profiler } from "react";
 import { Dimensions, Platform, StyleSheet, TextInput } from "react-native";
 import { FieldRow, TextField } from "@/components/ui";
 import { ENGLISH_NAMES, schoolYear } from "../../scripts/years/showcase";
-import { launch, openRow, t, tap } from "../support/phone-app";
+import { launch, openRow, t } from "../support/phone-app";
 
 test.each(["ar", "fr"])(
   "in %s, only a field aligned right on Android is multiline, and Enter still submits",
