@@ -1,6 +1,5 @@
 // How an average ends with x scored on all that is left: a straight line, which a resit or an option bends.
 import {
-  ZERO,
   add,
   compare,
   divide,
@@ -30,6 +29,8 @@ export interface Curve extends Line {
 
 export const STRAIGHT: readonly Bend[] = [];
 
+const byPosition = (a: Bend, b: Bend) => compare(a.at, b.at);
+
 const onLine = ({ earned, slope }: Line, x: Exact) =>
   add(earned, multiply(slope, x));
 
@@ -38,25 +39,9 @@ const past = ({ earned, slope }: Line, { at, rise }: Bend): Line => ({
   slope: reduced(add(slope, rise)),
 });
 
-/** The line that a curve follows just after `x`, or at first. */
-function lineAfter(curve: Curve, x: Exact | null): Line {
-  return curve.bends.reduce<Line>(
-    (line, bend) => (x && compare(bend.at, x) <= 0 ? past(line, bend) : line),
-    curve,
-  );
-}
-
-/** The same curve, when what is scored is the higher of x and `least`. */
-export function scoringAtLeast(curve: Curve, least: Exact): Curve {
-  const line = lineAfter(curve, least);
-  return {
-    earned: reduced(onLine(line, least)),
-    slope: ZERO,
-    bends: [
-      { at: least, rise: line.slope },
-      ...curve.bends.filter(({ at }) => compare(at, least) > 0),
-    ],
-  };
+export function valueAt(curve: Curve, x: Exact): Exact {
+  const before = curve.bends.filter(({ at }) => compare(at, x) < 0);
+  return reduced(onLine(before.reduce<Line>(past, curve), x));
 }
 
 /** The bends of a sum of curves, each taken so many times. */
@@ -68,7 +53,7 @@ export function mergedBends(
     .flatMap(([{ bends }, times]) =>
       bends.map(({ at, rise }) => ({ at, rise: multiply(rise, times) })),
     )
-    .sort((a, b) => compare(a.at, b.at));
+    .sort(byPosition);
 }
 
 /** The lowest x with which a curve reaches `points`, over all numbers. */
@@ -87,37 +72,42 @@ export function lowestReaching(curve: Curve, points: Exact): Need {
   }
 }
 
-function crossing(a: Line, b: Line): Exact[] {
-  const order = compare(a.slope, b.slope);
-  if (order === 0) return [];
-  const [steep, flat] = order > 0 ? [a, b] : [b, a];
-  const gap = subtract(flat.earned, steep.earned);
-  return [reduced(divide(gap, subtract(steep.slope, flat.slope)))];
+function crossing(a: Line, b: Line): Need {
+  const [steep, flat] = compare(a.slope, b.slope) > 0 ? [a, b] : [b, a];
+  const gain = subtract(steep.slope, flat.slope);
+  return isPositive(gain) ? reduced(divide(subtract(flat.earned, steep.earned), gain)) : "none";
 }
 
 /** The higher of two curves at every x if `sign` is 1, and the lower if it is -1. */
 export function envelope(a: Curve, b: Curve, sign: 1 | -1): Curve {
-  function winnerAfter(x: Exact | null): Line {
-    const [first, second] = [lineAfter(a, x), lineAfter(b, x)];
-    const steeper = compare(first.slope, second.slope);
-    const order = x
-      ? compare(onLine(first, x), onLine(second, x)) || steeper
-      : -steeper || compare(first.earned, second.earned);
-    return order * sign >= 0 ? first : second;
-  }
-
-  const corners = [...a.bends, ...b.bends].map(({ at }) => at);
-  const crossings = [null, ...corners].flatMap((x) =>
-    crossing(lineAfter(a, x), lineAfter(b, x)),
-  );
-  const { earned, slope } = winnerAfter(null);
+  // The lines that they follow, as x goes from one bend to the next.
+  let [first, second]: [Line, Line] = [a, b];
+  const winner = (order: number) => (order * sign >= 0 ? first : second);
+  const { earned, slope } = winner(compare(b.slope, a.slope) || compare(a.earned, b.earned));
   const bends: Bend[] = [];
   let before = slope;
-  for (const at of [...corners, ...crossings].sort(compare)) {
-    const after = winnerAfter(at).slope;
-    const rise = reduced(subtract(after, before));
-    if (compare(rise, ZERO) !== 0) bends.push({ at, rise });
+  let from: Need = "any";
+
+  function goTo(at: Exact): void {
+    const after = winner(
+      compare(onLine(first, at), onLine(second, at)) || compare(first.slope, second.slope),
+    ).slope;
+    if (compare(after, before) !== 0) bends.push({ at, rise: reduced(subtract(after, before)) });
     before = after;
+    from = at;
   }
+
+  function crossBefore(end: Need): void {
+    const at = crossing(first, second);
+    if (typeof at === "object" && compareNeeds(from, at) < 0 && compareNeeds(at, end) < 0) goTo(at);
+  }
+
+  for (const bend of [...a.bends, ...b.bends].sort(byPosition)) {
+    crossBefore(bend.at);
+    if (a.bends.includes(bend)) first = past(first, bend);
+    else second = past(second, bend);
+    goTo(bend.at);
+  }
+  crossBefore("none");
   return { earned, slope, bends };
 }

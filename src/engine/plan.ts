@@ -1,10 +1,10 @@
 // One mark for each subject. Scoring them all passes each period, the year and the exam, where those can still pass.
 import type { Reach } from "./conditions";
-import { lowestReaching, scoringAtLeast } from "./curve";
+import { lowestReaching, valueAt } from "./curve";
 import { ZERO, compare, type Exact } from "./exact";
 import { examAboveTerms } from "./exam";
 import { resultsUnder } from "./levels";
-import { isInReach, type Need } from "./need";
+import { compareNeeds, isInReach, type Need } from "./need";
 import {
   childrenOffset,
   failsAllowed,
@@ -13,7 +13,7 @@ import {
 } from "./parent";
 import type { Evaluation, NodeResult, Verdict } from "./result";
 import { toPoints, type Scale } from "./scale";
-import { combined, meanOf, type Tally } from "./tally";
+import { combined, fixedAt, meanOf, type Tally } from "./tally";
 import { oncePer, reachesFloor, targetOf } from "./verdict";
 
 /** What to score on all that is left in one row. */
@@ -83,27 +83,36 @@ function planFor(
 
   for (const [level, { tally, points, need }] of averages) {
     if (!isInReach(need, scale)) continue;
-    const rows: Planned[] = [];
-    const others: Tally[] = [];
-    function asPlanned(each: Tally): Tally {
+    const rows = new Set<Planned>();
+    const others = new Set<Tally>();
+    /** With the figures from `least` up scored, and all else still left. */
+    function asPlanned(each: Tally, least: Need): Tally {
       if (each.leftCount === 0) return each;
       const row = byTally.get(each);
       if (row || !each.how) {
-        if (row) rows.push(row);
-        else others.push(each);
-        return { ...each, ...scoringAtLeast(each, row?.points ?? usual) };
+        if (row) rows.add(row);
+        else others.add(each);
+        const scored = row?.points ?? usual;
+        return compareNeeds(scored, least) < 0 ? each : fixedAt(valueAt(each, scored), false);
       }
       const parts = each.parts.map(({ name, weight, tally }) => ({
         name,
         weight,
-        tally: asPlanned(tally),
+        tally: asPlanned(tally, least),
       }));
       return each.how === "mean"
         ? meanOf(parts)
         : combined(each.how, ...parts.map((part) => part.tally));
     }
 
-    const lowest = lowestReaching(asPlanned(tally), points);
+    const restNeeds = (least: Need) => lowestReaching(asPlanned(tally, least), points);
+    /** `enough` does on everything. The figures over it let the rest score less, which may put more figures over that. */
+    function lowered(enough: Need): Need {
+      const next = restNeeds(enough);
+      return compareNeeds(next, enough) < 0 ? lowered(next) : enough;
+    }
+
+    const lowest = restNeeds("any") === "any" ? "any" : lowered(need);
     for (const row of rows) {
       const next = raised(row.points, lowest, scale);
       if (next !== row.points)
