@@ -75,7 +75,9 @@ export function lowestReaching(curve: Curve, points: Exact): Need {
 function crossing(a: Line, b: Line): Need {
   const [steep, flat] = compare(a.slope, b.slope) > 0 ? [a, b] : [b, a];
   const gain = subtract(steep.slope, flat.slope);
-  return isPositive(gain) ? reduced(divide(subtract(flat.earned, steep.earned), gain)) : "none";
+  return isPositive(gain)
+    ? reduced(divide(subtract(flat.earned, steep.earned), gain))
+    : "none";
 }
 
 /** The higher of two curves at every x if `sign` is 1, and the lower if it is -1. */
@@ -83,23 +85,32 @@ export function envelope(a: Curve, b: Curve, sign: 1 | -1): Curve {
   // The lines that they follow, as x goes from one bend to the next.
   let [first, second]: [Line, Line] = [a, b];
   const winner = (order: number) => (order * sign >= 0 ? first : second);
-  const { earned, slope } = winner(compare(b.slope, a.slope) || compare(a.earned, b.earned));
+  const { earned, slope } = winner(
+    compare(b.slope, a.slope) || compare(a.earned, b.earned),
+  );
   const bends: Bend[] = [];
   let before = slope;
   let from: Need = "any";
 
   function goTo(at: Exact): void {
     const after = winner(
-      compare(onLine(first, at), onLine(second, at)) || compare(first.slope, second.slope),
+      compare(onLine(first, at), onLine(second, at)) ||
+        compare(first.slope, second.slope),
     ).slope;
-    if (compare(after, before) !== 0) bends.push({ at, rise: reduced(subtract(after, before)) });
+    if (compare(after, before) !== 0)
+      bends.push({ at, rise: reduced(subtract(after, before)) });
     before = after;
     from = at;
   }
 
   function crossBefore(end: Need): void {
     const at = crossing(first, second);
-    if (typeof at === "object" && compareNeeds(from, at) < 0 && compareNeeds(at, end) < 0) goTo(at);
+    if (
+      typeof at === "object" &&
+      compareNeeds(from, at) < 0 &&
+      compareNeeds(at, end) < 0
+    )
+      goTo(at);
   }
 
   for (const bend of [...a.bends, ...b.bends].sort(byPosition)) {

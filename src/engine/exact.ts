@@ -157,6 +157,14 @@ export function divide(a: Exact, b: Exact): Exact {
   );
 }
 
+/** A typed number out of `from`, as one out of `to`. */
+export function outOf(typed: number, from: number, to: number): Exact {
+  const value = exact(typed);
+  return !value.big && (from | 0) === from && (to | 0) === to
+    ? { big: false, n: value.n * to, d: value.d * from }
+    : divide(multiply(value, exact(to)), exact(from));
+}
+
 /** Negative when `a` is the lower, zero when they are equal. */
 export function compare(a: Exact, b: Exact): number {
   if (!a.big && !b.big) {
@@ -194,7 +202,8 @@ function plusWeighted(total: Big | null, weight: number, value: Exact): Big {
 }
 
 function addSafeTerm(sum: Sum, n: number, d: number): void {
-  const growth = sum.d % d === 0 ? 1 : d / gcd(sum.d, d);
+  const rest = sum.d % d;
+  const growth = rest === 0 ? 1 : d / gcd(d, rest);
   const nextD = sum.d * growth;
   const nextN = sum.n * growth + n * (nextD / d);
   if (nextD <= SAFE && nextN <= SAFE) {
@@ -213,6 +222,7 @@ function addSafeTerm(sum: Sum, n: number, d: number): void {
 
 /** Adds `weight × value`, for an integer weight. */
 export function addWeighted(sum: Sum, weight: number, value: Exact): void {
+  if (value.n === 0) return;
   if (!value.big && weight * value.n <= SAFE) {
     addSafeTerm(sum, weight * value.n, value.d);
   } else {
@@ -237,6 +247,15 @@ export function over(value: Exact, divisor: number): Exact {
 /** In lowest terms, where that is cheap. It keeps the sums above it out of BigInt. */
 export function reduced(value: Exact): Exact {
   return value.big ? value : ratio(value.n, value.d);
+}
+
+/** For a value that goes into many sums, each of which would grow by its length. */
+export function shortened(value: Exact): Exact {
+  if (!value.big) return reduced(value);
+  const { common, rest } = euclid(value.d, value.n);
+  return rest === 0n
+    ? { ...value, n: value.n / common, d: value.d / common }
+    : value;
 }
 
 export function isPositive(value: Exact): boolean {

@@ -7,7 +7,6 @@ import { scoredPoints, toPoints } from "./scale";
 import {
   assessmentsIn,
   counts,
-  effectiveGrade,
   groupOf,
   isGraded,
   isSimulated,
@@ -21,37 +20,33 @@ import {
   combined,
   fixedAt,
   meanOf,
+  type Left,
   type Part,
   type Tally,
 } from "./tally";
 import { nextTestWeight } from "./terms";
 import { judge, reachesFloor, reachesPass, type Setting } from "./verdict";
 
-/** `resitName` is given for a resit, which is named after what is sat again. */
+/** Null while it is blank. */
 function tallyGrade(
   sitting: Sitting,
-  holder: Holder,
   { scale, showImagined }: Context,
-  resitName?: string,
+): Tally | null {
+  const simulated = isSimulated(sitting, showImagined);
+  const grade = simulated ? sitting.imaginedGrade : sitting.realGrade;
+  return grade === null
+    ? null
+    : fixedAt(scoredPoints(scale, grade, sitting.maxScore), simulated);
+}
+
+/** A resit takes the name of what is sat again. */
+function awaited(
+  { id, weight, maxScore }: Sitting,
+  kind: Left["kind"],
+  holder: Holder,
+  name: string,
 ): Tally {
-  const { id, name, weight, maxScore } = sitting;
-  const grade = effectiveGrade(sitting, showImagined);
-  if (grade !== null) {
-    return fixedAt(
-      scoredPoints(scale, grade, maxScore),
-      isSimulated(sitting, showImagined),
-    );
-  }
-  const kind =
-    resitName !== undefined ? "resit" : name ? "assessment" : "overall";
-  return allAhead({
-    kind,
-    holder,
-    id,
-    name: resitName ?? name,
-    weight,
-    maxScore,
-  });
+  return allAhead({ kind, holder, id, name, weight, maxScore });
 }
 
 export function retaken(
@@ -80,20 +75,34 @@ export function capped(
 type Reader = (sitting: Sitting, holder: Holder, context: Context) => Tally;
 
 export const firstSitting: Reader = (sitting, holder, context) => {
-  const tally = tallyGrade(sitting, holder, context);
-  const isCovered =
-    !tally.average &&
-    (isGraded(sitting.resit, context.showImagined) ||
-      isGraded(holder.resit, context.showImagined));
-  return isCovered ? BLANK_AS_WORST : tally;
+  const graded = tallyGrade(sitting, context);
+  if (graded) return graded;
+  const { name, resit } = sitting;
+  return isGraded(resit, context.showImagined) ||
+    isGraded(holder.resit, context.showImagined)
+    ? BLANK_AS_WORST
+    : awaited(sitting, name ? "assessment" : "overall", holder, name);
 };
+
+/** None if it has no resit. */
+function tallyResit(
+  first: Sitting | Holder,
+  holder: Holder,
+  context: Context,
+  name = "",
+) {
+  const resit = resitOf(first, context.showImagined);
+  return (
+    resit &&
+    (tallyGrade(resit, context) ?? awaited(resit, "resit", holder, name))
+  );
+}
 
 export const withItsResit: Reader = (sitting, holder, context) => {
   const first = firstSitting(sitting, holder, context);
-  const resit = resitOf(sitting, context.showImagined);
-  return resit
-    ? retaken(first, tallyGrade(resit, holder, context, sitting.name), context)
-    : first;
+  const resit =
+    sitting.resit && tallyResit(sitting, holder, context, sitting.name);
+  return resit ? retaken(first, resit, context) : first;
 };
 
 /** With no part it is all ahead, unless a graded resit says that its first sitting is over. */
@@ -123,10 +132,7 @@ export function partsOf(
       tally: read(sitting, holder, setting),
     }));
     const weight =
-      expectsTests &&
-      isOpenEnded &&
-      !isCovered &&
-      nextTestWeight(assessments, showImagined);
+      expectsTests && !isCovered && nextTestWeight(assessments, showImagined);
     if (!weight) return parts;
     const test = { holder, id: "", name: "", weight, maxScore: scale.max };
     return [
@@ -140,11 +146,14 @@ export function partsOf(
       const own = assessmentsIn(group, holder);
       return own.length > 0 && !own.some(counts) && !isOpenEnded
         ? []
-        : { ...group, tally: meanIn(holder, listed(own, true), setting) };
+        : {
+            ...group,
+            tally: meanIn(holder, listed(own, isOpenEnded), setting),
+          };
     }) ??
     listed(
       holder.assessments,
-      holder.weightMode === "coef" && !overallOf(holder),
+      isOpenEnded && holder.weightMode === "coef" && !overallOf(holder),
     );
   const weight = missingPercent(holder);
   return weight > 0
@@ -178,9 +187,8 @@ export function evaluateHolder(
   node: Subject | Unit,
   setting: Setting,
 ): NodeResult<Subject | Unit> | null {
-  const { profile, showImagined, isOpenEnded } = setting;
-  const sitting = resitOf(node, showImagined);
-  const resit = sitting && tallyGrade(sitting, node, setting, "");
+  const { profile, isOpenEnded } = setting;
+  const resit = tallyResit(node, node, setting);
   const parts = partsOf(node, withItsResit, setting);
   const isOver = profile.type === "secondary" && !isOpenEnded;
   if (parts.length === 0 && isOver && !resit && weighedIn(node).length > 0)
@@ -205,14 +213,8 @@ export function evaluateHolder(
     floor && node.kind === "unit"
       ? allOf("floors", node, tally, [floor])
       : null;
-  return {
-    ...judge(
-      node,
-      tally,
-      reachesPass(node, tally, setting),
-      [ownFloor, minimums],
-      setting,
-    ),
+  const own = reachesPass(node, tally, setting);
+  return Object.assign(judge(node, tally, own, [ownFloor, minimums], setting), {
     kind: node.kind,
     node,
     weight: (node.kind === "unit" && node.coefficient) || node.weight,
@@ -220,5 +222,5 @@ export function evaluateHolder(
     floors: floor,
     minimums,
     resat: resit ? { resit, without } : null,
-  };
+  });
 }

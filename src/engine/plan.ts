@@ -1,7 +1,7 @@
 // One mark for each subject. Scoring them all passes each period, the year and the exam, where those can still pass.
 import type { Reach } from "./conditions";
 import { lowestReaching, valueAt } from "./curve";
-import { ZERO, compare, type Exact } from "./exact";
+import { ZERO, compare, shortened, type Exact } from "./exact";
 import { examAboveTerms } from "./exam";
 import { resultsUnder } from "./levels";
 import { compareNeeds, isInReach, type Need } from "./need";
@@ -93,7 +93,9 @@ function planFor(
         if (row) rows.add(row);
         else others.add(each);
         const scored = row?.points ?? usual;
-        return compareNeeds(scored, least) < 0 ? each : fixedAt(valueAt(each, scored), false);
+        return compareNeeds(scored, least) < 0
+          ? each
+          : fixedAt(valueAt(each, scored), false);
       }
       const parts = each.parts.map(({ name, weight, tally }) => ({
         name,
@@ -105,11 +107,13 @@ function planFor(
         : combined(each.how, ...parts.map((part) => part.tally));
     }
 
-    const restNeeds = (least: Need) => lowestReaching(asPlanned(tally, least), points);
+    const restNeeds = (least: Need) =>
+      lowestReaching(asPlanned(tally, least), points);
     /** `enough` does on everything. The figures over it let the rest score less, which may put more figures over that. */
     function lowered(enough: Need): Need {
       const next = restNeeds(enough);
-      return compareNeeds(next, enough) < 0 ? lowered(next) : enough;
+      if (compareNeeds(next, enough) < 0) return lowered(next);
+      return typeof enough === "object" ? shortened(enough) : enough;
     }
 
     const lowest = restNeeds("any") === "any" ? "any" : lowered(need);

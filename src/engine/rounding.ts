@@ -5,6 +5,7 @@ import {
   exact,
   isPositive,
   multiply,
+  outOf,
   toBig,
   type Exact,
 } from "./exact";
@@ -117,6 +118,5 @@ export function shownGain(from: Exact, to: Exact, scale: Scale): Figure {
 /** Moves a threshold to another scale, rounded down so that no pass turns into a fail. */
 export function rescale(threshold: number, from: number, to: number): number {
   if (from === to) return threshold;
-  const moved = divide(multiply(exact(threshold), exact(to)), exact(from));
-  return Number(round(moved, "down"));
+  return Number(round(outOf(threshold, from, to), "down"));
 }

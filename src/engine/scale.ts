@@ -1,9 +1,8 @@
 // The engine's edges. Inside it every value is in points: the distance from the worst grade.
 import type { RuleSet } from "@/types/gradebook";
 import {
-  divide,
   exact,
-  multiply,
+  outOf,
   fromMillionths,
   subtract,
   toMillionths,
@@ -44,7 +43,7 @@ export function scoredPoints(
 ): Exact {
   return scale.lowerIsBetter || maxScore === scale.max
     ? toPoints(scale, grade)
-    : divide(multiply(exact(grade), exact(scale.max)), exact(maxScore));
+    : outOf(grade, maxScore, scale.max);
 }
 
 export function toGrade({ max, lowerIsBetter }: Scale, points: Exact): Exact {

@@ -11,7 +11,6 @@ import {
   over,
   ratio,
   subtract,
-  toMillionths,
   totalOf,
   type Exact,
 } from "./exact";
@@ -55,12 +54,12 @@ export const NONE: never[] = [];
 export function allAhead(awaits: Left | null = null): Tally {
   return {
     average: null,
+    how: null,
+    leftCount: 1,
+    simulated: false,
     earned: ZERO,
     slope: ONE,
     bends: STRAIGHT,
-    simulated: false,
-    leftCount: 1,
-    how: null,
     parts: NONE,
     awaits,
   };
@@ -68,15 +67,15 @@ export function allAhead(awaits: Left | null = null): Tally {
 
 export function fixedAt(points: Exact, simulated: boolean): Tally {
   return {
+    how: null,
+    awaits: null,
+    leftCount: 0,
+    simulated,
     average: points,
     earned: points,
     slope: ZERO,
     bends: STRAIGHT,
-    simulated,
-    leftCount: 0,
-    how: null,
     parts: NONE,
-    awaits: null,
   };
 }
 
@@ -88,14 +87,16 @@ export const hasAverage = ({ tally }: { tally: Tally }) =>
 
 /** The lowest power of ten that makes every weight an integer, which keeps the sums out of BigInt. */
 function integerFactor(parts: readonly Part[]): number {
-  return parts.reduce((factor, { weight }) => {
+  let factor = 1;
+  for (let index = 0; index < parts.length; index++) {
+    const { weight } = parts[index]!;
     while (
-      weight % 1 !== 0 &&
-      (toMillionths(weight) * factor) % 1_000_000 !== 0
+      factor < 1_000_000 &&
+      Math.round(weight * factor) / factor !== weight
     )
       factor *= 10;
-    return factor;
-  }, 1);
+  }
+  return factor;
 }
 
 export function meanOf(parts: readonly Part[]): Tally {
@@ -132,8 +133,9 @@ export function meanOf(parts: readonly Part[]): Tally {
       if (tally.bends.length > 0) bent.push({ tally, weight });
     }
   }
-  addWeighted(averages, 1, totalOf(finished));
-  addWeighted(earned, 1, totalOf(finished));
+  const ofFinished = totalOf(finished);
+  addWeighted(averages, 1, ofFinished);
+  addWeighted(earned, 1, ofFinished);
   return {
     average: gradedWeight > 0 ? over(totalOf(averages), gradedWeight) : null,
     earned: over(totalOf(earned), wholeWeight),

@@ -85,7 +85,7 @@ describe("agreement with fraction.js", () => {
             new Fraction(0),
           );
           expectSame(
-            x.reduced(x.over(x.totalOf(sum), divisor)),
+            x.shortened(x.over(x.totalOf(sum), divisor)),
             total.div(BigInt(divisor)),
           );
         },
@@ -99,6 +99,28 @@ describe("agreement with fraction.js", () => {
         const typed = Number((millionths / 1e6).toFixed(6));
         expectSame(x.exact(typed), new Fraction(millionths, 1e6));
       }),
+    );
+  });
+
+  test("a typed number out of another maximum", () => {
+    const upTo = (most) =>
+      fc.oneof(
+        fc.integer({ min: 1, max: most }),
+        fc.integer({ min: 1, max: most * 1e6 }).map((n) => n / 1e6),
+      );
+    const decimal = (typed) => new Fraction(typed.toFixed(6));
+    fc.assert(
+      fc.property(
+        upTo(10_000),
+        upTo(10_000),
+        upTo(1_000),
+        (typed, from, to) => {
+          expectSame(
+            x.outOf(typed, from, to),
+            decimal(typed).mul(decimal(to)).div(decimal(from)),
+          );
+        },
+      ),
     );
   });
 
