@@ -23,7 +23,7 @@ function Introduction() {
   const { t } = useTranslator();
   return (
     <TextLimit value={BAR_TEXT_LIMIT}>
-      <View className="flex-row items-center gap-3 px-4 pb-3 pt-5">
+      <View className="flex-row items-center gap-3 px-4 pb-2 pt-4">
         <Image
           aria-hidden
           source={appIcon}
