@@ -147,7 +147,7 @@ export function multiply(a: Exact, b: Exact): Exact {
   return bigRatio(x.n * y.n, x.d * y.d, x, y);
 }
 
-/** `b` is positive: the rules divide only by weights, shares and maxima. */
+/** `b` is positive: the rules divide only by weights, slopes and maxima. */
 export function divide(a: Exact, b: Exact): Exact {
   return multiply(
     a,

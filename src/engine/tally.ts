@@ -235,8 +235,10 @@ export function groupTally(
 }
 
 /** The grades that are left, as far as they are known: an empty subject names none. */
-export function leftIn({ leftCount, awaits, parts }: Tally): Left[] {
+export function leftIn({ leftCount, awaits, how, parts }: Tally): Left[] {
   if (leftCount === 0) return NONE;
+  // A cap is made of the same sittings as what it caps.
+  if (how === "capped") return leftIn(parts[0]!.tally);
   return awaits ? [awaits] : parts.flatMap(({ tally }) => leftIn(tally));
 }
 

@@ -265,6 +265,10 @@ const changeSiblings = (profile, change) =>
 test("the order of siblings changes no result, but for that of a pupil's terms", () => {
   fc.assert(
     fc.property(anyYearEitherWay, fc.nat(3), (profile, cut) => {
+      // Of several resits for the year, the last counts.
+      fc.pre(
+        sittingsIn(profile).filter(({ sitting }) => sitting.forYear).length < 2,
+      );
       const shuffled = changeSiblings(profile, (items, { type }) =>
         type === "secondary"
           ? items

@@ -51,14 +51,14 @@ function unevenWays(item, score) {
   const span = item.averageWith(BEST) - floor;
   return item.left.slice(0, 3).flatMap((one) => {
     const withOne = (own, others) => (left) => (left === one ? own : others);
-    const share = (item.averageWith(withOne(BEST, WORST)) - floor) / span;
-    if (!(share > 1e-4 && share < 1 - 1e-4)) return [];
-    const lowest = Math.max(WORST, 1 - (1 - score) / share);
-    const highest = Math.min(BEST, score / share);
+    const part = (item.averageWith(withOne(BEST, WORST)) - floor) / span;
+    if (!(part > 1e-4 && part < 1 - 1e-4)) return [];
+    const lowest = Math.max(WORST, 1 - (1 - score) / part);
+    const highest = Math.min(BEST, score / part);
     // These are doubles, so each gets a little more.
     const ample = (each) => Math.min(BEST, each + 1e-6);
     return [lowest, highest].map((own) =>
-      withOne(ample(own), ample((score - share * own) / (1 - share))),
+      withOne(ample(own), ample((score - part * own) / (1 - part))),
     );
   });
 }

@@ -76,7 +76,7 @@ function onSeveral(pass: Condition, evaluation: Evaluation): Ask["on"] {
   const { owner, tally } = pass;
   const left = owner.kind === "subject" ? leftIn(tally) : [];
   const areNextTests =
-    left.length >= tally.leftCount &&
+    left.length === tally.leftCount &&
     left.every((each) => onOne(each) === "nextTest");
   if (areNextTests) return "nextTests";
   return isOnAverage(pass, evaluation) ? "average" : "each";
