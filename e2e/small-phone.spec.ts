@@ -17,6 +17,7 @@ import { inspect } from "./support/inspect";
 import { setTextSize } from "./support/large-text";
 import { exactly } from "./support/student";
 import { expect, test } from "./support/test";
+import { TOURS } from "./support/tour";
 
 const [STATUS_BAR, KEYBOARD] = [24, 318];
 const WINDOW = { width: 360, height: 640 - STATUS_BAR };
@@ -264,4 +265,17 @@ test.describe("at 320 px", () => {
       }
     });
   }
+
+  test("in de at text 2, groups, a sum and a diploma hold", async ({
+    student,
+    page,
+  }) => {
+    await setTextSize(page, 2);
+    await TOURS["groups and options"](
+      student,
+      "de",
+      { ...names, written: LONG },
+      () => expectNoFault(student),
+    );
+  });
 });

@@ -41,7 +41,7 @@ interface Shot {
   language: Language;
   colorScheme: "light" | "dark";
   profile: Profile;
-  /** The texts to tap, in order. */
+  /** The buttons to tap, in order. */
   taps: string[];
 }
 
@@ -89,7 +89,7 @@ async function take(
   await seed(page, [profile], language);
   await page.goto(url);
   for (const text of taps) {
-    await tap(page.getByText(text).filter({ visible: true }).first());
+    await tap(page.getByRole("button").filter({ hasText: text }).first());
   }
   // Lists fill in over a few frames.
   await page.waitForTimeout(500);

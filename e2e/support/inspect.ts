@@ -103,18 +103,17 @@ export function inspect() {
   return { faults, texts };
 }
 
-/** Runs in the page. An English card's words, but for its buttons, the bar's labels and the real-only figure. A name is one word. */
+/** Runs in the page. A card's words, but for the bar's labels. A name is one word. */
 export function wordsOnCard(card) {
   const parts = [];
   const walker = document.createTreeWalker(card, NodeFilter.SHOW_TEXT);
   while (walker.nextNode()) {
     const { data, parentElement } = walker.currentNode;
-    if (!parentElement.closest("button, [aria-hidden]")) parts.push(data);
+    if (!parentElement.closest("[aria-hidden]")) parts.push(data);
   }
   return parts
     .join(" ")
     .replace(/\u2068[^\u2069]*\u2069/g, "name")
-    .replace(/Real only: \S+( +\(.*?\))?/, "")
-    .split(" ")
-    .filter((word) => /[\p{L}\d—]/u.test(word) && !word.startsWith("\u00a0/"));
+    .split(/\s/)
+    .filter((word) => /[\p{L}\d—]/u.test(word));
 }
