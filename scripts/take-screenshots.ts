@@ -89,7 +89,12 @@ async function take(
   await seed(page, [profile], language);
   await page.goto(url);
   for (const text of taps) {
-    await tap(page.getByRole("button").filter({ hasText: text }).first());
+    await tap(
+      page
+        .locator("button, [role=tab]")
+        .filter({ hasText: text, visible: true })
+        .first(),
+    );
   }
   // Lists fill in over a few frames.
   await page.waitForTimeout(500);
