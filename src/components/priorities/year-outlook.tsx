@@ -6,7 +6,7 @@ import {
   Why,
 } from "@/components/results";
 import { EndOfTerm } from "@/components/tree";
-import { AppText, Card, Wrap } from "@/components/ui";
+import { AppText, Card } from "@/components/ui";
 import { currentPeriod, hasRealGrade, planLines, standingOf } from "@/engine";
 import { levelOf } from "@/gradebook";
 import { useEvaluation } from "@/hooks/use-evaluation";
@@ -22,24 +22,22 @@ export function YearOutlook() {
   const standing = standingOf(year, evaluation);
   const term = currentPeriod(profile);
   return (
-    <Card label={t(`average.${level}`)}>
-      <StatusLine level={level} {...standing}>
-        <AppText colour="muted">{t(`level.${level}`)}</AppText>
-        <AverageFigure tally={year.tally} />
-      </StatusLine>
-      <ResultBar
-        verdict={year}
-        word={standing.word}
-        target={profile.rules.target}
-        className="my-1"
-      />
-      <RemarkLines remarks={fitCard(planLines(evaluation), evaluation)} />
-      <Wrap>
+    <>
+      <Card label={t(`average.${level}`)}>
+        <StatusLine level={level} {...standing}>
+          <AppText colour="muted">{t(`level.${level}`)}</AppText>
+          <AverageFigure tally={year.tally} />
+        </StatusLine>
+        <ResultBar
+          verdict={year}
+          word={standing.word}
+          target={profile.rules.target}
+          className="my-1"
+        />
+        <RemarkLines remarks={fitCard(planLines(evaluation), evaluation)} />
         <Why id={profile.id} />
-        {term && hasRealGrade(term) && !term.isOver && (
-          <EndOfTerm term={term} />
-        )}
-      </Wrap>
-    </Card>
+      </Card>
+      {term && hasRealGrade(term) && !term.isOver && <EndOfTerm term={term} />}
+    </>
   );
 }
