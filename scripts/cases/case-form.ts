@@ -11,7 +11,6 @@ import {
   neededFigure,
   passPlan,
   rankPriorities,
-  reprieveOf,
   resultsUnder,
   round,
   targetOf,
@@ -82,7 +81,7 @@ function describeExam(evaluation: Evaluation) {
       exam.bands.map((band) => [band.outOfTwenty, described(band, scale)]),
     ),
     ...(profile.rules.resitFrom !== null && {
-      reprieve: reprieveOf(exam, evaluation) !== null,
+      reprieve: exam.reprieve !== undefined,
     }),
   };
 }
@@ -103,7 +102,7 @@ export function describeEvaluation(evaluation: Evaluation) {
     plan: describePlan(passPlan(evaluation), scale),
     ...(forTarget && { targetPlan: describePlan(forTarget, scale) }),
     ...((creditsToMoveUp ?? resitUpTo) !== null && {
-      reprieve: reprieveOf(year, evaluation) !== null,
+      reprieve: year.reprieve !== undefined,
     }),
     ...(profile.type === "university"
       ? { credits: describeCredits(evaluation) }

@@ -1,6 +1,7 @@
 import type { Branch, Period, Profile } from "@/types/gradebook";
 import { evaluateHolder } from "./holder";
 import { evaluateParent, evaluateYear } from "./parent";
+import { withReprieve } from "./reprieve";
 import type { Evaluation, NodeResult } from "./result";
 import { scaleOf } from "./scale";
 import { NONE } from "./tally";
@@ -69,6 +70,7 @@ export function evaluate(
     previous?.showImagined === showImagined &&
     previous.profile.rules === profile.rules &&
     previous.profile.scale === profile.scale &&
+    previous.profile.system === profile.system &&
     previous.profile.type === profile.type;
   if (reusable && previous.profile === profile) return previous;
 
@@ -97,5 +99,6 @@ export function evaluate(
   const yearly =
     profile.type === "secondary" ? evaluateYearly(periods, ofYear) : NONE;
   const year = evaluateYear(periods, yearly, ofYear);
-  return { profile, showImagined, scale, year, yearly };
+  const evaluation = { profile, showImagined, scale, year, yearly };
+  return { ...evaluation, year: withReprieve(year, evaluation) };
 }

@@ -5,10 +5,12 @@ import { exact, over } from "./exact";
 import { firstSitting, partsOf, withItsResit } from "./holder";
 import { outlookOf } from "./need";
 import { totalWeight } from "./percent";
+import { withReprieve } from "./reprieve";
 import type {
   BandResult,
   Evaluation,
   ExamResult,
+  Verdict,
   YearlyResult,
 } from "./result";
 import { bestPoints, toPoints } from "./scale";
@@ -41,11 +43,6 @@ export function termsCountInExam(profile: Profile): boolean {
   return (
     hasExam(profile) && !hasOwnList(profile) && profile.rules.ccWeightPct > 0
   );
-}
-
-/** With no term to aim it at, the target is the diploma's. */
-export function examTarget({ children, rules }: Profile): number | null {
-  return children.length === 0 ? rules.target : null;
 }
 
 export const isOption = ({ subjects }: YearlyResult) =>
@@ -166,17 +163,26 @@ function evaluateExam(evaluation: Evaluation, mayHold: boolean): ExamResult {
     });
 
   const { tally, floors, ...sides } = overall;
-  return {
+  const exam: ExamResult = {
     ...judge(EXAM, tally, reachesPass(EXAM, tally, setting), floors, setting),
     ...sides,
     kind: "exam",
+    // With no term to aim it at, the target is the diploma's.
+    target: profile.children.length === 0 ? profile.rules.target : null,
     bands,
     honours: bands.filter(({ isReached }) => isReached).pop() ?? null,
   };
+  return withReprieve(exam, evaluation);
 }
 
 /** As Exam Mode shows it: while papers are left, the terms are held as they stand. */
 export const examOf = oncePer((evaluation) => evaluateExam(evaluation, true));
+
+/** The year's result and the exam's, where they have an average. */
+export function topResults(evaluation: Evaluation): Verdict[] {
+  const exam = hasExam(evaluation.profile) ? [examOf(evaluation)] : [];
+  return [evaluation.year, ...exam].filter(hasAverage);
+}
 
 /** As a level above the terms, with nothing held. None where they do not count in it. */
 export const examAboveTerms = oncePer((evaluation) =>

@@ -1,17 +1,13 @@
 // The conditions of a unit with subjects, a period and the year.
 import type { Branch, Parent, Period, Profile, Unit } from "@/types/gradebook";
 import { allOf, mayFail, type Condition } from "./conditions";
+import { childKind } from "./level-names";
 import { totalWeight } from "./percent";
 import type { Goal, NodeResult, YearlyResult } from "./result";
 import { meanOf, meanOfLists, type Tally } from "./tally";
 import { judge, reachesFloor, reachesPass, type Setting } from "./verdict";
 
 type Children = readonly NodeResult<Branch>[];
-
-export function childKind({ kind }: Parent, { type }: Profile): Branch["kind"] {
-  if (kind === "year") return "period";
-  return kind === "period" && type === "university" ? "unit" : "subject";
-}
 
 export const COMPENSATION = {
   period: "compensatePeriods",

@@ -1,26 +1,13 @@
-// Results that are not a pass, and not the end either. They change no status and no figure.
+// When a failed year or exam has a reprieve.
 import { mayFail } from "./conditions";
 import { creditsOf } from "./credits";
-import {
-  compare,
-  divide,
-  exact,
-  multiply,
-  subtract,
-  type Exact,
-} from "./exact";
+import { compare, divide, exact, multiply, subtract } from "./exact";
 import { subjectsMustPass } from "./parent";
 import { totalWeight } from "./percent";
-import type { Evaluation, ExamResult, Verdict, YearlyResult } from "./result";
+import type { Evaluation, ExamResult, Reprieve } from "./result";
 import { toPoints } from "./scale";
 import { countedIn, isGraded, resitOf } from "./sittings";
 import { isFail } from "./verdict";
-
-export type Reprieve =
-  | { rule: "creditsToMoveUp"; limit: number }
-  | { rule: "resitUpTo"; subjects: YearlyResult[] }
-  /** What the papers must gain, each at its coefficient. */
-  | { rule: "resitFrom"; points: Exact };
 
 function ofYear(evaluation: Evaluation): Reprieve | null {
   const { profile, year, yearly } = evaluation;
@@ -68,11 +55,15 @@ function ofExam(
   return { rule: "resitFrom", points: multiply(gap, worth) };
 }
 
-export function reprieveOf(
-  verdict: Verdict,
+export function withReprieve<Top extends Evaluation["year"] | ExamResult>(
+  top: Top,
   evaluation: Evaluation,
-): Reprieve | null {
-  if (!isFail(verdict)) return null;
-  if (verdict.kind === "exam") return ofExam(verdict, evaluation);
-  return verdict.kind === "year" ? ofYear(evaluation) : null;
+): Top {
+  const reprieve =
+    isFail(top) &&
+    (top.kind === "exam" ? ofExam(top, evaluation) : ofYear(evaluation));
+  if (!reprieve) return top;
+  const standing =
+    reprieve.rule === "creditsToMoveUp" ? "withDebts" : "toResits";
+  return { ...top, reprieve, standing };
 }

@@ -3,7 +3,6 @@ import type { Holder } from "@/types/gradebook";
 import { examOf, hasExam } from "./exam";
 import { levelsAbove, resultOf } from "./levels";
 import { subjectsMustPass } from "./parent";
-import { reprieveOf } from "./reprieve";
 import type { Evaluation, Verdict } from "./result";
 import { isFail } from "./verdict";
 
@@ -26,8 +25,7 @@ export function isResitDue(
 /** Whether the exam's own resits are open. */
 export function goesToResits(evaluation: Evaluation): boolean {
   return (
-    hasExam(evaluation.profile) &&
-    reprieveOf(examOf(evaluation), evaluation) !== null
+    hasExam(evaluation.profile) && examOf(evaluation).standing === "toResits"
   );
 }
 

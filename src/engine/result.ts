@@ -1,6 +1,7 @@
-import type { Branch, GradeNode, Profile } from "@/types/gradebook";
+import type { Branch, GradeNode, Level, Profile } from "@/types/gradebook";
 import type { Band } from "./bands";
 import type { AllOf, Condition, Reach } from "./conditions";
+import type { Exact } from "./exact";
 import type { Outlook } from "./need";
 import type { Scale } from "./scale";
 import type { Part, Tally } from "./tally";
@@ -11,6 +12,17 @@ export type Status =
   | "failed"
   | "blockedByFloor"
   | "incomplete";
+
+/** What a badge says: the status, or a more exact word for it. */
+export type Standing =
+  Status | "blockedByMinimum" | "movesUp" | "withDebts" | "toResits";
+
+/** Not a pass, and not the end either. It changes no status and no figure. */
+export type Reprieve =
+  | { rule: "creditsToMoveUp"; limit: number }
+  | { rule: "resitUpTo"; subjects: YearlyResult[] }
+  /** What the papers must gain, each at its coefficient. */
+  | { rule: "resitFrom"; points: Exact };
 
 /** Something to aim for: a pass, the target, a band. */
 export interface Goal {
@@ -23,9 +35,13 @@ export interface Goal {
 
 export interface Judged extends Goal {
   name: string;
+  level: Level;
   tally: Tally;
   threshold: number;
+  target: number | null;
   status: Status;
+  standing: Standing;
+  reprieve?: Reprieve;
   /** More may follow than is entered, since it is in or above a running term. */
   isOpenEnded: boolean;
 }

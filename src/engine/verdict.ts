@@ -7,8 +7,16 @@ import {
   type Condition,
   type Owner,
 } from "./conditions";
+import { levelOf } from "./level-names";
 import { outlookOf } from "./need";
-import type { Context, Evaluation, Goal, Judged, Status } from "./result";
+import type {
+  Context,
+  Evaluation,
+  Goal,
+  Judged,
+  Standing,
+  Status,
+} from "./result";
 import { toPoints } from "./scale";
 import type { Tally } from "./tally";
 
@@ -28,6 +36,18 @@ function statusOf({ tally, members, isMissed }: AllOf): Status {
   return members.some((each) => !isReach(each) && each.isExcused)
     ? "passedByCompensation"
     : "passed";
+}
+
+function standingOf(status: Status, { owner, members }: AllOf): Standing {
+  if (status === "blockedByFloor") {
+    const barrier = members.find((each) => each.isMissed && isBarrier(each));
+    return barrier?.rule === "minimums" ? "blockedByMinimum" : status;
+  }
+  const movesUp =
+    status === "passedByCompensation" &&
+    owner.kind === "year" &&
+    members.some((each) => each.rule === "subjects" && each.isExcused);
+  return movesUp ? "movesUp" : status;
 }
 
 export function reachesPass(
@@ -60,17 +80,21 @@ export function judge(
   tally: Tally,
   own: Goal["own"],
   others: (Condition | null)[],
-  { threshold, isOpenEnded, scale }: Setting,
+  { profile, threshold, isOpenEnded, scale }: Setting,
 ): Judged {
   const conditions = [own, ...others].filter((each) => each !== null);
   const pass = allOf("pass", owner, tally, conditions);
+  const status = statusOf(pass);
   return {
     name: owner.name,
+    level: levelOf(owner, profile),
     tally,
     threshold,
+    target: profile.rules.target,
     pass,
     own,
-    status: statusOf(pass),
+    status,
+    standing: standingOf(status, pass),
     outlook: outlookOf(pass, scale),
     isOpenEnded,
   };
@@ -78,10 +102,9 @@ export function judge(
 
 /** A pass with one more condition: its own average reaches the target. Null with no target. */
 export function targetOf(
-  { pass: { owner, tally, members } }: Goal,
-  { profile, scale }: Context,
+  { pass: { owner, tally, members }, target }: Judged,
+  { scale }: Context,
 ) {
-  const { target } = profile.rules;
   if (target === null) return null;
   const own = reach("target", owner, tally, target, toPoints(scale, target));
   const pass = allOf("pass", owner, tally, [own, ...members]);
@@ -94,6 +117,11 @@ export function isPass({ status }: Judged): boolean {
 
 export function isFail({ status }: Judged): boolean {
   return status === "failed" || status === "blockedByFloor";
+}
+
+/** Its status holds only "so far". */
+export function isProvisional({ tally, isOpenEnded }: Judged): boolean {
+  return tally.leftCount > 0 || isOpenEnded;
 }
 
 /** It passes whatever is scored on what is left. */

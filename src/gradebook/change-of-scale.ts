@@ -1,7 +1,7 @@
 // All that a change of scale or of system does: to the rules, to units' own pass marks, and to maxima.
 import { MIN_SCALE_LOWER_IS_BETTER } from "@/constants/limits";
 import type { System } from "@/constants/systems";
-import { isWorse, scaleOf, type Scale } from "@/engine";
+import { isWorse, scaleOf, systemOf, type Scale } from "@/engine";
 import type { Profile, RuleSet, Thresholds } from "@/types/gradebook";
 import { presetRules } from "./diplomas";
 import {
@@ -17,7 +17,7 @@ import { checked, type Overhaul } from "./overhaul";
 import { ownThresholds } from "./rules-form";
 import { changeSittings } from "./sitting-edits";
 import { hasGrades, sittingsIn } from "./sittings";
-import { follow, systemOf } from "./systems";
+import { follow } from "./systems";
 import { changeAll, patched } from "./tree";
 
 /** A ready-made system, or the present one on another scale. */

@@ -1,6 +1,6 @@
 // One choice on a form, for the two marks that say how something counts.
+import { systemOf } from "@/engine";
 import type { Profile, Unit } from "@/types/gradebook";
-import { systemOf } from "./systems";
 import { descendants, type TreeNode } from "./tree";
 
 export type Counting = "counts" | "excluded" | "validated";

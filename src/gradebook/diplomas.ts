@@ -1,10 +1,10 @@
 import { DIPLOMAS, type Diploma } from "@/constants/diplomas";
-import { isGraded, scaleOf, subjectKey } from "@/engine";
+import { isGraded, scaleOf, subjectKey, systemOf } from "@/engine";
 import type { ExamList, Profile, RuleSet } from "@/types/gradebook";
 import { changedRules, checked, type Overhaul } from "./overhaul";
 import { editHolder, type ProfileEdit } from "./profile-edits";
 import { blankSitting } from "./sittings";
-import { follow, gradingOf, systemInUse, systemOf } from "./systems";
+import { follow, gradingOf, systemInUse } from "./systems";
 import { changeAll, mapShared, patched } from "./tree";
 
 export function diplomaOf({ diploma }: Profile): Diploma | undefined {

@@ -6,7 +6,6 @@ export * from "./diplomas";
 export * from "./end-of-term";
 export * from "./fields";
 export * from "./groups";
-export * from "./levels";
 export * from "./names";
 export * from "./overhaul";
 export * from "./percent-weights";

@@ -1,6 +1,6 @@
 import { DEFAULT_RULES } from "@/constants/defaults";
 import { SYSTEMS, type System } from "@/constants/systems";
-import { bestPoints, rescale, flipped, type Scale } from "@/engine";
+import { bestPoints, flipped, rescale, systemOf, type Scale } from "@/engine";
 import type { Grading, Profile, ProfileType } from "@/types/gradebook";
 import type { Language } from "@/types/snapshot";
 
@@ -31,11 +31,6 @@ export function systemAs(chosen: System, type: ProfileType): System {
   return all.includes(chosen)
     ? chosen
     : (all.find(({ home }) => home === chosen.home) ?? all[0]);
-}
-
-/** The one that the student chose, though they may have typed another scale since. */
-export function systemOf({ type, system }: Profile): System {
-  return SYSTEMS[type].find(({ id }) => id === system) ?? SYSTEMS[type][0];
 }
 
 /** None on a scale of the student's own. */

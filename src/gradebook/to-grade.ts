@@ -9,6 +9,7 @@ import {
   isGraded,
   isRow,
   isToAdd,
+  levelOf,
   resultsUnder,
   type Evaluation,
 } from "@/engine";
@@ -20,7 +21,6 @@ import type {
   Subject,
   Unit,
 } from "@/types/gradebook";
-import { levelOf } from "./levels";
 import {
   blankOverall,
   byDate,

@@ -1,6 +1,6 @@
 // A card has at most 35 words in English, and the same lines in every language.
 import {
-  standingOf,
+  isProvisional,
   type Evaluation,
   type NodeResult,
   type Remark,
@@ -32,16 +32,13 @@ export function fitCard(
   result?: NodeResult,
 ): Remark[] {
   const english = translatorFor("en", evaluation.scale);
-  const { word, isProvisional } = standingOf(
-    result ?? evaluation.year,
-    evaluation,
-  );
+  const shown = result ?? evaluation.year;
   const frame = result ? wordsAround(result, evaluation) : 4;
   const room =
     MOST_WORDS -
     frame -
-    wordsIn(english.t(`status.${word}`)) -
-    (isProvisional ? 2 : 4);
+    wordsIn(english.t(`status.${shown.standing}`)) -
+    (isProvisional(shown) ? 2 : 4);
   const fits = (lines: Remark[]) =>
     lines.reduce(
       (sum, line) => sum + wordsIn(describeRemark(english, line)),

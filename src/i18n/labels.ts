@@ -1,9 +1,8 @@
 // What a sitting, a result and a rule are called.
-import { bandsOf, type Exact, type Standing } from "@/engine";
+import { bandsOf, isProvisional, type Verdict } from "@/engine";
 import { nodesDownTo, type Located } from "@/gradebook";
 import type {
   Holder,
-  Level,
   Profile,
   ProfileType,
   RuleSet,
@@ -56,11 +55,10 @@ export function describeWeight(
 /** A status agrees with its noun. `isShort` takes the brief wording, where there is one. */
 export function describeStatus(
   { t }: Translator,
-  level: Level,
-  word: Standing["word"],
+  { level, standing }: Verdict,
   isShort = false,
 ): string {
-  return t(`status.${word}`, {}, [
+  return t(`status.${standing}`, {}, [
     ...(isShort ? ["short"] : []),
     level === "yearly" ? "subject" : level,
   ]);
@@ -68,17 +66,16 @@ export function describeStatus(
 
 export function describeResult(
   translator: Translator,
-  result: { level: Level; average: Exact | null; standing: Standing },
+  verdict: Verdict,
 ): string {
   const { t, average, outOf, scale } = translator;
-  const status = describeStatus(translator, result.level, result.standing.word);
+  const { tally } = verdict;
+  const status = describeStatus(translator, verdict);
   const words = translator.list([
-    result.standing.isProvisional
-      ? t("result.statusSoFar", { status })
-      : status,
-    ...(result.standing.simulated ? [t("result.simulated")] : []),
+    isProvisional(verdict) ? t("result.statusSoFar", { status }) : status,
+    ...(tally.simulated ? [t("result.simulated")] : []),
   ]);
-  return `${outOf(average(result.average), scale.max)} (${words})`;
+  return `${outOf(average(tally.average), scale.max)} (${words})`;
 }
 
 const RULE_LABELS = {

@@ -1,6 +1,4 @@
 import type { Rung } from "@/engine";
-import { levelOf } from "@/gradebook";
-import type { Profile } from "@/types/gradebook";
 import { dotted } from "./dotted";
 import { describeStatus } from "./labels";
 import { describeRemark } from "./remarks";
@@ -9,17 +7,15 @@ import type { Translator } from "./translator";
 /** The four things that a rung of the ladder says. */
 export function describeRung(
   translator: Translator,
-  { verdict, standing, average, band, remark }: Rung,
-  profile: Profile,
+  { verdict, isProvisional, average, band, remark }: Rung,
 ) {
   const { t } = translator;
-  const level = levelOf(verdict, profile);
-  const name = t(`level.${level}`);
+  const level = t(`level.${verdict.level}`);
   return {
-    label: standing.isProvisional ? t("ladder.soFar", { level: name }) : name,
+    label: isProvisional ? t("ladder.soFar", { level }) : level,
     figure: average ? translator.figure(average) : translator.average(null),
     status: dotted([
-      describeStatus(translator, level, standing.word, true),
+      describeStatus(translator, verdict, true),
       band && t(`band.${band}`),
     ]),
     need: remark ? describeRemark(translator, remark) : "",

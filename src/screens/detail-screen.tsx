@@ -14,14 +14,8 @@ import {
   useBranchRows,
 } from "@/components/tree";
 import { Button, Chip, IconButton, Screen } from "@/components/ui";
-import { childKind } from "@/engine";
-import {
-  branchLevel,
-  childrenOf,
-  isEmpty,
-  levelOf,
-  nodesDownTo,
-} from "@/gradebook";
+import { childLevel, levelOf } from "@/engine";
+import { childrenOf, isEmpty, nodesDownTo } from "@/gradebook";
 import { useLeaveWhen } from "@/hooks/use-leave-when";
 import { useProfile } from "@/hooks/use-profile";
 import { useTranslator } from "@/hooks/use-translator";
@@ -35,18 +29,15 @@ function Detail({ node, onBack }: { node: Branch; onBack: () => void }) {
     node.kind !== "period" && childrenOf(node).length === 0 ? node : undefined;
   const { rows, edit } = useBranchRows(node);
   const sittings = useSittingRows(holder);
-  const childLevel =
-    node.kind === "subject"
-      ? undefined
-      : branchLevel(childKind(node, profile), profile);
+  const below = node.kind === "subject" ? undefined : childLevel(node, profile);
 
   const addsAssessment = holder && {
     label: t("add.assessment"),
     onPress: () => addAssessment(holder, profile),
   };
   const addsChild = node.kind !== "subject" &&
-    childLevel && {
-      label: t(`add.${childLevel}`),
+    below && {
+      label: t(`add.${below}`),
       onPress: () => addBranch(node, profile),
     };
   // An empty unit can take either. Its system says which most students want.
@@ -79,7 +70,7 @@ function Detail({ node, onBack }: { node: Branch; onBack: () => void }) {
           isEmpty(node) && !node.excluded ? (
             <FirstStep
               node={node}
-              adds={isGradedDirectly ? undefined : childLevel}
+              adds={isGradedDirectly ? undefined : below}
             />
           ) : (
             <NodeCard node={node}>
@@ -88,7 +79,7 @@ function Detail({ node, onBack }: { node: Branch; onBack: () => void }) {
           )
         }
         groups={[
-          { title: childLevel && t(`list.${childLevel}`), action: edit, rows },
+          { title: below && t(`list.${below}`), action: edit, rows },
           ...sittings,
         ]}
         closing={

@@ -13,14 +13,14 @@ import {
 } from "@/components/tree";
 import { Button, Chip, Icon, Row, Screen, Wrap } from "@/components/ui";
 import {
-  childKind,
+  branchLevel,
+  childLevel,
   currentPeriod,
   hasExam,
   isToAdd,
   termsCountInExam,
 } from "@/engine";
 import {
-  branchLevel,
   hasAnythingToGrade,
   holdersIn,
   isEmpty,
@@ -42,7 +42,7 @@ export function YearScreen() {
   const isOnlyDiploma =
     hasExam(profile) && !termsCountInExam(profile) && isEmpty(profile);
   const toFill = isOnlyDiploma ? undefined : nextToFill(profile);
-  const adds = toFill && branchLevel(childKind(toFill, profile), profile);
+  const adds = toFill && childLevel(toFill, profile);
   const isBlank =
     profile.children
       .flatMap(holdersIn)
@@ -69,12 +69,7 @@ export function YearScreen() {
   );
   const toAddInPeriod =
     period && !period.isOver && period !== toFill && !isEditing
-      ? [
-          quietRow(
-            period,
-            plain(`add.${branchLevel(childKind(period, profile), profile)}`),
-          ),
-        ]
+      ? [quietRow(period, plain(`add.${childLevel(period, profile)}`))]
       : [];
   // In the first term they would only repeat its rows.
   const showsYearly =

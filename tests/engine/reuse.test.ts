@@ -1,6 +1,6 @@
 // An evaluation that is given an earlier one.
 import * as fc from "fast-check";
-import { evaluate, resultOf, standingOf } from "@/engine";
+import { evaluate, resultOf } from "@/engine";
 import {
   changeRules,
   changeScale,
@@ -60,7 +60,9 @@ function editsAt(profile, node, value) {
 const allTold = (evaluation) => [
   describeEvaluation(evaluation),
   tellingsOf(evaluation).map(({ verdict, remarks }) => [
-    standingOf(verdict, evaluation),
+    verdict.level,
+    verdict.standing,
+    verdict.isOpenEnded,
     remarks,
   ]),
 ];

@@ -1,6 +1,6 @@
 import * as fc from "fast-check";
 import { SYSTEMS } from "@/constants/systems";
-import { averageFigure, evaluate, isPass, scaleOf } from "@/engine";
+import { averageFigure, evaluate, isPass, scaleOf, topResults } from "@/engine";
 import {
   carryOut,
   changeRules,
@@ -13,7 +13,6 @@ import {
   readScale,
   sittingsIn,
   systemInUse,
-  topResults,
 } from "@/gradebook";
 import { describeEvaluation } from "../../scripts/cases/case-form";
 import {
@@ -142,10 +141,10 @@ test("the listing has each rule, switch, unit and maximum that changes, and the 
     ),
   ).toEqual(["Test", "Law"]);
   const shown = (profile) =>
-    topResults(profile, true).map(({ level, average, standing }) => [
+    topResults(evaluate(profile, true)).map(({ level, tally, standing }) => [
       level,
-      averageFigure(average, scaleOf(profile)),
-      standing.word,
+      averageFigure(tally.average, scaleOf(profile)),
+      standing,
     ]);
   expect([...shown(before), ...shown(after)]).toEqual([
     ["universityYear", "9.75", "failed"],

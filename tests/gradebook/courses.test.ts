@@ -1,12 +1,11 @@
 import { SYSTEMS } from "@/constants/systems";
+import { branchLevel, levelOf } from "@/engine";
 import {
   applySittingForm,
   blankOverall,
-  branchLevel,
   countingOf,
   hasCredits,
   inOrder,
-  levelOf,
   marksOf,
   putBranch,
   setWeightMode,

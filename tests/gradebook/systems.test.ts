@@ -1,9 +1,9 @@
 import { SYSTEMS } from "@/constants/systems";
+import { systemOf } from "@/engine";
 import {
   preselectedSystem,
   ruleMisfit,
   systemAs,
-  systemOf,
   systemsFor,
 } from "@/gradebook";
 import { parseProfile } from "@/services/profile-schema";

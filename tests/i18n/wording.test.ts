@@ -6,10 +6,9 @@ import {
   evaluate,
   examOf,
   hasExam,
-  standingOf,
+  isProvisional,
 } from "@/engine";
 import { runningTerms } from "@/engine/terms";
-import { levelOf } from "@/gradebook";
 import { LANGUAGES, describeRemark, translatorFor } from "@/i18n";
 import {
   inEnglish,
@@ -127,8 +126,7 @@ describe("while more may follow than is entered", () => {
   test("its badge says 'so far'", () => {
     expectNone(
       (telling) =>
-        isAboutUnsettled({}, telling) &&
-        !standingOf(telling.verdict, telling.evaluation).isProvisional,
+        isAboutUnsettled({}, telling) && !isProvisional(telling.verdict),
     );
   });
 
@@ -186,8 +184,7 @@ describe("in English no card passes 35 words", () => {
     const translator = translatorFor("en", evaluation.scale);
     const { t, average, scale } = translator;
     const { kind } = verdict.pass.owner;
-    const level = levelOf(verdict, evaluation.profile);
-    const standing = standingOf(verdict, evaluation);
+    const { level, standing, tally } = verdict;
     const { honours, bands } = verdict;
     const credits = verdict.node && creditsIn(verdict.node, evaluation);
     const frames = {
@@ -195,7 +192,7 @@ describe("in English no card passes 35 words", () => {
         t(`average.${level}`),
         level === "subject" && "T1",
         !scale.lowerIsBetter && `/ ${scale.max}`,
-        standing.simulated &&
+        tally.simulated &&
           `${t("toggle.real")} 1.00 ${scale.lowerIsBetter ? t("result.gapBetter", { gap: 1 }) : "+1"}`,
         kind === "year" &&
           t(
@@ -206,7 +203,7 @@ describe("in English no card passes 35 words", () => {
           ),
         level === "term" && t("term.reopen"),
         credits?.entered && t("result.credits", { earned: 1, count: 2 }),
-        !standing.simulated &&
+        !tally.simulated &&
           (credits?.simulated ||
             (verdict.node && cardLines(verdict, evaluation).simulated)) &&
           t("result.simulated"),
@@ -218,10 +215,10 @@ describe("in English no card passes 35 words", () => {
     return [
       ...frames[card],
       average(verdict.tally.average),
-      t(`status.${standing.word}`, {}, [level]),
-      standing.word !== "incomplete" &&
-        t(standing.isProvisional ? "result.soFar" : "result.onGradesEntered"),
-      standing.simulated && t("result.simulated"),
+      t(`status.${standing}`, {}, [level]),
+      standing !== "incomplete" &&
+        t(isProvisional(verdict) ? "result.soFar" : "result.onGradesEntered"),
+      tally.simulated && t("result.simulated"),
       honours &&
         bands.length > 1 &&
         t("exam.band", {

@@ -4,7 +4,7 @@ import {
   creditsIn,
   evaluate,
   examOf,
-  standingOf,
+  isProvisional,
   aheadOfPass,
   cardLines,
   levelsAbove,
@@ -70,9 +70,9 @@ export const inSystem = (id, profile) => ({
 /** Such as "9.93 Failed, so far". */
 export function badgeOf(verdict, evaluation) {
   const { t, average } = translatorFor("en", evaluation.scale);
-  const { word, isProvisional } = standingOf(verdict, evaluation);
-  const badge = `${average(verdict.tally.average)} ${t(`status.${word}`)}`;
-  return isProvisional ? `${badge}, ${t("result.soFar")}` : badge;
+
+  const badge = `${average(verdict.tally.average)} ${t(`status.${verdict.standing}`)}`;
+  return isProvisional(verdict) ? `${badge}, ${t("result.soFar")}` : badge;
 }
 
 /** What each screen says of the first verdict that `isWanted`. */

@@ -11,20 +11,8 @@ import {
   SwitchRow,
   TextField,
 } from "@/components/ui";
-import {
-  evaluate,
-  groupOf,
-  resultOf,
-  standingOf,
-  type Evaluation,
-} from "@/engine";
-import {
-  findHolder,
-  hasGrades,
-  isFull,
-  levelOf,
-  nodesDownTo,
-} from "@/gradebook";
+import { evaluate, groupOf, resultOf, type Evaluation } from "@/engine";
+import { findHolder, hasGrades, isFull, nodesDownTo } from "@/gradebook";
 import { useEvaluation } from "@/hooks/use-evaluation";
 import { useProfile } from "@/hooks/use-profile";
 import { useTranslator } from "@/hooks/use-translator";
@@ -42,13 +30,7 @@ function useResultChange(edited: Profile) {
   const after = evaluate(edited, before.showImagined, before);
   function spell(id: string, evaluation: Evaluation): string {
     const result = resultOf(id, evaluation);
-    if (!result) return t("counting.excluded");
-    const level = levelOf(result, evaluation.profile);
-    return describeResult(translator, {
-      level,
-      average: result.tally.average,
-      standing: standingOf(result, evaluation),
-    });
+    return result ? describeResult(translator, result) : t("counting.excluded");
   }
   return (id: string) => {
     const line = { before: spell(id, before), after: spell(id, after) };

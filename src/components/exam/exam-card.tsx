@@ -1,6 +1,6 @@
 import { RemarkLines, ResultCard, Why } from "@/components/results";
 import { AppText } from "@/components/ui";
-import { examTarget, mainReason, type ExamResult } from "@/engine";
+import { mainReason, type ExamResult } from "@/engine";
 import { useEvaluation } from "@/hooks/use-evaluation";
 import { useTranslator } from "@/hooks/use-translator";
 
@@ -18,7 +18,7 @@ export function Honours({ exam: { honours, bands } }: { exam: ExamResult }) {
 export function ExamCard({ exam }: { exam: ExamResult }) {
   const evaluation = useEvaluation();
   return (
-    <ResultCard verdict={exam} target={examTarget(evaluation.profile)}>
+    <ResultCard verdict={exam}>
       <Honours exam={exam} />
       <RemarkLines remarks={mainReason(exam, evaluation)} />
       <Why />

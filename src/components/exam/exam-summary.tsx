@@ -9,9 +9,9 @@ import {
 import {
   examLines,
   examOf,
-  examTarget,
+  hasAverage,
   hasExam,
-  standingOf,
+  isProvisional,
   type ExamResult,
 } from "@/engine";
 import { diplomaOf } from "@/gradebook";
@@ -23,14 +23,13 @@ import { Honours } from "./exam-card";
 /** The exam's result in one line, to stay in view above its papers. */
 export function ExamStrip({ exam }: { exam: ExamResult }) {
   const { t } = useTranslator();
-  const evaluation = useEvaluation();
   return (
     <View
       role="status"
       aria-label={t("average.exam")}
       className="border-b border-line bg-surface px-4 py-2"
     >
-      <StatusLine level="exam" {...standingOf(exam, evaluation)}>
+      <StatusLine verdict={exam}>
         <AverageFigure tally={exam.tally} />
         <Honours exam={exam} />
       </StatusLine>
@@ -46,7 +45,6 @@ export function ExamSummary({ isBrief = false }: { isBrief?: boolean }) {
   const { profile } = evaluation;
   if (!hasExam(profile)) return null;
   const exam = examOf(evaluation);
-  const { word, isProvisional } = standingOf(exam, evaluation);
   return (
     <View className="rounded-2xl border border-line bg-surface">
       <ResultRow
@@ -54,10 +52,7 @@ export function ExamSummary({ isBrief = false }: { isBrief?: boolean }) {
         rank="head"
         verdict={exam}
         name={diplomaOf(profile)?.name ?? plain("exam.title")}
-        saysSoFar={isProvisional && word !== "incomplete"}
-        level="exam"
-        word={word}
-        target={examTarget(profile)}
+        saysSoFar={hasAverage(exam) && isProvisional(exam)}
         onPress={() => navigation.navigate("Exam")}
       >
         {!isBrief && (

@@ -5,11 +5,9 @@ import {
   ancestorsOf,
   isRow,
   priorityLines,
-  standingOf,
   type Priority,
   type Tag,
 } from "@/engine";
-import { levelOf } from "@/gradebook";
 import { useEvaluation } from "@/hooks/use-evaluation";
 import { useOpenNode } from "@/hooks/use-open-node";
 import { useTranslator } from "@/hooks/use-translator";
@@ -33,12 +31,7 @@ export function PriorityRow({ result, tag }: Priority) {
     profile.children.filter(({ children }) => children.length > 0).length > 1
       ? ancestorsOf(node.id, evaluation).at(-2)
       : undefined;
-  const status = describeStatus(
-    translator,
-    levelOf(node, profile),
-    standingOf(result, evaluation).word,
-    true,
-  );
+  const status = describeStatus(translator, result, true);
   return (
     <WithResitOffer verdict={result}>
       <Row

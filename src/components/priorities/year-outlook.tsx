@@ -7,8 +7,7 @@ import {
 } from "@/components/results";
 import { EndOfTerm } from "@/components/tree";
 import { AppText, Card } from "@/components/ui";
-import { currentPeriod, hasRealGrade, planLines, standingOf } from "@/engine";
-import { levelOf } from "@/gradebook";
+import { currentPeriod, hasRealGrade, planLines } from "@/engine";
 import { useEvaluation } from "@/hooks/use-evaluation";
 import { useTranslator } from "@/hooks/use-translator";
 import { fitCard } from "@/i18n";
@@ -18,20 +17,17 @@ export function YearOutlook() {
   const { t } = useTranslator();
   const evaluation = useEvaluation();
   const { year, profile } = evaluation;
-  const level = levelOf(year, profile);
-  const standing = standingOf(year, evaluation);
   const term = currentPeriod(profile);
   return (
     <>
-      <Card label={t(`average.${level}`)}>
-        <StatusLine level={level} {...standing}>
-          <AppText colour="muted">{t(`level.${level}`)}</AppText>
+      <Card label={t(`average.${year.level}`)}>
+        <StatusLine verdict={year}>
+          <AppText colour="muted">{t(`level.${year.level}`)}</AppText>
           <AverageFigure tally={year.tally} />
         </StatusLine>
         <ResultBar
           verdict={year}
-          word={standing.word}
-          target={profile.rules.target}
+
           className="my-1"
         />
         <RemarkLines remarks={fitCard(planLines(evaluation), evaluation)} />

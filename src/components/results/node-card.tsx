@@ -1,7 +1,6 @@
 import type { ReactNode } from "react";
 import { AppText, Badge, Card, Wrap } from "@/components/ui";
-import { ancestorsOf, cardLines, creditsIn, resultOf } from "@/engine";
-import { levelOf } from "@/gradebook";
+import { cardLines, creditsIn, levelOf, resultOf } from "@/engine";
 import { useEvaluation } from "@/hooks/use-evaluation";
 import { useTranslator } from "@/hooks/use-translator";
 import { fitCard } from "@/i18n";
@@ -30,10 +29,9 @@ interface NodeCardProps {
 /** The result of a year, a period, a unit or a subject, and what is still needed. */
 export function NodeCard({ node, children }: NodeCardProps) {
   const evaluation = useEvaluation();
-  const { profile } = evaluation;
   const { t } = useTranslator();
   const result = resultOf(node.id, evaluation);
-  const level = levelOf(node, profile);
+  const level = levelOf(node, evaluation.profile);
   const lines = result && cardLines(result, evaluation);
   const { earned, entered, simulated } = creditsIn(node, evaluation);
   const foot = (
@@ -53,15 +51,7 @@ export function NodeCard({ node, children }: NodeCardProps) {
   if (!result || !lines)
     return <Card label={t(`average.${level}`)}>{foot}</Card>;
   return (
-    <ResultCard
-      verdict={result}
-      term={
-        level === "subject"
-          ? ancestorsOf(node.id, evaluation)[0]?.name
-          : undefined
-      }
-      target={profile.rules.target}
-    >
+    <ResultCard verdict={result}>
       <RemarkLines remarks={fitCard(lines.remarks, evaluation, result)} />
       {foot}
     </ResultCard>

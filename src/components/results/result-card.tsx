@@ -1,24 +1,23 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { AppText, Card } from "@/components/ui";
+import { AppText, Card, Wrap } from "@/components/ui";
 import {
   alongScale,
+  ancestorsOf,
   examOf,
   gradeRange,
   resultOf,
   shownGain,
-  standingOf,
   type ExamResult,
   type Figure,
   type NodeResult,
 } from "@/engine";
-import { levelOf } from "@/gradebook";
 import { useEvaluation, useRealEvaluation } from "@/hooks/use-evaluation";
 import { useTranslator } from "@/hooks/use-translator";
 import { dotted, type Translator } from "@/i18n";
 import { OutOf } from "./average-figure";
 import { ResultBar } from "./result-bar";
-import { SimulatedBadge, StatusLine } from "./status-line";
+import { QualifiedStatus, SimulatedBadge } from "./status-line";
 
 /** Where lower is better, a sign could be read either way, so words say it. */
 function describeGain({ t, signed, figure, scale }: Translator, gain: Figure) {
@@ -75,54 +74,42 @@ function BarLabels({ threshold }: { threshold: number }) {
 
 interface ResultCardProps {
   verdict: NodeResult | ExamResult;
-  /** A pupil has the same subject in each term. */
-  term?: string;
-  target: number | null;
   children?: ReactNode;
 }
 
-export function ResultCard({
-  verdict,
-  term,
-  target,
-  children,
-}: ResultCardProps) {
+export function ResultCard({ verdict, children }: ResultCardProps) {
   const { t, name, scale, average } = useTranslator();
   const evaluation = useEvaluation();
-  const level = levelOf(verdict, evaluation.profile);
-  const standing = standingOf(verdict, evaluation);
+  const { level, tally } = verdict;
   const label = t(`average.${level}`);
+  // A pupil has the same subject in each term.
+  const term =
+    level === "subject" &&
+    "node" in verdict &&
+    ancestorsOf(verdict.node.id, evaluation)[0];
   return (
     <Card label={label}>
       <View>
         <View className="flex-row flex-wrap items-center gap-x-2">
           <AppText variant="caption" colour="muted" className="shrink">
-            {dotted([label, term && name(term)])}
+            {dotted([label, term && name(term.name)])}
           </AppText>
-          {standing.simulated && <SimulatedBadge />}
-          {standing.simulated && <RealOnly verdict={verdict} />}
+          {tally.simulated && <SimulatedBadge />}
+          {tally.simulated && <RealOnly verdict={verdict} />}
         </View>
         <View className="flex-row flex-wrap items-center gap-x-2">
           <OutOf
             variant="display"
-            colour={standing.simulated ? "imagined" : "ink"}
-            grade={average(verdict.tally.average)}
+            colour={tally.simulated ? "imagined" : "ink"}
+            grade={average(tally.average)}
             maxScore={scale.max}
           />
-          <StatusLine
-            level={level}
-            {...standing}
-            simulated={false}
-            className="min-w-[45%] flex-1 justify-end"
-          />
+          <Wrap className="min-w-[45%] flex-1 justify-end">
+            <QualifiedStatus verdict={verdict} />
+          </Wrap>
         </View>
       </View>
-      <ResultBar
-        isLarge
-        verdict={verdict}
-        word={standing.word}
-        target={target}
-      />
+      <ResultBar isLarge verdict={verdict} />
       <BarLabels threshold={verdict.threshold} />
       {children}
     </Card>

@@ -1,8 +1,7 @@
 import { View, useWindowDimensions } from "react-native";
 import { AppText, Row, type RowProps } from "@/components/ui";
-import { justUnder, type StatusWord, type Verdict } from "@/engine";
+import { justUnder, type Verdict } from "@/engine";
 import { useTranslator } from "@/hooks/use-translator";
-import type { Level } from "@/types/gradebook";
 import { AverageFigure } from "./average-figure";
 import { RemarkLines } from "./remark-lines";
 import { ResultBar } from "./result-bar";
@@ -11,15 +10,9 @@ import { SimulatedBadge, StatusBadge } from "./status-line";
 /** The narrowest windows that leave the name enough room beside a bar, at ordinary text size. */
 const WIDTH_FOR_BAR = { withBadge: 340, without: 290 };
 
-export interface ResultRowProps extends Omit<
-  RowProps,
-  "name" | "badges" | "end"
-> {
+interface ResultRowProps extends Omit<RowProps, "name" | "badges" | "end"> {
   verdict: Verdict;
   name?: string;
-  level: Level;
-  word: StatusWord;
-  target?: number | null;
   /** Otherwise a plain pass, or no grade, has none. */
   alwaysHasBadge?: boolean;
   /** For a result that no card above it speaks of. */
@@ -29,9 +22,6 @@ export interface ResultRowProps extends Omit<
 export function ResultRow({
   verdict,
   name,
-  level,
-  word,
-  target,
   alwaysHasBadge,
   saysSoFar,
   children,
@@ -39,11 +29,11 @@ export function ResultRow({
 }: ResultRowProps) {
   const { t, scale } = useTranslator();
   const { width, fontScale } = useWindowDimensions();
-  const { tally } = verdict;
+  const { tally, status } = verdict;
   const saysSimulated =
     tally.simulated && (verdict.kind === "period" || verdict.kind === "exam");
   const hasBadge =
-    alwaysHasBadge || (word !== "passed" && word !== "incomplete");
+    alwaysHasBadge || (status !== "passed" && status !== "incomplete");
   const hasBar =
     tally.average &&
     !saysSimulated &&
@@ -57,8 +47,7 @@ export function ResultRow({
         <>
           {hasBadge && (
             <StatusBadge
-              level={level}
-              word={word}
+              verdict={verdict}
               isShort={!alwaysHasBadge || verdict.kind === "period"}
             />
           )}
@@ -77,8 +66,7 @@ export function ResultRow({
           {hasBar && (
             <ResultBar
               verdict={verdict}
-              word={word}
-              target={target}
+
               className="w-[52px]"
             />
           )}

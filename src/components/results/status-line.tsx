@@ -1,12 +1,16 @@
-import type { ReactNode } from "react";
+import type { PropsWithChildren } from "react";
 import { View } from "react-native";
 import { AppText, Badge, Icon, Wrap, type Tone } from "@/components/ui";
-import type { Standing, StatusWord } from "@/engine";
+import {
+  hasAverage,
+  isProvisional,
+  type Standing,
+  type Verdict,
+} from "@/engine";
 import { useTranslator } from "@/hooks/use-translator";
 import { describeStatus } from "@/i18n";
-import type { Level } from "@/types/gradebook";
 
-export const TONE_BY_STATUS: Record<StatusWord, Tone> = {
+export const TONE_BY_STANDING: Record<Standing, Tone> = {
   passed: "pass",
   passedByCompensation: "offset",
   movesUp: "offset",
@@ -19,16 +23,15 @@ export const TONE_BY_STATUS: Record<StatusWord, Tone> = {
 };
 
 interface StatusBadgeProps {
-  level: Level;
-  word: StatusWord;
+  verdict: Verdict;
   isShort?: boolean;
 }
 
-export function StatusBadge({ level, word, isShort }: StatusBadgeProps) {
+export function StatusBadge({ verdict, isShort }: StatusBadgeProps) {
   return (
     <Badge
-      label={describeStatus(useTranslator(), level, word, isShort)}
-      tone={TONE_BY_STATUS[word]}
+      label={describeStatus(useTranslator(), verdict, isShort)}
+      tone={TONE_BY_STANDING[verdict.standing]}
     />
   );
 }
@@ -44,33 +47,33 @@ export function SimulatedBadge({ isSign = false }: { isSign?: boolean }) {
   );
 }
 
-interface StatusLineProps extends Standing {
-  level: Level;
-  className?: string;
-  /** What the line starts with. */
-  children?: ReactNode;
-}
-
 /** A card's status, with how far it holds. */
-export function StatusLine({
-  level,
-  word,
-  isProvisional,
-  simulated,
-  className,
-  children,
-}: StatusLineProps) {
+export function QualifiedStatus({ verdict }: { verdict: Verdict }) {
   const { t } = useTranslator();
   return (
-    <Wrap className={className}>
-      {children}
-      <StatusBadge level={level} word={word} />
-      {word !== "incomplete" && (
+    <>
+      <StatusBadge verdict={verdict} />
+      {hasAverage(verdict) && (
         <AppText variant="caption" colour="muted" className="shrink">
-          {t(isProvisional ? "result.soFar" : "result.onGradesEntered")}
+          {t(
+            isProvisional(verdict) ? "result.soFar" : "result.onGradesEntered",
+          )}
         </AppText>
       )}
-      {simulated && <SimulatedBadge />}
+    </>
+  );
+}
+
+/** A whole result in one line, after what `children` say of it. */
+export function StatusLine({
+  verdict,
+  children,
+}: PropsWithChildren<{ verdict: Verdict }>) {
+  return (
+    <Wrap>
+      {children}
+      <QualifiedStatus verdict={verdict} />
+      {verdict.tally.simulated && <SimulatedBadge />}
     </Wrap>
   );
 }

@@ -8,12 +8,10 @@ import {
   levelName,
   levelsAbove,
   resultOf,
-  standingOf,
   type Evaluation,
   type Finding,
   type Verdict,
 } from "@/engine";
-import { levelOf } from "@/gradebook";
 import { useEvaluation } from "@/hooks/use-evaluation";
 import { useProfile } from "@/hooks/use-profile";
 import { useTranslator } from "@/hooks/use-translator";
@@ -97,8 +95,6 @@ export function WhySheet(props: WhyProps) {
             alwaysHasBadge
             verdict={level}
             name={nameOf(level)}
-            level={levelOf(level, evaluation.profile)}
-            word={standingOf(level, evaluation).word}
           >
             <RemarkLines remarks={aheadOfPass(level, evaluation)} />
           </ResultRow>

@@ -1,12 +1,7 @@
 import { View } from "react-native";
 import { AppText } from "@/components/ui";
-import { scaleOf } from "@/engine";
-import {
-  changedRules,
-  changedUnits,
-  movedMaxima,
-  topResults,
-} from "@/gradebook";
+import { evaluate, scaleOf, topResults } from "@/engine";
+import { changedRules, changedUnits, movedMaxima } from "@/gradebook";
 import { useShowImagined } from "@/hooks/use-evaluation";
 import { useTranslator } from "@/hooks/use-translator";
 import {
@@ -25,7 +20,7 @@ function resultsOf(
   language: Language,
 ) {
   const translator = translatorFor(language, scaleOf(profile));
-  return topResults(profile, showImagined).map((result) => ({
+  return topResults(evaluate(profile, showImagined)).map((result) => ({
     what: translator.t(`average.${result.level}`),
     result: describeResult(translator, result),
   }));

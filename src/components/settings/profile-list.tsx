@@ -1,7 +1,7 @@
 import { View } from "react-native";
 import { Choice, IconButton } from "@/components/ui";
-import { scaleOf } from "@/engine";
-import { switchProfile, topResults } from "@/gradebook";
+import { evaluate, scaleOf, topResults } from "@/engine";
+import { switchProfile } from "@/gradebook";
 import { useShowImagined } from "@/hooks/use-evaluation";
 import { useProfile } from "@/hooks/use-profile";
 import { useTranslator } from "@/hooks/use-translator";
@@ -19,7 +19,7 @@ interface ProfileChoiceProps {
 /** With its result, on its own scale: the year's, or else the diploma's. */
 function ProfileChoice({ profile, isChosen, onPress }: ProfileChoiceProps) {
   const { t, name, language } = useTranslator();
-  const [result] = topResults(profile, useShowImagined());
+  const [result] = topResults(evaluate(profile, useShowImagined()));
   const hint = dotted([
     t(`profile.${profile.type}`),
     result && describeResult(translatorFor(language, scaleOf(profile)), result),

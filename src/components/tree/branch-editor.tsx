@@ -1,15 +1,8 @@
 import { useState } from "react";
 import { AfterOverall } from "@/components/assessments";
 import { Button, FormSheet, Note, SheetGone } from "@/components/ui";
-import { childKind } from "@/engine";
-import {
-  branchLevel,
-  childrenOf,
-  isFull,
-  levelOf,
-  nodesDownTo,
-  removeBranch,
-} from "@/gradebook";
+import { childKind, childLevel, levelOf } from "@/engine";
+import { childrenOf, isFull, nodesDownTo, removeBranch } from "@/gradebook";
 import { useEditProfile, useProfile } from "@/hooks/use-profile";
 import { useTranslator } from "@/hooks/use-translator";
 import { closeSheet, openSheet } from "@/stores/sheet-store";
@@ -109,7 +102,7 @@ export function AddBranchButton({ parent }: { parent: Parent }) {
   return (
     <Button
       icon="add"
-      label={t(`add.${branchLevel(childKind(parent, profile), profile)}`)}
+      label={t(`add.${childLevel(parent, profile)}`)}
       onPress={() => addBranch(parent, profile)}
     />
   );

@@ -1,9 +1,9 @@
 import { LeftOutBadge, ResultRow } from "@/components/results";
 import { IconButton, Row, type RowProps } from "@/components/ui";
-import type { NodeResult, StatusWord } from "@/engine";
+import type { NodeResult } from "@/engine";
 import { useOpenNode } from "@/hooks/use-open-node";
 import { useTranslator } from "@/hooks/use-translator";
-import type { Branch, Level } from "@/types/gradebook";
+import type { Branch } from "@/types/gradebook";
 import { editBranch } from "./branch-editor";
 
 /** Each of these keeps its identity while the branch's result does. */
@@ -11,31 +11,23 @@ interface BranchRowProps extends Pick<RowProps, "note" | "rank"> {
   branch: Branch;
   /** None if it does not count. */
   result?: NodeResult;
-  word?: StatusWord;
-  level: Level;
-  target: number | null;
   alwaysHasBadge: boolean;
 }
 
 export function BranchRow({
   branch,
   result,
-  word,
-  level,
-  target,
   alwaysHasBadge,
   note,
   rank,
 }: BranchRowProps) {
   const openNode = useOpenNode();
   const row = { note, rank, onPress: () => openNode(branch) };
-  return result && word ? (
+  return result ? (
     <ResultRow
       {...row}
       verdict={result}
-      word={word}
-      level={level}
-      target={target}
+
       alwaysHasBadge={alwaysHasBadge}
     />
   ) : (

@@ -1,5 +1,6 @@
 import type { Removal } from "@/components/ui";
-import { branchLevel, countContents } from "@/gradebook";
+import { branchLevel } from "@/engine";
+import { countContents } from "@/gradebook";
 import type { Translator } from "@/i18n";
 import type { GradeNode, Profile } from "@/types/gradebook";
 

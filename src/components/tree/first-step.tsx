@@ -1,5 +1,6 @@
 import { Chip, EmptyState } from "@/components/ui";
-import { levelOf, modelHolder, modelPeriod, nodesDownTo } from "@/gradebook";
+import { levelOf } from "@/engine";
+import { modelHolder, modelPeriod, nodesDownTo } from "@/gradebook";
 import { useProfile } from "@/hooks/use-profile";
 import { useTranslator } from "@/hooks/use-translator";
 import type { BranchLevel, GradeNode } from "@/types/gradebook";

@@ -1,9 +1,8 @@
 import { useState } from "react";
 import { DEFAULT_WEIGHT } from "@/constants/defaults";
-import { childKind, counts } from "@/engine";
+import { branchLevel, childKind, counts, systemOf } from "@/engine";
 import {
   blankOverall,
-  branchLevel,
   copyAssessments,
   copyPeriod,
   descendants,
@@ -20,7 +19,6 @@ import {
   readBranchDraft,
   saveSitting,
   suggestedName,
-  systemOf,
   withoutTests,
   BRANCH_TEXTS,
   type BranchDraft,

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { Chip } from "@/components/ui";
-import { resultOf, standingOf } from "@/engine";
-import { childrenOf, levelOf, moveBranch } from "@/gradebook";
+import { levelOf, resultOf } from "@/engine";
+import { childrenOf, moveBranch } from "@/gradebook";
 import { useEvaluation } from "@/hooks/use-evaluation";
 import { useEditProfile } from "@/hooks/use-profile";
 import { useTranslator } from "@/hooks/use-translator";
@@ -54,16 +54,12 @@ export function useBranchRows(parent: GradeNode, opened?: Branch) {
   if (isEditing && children.length === 0) setEditing(false);
 
   function rowsOf(branch: Branch, isOwn: boolean): ReactElement[] {
-    const result = resultOf(branch.id, evaluation);
     const below = !isOwn || branch === opened ? childrenOf(branch) : [];
     return [
       <BranchRow
         key={branch.id}
         branch={branch}
-        result={result}
-        word={result && standingOf(result, evaluation).word}
-        level={levelOf(branch, profile)}
-        target={profile.rules.target}
+        result={resultOf(branch.id, evaluation)}
         alwaysHasBadge={isOwn && branch.kind !== "subject"}
         note={isOwn ? noteOn(translator, branch, children, profile) : undefined}
         rank={

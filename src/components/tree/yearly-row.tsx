@@ -1,15 +1,13 @@
 import { WithResitOffer } from "@/components/assessments";
 import { ResultRow, WhySheet } from "@/components/results";
 import { AppText } from "@/components/ui";
-import { hasAverage, standingOf, workingOf, type YearlyResult } from "@/engine";
-import { useEvaluation } from "@/hooks/use-evaluation";
+import { hasAverage, workingOf, type YearlyResult } from "@/engine";
 import { useTranslator } from "@/hooks/use-translator";
 import { dotted } from "@/i18n";
 import { openSheet } from "@/stores/sheet-store";
 
 /** A pupil's subject over the year, with its terms and its resit. */
 export function YearlyRow({ subject }: { subject: YearlyResult }) {
-  const evaluation = useEvaluation();
   const { t, name, average } = useTranslator();
   const working = hasAverage(subject) && workingOf(subject.tally);
   const parts = working ? [...working.lines, ...working.steps] : [];
@@ -17,9 +15,6 @@ export function YearlyRow({ subject }: { subject: YearlyResult }) {
     <WithResitOffer verdict={subject}>
       <ResultRow
         verdict={subject}
-        level="yearly"
-        word={standingOf(subject, evaluation).word}
-        target={evaluation.profile.rules.target}
         onPress={() => openSheet(<WhySheet yearlyKey={subject.key} />)}
       >
         <AppText variant="caption" colour="muted">

@@ -10,7 +10,7 @@ import {
   type Located,
   type SittingDraft,
 } from "@/gradebook";
-import { useEvaluation } from "@/hooks/use-evaluation";
+import { useShowImagined } from "@/hooks/use-evaluation";
 import type { FieldState } from "@/hooks/use-form";
 import { useTranslator } from "@/hooks/use-translator";
 import { describeRung, dotted } from "@/i18n";
@@ -42,7 +42,7 @@ export function GradeTrial({
 }: GradeTrialProps) {
   const translator = useTranslator();
   const { t, number, scale } = translator;
-  const { profile, showImagined } = useEvaluation();
+  const showImagined = useShowImagined();
   const { draft } = form;
   const {
     realGrade: real,
@@ -107,11 +107,7 @@ export function GradeTrial({
           grade={grade ?? typedImagined}
           maxScore={maxScore}
           verdicts={(isKnown ? rungs : []).map((rung) => {
-            const { label, figure, status } = describeRung(
-              translator,
-              rung,
-              profile,
-            );
+            const { label, figure, status } = describeRung(translator, rung);
             return `${label} ${figure} ${status}`;
           })}
           onChange={tryGrade}
@@ -120,7 +116,7 @@ export function GradeTrial({
       <AppText variant="caption" colour="imagined">
         {dotted([
           isKnown &&
-            rungs.some(({ standing }) => standing.simulated) &&
+            rungs.some(({ verdict }) => verdict.tally.simulated) &&
             t("result.simulated"),
           typedImagined !== null &&
             (showImagined

@@ -1,8 +1,7 @@
 import { View, useWindowDimensions } from "react-native";
-import { ResultBar, TONE_BY_STATUS } from "@/components/results";
+import { ResultBar, TONE_BY_STANDING } from "@/components/results";
 import { AppText, Tappable, TextLimit, useIsRoomShort } from "@/components/ui";
 import { withoutDirectionControls, type Rung } from "@/engine";
-import { useProfile } from "@/hooks/use-profile";
 import { useTranslator } from "@/hooks/use-translator";
 import { describeRung } from "@/i18n";
 
@@ -50,12 +49,8 @@ function RungButton({
   const translator = useTranslator();
   const { t, isRtl } = translator;
   const isShort = useIsRoomShort();
-  const { label, figure, status, need } = describeRung(
-    translator,
-    rung,
-    useProfile(),
-  );
-  const { verdict, standing, toTry } = rung;
+  const { label, figure, status, need } = describeRung(translator, rung);
+  const { verdict, toTry } = rung;
   const lineHeight = isRtl ? 19 : 16;
   const linesFor = (text: string, width: number) =>
     Math.ceil((widthInEms(text) * SMALLEST_SIZE) / width);
@@ -86,22 +81,18 @@ function RungButton({
         />
         <AppText
           variant="label"
-          colour={isKnown && standing.simulated ? "imagined" : "ink"}
+          colour={isKnown && verdict.tally.simulated ? "imagined" : "ink"}
           style={{ lineHeight }}
         >
           {isKnown ? figure : translator.average(null)}
         </AppText>
       </View>
       {!isShort && (
-        <ResultBar
-          verdict={verdict}
-          word={isKnown ? standing.word : "incomplete"}
-          className="my-1"
-        />
+        <ResultBar verdict={verdict} isEmpty={!isKnown} className="my-1" />
       )}
       <AppText
         variant="tag"
-        colour={TONE_BY_STATUS[standing.word]}
+        colour={TONE_BY_STANDING[verdict.standing]}
         {...fitted(isKnown ? status : "", statusLines)}
       />
       <AppText

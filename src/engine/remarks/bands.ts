@@ -1,5 +1,4 @@
 // The exam's table of bands.
-import { examTarget } from "../exam";
 import type { Evaluation, ExamResult } from "../result";
 import { targetOf } from "../verdict";
 import { stateOf } from "./ahead";
@@ -8,8 +7,7 @@ import type { Remark } from "./remark";
 
 /** The diploma's target is one more band, which has no name. */
 export function bandRows(exam: ExamResult, evaluation: Evaluation) {
-  const target =
-    examTarget(evaluation.profile) !== null && targetOf(exam, evaluation);
+  const target = targetOf(exam, evaluation);
   return [
     ...exam.bands,
     ...(target ? [{ ...target, name: null, from: target.own.limit }] : []),

@@ -6,5 +6,4 @@ export { levelName } from "./naming";
 export { planLines, priorityLines } from "./plan-lines";
 export { justUnder, mainReason } from "./reason";
 export type * from "./remark";
-export { standingOf, type Standing, type StatusWord } from "./standing";
 export { creditsIn, explainAhead, findingsOf, type Finding } from "./why";

@@ -8,11 +8,11 @@ import { figureAgainst, neededFigure, type Figure } from "../rounding";
 import { gradeRange, toPoints } from "../scale";
 import { onlyLeftIn } from "../tally";
 import type { Remark } from "./remark";
-import { standingOf, type Standing } from "./standing";
 
 export interface Rung {
   verdict: Verdict;
-  standing: Standing;
+  /** The same with this grade and without, so that the rung keeps its size. */
+  isProvisional: boolean;
   average: Figure | null;
   /** The exam's honours, where it is the only rung and so has room for them. */
   band?: BandName;
@@ -83,12 +83,8 @@ export function ladderOf(
       nodes.length === 0 && verdict.kind === "exam" && verdict.bands.length > 1;
     return {
       verdict,
-      standing: {
-        ...standingOf(verdict, tried),
-        // The same with this grade and without, so that the rung keeps its size.
-        isProvisional:
-          before.isOpenEnded || before.tally.leftCount > Number(isAlone),
-      },
+      isProvisional:
+        before.isOpenEnded || before.tally.leftCount > Number(isAlone),
       band: hasBand ? verdict.honours?.name : undefined,
       average:
         average &&

@@ -2,6 +2,7 @@
 import type { Profile } from "@/types/gradebook";
 import { isReach, type Condition, type Owner } from "../conditions";
 import { isToAdd } from "../evaluate";
+import { branchLevel } from "../level-names";
 import { ancestorsOf } from "../levels";
 import type { Need } from "../need";
 import type { Evaluation, Goal } from "../result";
@@ -11,11 +12,8 @@ import { leftIn, onlyLeftIn, type Left } from "../tally";
 import { isOnAverage } from "./on-average";
 import type { Ask, Cause, LevelName, Name } from "./remark";
 
-export const periodLevel = ({ type }: Profile) =>
-  type === "university" ? "semester" : "term";
-
 function nameOf(owner: Owner, profile: Profile): Name {
-  const level = periodLevel(profile);
+  const level = branchLevel("period", profile);
   return isToAdd(owner) ? { level, position: owner.position } : owner.name;
 }
 

@@ -7,7 +7,6 @@ import {
   type Reach,
 } from "../conditions";
 import { compare } from "../exact";
-import { reprieveOf } from "../reprieve";
 import type { Evaluation, Verdict } from "../result";
 import { nearMiss, round } from "../rounding";
 import type { Scale } from "../scale";
@@ -112,8 +111,8 @@ export function aboutCondition(
 
 /** What bears on its badge besides its own conditions: a reprieve, or a floor that it makes the levels above miss. */
 export function aboutBadge(telling: Telling): Remark[] {
-  const { verdict, evaluation } = telling;
-  const reprieve = reprieveOf(verdict, evaluation);
+  const { verdict } = telling;
+  const { reprieve } = verdict;
   switch (reprieve?.rule) {
     case "creditsToMoveUp":
       return [{ code: "debts", limit: reprieve.limit }];

@@ -1,11 +1,11 @@
 // What a screen says, as codes and figures. A dictionary has the words of each code.
-import type { RuleSet } from "@/types/gradebook";
+import type { BranchLevel, RuleSet } from "@/types/gradebook";
 import type { BandName } from "../bands";
 import type { Figure } from "../rounding";
 import type { Left } from "../tally";
 
 /** The student's own text, or a period that is not added yet. */
-export type Name = string | { level: "semester" | "term"; position: number };
+export type Name = string | { level: BranchLevel; position: number };
 
 export type LevelName = "year" | "yearly" | "exam" | { name: Name };
 
@@ -39,7 +39,7 @@ export type RemarkCode =
   | `level.${"makesUp" | "short" | "lost" | "lostWithoutResit"}`
   | `missed.${"threshold" | "floor" | "ownFloor" | "finalFloor" | "minimum" | "alone" | "yearly" | "tooMany"}`
   | `holds.${"threshold" | "floors" | "finalFloor" | "minimums" | "yearlyFloors"}`
-  | `holds.${"semester" | "term" | "unit" | "subject" | "yearly"}`
+  | `holds.${"semester" | "term" | "unit" | "course" | "subject" | "yearly"}`
   | `excused.${"offset" | "allowed" | "resits"}`
   | `must.${"threshold" | "yearly" | "floor" | "minimum" | "finalFloor"}`
   | `left.${"papers" | "continuous" | "both" | "one" | "onAverage" | "onEach"}`

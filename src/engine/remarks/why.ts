@@ -2,13 +2,13 @@
 import type { GradeNode } from "@/types/gradebook";
 import { isBarrier, isReach, type AllOf, type Condition } from "../conditions";
 import { creditsOf } from "../credits";
-import { COMPENSATION, childKind } from "../parent";
+import { branchLevel, childKind } from "../level-names";
+import { COMPENSATION } from "../parent";
 import { missingPercent } from "../percent";
 import type { Evaluation, NodeResult, Verdict } from "../result";
 import { leftIn } from "../tally";
 import { isFail } from "../verdict";
 import { aheadOfPass, aheadOfTarget } from "./ahead";
-import { periodLevel } from "./naming";
 import { aboutBadge, aboutCondition, hardestCondition } from "./reason";
 import type { Remark } from "./remark";
 
@@ -40,8 +40,11 @@ function whatHolds(condition: AllOf, evaluation: Evaluation) {
   const isYearly = members[0]!.owner.kind === "yearly";
   if (isYearly) return rule === "floors" ? "yearlyFloors" : "yearly";
   if (rule === "floors" || rule === "minimums") return rule;
-  const kind = memberKind(condition, evaluation);
-  return kind === "period" ? periodLevel(evaluation.profile) : kind;
+  const level = branchLevel(
+    memberKind(condition, evaluation),
+    evaluation.profile,
+  );
+  return level === "unitSubject" ? "subject" : level;
 }
 
 function findingOn(
