@@ -50,7 +50,7 @@ test("3. compensation off", async ({ student }) => {
   await student.start("university");
   await enterUnitExample(student);
   await student.tab("Rules");
-  await student.flip("rules.withinUnit");
+  await student.flip("rule.compensateInUnit");
   await student.saveRules();
   await student.tab("Year");
   await student.expectCard(
@@ -64,7 +64,7 @@ test("4. floor grade", async ({ student }) => {
   await student.start("university");
   await enterUnitExample(student);
   await student.tab("Rules");
-  await student.fill({ "rules.floor": "8" });
+  await student.fill({ "rule.floorGrade": "8" });
   await student.saveRules();
   await student.tab("Year");
   await student.expectCard(
@@ -106,7 +106,7 @@ test("8. exam mode", async ({ student }) => {
   await student.open("Subject 1");
   await student.add("assessment", { "field.realGrade": "12" });
   await openExamRules(student);
-  await student.fill({ "rules.ccWeight": "40", "rules.finalWeight": "60" });
+  await student.fill({ "rule.ccWeightPct": "40", "rule.finalWeightPct": "60" });
   await student.saveRules();
   await student.press("exam.title");
   await student.add("paper", { "field.imaginedGrade": "14" });
@@ -117,7 +117,7 @@ test("9. exam weight sum", async ({ student, page }) => {
   await student.start("secondary");
   await openExamRules(student);
   await expect(student.button("Save")).toBeEnabled();
-  await student.fill({ "rules.ccWeight": "50", "rules.finalWeight": "60" });
+  await student.fill({ "rule.ccWeightPct": "50", "rule.finalWeightPct": "60" });
   await expect(student.button("Save")).toBeDisabled();
   await expect(page.getByRole("alert")).toHaveText(
     "The two percentages must total 100. They total 110%.",

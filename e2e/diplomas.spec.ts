@@ -96,10 +96,10 @@ test.describe("a pupil whose school passes from 12", () => {
     student,
   }) => {
     const before = await student.stored();
-    await student.fill({ "rules.floor": "6" });
+    await student.fill({ "rule.floorGrade": "6" });
     await chooseDiploma(student, BREVET);
     await expectAlert(student, "Save or discard your other changes first.");
-    await expect(student.field("rules.floor")).toHaveValue("6");
+    await expect(student.field("rule.floorGrade")).toHaveValue("6");
     expect(await student.stored()).toBe(before);
 
     await student.saveRules();

@@ -354,7 +354,7 @@ test("past a limit, Add is refused at once, and a long list is virtualised", asy
 test("unsaved rules never pass for saved", async ({ student, page }) => {
   await student.launch([universityYear(names)]);
   await student.tab("Rules");
-  await student.fill({ "rules.threshold": "13" });
+  await student.fill({ "rule.passThreshold": "13" });
   await expect(student.text("Unsaved changes")).toBeVisible();
   await student.tab("Year");
   await expect(page.getByRole("status")).toHaveText(
@@ -375,7 +375,7 @@ test("profiles are created, renamed, switched and deleted, and Welcome returns",
 }) => {
   await openMaths(student);
   await student.tab("Rules");
-  await student.fill({ "rules.threshold": "13" });
+  await student.fill({ "rule.passThreshold": "13" });
   await student.tab("Settings");
   await student.press("add.profile");
   await student.choose("Secondary school");
@@ -383,7 +383,7 @@ test("profiles are created, renamed, switched and deleted, and Welcome returns",
   await student.press("action.edit", { name: "Bac" });
   await student.saveSheet({ "field.yearName": "Terminale" });
   await student.tab("Rules");
-  await expect(student.field("rules.threshold")).toHaveValue("10");
+  await expect(student.field("rule.passThreshold")).toHaveValue("10");
   await student.tab("Year");
   await expect(student.text("Add your first term")).toBeVisible();
 

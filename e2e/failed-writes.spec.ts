@@ -75,7 +75,7 @@ const WRITES = {
   "the rules": [
     async (student) => {
       await student.tab("Rules");
-      await student.fill({ "rules.floor": "8" });
+      await student.fill({ "rule.floorGrade": "8" });
     },
     save,
   ],

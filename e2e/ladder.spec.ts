@@ -114,7 +114,7 @@ test("each rung says its least mark, and a tap on it tries that", async ({
   await expect(student.rungs).toHaveText([
     /^Subject.*passes from 12.20$/,
     /^Unit.*passes from 8.20$/,
-    /^Semester.*passes with any mark$/,
+    /^Semester.*passes with any grade$/,
     /^Year.*not with this alone$/,
   ]);
   for (const [level, grade, result] of [
@@ -191,7 +191,7 @@ test("a paper shows the overall result and its band", async ({ student }) => {
   await expectLadder(student, [
     "14.45",
     "Passed · Good",
-    "passes with any mark",
+    "passes with any grade",
   ]);
   await student.fill({ "field.imaginedGrade": "0" });
   await expectLadder(student, ["11.63", "Passed · Pass"]);

@@ -113,7 +113,7 @@ test("its row says which grade counts, and its sheet changes that", async ({
   await student.expectCard("8.00");
 
   await student.tap(row);
-  await student.flip("rules.resitCapped");
+  await student.flip("rule.resitCapped");
   await student.saveSheet({ "field.realGrade": "18" });
   await expect(row).toContainText("Resits count up to the pass mark only");
   await student.expectCard("10.00", "Passed");

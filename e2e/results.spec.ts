@@ -79,22 +79,22 @@ test("a target is set and cleared from the Year card, and has its line beside th
 }) => {
   await student.launch([fullYear(names)]);
   await student.press("target.set");
-  await student.fill({ "rules.target": "9" });
+  await student.fill({ "rule.target": "9" });
   await student.press("action.save");
   await expect(page.getByRole("alert")).toHaveText(
     "It cannot be under the pass mark of 10.",
   );
-  await student.saveSheet({ "rules.target": "14" });
+  await student.saveSheet({ "rule.target": "14" });
   await student.open(names.physics);
   await student.expectCard("Passed", "7.17", "13.84");
   await student.tab("Rules");
-  await expect(student.field("rules.target")).toHaveValue("14");
+  await expect(student.field("rule.target")).toHaveValue("14");
   await expect(student.button("Save")).toBeDisabled();
 
   await student.tab("Year");
   await student.press("action.back");
   await student.press("target.current", { target: 14 });
-  await student.saveSheet({ "rules.target": "" });
+  await student.saveSheet({ "rule.target": "" });
   await expect(student.button(student.t("target.set"))).toBeVisible();
   await expect(student.card).not.toContainText("14");
 });
@@ -104,7 +104,7 @@ test("where there are no terms, a target is one more band of the diploma", async
 }) => {
   await student.launch([pauYear(names)]);
   await student.press("target.set");
-  await student.saveSheet({ "rules.target": "6.5" });
+  await student.saveSheet({ "rule.target": "6.5" });
   await student.openExam("PAU, nota de acceso");
   // 0.6 × 8 + 0.4 × (3 + 5.5) / 2
   await expect(bandRows(student).nth(2)).toHaveText(

@@ -61,7 +61,7 @@ for (const language of ["ar", "fr"]) {
       const toggle = page.getByRole("switch").first();
       const thumb = toggle.getByTestId("switch-thumb");
       await expectReadingOrder(
-        toggle.getByText(t("rules.withinUnit")),
+        toggle.getByText(t("rule.compensateInUnit")),
         thumb.locator(".."),
         thumb,
       );
@@ -125,7 +125,7 @@ for (const language of ["ar", "fr"]) {
       student,
     }) => {
       await student.press("target.set");
-      await student.saveSheet({ "rules.target": "15" });
+      await student.saveSheet({ "rule.target": "15" });
       await student.open(names.maths);
       await student.expectCard(student.t("average.unitSubject"));
       const bar = student.card.getByTestId("bar");

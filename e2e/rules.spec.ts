@@ -51,7 +51,7 @@ test("the result under a draft is in view before it is saved", async ({
   await student.launch([withGrade("Law", 11)]);
   await student.tab("Rules");
   const before = await student.stored();
-  await student.fill({ "rules.threshold": "12" });
+  await student.fill({ "rule.passThreshold": "12" });
   await expectIn(preview, "Year under these rules: 11.00", "Failed");
   await expect(preview).toBeInViewport({ ratio: 1 });
   expect(await student.stored()).toBe(before);
@@ -62,7 +62,7 @@ test("the exam's pass row starts at the pass mark", async ({ student }) => {
   await student.tab("Rules");
   await student.tap(systemRow(student));
   await student.saveSheet({ "rules.scale": "100" });
-  await student.fill({ "rules.threshold": "40" });
+  await student.fill({ "rule.passThreshold": "40" });
   await student.saveRules();
   await student.tab("Year");
   await enterPeriod(student, "term");
@@ -84,7 +84,7 @@ test("a small phone shows that Rules has more below", async ({
   await install(student, "en", "secondary");
   await student.tab("Rules");
   await student.flip("exam.title");
-  await expect(student.field("rules.floor")).not.toBeInViewport();
+  await expect(student.field("rule.floorGrade")).not.toBeInViewport();
   await expect(page.getByTestId("more-below")).toBeInViewport();
 });
 
@@ -130,7 +130,7 @@ test.describe("Rules on the defaults shows no unused rule", () => {
       withGrade("Art", 14),
     ]);
     await switchTo(student, "Law");
-    await expect(toggle(student, "rules.weighByUnits")).toBeChecked();
+    await expect(toggle(student, "rule.weighByUnits")).toBeChecked();
     await switchTo(student, "Art");
     await expectOnlyDefaults(student, "university");
   });
@@ -147,7 +147,7 @@ test("a pupil with two semesters says so, and is offered no third term", async (
   await expect(student.periodToAdd).toBeVisible();
   await student.tab("Rules");
   await student.press("rules.more");
-  await student.fill({ "rules.usualPeriods": "2" });
+  await student.fill({ "rule.usualPeriods": "2" });
   await student.saveRules();
   await student.tab("Year");
   await expect(student.row("Maths").first()).toBeVisible();
@@ -155,33 +155,33 @@ test("a pupil with two semesters says so, and is offered no third term", async (
 
   await student.page.reload();
   await student.tab("Rules");
-  await expect(student.field("rules.usualPeriods")).toHaveValue("2");
-  await expect(student.field("rules.allowedFails")).toBeHidden();
+  await expect(student.field("rule.usualPeriods")).toHaveValue("2");
+  await expect(student.field("rule.allowedFails")).toBeHidden();
 });
 
 test.describe("unsaved rules", () => {
   test.beforeEach(async ({ student }) => {
     await student.launch([withGrade("Law", 11), withGrade("Art", 14)]);
     await switchTo(student, "Law");
-    await student.fill({ "rules.threshold": "12" });
+    await student.fill({ "rule.passThreshold": "12" });
   });
 
   test("survive a switch of profile, and stay in their own", async ({
     student,
   }) => {
     const unsavedTab = student.page.getByRole("tab", { name: /unsaved/ });
-    await student.flip("rules.betweenUnits");
+    await student.flip("rule.compensateUnits");
     await switchTo(student, "Art");
-    await expect(student.field("rules.threshold")).toHaveValue("10");
-    await expect(toggle(student, "rules.betweenUnits")).toBeChecked();
+    await expect(student.field("rule.passThreshold")).toHaveValue("10");
+    await expect(toggle(student, "rule.compensateUnits")).toBeChecked();
     await expect(unsavedTab).toBeHidden();
-    await student.fill({ "rules.floor": "7" });
+    await student.fill({ "rule.floorGrade": "7" });
     await student.saveRules();
 
     await switchTo(student, "Law");
     await expect(unsavedTab).toBeVisible();
-    await expect(student.field("rules.threshold")).toHaveValue("12");
-    await expect(student.field("rules.floor")).toHaveValue("");
+    await expect(student.field("rule.passThreshold")).toHaveValue("12");
+    await expect(student.field("rule.floorGrade")).toHaveValue("");
     await student.saveRules();
     const saved = await storedProfiles(student);
     const rulesOf = (name) => saved.find((each) => each.name === name).rules;
@@ -210,7 +210,7 @@ test.describe("unsaved rules", () => {
     await student.press("restart.later");
     await student.choose("Law");
     await student.tap(page.getByRole("tab", { name: t("tab.rulesUnsaved") }));
-    await expect(student.field("rules.threshold")).toHaveValue("12");
+    await expect(student.field("rule.passThreshold")).toHaveValue("12");
 
     await student.tab("Settings");
     await student.choose("English");
@@ -219,19 +219,19 @@ test.describe("unsaved rules", () => {
     await student.press("restart.discard");
     await reloaded;
     await student.tab("Rules");
-    await expect(student.field("rules.threshold")).toHaveValue("10");
+    await expect(student.field("rule.passThreshold")).toHaveValue("10");
   });
 
   test("that were put back do not undo a later change made elsewhere", async ({
     student,
   }) => {
-    await student.fill({ "rules.threshold": "10", "rules.target": "13" });
-    await student.fill({ "rules.target": "" });
+    await student.fill({ "rule.passThreshold": "10", "rule.target": "13" });
+    await student.fill({ "rule.target": "" });
     await student.tab("Year");
     await student.press("target.set");
-    await student.saveSheet({ "rules.target": "14" });
+    await student.saveSheet({ "rule.target": "14" });
     await student.tab("Rules");
-    await expect(student.field("rules.target")).toHaveValue("14");
+    await expect(student.field("rule.target")).toHaveValue("14");
     await expect(student.button("Save")).toBeDisabled();
   });
 });
@@ -243,7 +243,7 @@ test("a diploma waits until typed rules are saved, and keeps them", async ({
   await install(student, "en", "secondary");
   await student.tab("Rules");
   const before = await student.stored();
-  await student.fill({ "rules.target": "14" });
+  await student.fill({ "rule.target": "14" });
   await chooseDiploma(student, "Brevet");
   await expectAlert(student, "Save or discard your other changes first.");
   await expect(page.getByRole("alert")).toBeInViewport({ ratio: 1 });
@@ -260,7 +260,7 @@ test("a diploma waits until typed rules are saved, and keeps them", async ({
     timeout: 1000,
   });
   await student.tab("Rules");
-  await expect(student.field("rules.target")).toHaveValue("14");
+  await expect(student.field("rule.target")).toHaveValue("14");
   await expect(student.button("Save")).toBeDisabled();
 });
 
@@ -349,7 +349,7 @@ test.describe("a new profile", () => {
     await student.saveSheet();
     await student.tab("Rules");
     await expectSystem(student, "italyThirty");
-    await expect(student.field("rules.threshold")).toHaveValue("18");
+    await expect(student.field("rule.passThreshold")).toHaveValue("18");
   });
 
   test("can take the current rules, and none of the grades", async ({

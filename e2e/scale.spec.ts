@@ -61,7 +61,7 @@ test("a typed scale lists what it changes, in view, before it is saved", async (
   await expect(changes(student).first()).toBeInViewport({ ratio: 1 });
   expect(await student.stored()).toBe(before);
   await student.saveSheet();
-  await expect(student.field("rules.threshold")).toHaveValue("50");
+  await expect(student.field("rule.passThreshold")).toHaveValue("50");
   await expect(student.button("Save")).toBeDisabled();
   await student.tab("Year");
   await student.expectCard("58.33 / 100", "Passed");
@@ -110,7 +110,7 @@ test("typed rules are saved or discarded before the sheet opens", async ({
 }) => {
   await student.launch([law()]);
   await student.tab("Rules");
-  await student.fill({ "rules.threshold": "12" });
+  await student.fill({ "rule.passThreshold": "12" });
   await student.tap(systemRow(student));
   await expectAlert(student, student.t("rules.saveFirst"));
   await expect(student.sheet).toBeHidden();
@@ -125,11 +125,11 @@ test("a pass mark that was typed and put back follows the scale too", async ({
 }) => {
   await student.launch([law()]);
   await student.tab("Rules");
-  await student.fill({ "rules.threshold": "12" });
-  await student.fill({ "rules.threshold": "10" });
+  await student.fill({ "rule.passThreshold": "12" });
+  await student.fill({ "rule.passThreshold": "10" });
   await chooseSystem(student, "spain");
   await student.saveSheet();
-  await expect(student.field("rules.threshold")).toHaveValue("5");
+  await expect(student.field("rule.passThreshold")).toHaveValue("5");
   await expect(student.button("Undo")).toBeVisible();
 });
 
@@ -158,7 +158,7 @@ test.describe("Undo", () => {
     await student.launch([law()]);
     await changeSystem(student, "spain");
     await expect(undo).toBeVisible();
-    await student.fill({ "rules.floor": "3" });
+    await student.fill({ "rule.floorGrade": "3" });
     await expect(undo).toBeHidden({ timeout: OFFER_MS / 4 });
     await student.press("action.discard");
 
@@ -257,7 +257,7 @@ test.describe("grades that were already on the new scale", () => {
     );
     await expect(student.sheet.getByRole("radio")).toHaveCount(0);
     await student.saveSheet();
-    await expect(student.field("rules.threshold")).toHaveValue("4.49");
+    await expect(student.field("rule.passThreshold")).toHaveValue("4.49");
     await student.tab("Year");
     await student.expectCard("2.00", "Passed");
   });

@@ -136,12 +136,12 @@ test.describe("with the keyboard up", () => {
           await student.tab("Settings");
           await student.choose(names.schoolYear);
           await student.tab("Rules");
-          await student.fill({ "rules.threshold": "12" });
+          await student.fill({ "rule.passThreshold": "12" });
           await raiseKeyboard(student, { overTabs: true });
           for (const key of [
-            "rules.threshold",
-            "rules.ccWeight",
-            "rules.floor",
+            "rule.passThreshold",
+            "rule.ccWeightPct",
+            "rule.floorGrade",
           ])
             await expectRoomFor(student, key);
           await expectNoFault(student);
@@ -156,7 +156,7 @@ test.describe("with the keyboard up", () => {
   }) => {
     await student.launch([schoolYear(names)]);
     await student.tab("Rules");
-    await student.fill({ "rules.threshold": "12" });
+    await student.fill({ "rule.passThreshold": "12" });
     const title = page.getByRole("heading", { name: exactly("Rules") });
     const preview = page.getByRole("group", {
       name: student.t("rules.preview"),
@@ -168,8 +168,8 @@ test.describe("with the keyboard up", () => {
       await expectWhole(part);
     }
     await lowerKeyboard(student);
-    await expectWhole(title, preview, student.field("rules.threshold"));
-    await expect(student.field("rules.threshold")).toBeFocused();
+    await expectWhole(title, preview, student.field("rule.passThreshold"));
+    await expect(student.field("rule.passThreshold")).toBeFocused();
   });
 
   for (const [height, textSize] of [

@@ -130,7 +130,7 @@ test("a toast covers no field of a sheet", async ({ student }) => {
 test("a toast covers no field of Rules", async ({ student }) => {
   await student.launch([universityYear(names)]);
   await student.tab("Rules");
-  await expectToastClearOf(student, "rules.threshold");
+  await expectToastClearOf(student, "rule.passThreshold");
 });
 
 test("a long one-word title keeps its buttons", async ({ student, page }) => {
@@ -161,13 +161,14 @@ test("two fields side by side stay level when one label wraps", async ({
   const topOf = async (key) => (await student.field(key).boundingBox()).y;
   const heightOf = async (key) =>
     (await student.text(student.t(key)).boundingBox()).height;
-  expect(await heightOf("rules.ccWeight")).toBeGreaterThan(
-    await heightOf("rules.finalWeight"),
+  expect(await heightOf("rule.ccWeightPct")).toBeGreaterThan(
+    await heightOf("rule.finalWeightPct"),
   );
   await expect
     .poll(
       async () =>
-        (await topOf("rules.ccWeight")) - (await topOf("rules.finalWeight")),
+        (await topOf("rule.ccWeightPct")) -
+        (await topOf("rule.finalWeightPct")),
     )
     .toBe(0);
 });

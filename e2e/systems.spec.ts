@@ -79,7 +79,7 @@ test.describe("a year of units", () => {
     await expect(weights).toHaveCount(2);
     await student.tab("Rules");
     await student.press("rules.more");
-    await student.flip("rules.weighByUnits");
+    await student.flip("rule.weighByUnits");
     await student.saveRules();
     await student.tab("Year");
     await student.expectCard("10.17");
@@ -99,9 +99,12 @@ test.describe("a year of units", () => {
       "field.weight.subject": "12",
     });
     await expectIn(student.row("Latin"), "18 ECTS · × 12");
-    await expectIn(student.row("Law"), "20 ECTS · weighs its ECTS");
+    await expectIn(student.row("Law"), "20 ECTS · weighs its credits");
     await student.edit("Law");
-    await expectIn(student.sheet, "With no coefficient, it weighs its ECTS.");
+    await expectIn(
+      student.sheet,
+      "With no coefficient, it weighs its credits.",
+    );
   });
 });
 
@@ -133,7 +136,7 @@ test.describe("in Algeria", () => {
     await student.press("action.back");
     await student.expectCard(t("result.credits", { earned: 9, count: 18 }));
     await student.tab("Rules");
-    await expect(student.field("rules.creditsToMoveUp")).toHaveValue("30");
+    await expect(student.field("rule.creditsToMoveUp")).toHaveValue("30");
   });
 });
 
@@ -200,17 +203,17 @@ test.describe("where lower is better", () => {
     await student.tap(systemRow(student));
     await expectIn(student.sheet, "The worst grade. The best is 1.");
     await student.press("action.close");
-    await student.fill({ "rules.floor": "3" });
+    await student.fill({ "rule.floorGrade": "3" });
     await expectAlert(
       student,
       "It cannot be better than the pass mark of 4.49.",
     );
-    await student.fill({ "rules.floor": "5", "rules.target": "4.5" });
+    await student.fill({ "rule.floorGrade": "5", "rule.target": "4.5" });
     await expectAlert(
       student,
       "It cannot be worse than the pass mark of 4.49.",
     );
-    await student.fill({ "rules.target": "", "rules.threshold": "6" });
+    await student.fill({ "rule.target": "", "rule.passThreshold": "6" });
     await expectAlert(student, "It must be better than 6.");
   });
 });

@@ -89,11 +89,11 @@ test('"Another scale" takes a top grade and a pass mark that fits it', async ({
 }) => {
   await student.launch();
   await chooseSystem(student, "another");
-  await student.fill({ "system.topGrade": "10", "rules.threshold": "60" });
+  await student.fill({ "system.topGrade": "10", "rule.passThreshold": "60" });
   await student.press("welcome.start");
   await expectAlert(student, "It cannot be above the scale of 10.");
-  await expect(student.field("rules.threshold")).toBeFocused();
-  await student.fill({ "rules.threshold": "6" });
+  await expect(student.field("rule.passThreshold")).toBeFocused();
+  await student.fill({ "rule.passThreshold": "6" });
   await student.press("welcome.start");
 
   await enterPeriod(student, "semester");

@@ -61,7 +61,7 @@ export async function addUnits(student: Student, ...units: string[][]) {
   const add = student.button(t("add.unit")).or(student.button(t("add.course")));
   const credits = student.field("field.weight.unit").or(
     page.getByRole("textbox", {
-      name: exactly(t("field.weight.unit", {}, ["course"])),
+      name: exactly(t("field.weight.unit", {}, ["courses"])),
     }),
   );
   for (const [name, ects, grade = ""] of units) {

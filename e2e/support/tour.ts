@@ -36,11 +36,11 @@ async function chooseLanguageOfOtherDirection(student) {
 
 async function tourTarget(student, { refused, accepted }, look) {
   await student.press("target.set");
-  await student.fill({ "rules.target": refused });
+  await student.fill({ "rule.target": refused });
   await student.press("action.save");
   await expectErrors(student, 1);
   await look("target-editor");
-  await student.saveSheet({ "rules.target": accepted });
+  await student.saveSheet({ "rule.target": accepted });
   await look("year-target");
 }
 
@@ -125,7 +125,7 @@ async function tourRules(student, look) {
   await look("rescale-changes");
   await student.saveSheet();
   await look("undo-offer");
-  await student.fill({ "rules.floor": "7" });
+  await student.fill({ "rule.floorGrade": "7" });
   await look("rules-unsaved");
   await student.saveRules();
   await student.tab("Priorities");
@@ -220,7 +220,7 @@ async function tourSchool(student, language, names, look) {
   await tourWhy(student, "why-exam", look);
   await student.tab("Rules");
   await student.press("rules.more");
-  await student.fill({ "rules.ccWeight": "50", "rules.finalFloor": "3" });
+  await student.fill({ "rule.ccWeightPct": "50", "rule.finalFloor": "3" });
   await look("rules-pau");
 }
 
@@ -455,7 +455,7 @@ export async function tourLowerIsBetter(student, language, names, look) {
   await student.saveSheet({ "field.realGrade": "", "field.minimum": "3" });
   await look("blocked");
   await student.tab("Rules");
-  await student.fill({ "rules.floor": "3" });
+  await student.fill({ "rule.floorGrade": "3" });
   await look("rules-error");
   await student.press("action.discard");
   await openPicker(student, "system.label");

@@ -12,4 +12,4 @@ export { LANGUAGES, LANGUAGE_PACKS, firstSupported } from "./languages";
 export { describeProblem } from "./problems";
 export * from "./remarks";
 export { describeRung } from "./rungs";
-export { translatorFor, type Translator } from "./translator";
+export { translatorFor, translatorIn, type Translator } from "./translator";

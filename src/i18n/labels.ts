@@ -1,13 +1,7 @@
 // What a sitting, a result and a rule are called.
 import { bandsOf, isProvisional, type Verdict } from "@/engine";
 import { nodesDownTo, type Located } from "@/gradebook";
-import type {
-  Holder,
-  Profile,
-  ProfileType,
-  RuleSet,
-  WeightMode,
-} from "@/types/gradebook";
+import type { Holder, Profile, RuleSet, WeightMode } from "@/types/gradebook";
 import type { Translator } from "./translator";
 
 export function sittingName(
@@ -78,49 +72,12 @@ export function describeResult(
   return `${outOf(average(tally.average), scale.max)} (${words})`;
 }
 
-const RULE_LABELS = {
-  passThreshold: "rules.threshold",
-  floorGrade: "rules.floor",
-  target: "rules.target",
-  finalFloor: "rules.finalFloor",
-  resitFrom: "rules.resitFrom",
-  lowerIsBetter: "rules.lowerIsBetter",
-  bands: "exam.bands",
-  usualPeriods: "rules.usualPeriods",
-  weighByUnits: "rules.weighByUnits",
-  resitKeepsLatest: "resit.latest",
-  resitCapped: "rules.resitCapped",
-  allowedFails: "rules.allowedFails",
-  resitUpTo: "rules.resitUpTo",
-  creditsToMoveUp: "rules.creditsToMoveUp",
-  examModeEnabled: "exam.title",
-  ccWeightPct: "rules.ccWeight",
-  finalWeightPct: "rules.finalWeight",
-  sharesByCoefficient: "rules.sharesByCoefficient",
-  continuousByYearly: "rules.continuousByYearly",
-  compensateUnits: "rules.betweenUnits",
-} as const;
-
-export function ruleLabel(
-  { t }: Translator,
-  rule: keyof RuleSet,
-  type: ProfileType = "university",
-): string {
-  const isUniversity = type === "university";
-  if (rule === "compensateInUnit")
-    return t(isUniversity ? "rules.withinUnit" : "rules.betweenSubjects");
-  if (rule === "compensatePeriods")
-    return t(isUniversity ? "rules.betweenSemesters" : "rules.betweenTerms");
-  return t(RULE_LABELS[rule]);
-}
-
 export function describeRuleChange(
-  translator: Translator,
+  { t, number, list }: Translator,
   rule: keyof RuleSet,
   before: Profile,
   after: Profile,
 ): string {
-  const { t, number, list } = translator;
   function spell(profile: Profile): string {
     const value = profile.rules[rule];
     if (typeof value === "boolean")
@@ -130,7 +87,7 @@ export function describeRuleChange(
     return number(value) || t("rules.noFloor");
   }
   return t("change.line", {
-    what: ruleLabel(translator, rule, after.type),
+    what: t(`rule.${rule}`),
     before: spell(before),
     after: spell(after),
   });

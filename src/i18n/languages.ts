@@ -9,7 +9,7 @@ import itMessages from "./locales/it.json";
 import zhMessages from "./locales/zh.json";
 
 type DictionaryKey = keyof typeof enMessages;
-/** A key with a variant after a colon stands in for its own: ":lower" where lower is better, or one that is asked for. */
+/** A key with a variant after a colon stands in for its own, where the profile or the caller asks for that variant. */
 export type MessageKey = Exclude<DictionaryKey, `${string}:${string}`>;
 type PluralForm = "zero" | "one" | "two" | "few" | "many" | "other";
 type Message = string | Partial<Record<PluralForm, string>>;

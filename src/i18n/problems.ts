@@ -1,6 +1,6 @@
 import { unambiguous, type Problem } from "@/gradebook";
 import type { Profile } from "@/types/gradebook";
-import { ruleLabel, sittingPath } from "./labels";
+import { sittingPath } from "./labels";
 import type { Translator } from "./translator";
 
 /** `variant` picks the advice that fits the form. `profile` is needed where the problem names a sitting. */
@@ -15,7 +15,7 @@ export function describeProblem(
     ...values,
     ...("total" in problem && { total: thePercent(problem.total) }),
     ...("small" in problem && { small: unambiguous(number(problem.small)) }),
-    ...("rule" in problem && { rule: ruleLabel(translator, problem.rule) }),
+    ...("rule" in problem && { rule: t(`rule.${problem.rule}`) }),
     ...(located &&
       profile && { name: sittingPath(translator, located, profile) }),
   };

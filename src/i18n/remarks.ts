@@ -1,7 +1,5 @@
 // Looks up the words of what the engine has to say.
 import type { Ask, LevelName, Name, Remark } from "@/engine";
-import type { ProfileType } from "@/types/gradebook";
-import { ruleLabel } from "./labels";
 import type { Translator } from "./translator";
 
 function spell({ plain }: Translator, path: Name[]): string[] {
@@ -38,11 +36,7 @@ export function describeOn(
     : `${words} (${translator.name(name)})`;
 }
 
-export function describeRemark(
-  translator: Translator,
-  remark: Remark,
-  type?: ProfileType,
-): string {
+export function describeRemark(translator: Translator, remark: Remark): string {
   const { t, name, list, figure, needed, signed, thePercent, outOf, scale } =
     translator;
   const { code, ask, level, causes, others, limit, percent, band, rule } =
@@ -69,7 +63,7 @@ export function describeRemark(
     figure: remark.figure && figure(remark.figure),
     percent: percent && thePercent(percent),
     band: band && t(`band.${band}`),
-    rule: rule && ruleLabel(translator, rule, type),
+    rule: rule && t(`rule.${rule}`),
     causes: named && list([...named, ...(others ? [signed(`${others}`)] : [])]),
     ...(level && {
       level: describeLevel(translator, level),

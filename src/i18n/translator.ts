@@ -1,11 +1,14 @@
 import { MAX_DECIMALS } from "@/constants/limits";
 import {
   averageFigure,
+  branchLevel,
+  scaleOf,
   withoutDirectionControls,
   type Exact,
   type Figure,
   type Scale,
 } from "@/engine";
+import type { Profile } from "@/types/gradebook";
 import type { Language } from "@/types/snapshot";
 import { LANGUAGE_PACKS, type MessageKey } from "./languages";
 
@@ -70,7 +73,11 @@ function spell(locale: string, value: number, least: number, most: number) {
   return formatter.format(value);
 }
 
-function createTranslator(language: Language, scale: Scale): Translator {
+function createTranslator(
+  language: Language,
+  scale: Scale,
+  usualVariants: string[],
+): Translator {
   const own = LANGUAGE_PACKS[language];
   const { isRtl, numberLocale, percentArticle } = own;
 
@@ -93,9 +100,9 @@ function createTranslator(language: Language, scale: Scale): Translator {
     const { messages, pluralForm } = own.messages[key]
       ? own
       : LANGUAGE_PACKS.en;
-    const variant = (
-      scale.lowerIsBetter ? ["lower", ...variants] : variants
-    ).find((each) => messages[`${key}:${each}`]);
+    const variant = [...usualVariants, ...variants].find(
+      (each) => messages[`${key}:${each}`],
+    );
     const message = messages[variant ? `${key}:${variant}` : key] ?? key;
     const template =
       typeof message === "string"
@@ -160,13 +167,26 @@ function createTranslator(language: Language, scale: Scale): Translator {
 
 const translators = new Map<string, Translator>();
 
-/** The same object for the same language and scale, so that nothing redraws for it. */
+/** The same object for the same arguments, so that nothing redraws for it. */
 export function translatorFor(
   language: Language,
   scale = DEFAULT_SCALE,
+  variant?: "school" | "courses",
 ): Translator {
-  const key = `${language} ${scale.max} ${scale.lowerIsBetter}`;
-  const translator = translators.get(key) ?? createTranslator(language, scale);
+  const variants = [scale.lowerIsBetter && "lower", variant].filter(
+    (each) => typeof each === "string",
+  );
+  const key = `${language} ${scale.max} ${variants}`;
+  const translator =
+    translators.get(key) ?? createTranslator(language, scale, variants);
   translators.set(key, translator);
   return translator;
+}
+
+/** On a profile's scale, and in the words that its students use. */
+export function translatorIn(language: Language, profile: Profile): Translator {
+  const hasCourses = branchLevel("unit", profile) === "course";
+  const atUniversity = hasCourses ? "courses" : undefined;
+  const variant = profile.type === "secondary" ? "school" : atUniversity;
+  return translatorFor(language, scaleOf(profile), variant);
 }

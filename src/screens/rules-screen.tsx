@@ -1,21 +1,22 @@
 import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import { useEffect } from "react";
 import {
-  CompensationRules,
   DraftResult,
   ExamRules,
   MoreRules,
+  RuleField,
   ScaleButton,
-  ThresholdRules,
 } from "@/components/rules";
 import {
   AppText,
   Button,
+  FieldRow,
   FormScreen,
   Note,
   ScreenHeader,
   Section,
 } from "@/components/ui";
+import { systemInUse } from "@/gradebook";
 import { useProfile } from "@/hooks/use-profile";
 import { useRulesForm } from "@/hooks/use-rules-form";
 import { useTranslator } from "@/hooks/use-translator";
@@ -26,7 +27,8 @@ import type { TabRoutes } from "@/types/navigation";
 export function RulesScreen({
   navigation,
 }: BottomTabScreenProps<TabRoutes, "Rules">) {
-  const { id, name, type } = useProfile();
+  const profile = useProfile();
+  const { id, name, type } = profile;
   const { t } = useTranslator();
   const form = useRulesForm();
   const { isDirty, discard } = form;
@@ -84,9 +86,23 @@ export function RulesScreen({
       {type === "secondary" && <ExamRules form={form} />}
       <Section title={t("rules.grades")}>
         <ScaleButton isBlocked={isDirty} />
-        <ThresholdRules form={form} />
+        <FieldRow>
+          <RuleField rule="passThreshold" form={form} />
+          <RuleField rule="target" form={form} />
+        </FieldRow>
+        {systemInUse(profile)?.roundsReports && (
+          <Note text={t("rules.roundedHint")} />
+        )}
+        <RuleField rule="floorGrade" form={form} />
       </Section>
-      <CompensationRules form={form} />
+      <Section title={t("rules.compensation")}>
+        <Note text={t("rules.compensationHint")} />
+        <RuleField rule="compensateInUnit" form={form} />
+        {type === "university" && (
+          <RuleField rule="compensateUnits" form={form} />
+        )}
+        <RuleField rule="compensatePeriods" form={form} />
+      </Section>
       <MoreRules form={form} />
     </FormScreen>
   );

@@ -187,9 +187,9 @@ describe("the ladder", () => {
     );
   });
 
-  test("promises any mark on the rest only where the rest is known", () => {
+  test("promises any grade on the rest only where the rest is known", () => {
     const maths = graded("Maths", 20, null, null);
-    expect(rungsOf(withUnit([maths]), 20)[0]).toMatch(/any mark on the rest$/);
+    expect(rungsOf(withUnit([maths]), 20)[0]).toMatch(/any grade on the rest$/);
     expect(rungsOf(running(school([[maths]])), 20)[0]).toMatch(
       /enough so far$/,
     );

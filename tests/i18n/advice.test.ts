@@ -34,16 +34,16 @@ const sixteen = () => graded("Maths", exam(16, { weight: 3 }), null);
 test.each([
   ["the year rests on a secured subject of a lost unit", "Maths",
     university([[unit("Sciences", [heavy(graded("Art", 4), 2), seventeen()]), alone("Law", [13, 11.74])]]),
-    { tag: "watch", figure: "11.73 on Exam", row: [OWN, "Raised for S1."] }],
+    { tag: "watch", figure: "11.73 on Exam", row: [OWN, "Stricter for S1."] }],
   ["the diploma rests on a term's test", "Maths",
     withPaper(7.5, [[sixteen()]]),
-    { tag: "watch", figure: "7.00 on Exam", row: [OWN, "Raised for the diploma."] }],
+    { tag: "watch", figure: "7.00 on Exam", row: [OWN, "Stricter for the diploma."] }],
   ["the semester needs 17 of a secured subject", "Maths",
     withUnit([graded("Art", 3), seventeen()]),
-    { tag: "focus", figure: "17.00 on Exam", row: [OWN, "Raised for S1."] }],
+    { tag: "focus", figure: "17.00 on Exam", row: [OWN, "Stricter for S1."] }],
   ["the semester needs 10 where the subject needs 2", "Maths 1",
     university([[alone("Maths", [18, null]), alone("Law", [6])], []]),
-    { tag: "watch", figure: "10.00 on Exam", row: ["Raised for S1. Alone, it needs 2.00."] }],
+    { tag: "watch", figure: "10.00 on Exam", row: ["Stricter for S1. Alone, it needs 2.00."] }],
   ["a finished subject of a passed unit is Relax", "Maths",
     university([[unit("Sciences", [graded("Maths", 7), graded("Art", 15)]), alone("Law", [5])]]),
     { tag: "relax", row: ["Sciences makes up for it."] }],
@@ -67,7 +67,7 @@ test.each([
     { tag: "focus", figure: "12.00 on Exam" }],
   ["the year's lost target leaves the figure that passes", "Maths",
     withUnit([graded("Art", 5), seventeen()], { target: 12 }),
-    { figure: "12.00 on Exam", row: [OWN, "Raised for S1."], card: [OWN, "Aim at 12.00 for S1.", "Target 12 in Maths: score 4.50 on Exam."] }],
+    { figure: "12.00 on Exam", row: [OWN, "Stricter for S1."], card: [OWN, "Aim at 12.00 for S1.", "Target 12 in Maths: score 4.50 on Exam."] }],
   ["Priorities says that the target is lost", "Y",
     withUnit([graded("Art", 5), seventeen()], { target: 12 }),
     { plan: ["Score each figure below, and you pass the year.", "Target 12 this year: out of reach."] }],
@@ -139,7 +139,7 @@ test("two subjects make up what a lost one leaves", () => {
   });
   expect(about("Physics", profile)).toMatchObject({
     figure: "9.50 on Exam",
-    row: ["Raised for S2. Alone, it needs 7.00."],
+    row: ["Stricter for S2. Alone, it needs 7.00."],
   });
 });
 

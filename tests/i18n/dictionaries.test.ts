@@ -14,7 +14,15 @@ const textsOf = (language) =>
     Object.values(formsOf(message)),
   );
 const LOWER = ":lower";
-const VARIANTS = [LOWER, ":named", ":course", ":term", ":credits", ":resit"];
+const VARIANTS = [
+  LOWER,
+  ":named",
+  ":courses",
+  ":school",
+  ":term",
+  ":credits",
+  ":resit",
+];
 const wordingsOf = (key) =>
   [key, ...VARIANTS.map((variant) => key + variant)].filter(
     (wording) => wording in english,

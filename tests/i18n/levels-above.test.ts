@@ -17,10 +17,10 @@ const helps = "Points here still count for Sciences.";
 
 // prettier-ignore
 test.each([
-  [[20, null], [2], {}, "16.00 on Exam", [OWN, "Raised for S1."]],
-  [[20, null], [2], { compensateUnits: false }, "16.00 on Exam", [OWN, "Raised for Sciences."]],
-  [[12, null], [8], {}, "12.00 on Exam", ["Raised for S1. Alone, it needs 8.00."]],
-  [[12, null, null], [8], {}, "12.00 on average on what is left", ["Raised for S1. Alone, it needs 9.00."]],
+  [[20, null], [2], {}, "16.00 on Exam", [OWN, "Stricter for S1."]],
+  [[20, null], [2], { compensateUnits: false }, "16.00 on Exam", [OWN, "Stricter for Sciences."]],
+  [[12, null], [8], {}, "12.00 on Exam", ["Stricter for S1. Alone, it needs 8.00."]],
+  [[12, null, null], [8], {}, "12.00 on average on what is left", ["Stricter for S1. Alone, it needs 9.00."]],
   [[10, null], [10], {}, "10.00 on Exam", []],
   [[20, null], [4, null], {}, null, [OWN, helps]],
   [[20, null], [4, null], { compensateInUnit: false }, null, [OWN, "Points here still count for S1."]],
@@ -80,7 +80,7 @@ describe("a pupil's subject that must pass over the year", () => {
 
   // prettier-ignore
   test.each([
-    [[[20, null], [6], [6]], {}, { figure: "16.00 on Exam", row: [OWN, "Raised for its yearly average."] }],
+    [[[20, null], [6], [6]], {}, { figure: "16.00 on Exam", row: [OWN, "Stricter for its yearly average."] }],
     [[[null], [0], [2]], {}, { tag: "focus", figure: "10.00 on Exam", row: ["Its yearly average: a pass is out of reach without a resit."] }],
     [[[12], [4], [4]], {}, { tag: "focus", row: ["Its yearly average is still falling short."] }],
     [[[8], [14], [14]], {}, { tag: "relax", row: ["The year makes up for it."] }],

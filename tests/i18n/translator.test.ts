@@ -6,7 +6,9 @@ import {
   spellDay,
   spellMonth,
   translatorFor,
+  translatorIn,
 } from "@/i18n";
+import { inSystem } from "../gradebook/profiles";
 
 const DIRECTION_CONTROL = /\p{Bidi_Control}/u;
 
@@ -154,4 +156,13 @@ test("a message takes the first of its variants that the language has", () => {
     t("status.passedByCompensation", {}, variants);
   expect(status("unit", "short")).toBe("Compensated");
   expect(status("unit")).toBe("Passed by compensation");
+});
+
+test.each([
+  ["university", "twenty", "Within a unit"],
+  ["university", "spain", "Within a course"],
+  ["secondary", "spain", "Between subjects"],
+])("a %s profile in %s has its own words", (type, system, expected) => {
+  const { t } = translatorIn("en", inSystem(type, system));
+  expect(t("rule.compensateInUnit")).toBe(expected);
 });

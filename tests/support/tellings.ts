@@ -17,7 +17,7 @@ import {
   subjectsMustPass,
 } from "@/engine";
 import { clearImagined } from "@/gradebook";
-import { describeRemark, fitCard, translatorFor } from "@/i18n";
+import { describeRemark, fitCard, translatorIn } from "@/i18n";
 import {
   anyYearEitherWay,
   mapItems,
@@ -89,9 +89,7 @@ export function tellingsOf(evaluation) {
 export const readable = (text) =>
   text.replace(/[\u2068\u2069]/g, "").replace(/\u00a0/g, " ");
 
-export function inEnglish(remarks, { scale, profile }) {
-  const english = translatorFor("en", scale);
-  return remarks.map((remark) =>
-    readable(describeRemark(english, remark, profile.type)),
-  );
+export function inEnglish(remarks, { profile }) {
+  const english = translatorIn("en", profile);
+  return remarks.map((remark) => readable(describeRemark(english, remark)));
 }

@@ -66,7 +66,7 @@ function ResitRules({
       />
       {isCappable && (
         <SwitchRow
-          label={t("rules.resitCapped")}
+          label={t("rule.resitCapped")}
           value={value.resitCapped}
           onChange={(resitCapped) => onChange({ ...value, resitCapped })}
         />

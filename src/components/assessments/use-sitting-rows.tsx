@@ -43,7 +43,7 @@ function noteOn(
       ? [
           forYear && subjectsMustPass(profile) && t("resit.forYear"),
           t(resitKeepsLatest ? "resit.latest" : "resit.better"),
-          resitCapped && "name" in holder && t("rules.resitCapped"),
+          resitCapped && "name" in holder && t("rule.resitCapped"),
         ]
       : [
           name &&

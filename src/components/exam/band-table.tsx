@@ -19,13 +19,13 @@ export function BandTable({ exam }: { exam: ExamResult }) {
   const evaluation = useEvaluation();
   return (
     <Rows
-      title={t(exam.bands.length > 1 ? "exam.bands" : "exam.toPass")}
+      title={t(exam.bands.length > 1 ? "rule.bands" : "exam.toPass")}
       note={<RemarkLines remarks={explainBands(exam, evaluation)} />}
       rows={bandRows(exam, evaluation).map(({ name, from, state }) => (
         <Row
           key={name}
           name={plain("exam.band", {
-            label: plain(name ? `band.${name}` : "rules.target"),
+            label: plain(name ? `band.${name}` : "rule.target"),
             from,
           })}
           end={

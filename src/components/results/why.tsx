@@ -13,7 +13,6 @@ import {
   type Verdict,
 } from "@/engine";
 import { useEvaluation } from "@/hooks/use-evaluation";
-import { useProfile } from "@/hooks/use-profile";
 import { useTranslator } from "@/hooks/use-translator";
 import { describeLevel, describeRemark, dotted } from "@/i18n";
 import { openSheet } from "@/stores/sheet-store";
@@ -30,14 +29,11 @@ const ICONS = {
 
 function FindingRow({ state, remarks }: Finding) {
   const translator = useTranslator();
-  const { type } = useProfile();
   return (
     <View className="min-h-11 flex-row items-center gap-2 px-4 py-1.5">
       <Icon {...ICONS[state]} />
       <AppText variant="small" className="flex-1">
-        {remarks
-          .map((remark) => describeRemark(translator, remark, type))
-          .join(" ")}
+        {remarks.map((remark) => describeRemark(translator, remark)).join(" ")}
       </AppText>
     </View>
   );

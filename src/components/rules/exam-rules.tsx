@@ -1,12 +1,5 @@
 import { DiplomaPicker } from "@/components/exam";
-import {
-  Button,
-  FieldRow,
-  Note,
-  Section,
-  SwitchRow,
-  TextField,
-} from "@/components/ui";
+import { Button, FieldRow, Note, Section } from "@/components/ui";
 import { hasExam, hasOwnList } from "@/engine";
 import { showsShares } from "@/gradebook";
 import { useOpenExam } from "@/hooks/use-open-exam";
@@ -14,6 +7,7 @@ import { useProfile } from "@/hooks/use-profile";
 import type { RulesForm } from "@/hooks/use-rules-form";
 import { useTranslator } from "@/hooks/use-translator";
 import { areUnsaved } from "@/stores/rules-store";
+import { RuleField } from "./rule-field";
 
 export function ExamRules({ form }: { form: RulesForm }) {
   const { t } = useTranslator();
@@ -24,25 +18,14 @@ export function ExamRules({ form }: { form: RulesForm }) {
   return (
     <Section title={t("rules.exam")}>
       <Note text={t("rules.examHint")} />
-      <SwitchRow label={t("exam.title")} {...form.field("examModeEnabled")} />
+      <RuleField rule="examModeEnabled" form={form} />
       {isOn && hasOwnList(profile) && (
-        <SwitchRow
-          label={t("rules.sharesByCoefficient")}
-          {...form.field("sharesByCoefficient")}
-        />
+        <RuleField rule="sharesByCoefficient" form={form} />
       )}
       {showsShares(form.draft, profile) && (
         <FieldRow>
-          <TextField
-            isNumber
-            label={t("rules.ccWeight")}
-            {...form.field("ccWeightPct")}
-          />
-          <TextField
-            isNumber
-            label={t("rules.finalWeight")}
-            {...form.field("finalWeightPct")}
-          />
+          <RuleField rule="ccWeightPct" form={form} />
+          <RuleField rule="finalWeightPct" form={form} />
         </FieldRow>
       )}
       {hasExam(profile) && !form.isDirty && (

@@ -1,6 +1,6 @@
 import { View } from "react-native";
 import { AppText } from "@/components/ui";
-import { evaluate, scaleOf, topResults } from "@/engine";
+import { evaluate, topResults } from "@/engine";
 import { changedRules, changedUnits, movedMaxima } from "@/gradebook";
 import { useShowImagined } from "@/hooks/use-evaluation";
 import { useTranslator } from "@/hooks/use-translator";
@@ -8,7 +8,7 @@ import {
   describeResult,
   describeRuleChange,
   sittingPath,
-  translatorFor,
+  translatorIn,
 } from "@/i18n";
 import type { Profile } from "@/types/gradebook";
 import type { Language } from "@/types/snapshot";
@@ -19,7 +19,7 @@ function resultsOf(
   showImagined: boolean,
   language: Language,
 ) {
-  const translator = translatorFor(language, scaleOf(profile));
+  const translator = translatorIn(language, profile);
   return topResults(evaluate(profile, showImagined)).map((result) => ({
     what: translator.t(`average.${result.level}`),
     result: describeResult(translator, result),
@@ -36,7 +36,7 @@ export function ScaleChanges({
 }) {
   const { language } = useTranslator();
   const showImagined = useShowImagined();
-  const translator = translatorFor(language, scaleOf(after));
+  const translator = translatorIn(language, after);
   const { t, name, number } = translator;
   const earlier = resultsOf(before, showImagined, language);
   const spell = (limit: number | null) => number(limit) || t("rules.noFloor");

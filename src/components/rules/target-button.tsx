@@ -24,7 +24,7 @@ function TargetEditor() {
       <TextField
         isNumber
         autoFocus
-        label={t("rules.target")}
+        label={t("rule.target")}
         placeholder={t("field.optional")}
         hint={t("target.hint")}
         {...form.field("target")}

@@ -27,7 +27,7 @@ function GradingFields({ form }: Pick<ProfileFieldsProps, "form">) {
           />
           <TextField
             isNumber
-            label={t("rules.threshold")}
+            label={t("rule.passThreshold")}
             {...field("passThreshold")}
           />
         </FieldRow>

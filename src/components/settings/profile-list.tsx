@@ -1,11 +1,11 @@
 import { View } from "react-native";
 import { Choice, IconButton } from "@/components/ui";
-import { evaluate, scaleOf, topResults } from "@/engine";
+import { evaluate, topResults } from "@/engine";
 import { switchProfile } from "@/gradebook";
 import { useShowImagined } from "@/hooks/use-evaluation";
 import { useProfile } from "@/hooks/use-profile";
 import { useTranslator } from "@/hooks/use-translator";
-import { describeResult, dotted, translatorFor } from "@/i18n";
+import { describeResult, dotted, translatorIn } from "@/i18n";
 import { commit } from "@/stores/commit";
 import { useSnapshotStore } from "@/stores/snapshot-store";
 import type { Profile } from "@/types/gradebook";
@@ -22,7 +22,7 @@ function ProfileChoice({ profile, isChosen, onPress }: ProfileChoiceProps) {
   const [result] = topResults(evaluate(profile, useShowImagined()));
   const hint = dotted([
     t(`profile.${profile.type}`),
-    result && describeResult(translatorFor(language, scaleOf(profile)), result),
+    result && describeResult(translatorIn(language, profile), result),
   ]);
   return (
     <Choice

@@ -55,7 +55,7 @@ export function BranchFields({
   const weight = (
     <TextField
       isNumber
-      label={t(`field.weight.${kind}`, {}, [level])}
+      label={t(`field.weight.${kind}`)}
       hint={
         level === "semester" && profile.rules.weighByUnits
           ? t("field.weightUnused")

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from "react";
 import { Chip } from "@/components/ui";
-import { levelOf, resultOf } from "@/engine";
+import { resultOf } from "@/engine";
 import { childrenOf, moveBranch } from "@/gradebook";
 import { useEvaluation } from "@/hooks/use-evaluation";
 import { useEditProfile } from "@/hooks/use-profile";
@@ -18,8 +18,7 @@ function noteOn(
 ): string {
   const { t } = translator;
   const weight = describeWeight(translator, branch.weight);
-  const credits = (count: number) =>
-    t("weight.unit", { count }, [levelOf(branch, profile)]);
+  const credits = (count: number) => t("weight.unit", { count });
   if (branch.kind === "subject")
     return dotted([
       weight,
