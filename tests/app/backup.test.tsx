@@ -90,13 +90,13 @@ test("Settings shows the version", async () => {
 
 describe("saving", () => {
   test("gives every profile in one dated file, and claims a save only where it wrote one", async () => {
-    jest.setSystemTime(new Date(2027, 0, 6, 12));
     await openSettings([biology, ...three]);
+    jest.setSystemTime(new Date(2021, 2, 4, 12));
     await tap("Save a backup");
     expect(toasts()).toEqual([]);
     const { name, text } = await keepFile();
 
-    expect(name).toBe("grade-simulation-backup-2027-01-06.json");
+    expect(name).toBe("grade-simulation-backup-2021-03-04.json");
     expect(readBackup(text)).toEqual({
       profiles: [biology, ...three],
       leftOut: [],
