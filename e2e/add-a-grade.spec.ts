@@ -99,6 +99,21 @@ test("from launch, each subject of the current period is in view and one tap awa
   }
 });
 
+test("a first grade that is typed as the overall grade can be made one assessment", async ({
+  student,
+}) => {
+  await student.launch([
+    year("L2", [period("S1", [unit("Sciences", [subject("Maths", [])])])]),
+  ]);
+  await student.press("add.grade");
+  await student.open("Maths › Overall grade");
+  await student.fill({ "field.realGrade": "12.5" });
+  await student.choose("One assessment");
+  await student.saveSheet();
+  await student.open("Maths");
+  await expectIn(student.row("Assessment 1"), "12.5 / 20");
+});
+
 const january = () =>
   year("L2", [
     period("S1", [

@@ -112,7 +112,7 @@ test("beside units with a coefficient, one that does not count is not said to we
 }) => {
   await student.launch([algerianYear(names)]);
   await student.open(names.second);
-  await expectIn(student.row(names.languages), "4 ECTS · weighs its ECTS");
+  await expectIn(student.row(names.languages), "4 ECTS · weighs its credits");
   await expectIn(
     student.row(names.placement),
     "6 ECTS",

@@ -253,7 +253,7 @@ test("French keeps its space before the colon of joined text", async ({
 }) => {
   await student.launch([universityYear(names)], "fr");
   await student.press("add.grade");
-  await expect(student.row("Maths")).toContainText(/\S\s: .Final exam/);
+  await expect(student.row("Physics")).toContainText(/\S\s: .Final exam/);
   await student.open("Spanish");
   await student.saveSheet({ "field.realGrade": "15,5" });
   await expect(student.page.getByRole("status")).toContainText(
@@ -380,6 +380,7 @@ test("profiles are created, renamed, switched and deleted, and Welcome returns",
   await student.press("add.profile");
   await student.choose("Secondary school");
   await student.saveSheet({ "field.yearName": "Bac" });
+  await student.tab("Settings");
   await student.press("action.edit", { name: "Bac" });
   await student.saveSheet({ "field.yearName": "Terminale" });
   await student.tab("Rules");

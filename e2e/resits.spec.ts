@@ -82,6 +82,20 @@ for (const [choice, path, need, on] of [
   });
 }
 
+test("a new resit shows that it stands for the whole subject, and can be for the exam alone", async ({
+  student,
+}) => {
+  await openMaths(student, licence(8, 4));
+  await student.press("add.resit");
+  await expect(radio(student, "For all its grades")).toBeChecked();
+  await student.fill({ "field.realGrade": "10", "field.maxScore": "40" });
+  await student.choose("Only for Exam");
+  await expect(student.rung("unitSubject")).toContainText("passes from 12.00");
+  await student.saveSheet();
+  await expectIn(student.row("Resit: Exam"), "10 / 20");
+  await student.expectCard("9.00", "Failed");
+});
+
 test('a resit waits in "Add a grade" until it is graded, and then replaces the first sitting', async ({
   student,
 }) => {
@@ -203,10 +217,14 @@ test("an Italian pupil's September resits are offered once the last term is over
   await expect(student.button("Add a resit")).toHaveCount(0);
   await student.open(names.lastTerm);
   await student.press("term.end", { name: names.lastTerm });
-  await student.flip("term.exclude");
-  await student.saveSheet();
+  await student.press("term.exclude");
   await student.press("action.back");
 
+  await student.tap(student.row(names.maths).first());
+  await student.press("add.resit");
+  await expect(radio(student, "For the whole year")).toBeChecked();
+  await student.press("action.close");
+  await student.press("action.back");
   await student.tap(offerUnder(student, names.maths));
   await expect(radio(student, "For the whole year")).toBeChecked();
   await student.saveSheet({ "field.realGrade": "6" });

@@ -126,7 +126,7 @@ test("an imagined grade reaches the year at once, shows the real one, and clears
     "Year average",
     "13.00",
     "Simulated",
-    "Real only: 8.00 (+5.00)",
+    "Real only: 8.00",
   );
   await expect(student.row("S1")).toContainText("Simulated");
   await expect(student.row("Maths")).toHaveAccessibleName(/Simulated/);

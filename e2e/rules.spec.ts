@@ -320,7 +320,6 @@ test.describe("a new profile", () => {
     );
     expect(JSON.stringify(copy)).not.toMatch(/Grade":\d|"date"/);
 
-    await student.tab("Year");
     await student.open(names.maths);
     await student.expectCard("Incomplete");
     await expectIn(student.row(names.exam), "60%", "— / 40");
@@ -339,6 +338,10 @@ test.describe("a new profile", () => {
       await expect(student.field("field.yearName")).toHaveValue(name);
       await student.saveSheet();
     }
+    await student.tab("Settings");
+    await student.press("add.profile");
+    await student.flip("copy.period", { name: "Year 2026–2027 (3)" });
+    await expect(student.field("field.yearName")).toHaveValue("Year 2027–2028");
   });
 
   test("takes a system in one row", async ({ student }) => {

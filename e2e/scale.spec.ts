@@ -73,7 +73,7 @@ test("a system names the switches that it resets, and each maximum that moves", 
   await student.launch([law()]);
   await student.tab("Rules");
   await chooseSystem(student, "hundred");
-  await expectIn(student.sheet, "Between units: from On to Off");
+  await expectIn(student.sheet, "Between courses: from On to Off");
   await student.choose("My grades were already out of 100");
   await expect(changes(student).last()).toHaveText(
     exactly(

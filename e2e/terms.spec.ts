@@ -53,15 +53,14 @@ test("ending it from Priorities offers to exclude what is ungraded, and reopenin
   await student.launch([october(assessment("Oral", null))]);
   await student.tab("Priorities");
   await student.press("term.end", { name: "T1" });
-  await student.saveSheet();
+  await student.press("term.await");
   await expectIn(student.row("Art"), "5.00", "on Oral");
   await expect(student.text(/next test/)).toHaveCount(0);
 
   await student.press("action.undo");
   await expectIn(student.row("Maths"), "on your next test");
   await student.press("term.end", { name: "T1" });
-  await student.flip("term.exclude");
-  await student.saveSheet();
+  await student.press("term.exclude");
   await expect(student.text("on Oral")).toBeHidden();
   await expect(student.button("Add term")).toBeVisible();
   await student.open("Art");
@@ -72,6 +71,20 @@ test("ending it from Priorities offers to exclude what is ungraded, and reopenin
   await student.press("term.reopen");
   await student.open("Art");
   await student.expectCard("To pass: 5.00 on Oral.");
+});
+
+test("a term that a later one has overtaken can still be ended, to leave out what is ungraded", async ({
+  student,
+}) => {
+  const profile = october(assessment("Oral", null));
+  profile.children.push(
+    period("T2", [subject("Art", [assessment("Test", 9)])]),
+  );
+  await student.launch([profile]);
+  await student.open("T1");
+  await student.press("term.end", { name: "T1" });
+  await student.press("term.exclude");
+  await student.expectCard("12.75", "on the grades entered");
 });
 
 test.describe("once a term is over", () => {

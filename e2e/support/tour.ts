@@ -249,6 +249,11 @@ async function tourDebts(student, names, look) {
   await student.press("action.back");
   await student.open(names.sciences);
   await look("credits");
+  await student.open(names.physics);
+  await student.press("add.resit");
+  await look("new-resit");
+  await student.press("action.close");
+  await student.press("action.back");
   await student.open(names.maths);
   await look("resit-row");
   await tourWhy(student, "why-subject", look);
@@ -268,7 +273,7 @@ async function tourEndOfTerm(student, names, look) {
   await look("next-test");
   await student.press("term.end", { name: names.lastTerm });
   await look("end-of-term");
-  await student.saveSheet();
+  await student.press("term.await");
   await look("resit-offers");
   await student.tab("Year");
   const yearly = student.row(names.maths).nth(1);

@@ -159,9 +159,13 @@ export function algerianYear(names: Names): Profile {
     ],
     { credits: 14 },
   );
-  const physics = subject(names.physics, [assessment(names.exam, 11)], {
-    credits: 6,
-  });
+  const physics = subject(
+    names.physics,
+    [assessment(names.lab, 11), assessment(names.exam, 11)],
+    {
+      credits: 6,
+    },
+  );
   return year(
     names.year,
     [

@@ -1,8 +1,9 @@
-// When a resit is offered: only for what is graded, once it or a level that it counts in is failed.
+// When a resit is offered: only for what is graded, once it or a level that it can help is failed.
 import type { Holder } from "@/types/gradebook";
 import { examOf, hasExam } from "./exam";
 import { levelsAbove, resultOf } from "./levels";
 import { subjectsMustPass } from "./parent";
+import { pools } from "./plan";
 import type { Evaluation, Verdict } from "./result";
 import { isFail } from "./verdict";
 
@@ -18,7 +19,10 @@ export function isResitDue(
   const result = resultOf(id, evaluation);
   return (
     result !== undefined &&
-    [result, ...levelsAbove(result, evaluation)].some(isFail)
+    (isFail(result) ||
+      levelsAbove(result, evaluation).some(
+        (level) => isFail(level) && pools(level, evaluation),
+      ))
   );
 }
 

@@ -106,15 +106,6 @@ export function nearMiss(
   return figure === averageFigure(average, scale) ? null : figure;
 }
 
-/** How much better `to` is shown than `from`, so that the three figures agree. Negative if worse. */
-export function shownGain(from: Exact, to: Exact, scale: Scale): Figure {
-  const hundredths = (average: Exact) =>
-    scaled(toGrade(scale, average), SHOWN_DECIMALS, "halfUp");
-  const rise = hundredths(to) - hundredths(from);
-  const gain = Number(scale.lowerIsBetter ? -rise : rise);
-  return (gain / 100).toFixed(SHOWN_DECIMALS) as Figure;
-}
-
 /** Moves a threshold to another scale, rounded down so that no pass turns into a fail. */
 export function rescale(threshold: number, from: number, to: number): number {
   if (from === to) return threshold;

@@ -1,6 +1,6 @@
-// Which of a pupil's terms are running, and the next test that each subject then has.
+// Which periods are under way, and the next test that a pupil's subject then has.
 import type { Branch, Period, Profile, Sitting } from "@/types/gradebook";
-import { totalWeight } from "./percent";
+import { missingPercent, totalWeight } from "./percent";
 import { countedIn, counts, isGraded } from "./sittings";
 
 /** Whether it has a real grade that counts. */
@@ -25,11 +25,31 @@ export function runningTerms(profile: Profile): boolean[] {
   );
 }
 
+function awaitsRealGrade(node: Branch): boolean {
+  if (node.excluded) return false;
+  if (
+    node.kind === "period" ||
+    (node.kind === "unit" && node.children.length > 0)
+  )
+    return node.children.some(awaitsRealGrade);
+  const counted = countedIn(node);
+  return (
+    counted.length === 0 ||
+    missingPercent(node) > 0 ||
+    counted.some((each) => !isGraded(each, false))
+  );
+}
+
 /** The latest period with a real grade or, once that is over, the next. */
-export function currentPeriod({ children }: Profile): Period | undefined {
+export function currentPeriod({ type, children }: Profile): Period | undefined {
   const periods = (children as Period[]).filter(counts);
   const since = periods.slice(Math.max(0, latestGraded(periods)));
-  return since.find(({ isOver }) => !isOver) ?? since.pop();
+  // Nobody marks a semester as over. It is once all of it is graded, and the next has been filled in.
+  const isOver = (period: Period, index: number) =>
+    type === "secondary"
+      ? period.isOver
+      : since[index + 1]?.children[0] && !awaitsRealGrade(period);
+  return since.find((period, index) => !isOver(period, index)) ?? since.pop();
 }
 
 /** The commonest weight of the graded assessments, and the lowest on a tie. Null if none is graded. */

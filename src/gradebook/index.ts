@@ -1,3 +1,4 @@
+export * from "./alternatives";
 export * from "./branch-form";
 export * from "./change-of-scale";
 export * from "./copies";

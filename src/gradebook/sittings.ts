@@ -23,6 +23,8 @@ export interface Located {
   holder: Holder;
   /** What it is the resit of. */
   first?: Sitting | Holder;
+  /** An assessment whose form suggests its name and its weight. */
+  isNew?: true;
 }
 
 export const BLANK: Grades = { realGrade: null, imaginedGrade: null };
@@ -34,6 +36,16 @@ export function blankSitting(
   weight = 1,
 ): Sitting {
   return { id, name, weight, maxScore, ...BLANK };
+}
+
+export function newAssessment(
+  id: string,
+  holder: Holder,
+  { scale }: Profile,
+  groupId?: string,
+): Located {
+  const sitting = { ...blankSitting(id, scale, id), groupId };
+  return { holder, sitting, isNew: true };
 }
 
 /** The overall grade that a subject or unit with nothing under it can be given. */

@@ -10,8 +10,12 @@ import {
   isRow,
   isToAdd,
   levelOf,
+  madeUpBy,
+  missingPercent,
   resultsUnder,
+  weighedIn,
   type Evaluation,
+  type NodeResult,
 } from "@/engine";
 import type {
   Holder,
@@ -44,6 +48,27 @@ function awaitedIn(holder: Holder, profile: Profile): Located[] {
   );
 }
 
+/** Percentages that are all handed out leave no room, and a bare unit waits for its subjects. */
+function takesUnplanned(row: Subject | Unit, profile: Profile): boolean {
+  const isAllPlanned =
+    row.weightMode === "percent" &&
+    !row.groups &&
+    weighedIn(row).length > 0 &&
+    missingPercent(row) === 0;
+  return !isAllPlanned && !isBareUnit(row, profile);
+}
+
+const isBareUnit = (row: Subject | Unit, profile: Profile) =>
+  levelOf(row, profile) === "unit" && blankOverall(row, profile) !== undefined;
+
+const rowsUnder = (result: NodeResult) =>
+  resultsUnder(result)
+    .filter(isRow)
+    .flatMap(({ node }) => (isHolder(node) ? node : []));
+
+const examLists = (profile: Profile) =>
+  hasExam(profile) ? [profile.papers, profile.continuous] : [];
+
 export interface ToGrade {
   /** None for the exam. */
   period: Period | null;
@@ -52,7 +77,7 @@ export interface ToGrade {
   holders: (Subject | Unit)[];
 }
 
-/** Earlier periods that still wait for a grade, the current one and those after it, the exam, then the rest from the latest. */
+/** What earlier periods still wait for, the current one and those after it, the exam, then the earlier ones' subjects from the latest. */
 export function listsToGrade({ profile, year }: Evaluation): ToGrade[] {
   const toComeIn = (holders: Holder[]) =>
     holders
@@ -60,12 +85,8 @@ export function listsToGrade({ profile, year }: Evaluation): ToGrade[] {
       .sort((a, b) => byDate(a.sitting, b.sitting));
   const periods = year.children.flatMap((result) => {
     const { node: period } = result;
-    const rows = resultsUnder(result)
-      .filter(isRow)
-      .flatMap(({ node }) => (isHolder(node) ? node : []));
-    const holders = rows.filter(
-      (row) => levelOf(row, profile) !== "unit" || !blankOverall(row, profile),
-    );
+    const rows = rowsUnder(result);
+    const holders = rows.filter((row) => takesUnplanned(row, profile));
     return period.kind === "period" && !isToAdd(period)
       ? { period, toCome: toComeIn(rows), holders }
       : [];
@@ -73,44 +94,55 @@ export function listsToGrade({ profile, year }: Evaluation): ToGrade[] {
   const current = currentPeriod(profile);
   const from = periods.findIndex(({ period }) => period === current);
   const past = periods.filter(
-    ({ period, toCome }, index) =>
-      (index < from || period.isOver) && toCome.length === 0,
+    ({ period }, index) => index < from || period.isOver,
   );
-  const exam = hasExam(profile) ? [profile.papers, profile.continuous] : [];
   return [
-    ...periods.filter((each) => !past.includes(each)),
-    { period: null, toCome: toComeIn(exam), holders: [] },
-    ...past.reverse(),
+    ...periods.map((each) =>
+      past.includes(each) ? { ...each, holders: [] } : each,
+    ),
+    { period: null, toCome: toComeIn(examLists(profile)), holders: [] },
+    ...past.map((each) => ({ ...each, toCome: [] })).reverse(),
   ].filter(({ toCome, holders }) => toCome.length + holders.length > 0);
 }
 
 export function hasAnythingToGrade(evaluation: Evaluation): boolean {
-  return listsToGrade(evaluation).length > 0 || goesToResits(evaluation);
+  const { profile, year } = evaluation;
+  const rows = rowsUnder(year);
+  return (
+    rows.some((row) => takesUnplanned(row, profile)) ||
+    [...rows, ...examLists(profile)].some(
+      (holder) => awaitedIn(holder, profile).length > 0,
+    ) ||
+    toResit(evaluation).length > 0 ||
+    goesToResits(evaluation)
+  );
 }
 
-/** What is finished and failed, and can be sat again as a whole. */
+/** What is finished and failed, with nothing to make up for it, and can be sat again as a whole. */
 export function toResit(evaluation: Evaluation) {
   return [...evaluation.yearly, ...resultsUnder(evaluation.year)].flatMap(
     (verdict) => {
-      const holder = isFail(verdict) && holderToResit(verdict, evaluation);
+      const holder =
+        isFail(verdict) &&
+        (verdict.kind === "yearly" || !madeUpBy(verdict, evaluation)) &&
+        holderToResit(verdict, evaluation);
       return holder ? { verdict, holder } : [];
     },
   );
 }
 
 /** What needs a period, a unit or a subject before its next grade has anywhere to go. */
-export function nextToFill(profile: Profile): Parent | undefined {
+export function nextToFill(evaluation: Evaluation): Parent | undefined {
+  const { profile } = evaluation;
   const period = currentPeriod(profile);
-  if (
-    !period ||
-    (period.isOver && profile.children.length < profile.rules.usualPeriods)
-  )
-    return profile;
+  const lacksPeriod = profile.children.length < profile.rules.usualPeriods;
+  if (!period || (period.isOver && lacksPeriod)) return profile;
   const [first] = period.children;
   if (!first) return period;
-  const areAllBare = period.children.every(
-    (child) =>
-      levelOf(child, profile) === "unit" && blankOverall(child, profile),
-  );
-  return areAllBare && first.kind === "unit" ? first : undefined;
+  if (
+    first.kind === "unit" &&
+    period.children.every((unit) => isBareUnit(unit, profile))
+  )
+    return first;
+  return lacksPeriod && !hasAnythingToGrade(evaluation) ? profile : undefined;
 }

@@ -9,6 +9,7 @@ import {
   readProfileDraft,
   rename,
   schoolYearOf,
+  suggestedName,
   systemAs,
   unusedName,
   type ProfileDraft,
@@ -22,7 +23,7 @@ import { useForm } from "./use-form";
 import { useTranslator } from "./use-translator";
 
 /** Renames `existing`, or creates a profile and makes it the active one. */
-export function useProfileForm(existing?: Profile) {
+export function useProfileForm(existing?: Profile, onSaved?: () => void) {
   const { plain, language } = useTranslator();
   const [{ id, schoolYear, others, current }] = useState(() => {
     const { saved } = useSnapshotStore.getState();
@@ -35,11 +36,15 @@ export function useProfileForm(existing?: Profile) {
     };
   });
   const type = (existing ?? current)?.type ?? "university";
+  const yearName = (ahead: number) =>
+    plain("default.year", {
+      from: schoolYear.from + ahead,
+      to: schoolYear.to + ahead,
+    });
 
   const form = useForm({
     initial: {
-      name:
-        existing?.name ?? unusedName(plain("default.year", schoolYear), others),
+      name: existing?.name ?? unusedName(yearName(0), others),
       type,
       takes: "nothing",
       system: null,
@@ -49,10 +54,15 @@ export function useProfileForm(existing?: Profile) {
     } as ProfileDraft,
     suggest: (typed) => ({
       system: preselectedSystem(typed.type ?? type, language, phoneRegion()),
+      // A copy is most often for the year after.
+      ...(typed.takes === "copy" && {
+        name: suggestedName(others, yearName, 0),
+      }),
     }),
+    onSaved,
     order: ["scale", "passThreshold", "name"],
     read: (draft) => readProfileDraft(draft, others),
-    save: ({ draft, ...values }, _typed, onSaved) =>
+    save: ({ draft, ...values }, _typed, then) =>
       commit(
         existing
           ? inProfile(existing.id, rename(values.name))
@@ -64,7 +74,7 @@ export function useProfileForm(existing?: Profile) {
                 newId,
               ),
             ),
-        onSaved,
+        then,
       ),
   });
   const { draft, changes } = form;

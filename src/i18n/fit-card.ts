@@ -21,8 +21,8 @@ function wordsAround({ kind, tally }: NodeResult, { profile }: Evaluation) {
   const onYear =
     (profile.rules.target === null ? 3 : 2) +
     (profile.type === "university" ? 4 : 0);
-  const foot = kind === "year" ? onYear : kind === "period" ? 5 : 1;
-  return 5 + foot + (tally.simulated ? 5 : 1);
+  const foot = kind === "year" ? onYear : kind === "period" ? 4 : 1;
+  return 5 + foot + (tally.simulated ? 4 : 1);
 }
 
 /** For a result's card or, with none, that of Priorities. */

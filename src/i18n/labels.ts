@@ -37,13 +37,11 @@ export function sittingPath(
 }
 
 export function describeWeight(
-  { formula, number, percent }: Translator,
+  { t, percent }: Translator,
   weight: number,
   mode: WeightMode = "coef",
 ): string {
-  return mode === "percent"
-    ? percent(weight)
-    : formula(`×\u00a0${number(weight)}`);
+  return mode === "percent" ? percent(weight) : t("format.weight", { weight });
 }
 
 /** A status agrees with its noun. `isShort` takes the brief wording, where there is one. */

@@ -37,7 +37,7 @@ export function describeOn(
 }
 
 export function describeRemark(translator: Translator, remark: Remark): string {
-  const { t, name, list, figure, needed, signed, thePercent, outOf, scale } =
+  const { t, name, list, figure, needed, formula, thePercent, outOf, scale } =
     translator;
   const { code, ask, level, causes, others, limit, percent, band, rule } =
     remark;
@@ -64,7 +64,8 @@ export function describeRemark(translator: Translator, remark: Remark): string {
     percent: percent && thePercent(percent),
     band: band && t(`band.${band}`),
     rule: rule && t(`rule.${rule}`),
-    causes: named && list([...named, ...(others ? [signed(`${others}`)] : [])]),
+    causes:
+      named && list([...named, ...(others ? [formula(`+${others}`)] : [])]),
     ...(level && {
       level: describeLevel(translator, level),
       for: describeLevel(translator, level, "for"),

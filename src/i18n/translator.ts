@@ -33,7 +33,7 @@ export interface Translator {
   list: (parts: string[]) => string;
   /** Numbers and signs that read from left to right in every language. */
   formula: (text: string) => string;
-  signed: (figure: Figure) => string;
+
   percent: (value: number) => string;
   /** The same inside a sentence, with its article where the language has one. */
   thePercent: (value: number) => string;
@@ -152,12 +152,6 @@ function createTranslator(
     list: (parts) =>
       parts.reduce((first, second) => plain("format.list", { first, second })),
     formula: leftToRight,
-    signed: (gap) =>
-      leftToRight(
-        gap.startsWith("-")
-          ? `−${figure(gap.slice(1) as Figure)}`
-          : `+${figure(gap)}`,
-      ),
     percent,
     thePercent: (value) => (percentArticle?.(value) ?? "") + percent(value),
     outOf,

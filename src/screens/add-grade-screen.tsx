@@ -157,7 +157,7 @@ export function AddGradeScreen({
       onPress={() => openResit(holder, kind === "yearly", profile, options)}
     />
   ));
-  const toFill = profile.children.length > 0 && nextToFill(profile);
+  const toFill = profile.children.length > 0 && nextToFill(evaluation);
   return (
     <Screen title={t("add.grade")} onBack={navigation.goBack}>
       <RowList

@@ -14,7 +14,7 @@ import {
 import { ResultList } from "@/components/results";
 import { Button, Chip, EmptyState, Screen, Wrap } from "@/components/ui";
 import { examOf, hasExam } from "@/engine";
-import { isEmpty } from "@/gradebook";
+import { hasAnythingToGrade, isEmpty } from "@/gradebook";
 import { useEvaluation } from "@/hooks/use-evaluation";
 import { useLeaveWhen } from "@/hooks/use-leave-when";
 import { useTranslator } from "@/hooks/use-translator";
@@ -37,17 +37,22 @@ export function ExamScreen({
   const [listKey, setListKey] = useState(0);
   const startAgain = () => setListKey((key) => key + 1);
 
+  const addsPaper = {
+    label: t("add.paper"),
+    onPress: () => addAssessment(profile.papers, profile),
+  };
+  const addsGrade = {
+    label: t("add.grade"),
+    onPress: () => navigation.navigate("AddGrade"),
+  };
+  // A ready-made diploma has its papers.
+  const awaitsGrades = profile.diploma && hasAnythingToGrade(evaluation);
+
   return (
     <Screen
       title={t("exam.title")}
       onBack={navigation.goBack}
-      footer={
-        <Button
-          icon="add"
-          label={t("add.paper")}
-          onPress={() => addAssessment(profile.papers, profile)}
-        />
-      }
+      footer={<Button icon="add" {...(awaitsGrades ? addsGrade : addsPaper)} />}
     >
       <ResultList
         key={listKey}
@@ -69,6 +74,7 @@ export function ExamScreen({
         closing={
           <Wrap>
             <AddOption />
+            {awaitsGrades && <Chip icon="add" {...addsPaper} />}
             <Chip
               icon="add"
               label={t(hasList ? "add.continuous" : "exam.startOwnList")}

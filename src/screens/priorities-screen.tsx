@@ -19,7 +19,7 @@ export function PrioritiesScreen() {
   const { rows, units, laterRows, laterUnits, finished } =
     rankPriorities(evaluation);
   const hasRows = rows.length + finished.length > 0;
-  const toFill = hasRows && nextToFill(profile);
+  const toFill = hasRows && nextToFill(evaluation);
   return (
     <Screen
       title={t("tab.Priorities")}
@@ -45,7 +45,7 @@ export function PrioritiesScreen() {
           { rows: laterUnits.map(rowOf) },
           {
             title: t(
-              year.isOpenEnded || hasExam(profile)
+              year.isOpenEnded || year.tally.simulated || hasExam(profile)
                 ? "priorities.entered"
                 : "priorities.finished",
             ),

@@ -1,3 +1,4 @@
+import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import { BackupSection, UnreadProfiles } from "@/components/backup";
 import {
   ClearImagined,
@@ -14,11 +15,19 @@ import {
   Section,
 } from "@/components/ui";
 import { useTranslator } from "@/hooks/use-translator";
-import { openSheet } from "@/stores/sheet-store";
+import { closeSheet, openSheet } from "@/stores/sheet-store";
+import type { TabRoutes } from "@/types/navigation";
 import { version } from "../../package.json";
 
-export function SettingsScreen() {
+export function SettingsScreen({
+  navigation,
+}: BottomTabScreenProps<TabRoutes, "Settings">) {
   const { t } = useTranslator();
+
+  function showYear(): void {
+    closeSheet();
+    navigation.navigate("Year");
+  }
   return (
     <Screen title={t("tab.Settings")}>
       <FormScroll>
@@ -32,14 +41,14 @@ export function SettingsScreen() {
             variant="secondary"
             icon="add"
             label={t("add.profile")}
-            onPress={() => openSheet(<ProfileEditor />)}
+            onPress={() => openSheet(<ProfileEditor onSaved={showYear} />)}
           />
         </Section>
         <Section title={t("settings.language")}>
           <LanguagePicker />
         </Section>
         <ClearImagined />
-        <BackupSection />
+        <BackupSection onRestored={showYear} />
         <AppText centred variant="caption" colour="muted">
           {t("settings.version", {
             version,

@@ -41,7 +41,7 @@ export function YearScreen() {
   const periodLevel = branchLevel("period", profile);
   const isOnlyDiploma =
     hasExam(profile) && !termsCountInExam(profile) && isEmpty(profile);
-  const toFill = isOnlyDiploma ? undefined : nextToFill(profile);
+  const toFill = isOnlyDiploma ? undefined : nextToFill(evaluation);
   const adds = toFill && childLevel(toFill, profile);
   const isBlank =
     profile.children
@@ -85,7 +85,7 @@ export function YearScreen() {
       footer={
         <>
           {toFill && <AddBranchButton parent={toFill} />}
-          {(!toFill || hasAnythingToGrade(evaluation)) && (
+          {hasAnythingToGrade(evaluation) && (
             <Button
               variant={toFill ? "compact" : "primary"}
               icon="add"

@@ -33,6 +33,8 @@ test.each([
     university([[unit("U", [graded("Maths", 9, null)])], [unit("V", [graded("Art")])]]), []],
   ["once nothing is left in a failed subject", withUnit([graded("Maths", 9), graded("Art", 15)]), ["Maths"]],
   ["for a passed subject of a failed unit", withUnit([graded("Maths", 5, null), graded("Art", 11)]), ["Art"]],
+  ["not for a passed unit where each must pass alone",
+    university([[9, 12].map((grade) => unit(`U${grade}`, [], { assessments: [unnamed(grade)] }))], { compensateUnits: false }), ["U9"]],
   ["for a unit that is graded directly", university([[unit("U", [], { assessments: [unnamed(9)] })]]), ["U"]],
   ["only once", withUnit([{ ...graded("Maths", 9), resit: unnamed(8) }]), []],
   ["in a term that is over, and not for the year while the last one runs", running(school(maths(9, 9), EACH)), ["Maths"]],

@@ -166,6 +166,7 @@ describe("the resits that Add a grade offers", () => {
           ]),
         ]),
         unit("Whole", [], overall(3)),
+        unit("Made up for", [graded("Greek", 9), graded("Sport", 12)]),
       ]),
       period("S2", [unit("Next", [subject("Physics", [])])]),
     ]);

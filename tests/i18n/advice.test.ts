@@ -1,4 +1,5 @@
 // Years in which a figure is right for its own level, and would fail the student at another.
+import { evaluate, priorityLines, rankPriorities } from "@/engine";
 import {
   assessment,
   subject,
@@ -15,6 +16,7 @@ import {
   university,
   withUnit,
 } from "../support/said";
+import { inEnglish } from "../support/tellings";
 
 const OWN = "Its own pass is secured.";
 const heavy = (subject, weight) => ({ ...subject, weight });
@@ -163,3 +165,30 @@ test.each([1, 3])(
     ).toEqual(["To pass: 9.16 on average on what is left."]);
   },
 );
+
+test.each([
+  [11, ["Target 14 this year: score 20.00."]],
+  [9.5, ["Target 14 in Maths 1: score 14.00."]],
+])(
+  "beside a course that ends at %d, a row aims at the year's target only while that is open",
+  (law, row) => {
+    const units = [
+      alone("Law", [law], law === 11 ? 6 : 2),
+      alone("Maths", [14, null], 6),
+    ];
+    const profile = university([units], { compensateUnits: false, target: 14 });
+    const evaluation = evaluate(profile, true);
+    const [{ result }] = rankPriorities(evaluation).rows;
+    expect(
+      inEnglish(priorityLines(result, evaluation).remarks, evaluation),
+    ).toEqual(row);
+  },
+);
+
+test("where a subject may fail, one with no grade is not named as the hardest", () => {
+  const subjects = [graded("Maths", 4), graded("Art"), graded("Law")];
+  const profile = running(
+    school([subjects], { compensateInUnit: false, allowedFails: 1 }),
+  );
+  expect(about("T1", profile).why.join(" ")).not.toMatch(/Art|Law/);
+});

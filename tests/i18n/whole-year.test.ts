@@ -73,7 +73,7 @@ test.each([
   ["Italy: two subjects under 6 go to the resits", "Y", pupil("italyTen", [5, 5.75, 7, 8, 6]),
     { badge: "6.35 Goes to the resits", card: ["To resit: Maths, Latin."] }],
   ["Algeria: a passed subject in each failed unit keeps its credits", "Y", inSystem("algeria", university([algerianSemester(), algerianSemester()])),
-    { badge: "8.84 Moves up, with debts", credits: "36 of 60", card: ["Credits needed to move up: 30."] }],
+    { badge: "8.84 Moves up, with debts", credits: "36 of 60", card: ["You have the credits to move up (30)."] }],
   ["6, then 12 at the resit", "Maths", withUnit([resat(6, 12)]),
     { badge: "12.00 Passed", card: [] }],
   ["China: 48 of 100, with the resit to sit", "Maths", inSystem("hundred", withUnit([resat(48, null, 100)])),

@@ -192,8 +192,7 @@ describe("in English no card passes 35 words", () => {
         t(`average.${level}`),
         level === "subject" && "T1",
         !scale.lowerIsBetter && `/ ${scale.max}`,
-        tally.simulated &&
-          `${t("toggle.real")} 1.00 ${scale.lowerIsBetter ? t("result.gapBetter", { gap: 1 }) : "+1"}`,
+        tally.simulated && `${t("toggle.real")} 1.00`,
         kind === "year" &&
           t(
             evaluation.profile.rules.target === null

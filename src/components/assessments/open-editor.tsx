@@ -1,15 +1,11 @@
 // The ways into the one editor.
-import { blankResit, listedIn, type Located } from "@/gradebook";
+import { blankResit, listedIn, newAssessment, type Located } from "@/gradebook";
 import { newId } from "@/services/new-id";
 import { openSheet } from "@/stores/sheet-store";
 import { checkRoom } from "@/stores/toast-store";
 import type { Holder, Profile } from "@/types/gradebook";
 import { AfterOverall } from "./after-overall";
-import {
-  SittingEditor,
-  newAssessment,
-  type EditorOptions,
-} from "./sitting-editor";
+import { SittingEditor, type EditorOptions } from "./sitting-editor";
 
 export function editSitting(located: Located, options?: EditorOptions): void {
   openSheet(<SittingEditor opened={located} {...options} />);
@@ -25,7 +21,7 @@ export function addAssessment(
     <AfterOverall holder={holder}>
       <SittingEditor
         focusesGrade
-        opened={newAssessment(holder, profile)}
+        opened={newAssessment(newId(), holder, profile)}
         {...options}
       />
     </AfterOverall>,

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Chip } from "@/components/ui";
-import { holderToResit, isFail, type Verdict } from "@/engine";
+import { holderToResit, isFail, yearlyAbove, type Verdict } from "@/engine";
 import { useEvaluation } from "@/hooks/use-evaluation";
 import { useTranslator } from "@/hooks/use-translator";
 import { openResit } from "./open-editor";
@@ -18,14 +18,15 @@ export function ResitOffer({
   const evaluation = useEvaluation();
   const holder = holderToResit(verdict, evaluation);
   if (!holder) return null;
+  // Once the year's resit is due, that is the one meant, from whichever row.
+  const yearly = "name" in holder && yearlyAbove(holder, evaluation);
+  const forYear = Boolean(yearly && holderToResit(yearly, evaluation));
   return (
     <View className={className}>
       <Chip
         icon="refresh"
         label={t("add.resit")}
-        onPress={() =>
-          openResit(holder, verdict.kind === "yearly", evaluation.profile)
-        }
+        onPress={() => openResit(holder, forYear, evaluation.profile)}
       />
     </View>
   );

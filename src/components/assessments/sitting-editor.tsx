@@ -5,13 +5,13 @@ import { Chip, FormSheet, Note, SheetGone } from "@/components/ui";
 import { countedIn, isGraded, isResitDue } from "@/engine";
 import {
   blankResit,
-  blankSitting,
   coversBlank,
   findHolder,
   findSitting,
   isEmpty,
   isFull,
   listedIn,
+  newAssessment,
   roleOf,
   type Located,
 } from "@/gradebook";
@@ -21,9 +21,8 @@ import { useTranslator } from "@/hooks/use-translator";
 import { holderPath, sittingName } from "@/i18n";
 import { newId } from "@/services/new-id";
 import { openSheet } from "@/stores/sheet-store";
-import type { Holder, Profile } from "@/types/gradebook";
 import { removalOf } from "./delete-sitting";
-import { CountsTowards, SittingDetails } from "./sitting-fields";
+import { Alternatives, CountsTowards, SittingDetails } from "./sitting-fields";
 import { useSittingForm } from "./use-sitting-form";
 
 export interface EditorOptions {
@@ -35,23 +34,10 @@ export interface EditorOptions {
   onSaved?: (located: Located) => void;
 }
 
-type Opened = Located & { isNew?: true };
-
-/** The form suggests its name and its weight. */
-export function newAssessment(
-  holder: Holder,
-  { scale }: Profile,
-  groupId?: string,
-): Opened {
-  const id = newId();
-  const sitting = { ...blankSitting(id, scale, id), groupId };
-  return { holder, sitting, isNew: true };
-}
-
 interface SittingSheetProps extends EditorOptions {
-  located: Opened;
+  located: Located;
   isStored: boolean;
-  open: (next: Opened) => void;
+  open: (next: Located) => void;
 }
 
 function SittingSheet({
@@ -68,7 +54,7 @@ function SittingSheet({
   const translator = useTranslator();
   const { t } = translator;
   const { sitting, holder, isNew = false } = located;
-  const form = useSittingForm(located, { isNew, isOption, onSaved });
+  const form = useSittingForm(located, { isOption, onSaved });
   const [justSaved, setJustSaved] = useState<string>();
   const name = sittingName(translator, located);
   // The period and the subject, without the unit between them.
@@ -87,7 +73,14 @@ function SittingSheet({
     : next !== undefined;
   const goOn = useLatestCallback(() => {
     if (isNew) setJustSaved(form.value?.name);
-    open(next ?? newAssessment(holder, profile, form.draft.groupId));
+    open(next ?? newAssessment(newId(), holder, profile, form.draft.groupId));
+  });
+  const turnInto = useLatestCallback((other: Located) => {
+    const { realGrade, imaginedGrade, resitRules } = form.draft;
+    // The other fields may be out of sight there.
+    form.discard();
+    form.change({ realGrade, imaginedGrade, resitRules });
+    open(other);
   });
   const resit = useLatestCallback(() =>
     form.submitAndRestart(() =>
@@ -123,7 +116,7 @@ function SittingSheet({
       onward={
         canGoOn
           ? {
-              label: t(isNew ? "action.saveAndAdd" : "action.saveAndNext"),
+              label: t(next ? "action.saveAndNext" : "action.saveAndAdd"),
               goOn,
             }
           : undefined
@@ -136,6 +129,7 @@ function SittingSheet({
       }
     >
       <GradeTrial located={located} form={form} focusesGrade={focusesGrade}>
+        {!isStored && <Alternatives located={located} onChange={turnInto} />}
         <CountsTowards
           located={located}
           groupId={form.field("groupId")}
@@ -143,9 +137,6 @@ function SittingSheet({
         />
       </GradeTrial>
       {coversBlank(located) && <Note text={t("resit.blankIsWorst")} />}
-      {roleOf(located) === "overall" && profile.type === "secondary" && (
-        <Note text={t("field.overallHint")} />
-      )}
       {isOption && <Note text={t("field.optionHint")} />}
       <SittingDetails
         located={located}
@@ -169,7 +160,7 @@ function SittingSheet({
 export function SittingEditor({
   opened,
   ...options
-}: EditorOptions & { opened: Opened }) {
+}: EditorOptions & { opened: Located }) {
   const profile = useProfile();
   const [current, setCurrent] = useState(opened);
   // As they are now, since a write may land after the sheet has opened.

@@ -9,7 +9,8 @@ import {
   TextField,
 } from "@/components/ui";
 import { subjectsMustPass } from "@/engine";
-import type { Located, SittingDraft } from "@/gradebook";
+import { alternativesTo, type Located, type SittingDraft } from "@/gradebook";
+import { useEvaluation } from "@/hooks/use-evaluation";
 import type { FieldState } from "@/hooks/use-form";
 import { useProfile } from "@/hooks/use-profile";
 import { useTranslator } from "@/hooks/use-translator";
@@ -19,6 +20,37 @@ import { DateField, DaysToPick } from "./date-field";
 type Fields<Key extends keyof SittingDraft> = { located: Located } & {
   [Each in Key]: FieldState<SittingDraft[Each]>;
 };
+
+export function Alternatives({
+  located,
+  onChange,
+}: {
+  located: Located;
+  onChange: (other: Located) => void;
+}) {
+  const { t } = useTranslator();
+  const all = alternativesTo(located, useEvaluation());
+  function labelOf({ first, isNew }: Located): string {
+    if (!first) return t(isNew ? "role.assessment" : "field.overallGrade");
+    return "maxScore" in first
+      ? t("role.oneResit", { name: first.name })
+      : t("role.wholeResit");
+  }
+  const chosen = all.find(
+    ({ first, isNew }) =>
+      first?.id === located.first?.id && isNew === located.isNew,
+  );
+  return (
+    chosen && (
+      <RadioGroup
+        label={t("role.label")}
+        options={all.map((value) => ({ value, label: labelOf(value) }))}
+        value={chosen}
+        onChange={onChange}
+      />
+    )
+  );
+}
 
 /** What the grade counts towards: one of the subject's groups or, for a resit, the term or the year. */
 export function CountsTowards({

@@ -21,8 +21,6 @@ import { useEditProfile } from "@/hooks/use-profile";
 import { useTranslator } from "@/hooks/use-translator";
 
 interface FormOptions {
-  /** An assessment that has no name or weight yet. */
-  isNew: boolean;
   isOption?: boolean;
   onSaved?: (located: Located) => void;
 }
@@ -32,13 +30,13 @@ const isGradeField = (field: string) =>
 
 export function useSittingForm(
   located: Located,
-  { isNew, isOption, onSaved }: FormOptions,
+  { isOption, onSaved }: FormOptions,
 ) {
   const evaluation = useEvaluation();
   const { profile, scale } = evaluation;
   const editProfile = useEditProfile();
   const { plain, number } = useTranslator();
-  const { sitting, holder } = located;
+  const { sitting, holder, isNew } = located;
   const role = roleOf(located);
   const { resitKeepsLatest, resitCapped } = profile.rules;
   const grade = (value: number | null = null) =>

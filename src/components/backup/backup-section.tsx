@@ -1,4 +1,3 @@
-import { useNavigation, type NavigationProp } from "@react-navigation/native";
 import { Button, Note, Section } from "@/components/ui";
 import { useProfile } from "@/hooks/use-profile";
 import { useTranslator } from "@/hooks/use-translator";
@@ -8,13 +7,11 @@ import {
   saveWithoutGrades,
   shareBackup,
 } from "@/stores/backup-store";
-import type { TabRoutes } from "@/types/navigation";
 import { pickAndRestore } from "./restore-sheet";
 
-export function BackupSection() {
+export function BackupSection({ onRestored }: { onRestored: () => void }) {
   const { t } = useTranslator();
   const profile = useProfile();
-  const navigation = useNavigation<NavigationProp<TabRoutes>>();
   return (
     <Section title={t("settings.data")}>
       <Note text={t("settings.privacy")} />
@@ -36,7 +33,7 @@ export function BackupSection() {
         variant="secondary"
         icon="folder-open-outline"
         label={t("backup.restore")}
-        onPress={() => void pickAndRestore(() => navigation.navigate("Year"))}
+        onPress={() => void pickAndRestore(onRestored)}
       />
       <Button
         variant="secondary"

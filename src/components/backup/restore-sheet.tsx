@@ -48,7 +48,7 @@ function BackedUpProfile({
 interface RestoreSheetProps {
   backup: Backup;
   hasFailed?: boolean;
-  onRestored?: () => void;
+  onRestored: () => void;
 }
 
 /** What a picked file holds. After a failure, it says which profiles came back. */
@@ -66,8 +66,7 @@ function RestoreSheet(props: RestoreSheetProps) {
   function finish(isRestored: boolean): void {
     // Even if the sheet was closed meanwhile, since it says which came back.
     if (!isRestored) return openSheet(<RestoreSheet {...props} hasFailed />);
-    closeSheet();
-    onRestored?.();
+    onRestored();
   }
 
   return (
@@ -103,7 +102,7 @@ function RestoreSheet(props: RestoreSheetProps) {
   );
 }
 
-export async function pickAndRestore(onRestored?: () => void): Promise<void> {
+export async function pickAndRestore(onRestored = closeSheet): Promise<void> {
   const open = unlessOtherSheet(openSheet);
   const backup = await openBackup();
   if (backup) open(<RestoreSheet backup={backup} onRestored={onRestored} />);

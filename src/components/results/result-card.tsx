@@ -7,47 +7,32 @@ import {
   examOf,
   gradeRange,
   resultOf,
-  shownGain,
   type ExamResult,
-  type Figure,
   type NodeResult,
 } from "@/engine";
 import { useEvaluation, useRealEvaluation } from "@/hooks/use-evaluation";
 import { useTranslator } from "@/hooks/use-translator";
-import { dotted, type Translator } from "@/i18n";
+import { dotted } from "@/i18n";
 import { OutOf } from "./average-figure";
 import { ResultBar } from "./result-bar";
 import { QualifiedStatus, SimulatedBadge } from "./status-line";
 
-/** Where lower is better, a sign could be read either way, so words say it. */
-function describeGain({ t, signed, figure, scale }: Translator, gain: Figure) {
-  if (!scale.lowerIsBetter || Number(gain) === 0) return signed(gain);
-  const gap = figure(gain.replace("-", "") as Figure);
-  return t(Number(gain) > 0 ? "result.gapBetter" : "result.gapWorse", { gap });
-}
-
-/** The same average without imagined grades, and what those change. */
+/** The same average without imagined grades. */
 function RealOnly({ verdict }: Pick<ResultCardProps, "verdict">) {
-  const translator = useTranslator();
-  const { t, average: spell, scale } = translator;
+  const { t, average } = useTranslator();
   const evaluation = useRealEvaluation();
   const real = (
     verdict.kind === "exam"
       ? examOf(evaluation)
       : resultOf(verdict.node.id, evaluation)
   )?.tally.average;
-  const { average } = verdict.tally;
+
   return (
     <AppText variant="caption" colour="muted" className="ms-auto shrink">
       {t("format.labelled", {
         label: t("toggle.real"),
-        value: spell(real ?? null),
+        value: average(real ?? null),
       })}
-      {average && real && (
-        <AppText variant="tag" colour="imagined">
-          {` (${describeGain(translator, shownGain(real, average, scale))})`}
-        </AppText>
-      )}
     </AppText>
   );
 }

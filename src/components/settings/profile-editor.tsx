@@ -9,9 +9,15 @@ import type { Profile } from "@/types/gradebook";
 import { ProfileFields } from "./profile-fields";
 
 /** Without a `profile`, it makes a new one. */
-export function ProfileEditor({ profile }: { profile?: Profile }) {
+export function ProfileEditor({
+  profile,
+  onSaved,
+}: {
+  profile?: Profile;
+  onSaved?: () => void;
+}) {
   const translator = useTranslator();
-  const form = useProfileForm(profile);
+  const form = useProfileForm(profile, onSaved);
 
   async function remove(id: string): Promise<void> {
     const close = unlessOtherSheet(closeSheet);

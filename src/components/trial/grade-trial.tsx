@@ -83,6 +83,7 @@ export function GradeTrial({
     <View className="gap-1">
       <FormTop>
         <Ladder rungs={rungs} isKnown={isKnown} onTry={tryGrade} />
+        {children}
         <View {...held} className="gap-1">
           <FieldRow>
             <TextField
@@ -102,7 +103,6 @@ export function GradeTrial({
             />
           </FieldRow>
         </View>
-        {children}
         <GradeSlider
           grade={grade ?? typedImagined}
           maxScore={maxScore}

@@ -80,11 +80,15 @@ function targetLine(
   const planned = targetPlan(evaluation)?.rows.get(row);
   const own = targetOf(row, evaluation)?.own;
   if (!planned || !own) return [];
+  // No figure is for the year's target once the card has called that lost.
+  const forYear =
+    targetOf(evaluation.year, evaluation)?.outlook === "open" &&
+    planned.raisedBy;
   const about = {
     limit: own.limit,
-    level: levelName(planned.raisedBy ?? row, evaluation),
+    level: levelName(forYear || row, evaluation),
   };
-  const ask = askOf(row, evaluation, planned.points);
+  const ask = askOf(row, evaluation, forYear ? planned.points : planned.alone);
   if (ask && ask.grade !== first?.grade)
     return [
       {

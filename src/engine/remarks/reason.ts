@@ -115,7 +115,7 @@ export function aboutBadge(telling: Telling): Remark[] {
   const { reprieve } = verdict;
   switch (reprieve?.rule) {
     case "creditsToMoveUp":
-      return [{ code: "debts", limit: reprieve.limit }];
+      return [{ code: "hasCredits", limit: reprieve.limit }];
     case "resitUpTo":
       return [
         naming(
@@ -172,6 +172,8 @@ export function hardestCondition(
   const isAsking =
     verdict.outlook === "open" || verdict.outlook === "unreachable";
   if (!condition || !isAsking || condition.rule === "target") return [];
+  // Of several that may fail, one with no grade is no harder than the next.
+  if (!isMust && !condition.tally.average) return [];
   const { rule, owner, limit } = condition;
   if (rule === "finalFloor") return [{ code: "must.finalFloor", limit }];
   if (rule !== "minimum" && owner === verdict.pass.owner) return [];

@@ -122,7 +122,7 @@ function factsOf(verdict: NodeResult, evaluation: Evaluation): Remark[] {
     const limit =
       node.kind === "year" && isFail(verdict) && node.rules.creditsToMoveUp;
     const { earned } = creditsIn(node, evaluation);
-    return limit && earned < limit ? [{ code: "debts", limit }] : [];
+    return limit && earned < limit ? [{ code: "lacksCredits", limit }] : [];
   }
   const percent = !verdict.resat?.resit.average && missingPercent(node);
   const weights = leftIn(tally).flatMap(({ kind, weight }) =>
