@@ -7,7 +7,7 @@ import { scoredPoints, toPoints } from "./scale";
 import {
   assessmentsIn,
   counts,
-  groupOf,
+  countsIn,
   isGraded,
   isSimulated,
   overallOf,
@@ -167,12 +167,7 @@ function minimumsOf(
   context: Context,
 ): Condition[] {
   return holder.assessments
-    .filter(
-      (each) =>
-        each.minimum !== undefined &&
-        counts(each) &&
-        !groupOf(each, holder)?.excluded,
-    )
+    .filter((each) => each.minimum !== undefined && countsIn(each, holder))
     .map((sitting) => {
       const { minimum = 0, maxScore } = sitting;
       const own = withItsResit(sitting, holder, context);

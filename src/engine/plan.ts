@@ -1,4 +1,4 @@
-// One mark for each subject. Scoring them all passes each period, the year and the exam, where those can still pass.
+// One grade for each subject. Scoring them all passes each period, the year and the exam, where those can still pass.
 import type { Reach } from "./conditions";
 import { lowestReaching, valueAt } from "./curve";
 import { ZERO, compare, shortened, type Exact } from "./exact";
@@ -66,7 +66,7 @@ function ownPoints(
   );
 }
 
-/** Takes each average in order, and raises the lowest marks under it until it reaches its limit. It asks no less than `before`. */
+/** Takes each average in order, and raises the lowest grades under it until it reaches its limit. It asks no less than `before`. */
 function planFor(
   starts: Plan["rows"],
   averages: [Verdict, Reach][],
@@ -85,7 +85,7 @@ function planFor(
     if (!isInReach(need, scale)) continue;
     const rows = new Set<Planned>();
     const others = new Set<Tally>();
-    /** With the figures from `least` up scored, and all else still left. */
+    /** With the grades from `least` up scored, and all else still left. */
     function asPlanned(each: Tally, least: Need): Tally {
       if (each.leftCount === 0) return each;
       const row = byTally.get(each);
@@ -109,7 +109,7 @@ function planFor(
 
     const restNeeds = (least: Need) =>
       lowestReaching(asPlanned(tally, least), points);
-    /** `enough` does on everything. The figures over it let the rest score less, which may put more figures over that. */
+    /** `enough` does on everything. The planned grades over it let the rest score less, which may put more of them over that. */
     function lowered(enough: Need): Need {
       const next = restNeeds(enough);
       if (compareNeeds(next, enough) < 0) return lowered(next);
@@ -172,7 +172,7 @@ export const passPlan = oncePer((evaluation) => {
   return planFor(rows, averages, toPoints(scale, year.threshold), scale);
 });
 
-/** The second figures, which also bring the year to the target. Null with no target. */
+/** The second grades, which also bring the year to the target. Null with no target. */
 export const targetPlan = oncePer((evaluation) => {
   const { scale, year } = evaluation;
   const target = targetOf(year, evaluation);

@@ -66,7 +66,7 @@ function rankOf(result: NodeResult, evaluation: Evaluation) {
   };
 }
 
-/** An average that it can help needs a high mark. */
+/** An average that it can help needs a high grade. */
 function isUnderFocus(row: NodeResult, evaluation: Evaluation): boolean {
   return levelsAbove(row, evaluation).some(
     (level) =>

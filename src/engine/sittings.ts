@@ -51,9 +51,10 @@ export function assessmentsIn(group: Group | undefined, holder: Holder) {
 
 export const counts = ({ excluded }: Listed) => !excluded;
 
-/** Those that are not excluded, nor in a group that is. */
+/** It is not excluded, nor in a group that is. */
+export const countsIn = (sitting: Sitting, holder: Holder) =>
+  counts(sitting) && !groupOf(sitting, holder)?.excluded;
+
 export function countedIn(holder: Holder): Sitting[] {
-  return holder.assessments.filter(
-    (each) => counts(each) && !groupOf(each, holder)?.excluded,
-  );
+  return holder.assessments.filter((each) => countsIn(each, holder));
 }

@@ -63,7 +63,15 @@ function Detail({ node, onBack }: { node: Branch; onBack: () => void }) {
           onPress={() => editBranch(node)}
         />
       }
-      footer={main && <Button icon="add" {...main} />}
+      footer={
+        main && (
+          <Button
+            icon="add"
+            variant={node.excluded ? "secondary" : "primary"}
+            {...main}
+          />
+        )
+      }
     >
       <ResultList
         card={

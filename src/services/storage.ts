@@ -38,7 +38,7 @@ type Stored = Profile | AppSettings;
 const SETTINGS_KEY = "grade-simulation/settings";
 const PROFILE_PREFIX = "grade-simulation/profile/";
 
-// What a browser and Android's SQLite say once the app has used up its own share.
+// What a browser and Android's SQLite say once the app has used up its quota.
 const STORE_IS_FULL = /quota|database or disk is full/i;
 
 /**

@@ -1,4 +1,4 @@
-import { Banner, Button } from "@/components/ui";
+import { Banner } from "@/components/ui";
 import {
   addMissingPercent,
   percentWarning,
@@ -21,6 +21,23 @@ export function PercentWarning({ holder }: { holder: Holder }) {
   const name = suggestedName(holder.assessments, (position) =>
     plain("default.assessment", { position }),
   );
+  const reweigh = Array.isArray(remedy)
+    ? {
+        label: t("mode.useProportions", {
+          percentages: dotted(remedy.map(percent)),
+        }),
+        onPress: () =>
+          void editProfile(weighInProportion(holder.id), { done: "weights" }),
+      }
+    : {
+        label: t("mode.useCoefficients"),
+        onPress: () => void editProfile(setWeightMode(holder.id, "coef")),
+      };
+  const complete = {
+    label: t("mode.addMissing", { missing: percent(missing) }),
+    onPress: () =>
+      void editProfile(addMissingPercent(holder.id, newId(), name)),
+  };
   return (
     <Banner
       isWarning
@@ -28,34 +45,10 @@ export function PercentWarning({ holder }: { holder: Holder }) {
         total: thePercent(total),
         full: thePercent(100),
       })}
-    >
-      {remedy === "coefficients" && (
-        <Button
-          variant="compact"
-          label={t("mode.useCoefficients")}
-          onPress={() => void editProfile(setWeightMode(holder.id, "coef"))}
-        />
-      )}
-      {Array.isArray(remedy) && (
-        <Button
-          variant="compact"
-          label={t("mode.useProportions", {
-            shares: dotted(remedy.map(percent)),
-          })}
-          onPress={() =>
-            void editProfile(weighInProportion(holder.id), { done: "weights" })
-          }
-        />
-      )}
-      {invitesMissing && (
-        <Button
-          variant="compact"
-          label={t("mode.addMissing", { missing: percent(missing) })}
-          onPress={() =>
-            void editProfile(addMissingPercent(holder.id, newId(), name))
-          }
-        />
-      )}
-    </Banner>
+      actions={[
+        ...(remedy ? [reweigh] : []),
+        ...(invitesMissing ? [complete] : []),
+      ]}
+    />
   );
 }

@@ -1,5 +1,6 @@
 // The editor's fields besides the grades.
 import { useState } from "react";
+import { View } from "react-native";
 import {
   Choices,
   FieldRow,
@@ -7,6 +8,7 @@ import {
   RadioGroup,
   SwitchRow,
   TextField,
+  type ChoicesProps,
 } from "@/components/ui";
 import { subjectsMustPass } from "@/engine";
 import { alternativesTo, type Located, type SittingDraft } from "@/gradebook";
@@ -20,6 +22,15 @@ import { DateField, DaysToPick } from "./date-field";
 type Fields<Key extends keyof SittingDraft> = { located: Located } & {
   [Each in Key]: FieldState<SittingDraft[Each]>;
 };
+
+/** Only as wide as its words, or two choices would read as the headings of the two grades. */
+function OverGrades<Value>(choices: ChoicesProps<Value>) {
+  return (
+    <View className="max-w-full self-start">
+      <RadioGroup {...choices} />
+    </View>
+  );
+}
 
 export function Alternatives({
   located,
@@ -42,7 +53,7 @@ export function Alternatives({
   );
   return (
     chosen && (
-      <RadioGroup
+      <OverGrades
         label={t("role.label")}
         options={all.map((value) => ({ value, label: labelOf(value) }))}
         value={chosen}
@@ -66,7 +77,7 @@ export function CountsTowards({
       label: name(group.name),
     }));
     return (
-      <RadioGroup label={t("groups.one")} options={options} {...groupId} />
+      <OverGrades label={t("groups.one")} options={options} {...groupId} />
     );
   }
   if (first?.id !== holder.id || !subjectsMustPass(profile)) return null;
@@ -74,7 +85,7 @@ export function CountsTowards({
     { value: false, label: t("resit.forTerm") },
     { value: true, label: t("resit.forYear") },
   ];
-  return <RadioGroup label={t("resit.whole")} options={options} {...forYear} />;
+  return <OverGrades label={t("resit.whole")} options={options} {...forYear} />;
 }
 
 function ResitRules({

@@ -1,5 +1,4 @@
-import { View } from "react-native";
-import { Banner, Button, Dialog } from "@/components/ui";
+import { Banner, Dialog } from "@/components/ui";
 import { useTranslator } from "@/hooks/use-translator";
 import { saveUnread } from "@/stores/backup-store";
 import { closeSheet, openSheet, unlessOtherSheet } from "@/stores/sheet-store";
@@ -19,28 +18,19 @@ function UnreadEntry({ id, name: stored, cause }: UnreadProfile) {
       <Dialog
         title={t("delete.title", { name })}
         lines={[t("delete.final")]}
-        confirmLabel={t("action.delete")}
+
         onConfirm={remove}
       />,
     );
 
   return (
-    <Banner message={t(`unread.${cause}`, { name })}>
-      <View className="flex-row flex-wrap gap-2">
-        <Button
-          variant="compact"
-          label={t("unread.save")}
-          onPress={() => void saveUnread(id)}
-          className="grow"
-        />
-        <Button
-          variant="compact"
-          label={t("action.delete")}
-          onPress={ask}
-          className="grow"
-        />
-      </View>
-    </Banner>
+    <Banner
+      message={t(`unread.${cause}`, { name })}
+      actions={[
+        { label: t("unread.save"), onPress: () => void saveUnread(id) },
+        { label: t("action.delete"), onPress: ask },
+      ]}
+    />
   );
 }
 

@@ -1,18 +1,11 @@
 import { useState } from "react";
-import { contentsOf } from "@/components/tree";
-import { Dialog, ErrorLine, Picker } from "@/components/ui";
+import { ErrorLine, Picker } from "@/components/ui";
 import type { Diploma } from "@/constants/diplomas";
-import {
-  carryOut,
-  diplomasFor,
-  ownRulesReplaced,
-  takeDiploma,
-} from "@/gradebook";
-import { useEditProfile, useProfile } from "@/hooks/use-profile";
+import { diplomasFor, ownRulesReplaced, takeDiploma } from "@/gradebook";
+import { useProfile } from "@/hooks/use-profile";
 import { useTranslator } from "@/hooks/use-translator";
-import { describeProblem, describeRuleChange } from "@/i18n";
 import { newId } from "@/services/new-id";
-import { closeSheet, openSheet } from "@/stores/sheet-store";
+import { useExamOverhaul } from "./use-exam-overhaul";
 
 interface DiplomaChoiceProps {
   diplomas: Diploma[];
@@ -53,42 +46,20 @@ export function DiplomaPicker({
   isBlocked,
   onTaken,
 }: DiplomaPickerProps) {
-  const translator = useTranslator();
-  const { t } = translator;
+  const { t } = useTranslator();
   const profile = useProfile();
-  const editProfile = useEditProfile();
-  const [refusal, setRefusal] = useState<string | null>(null);
-  const saveFirst = t("rules.saveFirst");
-  if (refusal === saveFirst && !isBlocked) setRefusal(null);
-
-  const take = (diploma: Diploma) =>
-    editProfile(carryOut(takeDiploma(diploma, newId)), {
-      done: "diploma",
-      onSaved() {
-        closeSheet();
-        onTaken();
-      },
-    });
+  const { start, refusal } = useExamOverhaul("diploma", onTaken);
+  const [wasBlocked, setBlocked] = useState(false);
+  if (wasBlocked && !isBlocked) setBlocked(false);
 
   function pick(diploma: Diploma | null): void {
-    if (!diploma || isBlocked) return setRefusal(diploma && saveFirst);
-    const after = takeDiploma(diploma, newId)(profile);
-    setRefusal(after.ok ? null : describeProblem(translator, after.problem));
-    if (!after.ok) return;
-    const lines = [
-      ...ownRulesReplaced(profile, after.value).map((rule) =>
-        describeRuleChange(translator, rule, profile, after.value),
-      ),
-      ...contentsOf(translator, { ...profile, children: [] }, profile),
-    ];
-    if (lines.length === 0) return void take(diploma);
-    openSheet(
-      <Dialog
-        title={t("diploma.replaces", { name: diploma.name })}
-        lines={lines}
-        confirmLabel={t("diploma.replace")}
-        onConfirm={() => void take(diploma)}
-      />,
+    if (!diploma) return;
+    if (isBlocked) return setBlocked(true);
+    const title = t("diploma.replaces", { name: diploma.name });
+    start(
+      takeDiploma(diploma, newId),
+      { title, confirmLabel: t("diploma.replace") },
+      (after) => ownRulesReplaced(profile, after),
     );
   }
 
@@ -100,7 +71,7 @@ export function DiplomaPicker({
         startsOpen={startsOpen}
         onChange={pick}
       />
-      {refusal !== null && <ErrorLine message={refusal} />}
+      {wasBlocked ? <ErrorLine message={t("rules.saveFirst")} /> : refusal}
     </>
   );
 }

@@ -23,7 +23,7 @@ function Notice({
     <Banner
       isWarning
       message={message}
-      action={{ label: t("action.gotIt"), onPress }}
+      actions={[{ label: t("action.gotIt"), onPress }]}
     />
   );
 }

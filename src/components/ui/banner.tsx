@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from "react";
+import { useEffect } from "react";
 import { View } from "react-native";
 import { announce } from "@/services/screen-reader";
 import { AppText } from "./app-text";
@@ -8,15 +8,14 @@ import { Icon } from "./icon";
 interface BannerProps {
   message: string;
   isWarning?: boolean;
-  action?: { label: string; onPress: () => void };
-  children?: ReactNode;
+  /** Buttons under the message. */
+  actions?: { label: string; onPress: () => void }[];
 }
 
 export function Banner({
   message,
   isWarning = false,
-  action,
-  children,
+  actions = [],
 }: BannerProps) {
   const colour = isWarning ? "warn" : "muted";
   useEffect(() => {
@@ -35,8 +34,9 @@ export function Banner({
           {message}
         </AppText>
       </View>
-      {children}
-      {action && <Button variant="compact" {...action} />}
+      {actions.map((action) => (
+        <Button key={action.label} variant="compact" {...action} />
+      ))}
     </View>
   );
 }

@@ -10,7 +10,8 @@ import { useTitleFocus } from "./use-title-focus";
 export interface Question {
   title: string;
   lines: string[];
-  confirmLabel: string;
+  /** By default it asks before a deletion. */
+  confirmLabel?: string;
   cancelLabel?: string;
   isDestructive?: boolean;
   onConfirm: () => void;
@@ -46,7 +47,7 @@ export function QuestionLayer({
         </ScrollView>
         <Button
           variant={isDestructive ? "danger" : "primary"}
-          label={confirmLabel}
+          label={confirmLabel ?? t("action.delete")}
           onPress={onConfirm}
         />
         <Button

@@ -74,7 +74,7 @@ export function FormSheet({
   } else if (asking === "remove" && removal?.confirmation) {
     question = {
       ...removal.confirmation,
-      confirmLabel: t("action.delete"),
+
       onConfirm: removal.onRemove,
       onCancel,
     };

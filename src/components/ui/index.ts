@@ -5,7 +5,7 @@ export { Bar } from "./bar";
 export { Button } from "./button";
 export { Card } from "./card";
 export { Chip } from "./chip";
-export { Choice, Choices, RadioGroup } from "./choice";
+export { Choice, Choices, RadioGroup, type ChoicesProps } from "./choice";
 export { Dialog } from "./dialog";
 export { Directed } from "./directed";
 export { EmptyState } from "./empty-state";

@@ -1,13 +1,7 @@
 import { View } from "react-native";
 import { AppText } from "./app-text";
+import type { ChoicesProps } from "./choice";
 import { Tappable } from "./tappable";
-
-interface SegmentedProps<Value> {
-  label: string;
-  options: { value: Value; label: string }[];
-  value: Value;
-  onChange: (value: Value) => void;
-}
 
 /** A switch between views. For a setting, use `Choices`. */
 export function Segmented<Value>({
@@ -15,7 +9,7 @@ export function Segmented<Value>({
   options,
   value,
   onChange,
-}: SegmentedProps<Value>) {
+}: ChoicesProps<Value>) {
   return (
     <View
       role="radiogroup"
