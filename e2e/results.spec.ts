@@ -146,7 +146,7 @@ test("weights short of 100 % can take their proportions, or the missing weight",
     assessment("Oral", 14, { weight: 5 }),
   ]);
   await student.choose("Percentages");
-  await student.press("mode.useProportions", { shares: "50% · 50%" });
+  await student.press("mode.useProportions", { percentages: "50% · 50%" });
   await expect(student.row("Oral")).toContainText("50%");
   await student.press("action.undo");
   await student.press("mode.addMissing", { missing: "90%" });
