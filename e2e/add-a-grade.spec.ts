@@ -99,19 +99,29 @@ test("from launch, each subject of the current period is in view and one tap awa
   }
 });
 
-test("a first grade that is typed as the overall grade can be made one assessment", async ({
+test("a first grade that is typed as the overall grade can be made one assessment, also at the end of a run", async ({
   student,
+  page,
 }) => {
   await student.launch([
-    year("L2", [period("S1", [unit("Sciences", [subject("Maths", [])])])]),
+    year("L2", [
+      period("S1", [
+        unit("Sciences", [subject("Maths", []), subject("Art", [])]),
+      ]),
+    ]),
   ]);
   await student.press("add.grade");
   await student.open("Maths › Overall grade");
-  await student.fill({ "field.realGrade": "12.5" });
+  await student.press("action.saveAndNext");
+  await student.fill({ "field.realGrade": "15", "field.maxScore": "40" });
   await student.choose("One assessment");
-  await student.saveSheet();
-  await student.open("Maths");
-  await expectIn(student.row("Assessment 1"), "12.5 / 20");
+  await student.fill({ "field.name": "Quiz" });
+  await student.choose("One assessment");
+  await student.saveAndAdd({});
+  await expect(student.button("Save and go to the next")).toBeHidden();
+  await student.press("action.done");
+  await student.open("Art");
+  await expect(page.getByRole("listitem")).toHaveText([/Quiz.*15\s\/\s40/]);
 });
 
 const january = () =>

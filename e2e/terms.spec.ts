@@ -87,6 +87,19 @@ test("a term that a later one has overtaken can still be ended, to leave out wha
   await student.expectCard("12.75", "on the grades entered");
 });
 
+test("a semester is never offered an end", async ({ student }) => {
+  const maths = subject("Maths", [
+    assessment("Test", 12),
+    assessment("Exam", null),
+  ]);
+  await student.launch([
+    year("L2", [period("S1", [unit("Sciences", [maths])])]),
+  ]);
+  await student.tab("Priorities");
+  await expectIn(student.row("Maths"), "on Exam");
+  await expect(student.text(/as over/)).toHaveCount(0);
+});
+
 test.describe("once a term is over", () => {
   const named = (student, name) => student.row(name).first();
 

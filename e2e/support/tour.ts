@@ -250,9 +250,11 @@ async function tourDebts(student, names, look) {
   await student.open(names.sciences);
   await look("credits");
   await student.open(names.physics);
+  await student.choose(student.t("toggle.real"));
   await student.press("add.resit");
   await look("new-resit");
   await student.press("action.close");
+  await student.choose(student.t("toggle.imagined"));
   await student.press("action.back");
   await student.open(names.maths);
   await look("resit-row");

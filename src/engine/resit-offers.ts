@@ -7,6 +7,10 @@ import { pools } from "./plan";
 import type { Evaluation, Verdict } from "./result";
 import { isFail } from "./verdict";
 
+/** A resit that a what-if had led to would outlive it, and lower what is really needed. */
+const isReallyFailed = (verdict: Verdict) =>
+  isFail(verdict) && !verdict.tally.simulated;
+
 /** Whether a graded assessment in it may be sat again. Where the exam has resits of its own, those choose the papers. */
 export function isResitDue(
   { kind, id }: Holder,
@@ -14,23 +18,23 @@ export function isResitDue(
 ): boolean {
   if (kind === "papers")
     return (
-      evaluation.profile.rules.resitFrom === null && isFail(examOf(evaluation))
+      evaluation.profile.rules.resitFrom === null &&
+      isReallyFailed(examOf(evaluation))
     );
   const result = resultOf(id, evaluation);
   return (
     result !== undefined &&
-    (isFail(result) ||
+    (isReallyFailed(result) ||
       levelsAbove(result, evaluation).some(
-        (level) => isFail(level) && pools(level, evaluation),
+        (level) => isReallyFailed(level) && pools(level, evaluation),
       ))
   );
 }
 
 /** Whether the exam's own resits are open. */
 export function goesToResits(evaluation: Evaluation): boolean {
-  return (
-    hasExam(evaluation.profile) && examOf(evaluation).standing === "toResits"
-  );
+  const exam = hasExam(evaluation.profile) && examOf(evaluation);
+  return exam && isReallyFailed(exam) && exam.standing === "toResits";
 }
 
 /** The subject or unit that would take the resit of all of this result, once nothing is left in it. */
@@ -46,17 +50,17 @@ export function holderToResit(
     return undefined;
   if (verdict.kind === "yearly") {
     const isDue =
-      subjectsMustPass(evaluation.profile) && isFail(verdict) && !verdict.resit;
+      subjectsMustPass(evaluation.profile) &&
+      isReallyFailed(verdict) &&
+      !verdict.resit;
     return verdict.subjects
-      .flatMap(({ node }) =>
-        isDue && node.kind === "subject" && !node.resit ? node : [],
+      .flatMap(({ node, resat }) =>
+        isDue && node.kind === "subject" && !resat ? node : [],
       )
       .pop();
   }
-  const { node, children } = verdict;
+  const { node, children, resat } = verdict;
   const isHolder =
     (node.kind === "subject" || node.kind === "unit") && children.length === 0;
-  return isHolder && !node.resit && isResitDue(node, evaluation)
-    ? node
-    : undefined;
+  return isHolder && !resat && isResitDue(node, evaluation) ? node : undefined;
 }

@@ -1,7 +1,14 @@
 // Which periods are under way, and the next test that a pupil's subject then has.
-import type { Branch, Period, Profile, Sitting } from "@/types/gradebook";
+import type {
+  Branch,
+  Period,
+  Profile,
+  Sitting,
+  Subject,
+  Unit,
+} from "@/types/gradebook";
 import { missingPercent, totalWeight } from "./percent";
-import { countedIn, counts, isGraded } from "./sittings";
+import { countedIn, counts, isGraded, overallOf } from "./sittings";
 
 /** Whether it has a real grade that counts. */
 export function hasRealGrade(node: Branch): boolean {
@@ -25,18 +32,31 @@ export function runningTerms(profile: Profile): boolean[] {
   );
 }
 
-function awaitsRealGrade(node: Branch): boolean {
-  if (node.excluded) return false;
-  if (
-    node.kind === "period" ||
-    (node.kind === "unit" && node.children.length > 0)
-  )
-    return node.children.some(awaitsRealGrade);
-  const counted = countedIn(node);
-  return (
-    counted.length === 0 ||
-    missingPercent(node) > 0 ||
-    counted.some((each) => !isGraded(each, false))
+const rowsOf = ({ children }: Period) =>
+  children
+    .filter(counts)
+    .flatMap<Unit | Subject>((child) =>
+      child.kind === "unit" && child.children.length > 0
+        ? child.children.filter(counts)
+        : child,
+    );
+
+/**
+ * Nobody marks a semester as over. It gives way once all of it is graded and the next is filled in.
+ * A list by coefficients can always grow, so that takes the next one's assessments as a sign too.
+ */
+function givesWay(semester: Period, next: Period | undefined): boolean {
+  if (!next?.children[0]) return false;
+  const isNextPlanned = rowsOf(next).some(
+    ({ assessments }) => assessments.length > 0,
+  );
+  return rowsOf(semester).every(
+    (row) =>
+      row.assessments.length > 0 &&
+      countedIn(row).every((each) => isGraded(each, false)) &&
+      (row.weightMode === "percent"
+        ? missingPercent(row) === 0
+        : isNextPlanned || overallOf(row)),
   );
 }
 
@@ -44,11 +64,8 @@ function awaitsRealGrade(node: Branch): boolean {
 export function currentPeriod({ type, children }: Profile): Period | undefined {
   const periods = (children as Period[]).filter(counts);
   const since = periods.slice(Math.max(0, latestGraded(periods)));
-  // Nobody marks a semester as over. It is once all of it is graded, and the next has been filled in.
   const isOver = (period: Period, index: number) =>
-    type === "secondary"
-      ? period.isOver
-      : since[index + 1]?.children[0] && !awaitsRealGrade(period);
+    type === "secondary" ? period.isOver : givesWay(period, since[index + 1]);
   return since.find((period, index) => !isOver(period, index)) ?? since.pop();
 }
 

@@ -18,11 +18,16 @@ export function alternativesTo(
   const { profile } = evaluation;
   const { id } = sitting;
   const overall = blankOverall(holder, profile);
+  const result = resultOf(holder.id, evaluation);
+  if (!result) return [];
   if (overall?.sitting.id === id)
     return [overall, newAssessment(id, holder, profile)];
-  const result =
-    first && profile.type === "university" && resultOf(holder.id, evaluation);
-  if (!result || !holderToResit(result, evaluation)) return [];
+  if (
+    !first ||
+    profile.type === "secondary" ||
+    !holderToResit(result, evaluation)
+  )
+    return [];
   const counted = countedIn(holder);
   const single = counted.filter(({ resit }) => counted.length > 1 && !resit);
   return single.length > 0

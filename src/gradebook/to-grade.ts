@@ -1,6 +1,7 @@
 // What "Add a grade" lists, and what the student must add before there is anything.
 import {
   countedIn,
+  counts,
   currentPeriod,
   goesToResits,
   hasExam,
@@ -32,10 +33,13 @@ import {
   resitIn,
   type Located,
 } from "./sittings";
-import { isHolder } from "./tree";
+import { isEmpty, isHolder } from "./tree";
 
 /** What counts and has no real grade. A graded resit says that what it covers is over. */
-function awaitedIn(holder: Holder, profile: Profile): Located[] {
+function awaitedIn(
+  holder: Holder,
+  { profile, showImagined }: Evaluation,
+): Located[] {
   // At university a bare subject or unit awaits its overall grade. A pupil's awaits its tests.
   const overall =
     profile.type === "university" && blankOverall(holder, profile);
@@ -44,7 +48,9 @@ function awaitedIn(holder: Holder, profile: Profile): Located[] {
     ...resitIn(holder),
   ].filter(
     ({ sitting, first }) =>
-      !isGraded(sitting, false) && (first || !isGraded(holder.resit, false)),
+      !isGraded(sitting, false) &&
+      (showImagined || !sitting.isImagined) &&
+      (first || !isGraded(holder.resit, false)),
   );
 }
 
@@ -78,10 +84,11 @@ export interface ToGrade {
 }
 
 /** What earlier periods still wait for, the current one and those after it, the exam, then the earlier ones' subjects from the latest. */
-export function listsToGrade({ profile, year }: Evaluation): ToGrade[] {
+export function listsToGrade(evaluation: Evaluation): ToGrade[] {
+  const { profile, year } = evaluation;
   const toComeIn = (holders: Holder[]) =>
     holders
-      .flatMap((holder) => awaitedIn(holder, profile))
+      .flatMap((holder) => awaitedIn(holder, evaluation))
       .sort((a, b) => byDate(a.sitting, b.sitting));
   const periods = year.children.flatMap((result) => {
     const { node: period } = result;
@@ -111,7 +118,7 @@ export function hasAnythingToGrade(evaluation: Evaluation): boolean {
   return (
     rows.some((row) => takesUnplanned(row, profile)) ||
     [...rows, ...examLists(profile)].some(
-      (holder) => awaitedIn(holder, profile).length > 0,
+      (holder) => awaitedIn(holder, evaluation).length > 0,
     ) ||
     toResit(evaluation).length > 0 ||
     goesToResits(evaluation)
@@ -144,5 +151,9 @@ export function nextToFill(evaluation: Evaluation): Parent | undefined {
     period.children.every((unit) => isBareUnit(unit, profile))
   )
     return first;
-  return lacksPeriod && !hasAnythingToGrade(evaluation) ? profile : undefined;
+  if (hasAnythingToGrade(evaluation)) return undefined;
+  const periods: Period[] = profile.children;
+  return (
+    periods.filter(counts).find(isEmpty) ?? (lacksPeriod ? profile : undefined)
+  );
 }

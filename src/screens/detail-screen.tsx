@@ -82,9 +82,7 @@ function Detail({ node, onBack }: { node: Branch; onBack: () => void }) {
             />
           ) : (
             <NodeCard node={node}>
-              {node.kind === "period" && profile.type === "secondary" && (
-                <EndOfTerm term={node} />
-              )}
+              {node.kind === "period" && <EndOfTerm term={node} />}
               {node.excluded && (
                 <Chip
                   icon="create-outline"

@@ -14,8 +14,8 @@ import {
 } from "../support/said";
 
 /** The names of those that are offered a resit as a whole. */
-function offered(profile) {
-  const evaluation = evaluate(profile, true);
+function offered(profile, showImagined = true) {
+  const evaluation = evaluate(profile, showImagined);
   return [...resultsOf(evaluation.year), ...evaluation.yearly]
     .filter((verdict) => holderToResit(verdict, evaluation))
     .map(({ kind, name }) =>
@@ -36,6 +36,8 @@ test.each([
   ["not for a passed unit where each must pass alone",
     university([[9, 12].map((grade) => unit(`U${grade}`, [], { assessments: [unnamed(grade)] }))], { compensateUnits: false }), ["U9"]],
   ["for a unit that is graded directly", university([[unit("U", [], { assessments: [unnamed(9)] })]]), ["U"]],
+  ["not for a fail that is only imagined",
+    withUnit([graded("Maths", 9, assessment("Final", null, { imaginedGrade: 5 })), graded("Art", 11)]), []],
   ["only once", withUnit([{ ...graded("Maths", 9), resit: unnamed(8) }]), []],
   ["in a term that is over, and not for the year while the last one runs", running(school(maths(9, 9), EACH)), ["Maths"]],
   ["not for the year while it lacks a term", school(maths(9), { ...EACH, usualPeriods: 2 }), ["Maths"]],
@@ -43,6 +45,12 @@ test.each([
   ["not for the year where subjects offset each other", school(maths(9, 9)), ["Maths", "Maths"]],
 ])("a whole resit is offered %s", (_, profile, names) => {
   expect(offered(profile)).toEqual(names);
+});
+
+test("under Real only, an imagined resit does not stand in the way of a real one", () => {
+  const resit = { ...unnamed(null), imaginedGrade: 14, isImagined: true };
+  const profile = withUnit([{ ...graded("Maths", 9), resit }]);
+  expect([offered(profile), offered(profile, false)]).toEqual([[], ["Maths"]]);
 });
 
 test("a resit for the year goes to the last term", () => {
@@ -71,6 +79,7 @@ test.each([
 test.each([
   [[9, null], 8, "none"],
   [[9, 9], 8, "the exam's"],
+  [[9, { imaginedGrade: 9 }], 8, "none"],
   [[7, 7], 8, "none"],
   [[10, 10], 8, "none"],
   [[7, 7], null, "any paper's"],
@@ -85,7 +94,11 @@ test.each([
       resitFrom,
     };
     const profile = school([], rules, {
-      papers: grades.map((grade) => assessment("Paper", grade)),
+      papers: grades.map((grade) =>
+        grade?.imaginedGrade
+          ? assessment("Paper", null, grade)
+          : assessment("Paper", grade),
+      ),
     });
     const evaluation = evaluate(profile, true);
     expect([

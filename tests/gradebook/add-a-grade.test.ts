@@ -109,6 +109,15 @@ describe("what is still to come", () => {
     ]);
   });
 
+  test("has an imagined resit, but not under Real only", () => {
+    const resit = { ...unnamed(null), imaginedGrade: 14, isImagined: true };
+    const profile = year("Y", [
+      period("S", [unit("Law", [], { ...overall(4), resit })]),
+    ]);
+    expect(toCome(profile)).toEqual(["Law resit"]);
+    expect(listsToGrade(evaluate(profile, false))[0].toCome).toEqual([]);
+  });
+
   test("has the overall grade of a bare course or unit, but not of a pupil's subject", () => {
     const units = [
       unit("U", [subject("Course", [])]),
@@ -179,11 +188,20 @@ describe("the subjects for a grade that was not planned", () => {
   });
 
   test.each([
-    [12, ["S2", "S1"]],
-    [null, ["S1", "S2"]],
+    [
+      [9, 12],
+      [null, null],
+      ["S2", "S1"],
+    ],
+    [
+      [9, null],
+      [null, null],
+      ["S1", "S2"],
+    ],
+    [[9], [], ["S1", "S2"]],
   ])(
-    "with an exam of %s in the first of two semesters come in the order %j",
-    (exam, expected) => {
+    "with semesters of %j and %j come in the order %j",
+    (first, second, expected) => {
       const semester = (name, ...grades) =>
         period(name, [
           unit("U", [
@@ -194,8 +212,8 @@ describe("the subjects for a grade that was not planned", () => {
           ]),
         ]);
       const profile = year("Y", [
-        semester("S1", 9, exam),
-        semester("S2", null, null),
+        semester("S1", ...first),
+        semester("S2", ...second),
       ]);
       expect(listsOf(profile).map(({ period }) => period.name)).toEqual(
         expected,

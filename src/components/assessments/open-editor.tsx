@@ -1,5 +1,11 @@
 // The ways into the one editor.
-import { blankResit, listedIn, newAssessment, type Located } from "@/gradebook";
+import {
+  blankResit,
+  listedIn,
+  newAssessment,
+  resitIn,
+  type Located,
+} from "@/gradebook";
 import { newId } from "@/services/new-id";
 import { openSheet } from "@/stores/sheet-store";
 import { checkRoom } from "@/stores/toast-store";
@@ -36,8 +42,12 @@ export function openResit(
   options?: EditorOptions,
 ): void {
   const blank = blankResit(newId(), holder, holder, profile);
+  // Under "Real only" it may have an imagined one, out of sight.
   editSitting(
-    { ...blank, sitting: { ...blank.sitting, forYear: forYear || undefined } },
+    resitIn(holder)[0] ?? {
+      ...blank,
+      sitting: { ...blank.sitting, forYear: forYear || undefined },
+    },
     options,
   );
 }

@@ -18,9 +18,9 @@ export function ResitOffer({
   const evaluation = useEvaluation();
   const holder = holderToResit(verdict, evaluation);
   if (!holder) return null;
-  // Once the year's resit is due, that is the one meant, from whichever row.
+  // Once the year's resit is due, that is the one meant by its last term's row too.
   const yearly = "name" in holder && yearlyAbove(holder, evaluation);
-  const forYear = Boolean(yearly && holderToResit(yearly, evaluation));
+  const forYear = holder === (yearly && holderToResit(yearly, evaluation));
   return (
     <View className={className}>
       <Chip

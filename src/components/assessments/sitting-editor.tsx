@@ -64,22 +64,22 @@ function SittingSheet({
   // In a run of results that are all called "Exam", the subject must catch the eye.
   const isInRun = following.length > 0;
 
-  const next =
-    following[
-      following.findIndex((each) => each.sitting.id === sitting.id) + 1
-    ];
+  const [[next, ...afterNext], setAhead] = useState(following);
   const canGoOn = isNew
     ? !isFull([...holder.assessments, sitting], listedIn(holder))
     : next !== undefined;
   const goOn = useLatestCallback(() => {
     if (isNew) setJustSaved(form.value?.name);
+    setAhead(afterNext);
     open(next ?? newAssessment(newId(), holder, profile, form.draft.groupId));
   });
   const turnInto = useLatestCallback((other: Located) => {
-    const { realGrade, imaginedGrade, resitRules } = form.draft;
-    // The other fields may be out of sight there.
+    // Only the fields that both forms show are kept. One assessment's resit has that one's maximum.
+    const { name, weight, date, minimum, maxScore, ...kept } = form.changes;
     form.discard();
-    form.change({ realGrade, imaginedGrade, resitRules });
+    form.change(
+      other.first ? kept : { ...kept, maxScore: form.draft.maxScore },
+    );
     open(other);
   });
   const resit = useLatestCallback(() =>

@@ -57,7 +57,7 @@ export function Alternatives({
         label={t("role.label")}
         options={all.map((value) => ({ value, label: labelOf(value) }))}
         value={chosen}
-        onChange={onChange}
+        onChange={(other) => other !== chosen && onChange(other)}
       />
     )
   );

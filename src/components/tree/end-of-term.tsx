@@ -9,7 +9,8 @@ import type { Period } from "@/types/gradebook";
 
 /** Says that a term is over, or takes that back. */
 export function EndOfTerm({ term }: { term: Period }) {
-  const isRunning = resultOf(term.id, useEvaluation())?.isOpenEnded;
+  const evaluation = useEvaluation();
+  const isRunning = resultOf(term.id, evaluation)?.isOpenEnded;
   const { t } = useTranslator();
   const editProfile = useEditProfile();
   const label = t("term.end", { name: term.name });
@@ -34,6 +35,7 @@ export function EndOfTerm({ term }: { term: Period }) {
       </Sheet>,
     );
 
+  if (evaluation.profile.type === "university") return null;
   if (term.isOver)
     return (
       <Chip
