@@ -116,6 +116,42 @@ export function makeYear(shape: Shape, seed: number, decimals = 0): Profile {
   };
 }
 
+/** A pupil's year with the same kind of grades. In each subject, one assessment in three is oral and the rest are written. */
+export function makeYearWithGroups(
+  [terms, subjects, assessments]: [
+    terms: number,
+    subjects: number,
+    assessments: number,
+  ],
+  seed: number,
+): Profile {
+  const year = makeYear([terms, 1, subjects, assessments], seed);
+  function inGroups(subject: Subject): Subject {
+    const written = { id: `${subject.id}w`, name: "Written", weight: 2 };
+    const oral = { id: `${subject.id}s`, name: "Oral", weight: 1 };
+    return {
+      ...subject,
+      groups: [written, oral],
+      assessments: subject.assessments.map((each, index) => ({
+        ...each,
+        groupId: (index % 3 === 1 ? oral : written).id,
+      })),
+    };
+  }
+  return {
+    ...year,
+    type: "secondary",
+    rules: { ...year.rules, usualPeriods: terms },
+    children: year.children.map((period, index) => ({
+      ...period,
+      name: `Term ${index + 1}`,
+      children: holdersIn(period)
+        .filter((holder) => holder.kind === "subject")
+        .map(inGroups),
+    })),
+  };
+}
+
 /** The same year with `count` resits still to sit, in as many subjects: of an assessment and of the whole subject in turn. */
 export function withResits(
   year: Profile,
