@@ -8,10 +8,6 @@ import { nextToFill } from "@/gradebook";
 import { useEvaluation } from "@/hooks/use-evaluation";
 import { useTranslator } from "@/hooks/use-translator";
 
-const rowOf = ({ result, tag }: Priority) => (
-  <PriorityRow key={result.node.id} result={result} tag={tag} />
-);
-
 export function PrioritiesScreen() {
   const { t } = useTranslator();
   const evaluation = useEvaluation();
@@ -20,6 +16,14 @@ export function PrioritiesScreen() {
     rankPriorities(evaluation);
   const hasRows = rows.length + finished.length > 0;
   const toFill = hasRows && nextToFill(evaluation);
+  const rowOf = ({ result, tag }: Priority) => (
+    <PriorityRow
+      key={result.node.id}
+      result={result}
+      tag={tag}
+      evaluation={evaluation}
+    />
+  );
   return (
     <Screen
       title={t("tab.Priorities")}

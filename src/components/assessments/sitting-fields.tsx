@@ -47,10 +47,8 @@ export function Alternatives({
       ? t("role.oneResit", { name: first.name })
       : t("role.wholeResit");
   }
-  const chosen = all.find(
-    ({ first, isNew }) =>
-      first?.id === located.first?.id && isNew === located.isNew,
-  );
+  const keyOf = ({ first, isNew }: Located) => (first ? first.id : isNew);
+  const chosen = all.find((each) => keyOf(each) === keyOf(located));
   return (
     chosen && (
       <OverGrades

@@ -5,10 +5,10 @@ import {
   ancestorsOf,
   isRow,
   priorityLines,
+  type Evaluation,
   type Priority,
   type Tag,
 } from "@/engine";
-import { useEvaluation } from "@/hooks/use-evaluation";
 import { useOpenNode } from "@/hooks/use-open-node";
 import { useTranslator } from "@/hooks/use-translator";
 import { describeOn, describeStatus, dotted } from "@/i18n";
@@ -19,10 +19,14 @@ const TONE_BY_TAG: Record<Tag, Tone> = {
   relax: "pass",
 };
 
-export function PriorityRow({ result, tag }: Priority) {
+/** It is given its evaluation, since a row far down is redrawn late and must not mix two. */
+export function PriorityRow({
+  result,
+  tag,
+  evaluation,
+}: Priority & { evaluation: Evaluation }) {
   const translator = useTranslator();
   const { t, name, list, average, figure, needed } = translator;
-  const evaluation = useEvaluation();
   const { profile } = evaluation;
   const openNode = useOpenNode();
   const { node, tally, outlook } = result;

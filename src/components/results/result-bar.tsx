@@ -1,3 +1,4 @@
+import { useMemo } from "react";
 import { Bar } from "@/components/ui";
 import { alongScale, averageFigure, type Verdict } from "@/engine";
 import { useTranslator } from "@/hooks/use-translator";
@@ -14,18 +15,22 @@ interface ResultBarProps {
 export function ResultBar({ verdict, isEmpty, ...look }: ResultBarProps) {
   const { scale } = useTranslator();
   const average = !isEmpty && verdict.tally.average;
-  const bands = verdict.kind === "exam" && look.isLarge ? verdict.bands : [];
-  const limits = new Set([
-    verdict.threshold,
-    ...bands.map(({ from }) => from),
-    verdict.target ?? verdict.threshold,
-  ]);
+  const { threshold, target } = verdict;
+  const bands = verdict.kind === "exam" && look.isLarge ? verdict.bands : null;
+  const ticks = useMemo(() => {
+    const limits = [
+      threshold,
+      ...(bands ?? []).map(({ from }) => from),
+      target ?? threshold,
+    ];
+    return [...new Set(limits)].map((limit) => alongScale(limit, scale));
+  }, [bands, scale, target, threshold]);
   return (
     <Bar
       {...look}
       tone={TONE_BY_STANDING[verdict.standing]}
       length={average ? alongScale(averageFigure(average, scale), scale) : 0}
-      ticks={[...limits].map((limit) => alongScale(limit, scale))}
+      ticks={ticks}
     />
   );
 }

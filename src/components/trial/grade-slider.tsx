@@ -28,22 +28,20 @@ export function GradeSlider({
   return (
     <View className="flex-row items-center gap-2">
       {end(0)}
-      <View className="flex-1">
-        <TapGuard>
-          <Slider
-            label={t("slider.label")}
-            valueText={
-              grade === null
-                ? t("slider.none")
-                : [outOf(number(grade), maxScore), ...verdicts].join(", ")
-            }
-            stop={grade === null ? Math.round(last / 2) : stopAt(grade)}
-            isSet={grade !== null}
-            last={last}
-            onChange={(stop) => onChange(gradeAt(stop))}
-          />
-        </TapGuard>
-      </View>
+      <TapGuard className="flex-1">
+        <Slider
+          label={t("slider.label")}
+          valueText={
+            grade === null
+              ? t("slider.none")
+              : [outOf(number(grade), maxScore), ...verdicts].join(", ")
+          }
+          stop={grade === null ? Math.round(last / 2) : stopAt(grade)}
+          isSet={grade !== null}
+          last={last}
+          onChange={(stop) => onChange(gradeAt(stop))}
+        />
+      </TapGuard>
       {end(last)}
     </View>
   );

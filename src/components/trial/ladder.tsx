@@ -1,9 +1,15 @@
 import { View, useWindowDimensions } from "react-native";
 import { ResultBar, TONE_BY_STANDING } from "@/components/results";
-import { AppText, Tappable, TextLimit, useIsRoomShort } from "@/components/ui";
+import {
+  AppText,
+  Tappable,
+  TextLimit,
+  useIsRoomShort,
+  type Tone,
+} from "@/components/ui";
 import { withoutDirectionControls, type Rung } from "@/engine";
 import { useTranslator } from "@/hooks/use-translator";
-import { describeRung } from "@/i18n";
+import { describeRung, type Translator } from "@/i18n";
 
 // A rung's height never depends on the grade, so that nothing moves under the finger.
 // These are at ordinary text size.
@@ -20,6 +26,46 @@ const TEXT_LIMIT = 2;
 function widthInEms(text: string): number {
   const seen = withoutDirectionControls(text);
   return 0.49 * seen.replace(/[\u2e80-\uffef]/g, "--").length;
+}
+
+const lineHeightIn = ({ isRtl }: Translator) => (isRtl ? 19 : 16);
+
+interface RungTextProps {
+  text: string;
+  /** At ordinary text size. */
+  width: number;
+  /** By default, as many as it needs at the smallest size. */
+  lines?: number;
+  textScale: number;
+  variant?: "caption" | "tag";
+  colour?: Tone;
+  className?: string;
+}
+
+const linesFor = (text: string, width: number) =>
+  Math.ceil((widthInEms(text) * SMALLEST_SIZE) / width);
+
+function RungText({
+  text,
+  width,
+  lines: given,
+  textScale,
+  ...look
+}: RungTextProps) {
+  const lineHeight = lineHeightIn(useTranslator());
+  const lines = given ?? linesFor(text, width);
+  const minHeight = Math.ceil(lines * lineHeight * textScale);
+  const fontSize = Math.min(SIZE, (lines * width) / widthInEms(text));
+  return (
+    <AppText
+      variant="caption"
+      {...look}
+      numberOfLines={lines}
+      style={{ lineHeight, minHeight, fontSize }}
+    >
+      {text}
+    </AppText>
+  );
 }
 
 interface LadderProps {
@@ -47,23 +93,10 @@ function RungButton({
   onTry,
 }: RungProps) {
   const translator = useTranslator();
-  const { t, isRtl } = translator;
+  const { t } = translator;
   const isShort = useIsRoomShort();
   const { label, figure, status, need } = describeRung(translator, rung);
   const { verdict, toTry } = rung;
-  const lineHeight = isRtl ? 19 : 16;
-  const linesFor = (text: string, width: number) =>
-    Math.ceil((widthInEms(text) * SMALLEST_SIZE) / width);
-  const fitted = (text: string, lines: number, width = room) => ({
-    children: text,
-    numberOfLines: lines,
-    style: {
-      lineHeight,
-      minHeight: Math.ceil(lines * lineHeight * textScale),
-      fontSize: Math.min(SIZE, (lines * width) / widthInEms(text)),
-    },
-  });
-  const beside = room - FIGURE_WIDTH;
   const longestNeed = t("say.rung.then", { bare: LONGEST_GRADE });
   return (
     <Tappable
@@ -74,15 +107,16 @@ function RungButton({
       className={`grow rounded-xl border border-line bg-surface px-2 active:opacity-60 ${isShort ? "" : "gap-0.5 py-2"} ${className}`}
     >
       <View className="grow flex-row items-baseline gap-x-1">
-        <AppText
-          variant="caption"
+        <RungText
+          text={label}
+          width={room - FIGURE_WIDTH}
+          textScale={textScale}
           className="min-w-0 flex-1"
-          {...fitted(label, linesFor(label, beside), beside)}
         />
         <AppText
           variant="label"
           colour={isKnown && verdict.tally.simulated ? "imagined" : "ink"}
-          style={{ lineHeight }}
+          style={{ lineHeight: lineHeightIn(translator) }}
         >
           {isKnown ? figure : translator.average(null)}
         </AppText>
@@ -90,15 +124,20 @@ function RungButton({
       {!isShort && (
         <ResultBar verdict={verdict} isEmpty={!isKnown} className="my-1" />
       )}
-      <AppText
+      <RungText
+        text={isKnown ? status : ""}
+        width={room}
+        lines={statusLines}
+        textScale={textScale}
         variant="tag"
         colour={TONE_BY_STANDING[verdict.standing]}
-        {...fitted(isKnown ? status : "", statusLines)}
       />
-      <AppText
-        variant="caption"
+      <RungText
+        text={need}
+        width={room}
+        lines={linesFor(longestNeed, room)}
+        textScale={textScale}
         colour="muted"
-        {...fitted(need, linesFor(longestNeed, room))}
       />
     </Tappable>
   );

@@ -1,10 +1,19 @@
-import type { ReactElement, ReactNode } from "react";
-import { FlatList, Platform, View, type FlatListProps } from "react-native";
+import { useDeferredValue, type ReactElement, type ReactNode } from "react";
+import {
+  FlatList,
+  Platform,
+  View,
+  type FlatListProps,
+  type ListRenderItemInfo,
+} from "react-native";
 import { useRevealAdded } from "@/hooks/use-reveal-added";
 import { AppText } from "./app-text";
 
 // With this a phone draws a row again only for a new item. The prop has no type yet.
 const STEADY_ROWS = { strictMode: true };
+
+/** About as many as a small phone shows under a card. */
+const FIRST_ROWS = 6;
 
 /** Rows in one rounded box. Each row has a key of its own in the whole list. */
 export interface RowGroup {
@@ -30,36 +39,49 @@ function itemsOf({ rows, ...heading }: RowGroup): Item[] {
   }));
 }
 
-function drawItem({ row, isLast, opens }: Item, margin = "") {
-  const box = (
-    <View
-      key={row.key}
-      role="listitem"
-      className={`overflow-hidden border-x border-t border-line bg-surface ${margin} ${opens ? "mt-3 rounded-t-2xl" : ""} ${isLast ? "rounded-b-2xl border-b" : ""}`}
-    >
-      {row}
+function GroupHeading({
+  title,
+  action,
+  note,
+  margin,
+}: Omit<RowGroup, "rows"> & { margin: string }) {
+  return (
+    <View className={`-mb-1.5 pt-3 ${margin}`}>
+      <View className="flex-row items-center justify-between gap-2">
+        <AppText
+          role="heading"
+          aria-level={2}
+          variant="label"
+          colour="muted"
+          className="shrink"
+        >
+          {title}
+        </AppText>
+        {action}
+      </View>
+      {note}
     </View>
   );
-  if (!opens?.title) return box;
+}
+
+interface BoxedRowProps extends Item {
+  margin?: string;
+  /** It is redrawn just after the rest, so that an edit waits only for the first screenful. */
+  canWait?: boolean;
+}
+
+function BoxedRow({ row, isLast, opens, margin = "", canWait }: BoxedRowProps) {
+  const late = useDeferredValue(canWait && row);
   return (
-    <View key={row.key}>
-      <View className={`-mb-1.5 pt-3 ${margin}`}>
-        <View className="flex-row items-center justify-between gap-2">
-          <AppText
-            role="heading"
-            aria-level={2}
-            variant="label"
-            colour="muted"
-            className="shrink"
-          >
-            {opens.title}
-          </AppText>
-          {opens.action}
-        </View>
-        {opens.note}
+    <>
+      {opens?.title && <GroupHeading {...opens} margin={margin} />}
+      <View
+        role="listitem"
+        className={`overflow-hidden border-x border-t border-line bg-surface ${margin} ${opens ? "mt-3 rounded-t-2xl" : ""} ${isLast ? "rounded-b-2xl border-b" : ""}`}
+      >
+        {late || row}
       </View>
-      {box}
-    </View>
+    </>
   );
 }
 
@@ -68,14 +90,18 @@ export function Rows(group: RowGroup) {
   return (
     group.rows.length > 0 && (
       <View role="list" className="-mt-3">
-        {itemsOf(group).map((item) => drawItem(item))}
+        {itemsOf(group).map((item) => (
+          <BoxedRow key={item.row.key} {...item} />
+        ))}
       </View>
     )
   );
 }
 
 const keyOf = ({ row }: Item) => row.key ?? "";
-const renderItem = ({ item }: { item: Item }) => drawItem(item, "mx-4");
+const renderItem = ({ item, index }: ListRenderItemInfo<Item>) => (
+  <BoxedRow {...item} margin="mx-4" canWait={index >= FIRST_ROWS} />
+);
 
 interface RowListProps extends Pick<FlatListProps<Item>, "onScroll"> {
   header?: ReactNode;
@@ -93,7 +119,7 @@ export function RowList({ header, groups, footer, onScroll }: RowListProps) {
       data={items}
       keyExtractor={keyOf}
       renderItem={renderItem}
-      initialNumToRender={6}
+      initialNumToRender={FIRST_ROWS}
       maxToRenderPerBatch={4}
       windowSize={3}
       // In a browser a hidden screen measures 0, and a list that dropped rows by that came back blank.
