@@ -1,4 +1,3 @@
-import useLatestCallback from "use-latest-callback";
 import { AppText } from "./app-text";
 import { Icon, type IconName } from "./icon";
 import { useIsRoomShort } from "./room";
@@ -37,7 +36,7 @@ export function Button({
     <Tappable
       role="button"
       disabled={disabled}
-      onPress={useLatestCallback(onPress)}
+      onPress={onPress}
       className={`max-w-full flex-row items-center justify-center gap-2 rounded-xl active:opacity-70 ${box} ${isLow ? "min-h-11 py-1" : "min-h-[52px] py-2"} ${disabled ? "opacity-40" : ""} ${className}`}
     >
       {icon && <Icon name={icon} colour={colour} />}

@@ -1,4 +1,3 @@
-import useLatestCallback from "use-latest-callback";
 import { AppText } from "./app-text";
 import { Icon, type IconName } from "./icon";
 import { Tappable } from "./tappable";
@@ -14,7 +13,7 @@ export function Chip({ label, icon, onPress }: ChipProps) {
   return (
     <Tappable
       role="button"
-      onPress={useLatestCallback(onPress)}
+      onPress={onPress}
       className="min-h-11 min-w-16 max-w-full flex-row items-center justify-center gap-1.5 self-start rounded-3xl border border-line bg-raised px-3 py-1 active:opacity-60"
     >
       {icon && <Icon name={icon} size={16} />}

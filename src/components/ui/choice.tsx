@@ -1,5 +1,4 @@
 import { View } from "react-native";
-import useLatestCallback from "use-latest-callback";
 import { AppText } from "./app-text";
 import { FieldLabel } from "./field-row";
 import { Icon } from "./icon";
@@ -27,7 +26,7 @@ export function Choice({
     <Tappable
       role="radio"
       aria-checked={isChosen}
-      onPress={useLatestCallback(onPress)}
+      onPress={onPress}
       className={`min-h-11 flex-row items-center justify-center gap-2 rounded-xl border-2 px-2 py-1.5 active:opacity-70 ${isChosen ? "border-ink bg-warn-tint" : "border-line bg-surface"} ${className}`}
     >
       {hint !== undefined && (

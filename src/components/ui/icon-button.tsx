@@ -1,4 +1,3 @@
-import useLatestCallback from "use-latest-callback";
 import { Icon, type IconName } from "./icon";
 import { Tappable } from "./tappable";
 import type { TextColour } from "./tone";
@@ -25,7 +24,7 @@ export function IconButton({
       role="button"
       aria-label={label}
       disabled={disabled}
-      onPress={useLatestCallback(onPress)}
+      onPress={onPress}
       className={`size-11 items-center justify-center rounded-full active:opacity-60 ${filled ? "border border-line bg-surface" : ""} ${disabled ? "opacity-30" : ""}`}
     >
       <Icon name={icon} colour={colour} />

@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
-import useLatestCallback from "use-latest-callback";
 import { useTranslator } from "@/hooks/use-translator";
 import { AppText } from "./app-text";
 import { Tappable } from "./tappable";
@@ -37,7 +36,6 @@ export function Row({
 }: RowProps) {
   const text = useTranslator().name(name);
   const [crampedText, setCrampedText] = useState<string | null>(null);
-  const press = useLatestCallback(() => onPress?.());
   const isStacked = text === crampedText;
   const layout = `min-h-11 min-w-0 flex-row flex-wrap content-center items-center justify-end gap-x-3 py-2 ${rank === "under" ? "ps-7" : "ps-4"} ${actions ? "flex-1" : "pe-4"}`;
   const content = (
@@ -67,7 +65,7 @@ export function Row({
   const main = onPress ? (
     <Tappable
       role="button"
-      onPress={press}
+      onPress={onPress}
       className={`${layout} active:opacity-60`}
     >
       {content}

@@ -1,4 +1,4 @@
-import { createContext, use, useEffect, type ReactNode } from "react";
+import { useEffect, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -11,6 +11,7 @@ import { IconButton } from "./icon-button";
 import { Overlay } from "./overlay";
 import { Room } from "./room";
 import { Heading } from "./section";
+import { steady } from "./steady";
 import { Tappable } from "./tappable";
 import { ToastHost } from "./toast-host";
 import { useTitleFocus } from "./use-title-focus";
@@ -32,14 +33,6 @@ interface SheetProps {
   children: ReactNode;
 }
 
-const BodyContext = createContext<ReactNode>(null);
-
-function Body() {
-  return use(BodyContext);
-}
-
-type FrameProps = Omit<SheetProps, "children">;
-
 function Panel({
   title,
   note,
@@ -49,7 +42,8 @@ function Panel({
   footer,
   notes,
   question,
-}: FrameProps) {
+  children,
+}: SheetProps) {
   const { t } = useTranslator();
   const insets = useSafeAreaInsets();
   const heading = useTitleFocus(question === undefined);
@@ -91,14 +85,14 @@ function Panel({
           notes={notes}
           buttons={footer}
         >
-          <Body />
+          {children}
         </FormLayout>
       </View>
     </Room>
   );
 }
 
-function Frame(props: FrameProps) {
+function Frame(props: SheetProps) {
   const { title, onClose = closeSheet, question } = props;
   const insets = useSafeAreaInsets();
   return (
@@ -118,33 +112,7 @@ function Frame(props: FrameProps) {
   );
 }
 
-/** The body goes round the frame, so that a key or a slider's step does not redraw the modal. */
-export function Sheet({
-  title,
-  note,
-  isTall,
-  showsMore,
-  onClose,
-  footer,
-  notes,
-  question,
-  children,
-}: SheetProps) {
-  return (
-    <BodyContext value={children}>
-      <Frame
-        title={title}
-        note={note}
-        isTall={isTall}
-        showsMore={showsMore}
-        onClose={onClose}
-        footer={footer}
-        notes={notes}
-        question={question}
-      />
-    </BodyContext>
-  );
-}
+export const Sheet = steady(Frame);
 
 /** What a sheet draws when its subject no longer exists, as after a deletion in another tab. */
 export function SheetGone() {

@@ -1,12 +1,12 @@
 import { useId, useRef, type ReactNode } from "react";
 import {
-  // eslint-disable-next-line no-restricted-imports -- Every other file presses through this one.
   Pressable,
   StyleSheet,
   View,
   type GestureResponderEvent,
   type PressableProps,
 } from "react-native";
+import useLatestCallback from "use-latest-callback";
 import {
   forgetTap,
   isStray,
@@ -14,6 +14,7 @@ import {
   useTapStore,
   type Tap,
 } from "@/stores/tap-store";
+import { steady } from "./steady";
 
 /** What a phone's touch and a browser's click carry. A key or a screen reader has no position, or no clicks. */
 interface Activation {
@@ -37,7 +38,12 @@ function readTap(control: string, event: GestureResponderEvent): Tap | null {
   return { control, x, y, startedAt: time, endedAt: time };
 }
 
-function useTapRule(control: string, action?: () => void) {
+const SteadyPressable = steady<PressableProps & { children?: ReactNode }>(
+  Pressable,
+);
+
+function useTapRule(control: string, onTap?: () => void) {
+  const action = useLatestCallback(() => onTap?.());
   const pressedAt = useRef<number | null>(null);
   return {
     onPressIn(event: GestureResponderEvent): void {
@@ -50,20 +56,21 @@ function useTapRule(control: string, action?: () => void) {
       if (!tap) forgetTap();
       else if (isStray({ ...tap, startedAt: startedAt ?? tap.endedAt })) return;
       else noteTap(tap);
-      action?.();
+      action();
     },
   };
 }
 
 interface TappableProps extends Omit<PressableProps, "onPress" | "onPressIn"> {
   onPress: () => void;
+  children?: ReactNode;
 }
 
 /** A Pressable that ignores the second half of a double tap whose first half was on another control. */
 export function Tappable({ onPress, ...props }: TappableProps) {
   const rule = useTapRule(useId(), onPress);
   return (
-    <Pressable
+    <SteadyPressable
       {...props}
       {...rule}
       // Without this, VoiceOver activates a control by sending it a touch.
@@ -110,7 +117,7 @@ export function TapGuard({ onTap, className, children }: TapGuardProps) {
   }
 
   return (
-    <Pressable
+    <SteadyPressable
       accessible={false}
       tabIndex={-1}
       className={className}
@@ -119,6 +126,6 @@ export function TapGuard({ onTap, className, children }: TapGuardProps) {
     >
       {children}
       <Shield control={control} />
-    </Pressable>
+    </SteadyPressable>
   );
 }
