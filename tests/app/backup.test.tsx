@@ -91,12 +91,12 @@ test("Settings shows the version", async () => {
 describe("saving", () => {
   test("gives every profile in one dated file, and claims a save only where it wrote one", async () => {
     await openSettings([biology, ...three]);
-    jest.setSystemTime(new Date(2021, 2, 4, 12));
+    jest.setSystemTime(new Date(2091, 2, 4, 12));
     await tap("Save a backup");
     expect(toasts()).toEqual([]);
     const { name, text } = await keepFile();
 
-    expect(name).toBe("grade-simulation-backup-2021-03-04.json");
+    expect(name).toBe("grade-simulation-backup-2091-03-04.json");
     expect(readBackup(text)).toEqual({
       profiles: [biology, ...three],
       leftOut: [],

@@ -13,9 +13,10 @@ export function steady<Props extends { children?: ReactNode }>(
   const ChildrenContext = createContext<ReactNode>(null);
   const Children = () => use(ChildrenContext);
   const inside = { children: <Children /> };
-  const HeldFrame: ComponentType<Props> = memo((props: Props) => (
-    <Frame {...props} />
-  ));
+  const HeldFrame: ComponentType<Props> = memo(function Held(props: Props) {
+    // Through JSX, which is where NativeWind reads a `className`.
+    return <Frame {...props} />;
+  });
   return function Steady(props: Props) {
     return (
       <ChildrenContext value={props.children}>

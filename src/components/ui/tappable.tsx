@@ -1,5 +1,6 @@
 import { useId, useRef, type ReactNode } from "react";
 import {
+  // eslint-disable-next-line no-restricted-imports -- Every other file presses through this one.
   Pressable,
   StyleSheet,
   View,
