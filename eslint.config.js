@@ -98,6 +98,8 @@ module.exports = defineConfig([
   {
     files: ["**/*.{ts,tsx}"],
     rules: {
+      // It parses every package that is imported, to find what `tsc` or a test would.
+      "import/namespace": "off",
       "@typescript-eslint/no-explicit-any": "error",
       "@typescript-eslint/no-unused-vars": [
         "error",

@@ -5,7 +5,8 @@ import { launchOptions } from "./scripts/browser/chromium";
 export default defineConfig({
   testDir: "e2e",
   fullyParallel: true,
-  workers: "100%",
+  // A test spends part of its time waiting between two taps.
+  workers: "125%",
   forbidOnly: true,
   reporter: "list",
   timeout: 120_000,
